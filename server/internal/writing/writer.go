@@ -70,6 +70,8 @@ type Draft struct {
 	Pages  []string
 	Scenes []scene.Scene
 	PlotID string
+	// JoinInCue tells the adult what a group says or does at the refrain. It is empty for other stories.
+	JoinInCue string
 }
 
 // ReportRequest is all that a writer knows about a parent report.

@@ -1,0 +1,40 @@
+// Package english holds the grammar rules that generated text needs.
+package english
+
+import (
+	"regexp"
+	"strings"
+	"unicode"
+	"unicode/utf8"
+)
+
+var (
+	vowelSoundPattern     = regexp.MustCompile(`(?i)^([aeiou]|hour|honest|honor|heir|x-)`)
+	consonantSoundPattern = regexp.MustCompile(`(?i)^(uni[cfoqtv]|u[bfkrst][aeiou]|eu|ewe|onc?e\b)`)
+)
+
+// AddIndefiniteArticle puts "a" or "an" before phrase, by its first sound.
+func AddIndefiniteArticle(phrase string) string {
+	if vowelSoundPattern.MatchString(phrase) && !consonantSoundPattern.MatchString(phrase) {
+		return "an " + phrase
+	}
+	return "a " + phrase
+}
+
+// Capitalize converts the first character of text to upper case.
+func Capitalize(text string) string {
+	firstRune, size := utf8.DecodeRuneInString(text)
+	if !unicode.IsLower(firstRune) {
+		return text
+	}
+	return string(unicode.ToTitle(firstRune)) + text[size:]
+}
+
+// JoinList returns "A", "A and B" or "A, B, and C".
+func JoinList(items []string) string {
+	if len(items) <= 2 {
+		return strings.Join(items, " and ")
+	}
+	lastIndex := len(items) - 1
+	return strings.Join(items[:lastIndex], ", ") + ", and " + items[lastIndex]
+}
