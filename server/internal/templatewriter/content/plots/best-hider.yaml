@@ -1,0 +1,184 @@
+ages: young
+structure: hide-and-seek
+tones: [funny, curious]
+needs: [switch, comfort]
+topics: [hiding, games]
+title: "{hero} and the Giggling Hill"
+refrain: Ready, here I come
+departure:
+  simple: |
+    [team] {hero} and {partners} counted to ten and were in {land}.
+    [friend] {hero} and {their} friend {friend} counted to ten and were in {land}.
+    [else] {hero} counted to ten and was in {land}.
+  rich: |
+    {hero} shut {their} eyes for a moment and counted slowly to ten.
+    + Somewhere around seven, the air began to smell of {food}.
+    [team] When {they} looked again, {they} and {partners} were in {land}.
+    [friend] When {they} looked again, {they} and {their} friend {friend} were in {land}.
+    [else] When {they} looked again, {they} {were} right in the middle of {land}.
+pages:
+  - length: short
+    scene: { place: 1, pose: wave, mood: happy, companion: happy, prop: bell }
+    simple: |
+      {hero} played with a giggly {companion.kind} named {companion}.
+      + Any joke at all set {companion.them} off.
+      Then ding, it was time to stop.
+      “Not if you can’t find me!” said {companion}, and hid.
+    rich: |
+      At {place1}, {hero} played tag with a giggly {companion.kind} named {companion}.
+      {companion} laughed at every joke, and the sillier it was, the louder {companion.they} laughed.
+      + Once, {companion.they} had laughed for a week at the word “noodle.”
+      Then ding, ding, went a bell, which meant that it was time for supper.
+      “The fun can’t stop if no one can find me!” said {companion}, and hid.
+      + The bell rang once more, but there was no one there to hear it.
+  - length: medium
+    scene: { place: 1, pose: stand, mood: happy, companion: happy }
+    simple: |
+      {companion} hid behind one small {thing}.
+      “I can see you,” said {hero}.
+      + Quite a lot stuck out.
+      “That one did not count,” said {companion}, and zoomed off.
+    rich: |
+      The first hiding place that {companion} picked was behind one small {thing}.
+      + A good deal of {companion.kind} stuck out on each side, and on top.
+      “I can see you,” said {hero}, “in fact, I can see all of you.”
+      “No, you can’t,” said {companion}, “because I have my eyes shut.”
+      Then {companion.they} said that it was only a warm-up, and {companion.moved} away.
+      + The {thing} stayed where it was, looking a bit surprised.
+  - length: long
+    scene: { place: 2, pose: think, mood: happy, companion: happy }
+    simple: |
+      At {place2}, {hero} saw {companion.glimpse}.
+      “Is that you?” {they} asked.
+      + “No, I am a tree,” it said.
+      Then the thing went {sound} and got away.
+    rich: |
+      At {place2}, {hero} spotted {companion.glimpse} with {a container} on top.
+      “Excuse me,” {they} said, “have you seen {a companion.kind} go by?”
+      “No,” said a voice, “I am a tree, and trees don’t see much.”
+      + {hero} asked if trees could talk, and there was a long pause.
+      Then the tree said, “Oops,” and hurried off with a loud {sound}.
+      + It was getting better at this, and supper was getting cold.
+  - length: long
+    scene: { place: 2, pose: hold, mood: surprised, prop: rope }
+    simple: |
+      {hero} saw a tail and gave it a tug.
+      It was just {a rope}.
+      + So {they} poked a big, round back.
+      The next find was just {a boulder}.
+    rich: |
+      After that, {hero} found all sorts of things that were not {companion}.
+      {they} tugged on something long and wiggly, but it was just {a rope}.
+      [team] {partners} tickled something big and round, but it was just {a boulder}.
+      [friend] {friend} tickled something big and round, but it was just {a boulder}.
+      [else] {they} tickled something big and round, but it was just {a boulder}.
+      + It took the tickling very well, and did not so much as smile.
+      {they} even found {a local} who had been hiding since last spring.
+      + “Did I win?” it asked, and {hero} said yes, by quite a lot.
+  - length: short
+    scene: { place: 3, pose: think, mood: worried }
+    simple: |
+      [team] {hero} looked high, and {partners} looked low.
+      [friend] {hero} looked high, and {friend} looked low.
+      [else] {hero} looked high and low.
+      [favorite] {they} even called, “Come and see {favorite}!”
+      [brave] {they} even looked in the darkest spots.
+      [else] {they} called and called.
+      [funny] But there was just one big, lumpy, bumpy hill.
+      [else] But there was just a big, quiet hill.
+      + @echo
+    rich: |
+      [team] At {place3}, {hero} looked high while {partners} looked low.
+      [friend] At {place3}, {hero} looked high while {friend} looked low.
+      [else] At {place3}, {hero} looked high and low and in between.
+      [favorite] “Come out, and I’ll tell you about {favorite}!” {they} called, but no one came.
+      [else] “Come out, come out, it’s time to eat!” {they} called, but no one came.
+      + There was no {sound} to be heard, not even a small one.
+      [funny] There was nothing there but a lumpy hill, shaped a bit like a potato.
+      [curious] There was nothing there but a lumpy hill that was not on any map.
+      [else] There was nothing there but a big, lumpy, quiet hill.
+      @echo
+      + It is hard to be the one who wants to stop.
+  - length: long
+    scene: { place: 3, pose: sit, mood: sad, prop: bell }
+    simple: |
+      {hero} sat down by the hill.
+      It was nice and warm, for a hill.
+      + It went up and down a bit, too.
+      “I miss that giggle,” {they} said.
+    rich: |
+      {hero} sat down and leaned against the hill to have a rest.
+      It was nice and warm, for a hill, and it rose and fell a little.
+      + Deep down inside it, something rumbled like a tummy that had missed its supper.
+      “{land} is much too quiet with no {companion} in it,” {they} said.
+      “What I miss most of all is that great big, silly giggle.”
+      + The hill gave a small sniff, which hills do not often do.
+  - length: medium
+    scene: { place: 3, pose: think, mood: determined }
+    simple: |
+      If eyes did not work, maybe ears would.
+      “Noodle,” said {hero}, and the hill shook.
+      + It shook just a tiny bit.
+      “Noodle poodle,” {they} said, and it squeaked.
+    rich: |
+      If looking did not work, thought {hero}, then maybe listening would.
+      “Noodle,” {they} said, to no one at all, and the hill gave a twitch.
+      “Noodle poodle,” {they} said, and it squeaked like a pinched balloon.
+      + A few {things} came loose and went rattling down the side.
+      It was trying so very hard to be a serious hill.
+      + One really good joke would do it, and {hero} knew just the kind.
+  - length: short
+    scene: { place: 3, pose: cheer, mood: happy, companion: happy }
+    simple: |
+      [interest] So {hero} sang about {interest}, with all the words wrong.
+      [else] So {hero} sang a song, with all the words wrong.
+      “Hee, hee, {sound}!” went the hill, for it was {companion}!
+      + “But I don’t want the fun to end.”
+      “Fun comes with us, so say, ‘{refrain}!’”
+    rich: |
+      [interest] {hero} knew {interest} so well that {they} could get it all wrong on purpose.
+      [else] {hero} knew one thing that {companion} could never hide, and that was a giggle.
+      [interest] “Twinkle, twinkle, little sock,” {they} sang, “I keep {interest} in my clock!”
+      [else] “Twinkle, twinkle, little sock,” {they} sang, “I keep pickles in my clock!”
+      The hill wobbled and snorted, and out burst {companion}, helpless with laughter.
+      “But if I come to supper, the fun will be over,” {companion.they} said.
+      + It is hard to look sad while giggling, but {companion.they} managed it.
+      “Then let supper hide, and you shout, ‘{refrain}!’” said {hero}.
+  - length: long
+    scene: { place: 2, pose: walk, mood: happy, companion: happy }
+    simple: |
+      Now it was {companion}’s turn to seek.
+      “Let’s find your supper,” said {hero}.
+      + Was it up high, or down low?
+      Sniff, sniff, they went, past {place2}.
+    rich: |
+      {companion} had never been the seeker before, and {companion.they} took it very seriously.
+      {companion.they} counted to ten, leaving out only the six and the eight.
+      “Cold,” said {hero} as they passed {place2}, “but getting warmer.”
+      + {companion} looked under the {boulder}, in case supper was very flat.
+      Then a good smell came curling by, and they followed it, sniff, sniff, sniff.
+      + “Warmer,” called {hero}, “warmer, hot, oh, you’re nearly toast!”
+  - length: medium
+    scene: { place: 1, pose: sit, mood: happy, companion: happy, prop: basket }
+    simple: |
+      At {place1} sat a heap of {food}.
+      “Found you!” said {companion}, and dug in.
+      + The food had not hidden well at all.
+      “Now I am hiding them, {hero}, in my tummy!”
+    rich: |
+      There at {place1} was a heap of {food}, in plain sight on a plate.
+      “Found you!” cried {companion}, who thought they were not very good at hiding.
+      + So {companion.they} showed them a much better place, one bite at a time.
+      [team] There was plenty for {hero} and {partners}, and a joke with every bite.
+      [else] There was plenty for {hero} too, and a joke with every bite.
+      “No one told me there was more fun after the fun,” said {companion}.
+      + {companion.they} was already looking forward to finding {companion.their} bath.
+return:
+  simple: |
+    [team] {companion} came along, and the children counted their way back.
+    [else] {companion} came along, and {hero} counted {their} way back.
+  rich: |
+    {companion} agreed that it was the best game {companion.they} had played all day.
+    + “Noodle,” whispered {hero}, by way of saying goodbye.
+    [team] Then the children counted down from ten, and at one they were back.
+    [else] Then {hero} counted down from ten, and at one {they} {were} back.

@@ -1,0 +1,184 @@
+ages: young
+structure: mystery
+tones: [curious, brave, funny]
+needs: [courage]
+topics: [mysteries, noises]
+title: "{hero} and the Clatter-Bump"
+refrain: I can take a peek
+departure:
+  simple: |
+    [team] Just then, an odd noise led {hero} and {partners} to {land}.
+    [friend] An odd noise led {hero} and {their} friend {friend} to {land}.
+    [else] Just then, an odd noise led {hero} to {land}.
+  rich: |
+    Just then something went clatter-bump, behind a door that was not there before.
+    + The door was small and round, and it stood open a crack.
+    [team] {hero} and {partners} gave it a push and came out in {land}.
+    [friend] {hero} and {their} friend {friend} gave it a push and came out in {land}.
+    [else] {hero} gave it a push and came out in {land}.
+pages:
+  - length: short
+    scene: { place: 1, pose: stand, mood: surprised, companion: worried }
+    simple: |
+      {a companion.kind} named {companion} rushed up to {hero}.
+      Clatter-bump, clatter-bump, went something close behind.
+      + It stayed just out of sight.
+      “It follows me, and I’m too scared to look!”
+    rich: |
+      {a companion.kind} named {companion} came rushing past {place1} and nearly bumped into {hero}.
+      Clatter-bump, clatter-bump, went something a long way behind, just out of sight.
+      “Help, there’s a Clatter-Bump, and it has followed me since lunch!” cried {companion}.
+      + “I was only skipping rope, and all at once, there it was.”
+      {hero} asked what a Clatter-Bump looked like, and how big it was.
+      “I don’t know,” said {companion}, “because I have been much too busy not looking.”
+  - length: medium
+    scene: { place: 1, pose: think, mood: worried, companion: worried }
+    simple: |
+      “I bet it has ten feet,” said {companion}.
+      “I bet it has ten big boots!”
+      + “I bet it never wipes them!”
+      The more {hero} heard, the bigger it seemed.
+    rich: |
+      “I expect it has ten feet,” said {companion}, “with a boot on every one.”
+      “I expect it is as big as {tall}, and it never says please.”
+      + “And I am almost sure that it licks the icing off other people’s cake.”
+      With each new guess, the Clatter-Bump in {hero}’s head grew a size.
+      Soon it was so large that there was no room left for thinking.
+      + That was a lot of creature to make out of one small noise.
+  - length: long
+    scene: { place: 2, pose: walk, mood: determined, companion: worried }
+    simple: |
+      “Let’s sneak off,” said {hero}.
+      They crept past {place2}, oh so slowly.
+      + No one made a peep.
+      Clat-ter-bump, it crept slowly too.
+    rich: |
+      “Let’s sneak away while it isn’t looking,” said {hero} in a whisper.
+      They crept past {place2} as slowly as cold honey off a spoon.
+      + {companion} held {companion.their} breath until {companion.their} eyes began to cross.
+      Clat, went the thing behind them, and then ter, and at last, bump.
+      It was sneaking too, and it was every bit as good at it.
+      + {hero} thought that was odd, and tucked the thought away for later.
+  - length: long
+    scene: { place: 2, pose: hold, mood: surprised, companion: worried, prop: hat }
+    simple: |
+      {hero} hid {companion} under a big hat.
+      “I am just a lamp,” said {companion}, sliding off.
+      + It was a very good hat.
+      But the noise went after the lamp.
+    rich: |
+      Next {hero} found a big floppy hat and pulled it down over {companion}.
+      [team] {partners} added {a cover} for a cape, and the costume was done.
+      [friend] {friend} added {a cover} for a cape, and the costume was done.
+      [else] With {a cover} for a cape, the costume was done.
+      “There is no {companion.kind} here,” called {companion}, “only a lamp, out for a stroll.”
+      + Two {crowd} said good day to the lamp as it went by.
+      But clatter-bump, clatter-bump, the noise went strolling right along with it.
+      + Whatever it was, it seemed to be just as fond of lamps.
+  - length: short
+    scene: { place: 3, pose: think, mood: worried, companion: worried }
+    simple: |
+      [brave] “Shoo!” roared {hero}, but still it came.
+      [funny] “No one’s home!” called {hero}, but still it came.
+      [else] {hero} and {companion} sped off, but it sped up.
+      + @echo
+      [interest] Then {companion} stopped to hear about {interest}.
+      [else] Then {companion} stopped to rest.
+      [team] “The noise stopped too!” said {partners}.
+      [friend] “The noise stopped too!” said {friend}.
+      [else] And the noise stopped too!
+    rich: |
+      [brave] “Shoo!” roared {hero} as they raced to {place3}, but the noise raced too.
+      [funny] “Nobody’s home!” called {hero} as they raced to {place3}, but the noise raced too.
+      [else] {hero} and {companion} raced to {place3}, but the noise raced right after them.
+      @echo
+      [interest] To cheer them both up, {hero} began to talk about {interest}.
+      [else] To cheer them both up, {hero} began to tell a riddle.
+      {companion} did not want to miss a word, so {companion.they} held quite still.
+      [team] “Listen,” whispered {partners}, “the Clatter-Bump has stopped too!”
+      [friend] “Listen,” whispered {friend}, “the Clatter-Bump has stopped too!”
+      [else] And for the first time since lunch, the Clatter-Bump held still too.
+      + It was so quiet that they could hear each other blink.
+  - length: medium
+    scene: { place: 3, pose: think, mood: determined, companion: worried }
+    simple: |
+      “Hop once,” said {hero}, and it went bump.
+      “Hop twice,” {they} said, and it went bump-bump.
+      + Now that was a clue!
+      It did just what {companion} did.
+    rich: |
+      “Hmm,” said {hero}, “would you please give one small hop for me?”
+      {companion} hopped once, and somewhere behind them, something went bump.
+      {companion.they} hopped twice and did a twirl, and it went bump-bump-clatter.
+      + “Oh no,” moaned {companion}, “it has even learned my best dance.”
+      But {hero} was thinking hard, because it never, ever made the first move.
+      + What kind of creature would always wait so nicely for its turn?
+  - length: long
+    scene: { place: 3, pose: hold, mood: determined, companion: worried, prop: rope }
+    simple: |
+      {hero} saw a thin line on the ground.
+      It went all the way around a bend.
+      + {their} heart went pit-a-pat.
+      What was at the other end?
+    rich: |
+      That was when {hero} saw something long and thin lying on the ground.
+      It started near {companion}, and it ran off around a bend.
+      + Whatever had been making all that noise was waiting at the other end.
+      {hero}’s heart was doing a small clatter-bump of its own.
+      [team] {partners} came up close, so that no one would have to go first.
+      [else] But by now {they} wanted to know, a bit more than {they} wanted to hide.
+      + “Tell me when it’s over,” said {companion}, with both eyes shut.
+  - length: short
+    scene: { place: 3, pose: hold, mood: happy, companion: happy, prop: rope }
+    simple: |
+      [favorite] {hero} thought of {favorite} and said, “{refrain}.”
+      [else] {hero} took a breath and said, “{refrain}.”
+      It was just {a container} on a string.
+      It was stuck to {companion}’s own {companion.part}!
+      + “I ran away from me?” said {companion}.
+    rich: |
+      [favorite] {hero} thought of {favorite}, which made {them} feel one size braver.
+      [else] {hero} took a deep breath, which made {them} feel one size braver.
+      “{refrain},” {they} said, and {they} looked with one eye, then both.
+      There sat the great and terrible Clatter-Bump, and it was {a container}.
+      It was caught in a jump rope, and the rope was caught on {companion}’s {companion.part}.
+      + It did not have a single boot, or even a foot to put one on.
+      “Do you mean I have been running away from me?” asked {companion}.
+  - length: long
+    scene: { place: 3, pose: sit, mood: happy, companion: happy }
+    simple: |
+      {hero} tipped it up, and out rolled {a local}.
+      “That was the best ride ever,” it said.
+      + It was still a bit dizzy.
+      “Can we do the lamp part again?”
+    rich: |
+      Something squeaked inside, so {hero} tipped the {container} on its side.
+      Out rolled one very dizzy {local}, who had climbed in for a nap.
+      + It wobbled in a small circle and sat down on its own lunch.
+      “That was the best ride of my whole life,” it said.
+      “The slow bit was dull, but could we do the lamp part again?”
+      + {companion} laughed so hard that {companion.they} had to lean on {tall}.
+  - length: medium
+    scene: { place: 1, pose: cheer, mood: happy, companion: happy, prop: drum }
+    simple: |
+      {hero} gave the Clatter-Bump a tap.
+      It made a very fine drum.
+      + Clatter-bump, clatter-bump, boom!
+      Now {companion} followed it, for a change.
+    rich: |
+      {hero} worked the knot loose and gave the Clatter-Bump a friendly tap.
+      Now that they knew what it was, it made a very fine drum.
+      + It was just the same noise as before, but it sounded like a party.
+      [team] {partners} kept the beat, and off they all went to {place1}.
+      [else] Off they all went to {place1}, with the drum out in front.
+      This time it was {companion} who followed the Clatter-Bump, dancing all the way.
+      + “I still think it would look nice in boots,” {companion.they} said.
+return:
+  simple: |
+    [team] The children giggled all the way back.
+    [else] {hero} giggled all the way back.
+  rich: |
+    {companion} promised that next time, {companion.they} would look first and run later.
+    + Behind them, very softly, something went clatter-bump, and no one jumped.
+    [team] Then the children found the little door and slipped back through it.
+    [else] Then {hero} found the little door and slipped back through it.
