@@ -1,0 +1,190 @@
+ages: older
+structure: locked-room mystery
+tones: [curious, calm]
+needs: [settle, cool_down]
+topics: [mysteries, detectives, sleepwalking]
+title: "{hero} and the Case of the Locked Vault"
+refrain: Stick to the facts
+departure:
+  simple: |
+    Then a case came in, straight from {land}.
+  rich: |
+    Then a card slid into the room, with the words HELP WANTED on the front.
+    + Someone had underlined them so hard that the pen had gone through.
+    On the back was a sketch of {land}, which grew until it was the real thing.
+pages:
+  - length: short
+    scene: { place: 3, pose: think, mood: surprised, companion: sleepy, prop: key }
+    simple: |
+      {hero} met {companion} the {companion.kind}, a tired guard.
+      “The {treasure} left my locked vault last night!
+      I had the one key, in my lumpy bed.”
+      + {companion} had thought of nothing else for weeks.
+    rich: |
+      At {place3}, {hero} met a worn-out {companion.kind} named {companion}, who guarded the town vault.
+      “The {treasure} is gone, and the door is still locked,” said {companion}.
+      “I think about that thing all day long, and I took the only key to bed.
+      Not that I slept well, with such a lump in my mattress.”
+      + The vault had thick walls, no windows and one very empty shelf.
+      [funny] {companion} had already questioned the door, which was refusing to talk.
+      [brave] It could not be done, so {hero} took the case at once.
+      [else] {hero} turned to a clean page and wrote down every word.
+  - length: medium
+    scene: { place: 3, pose: hold, mood: determined, companion: worried, prop: lantern }
+    simple: |
+      {companion} blamed a gang of very thin crooks.
+      {hero} tried to slide a card past the door.
+      [team] {partners} pushed too, but it would not fit.
+      [else] Not even the card would fit.
+      + “Thinner than I feared,” said {companion}.
+    rich: |
+      {companion} had a theory, and it involved a gang of very thin crooks.
+      “They slid in under the door, one at a time, like mail.”
+      {hero} tried to push a card through the gap, and it would not go.
+      [team] {partners} tried the hinges, which were just as tight.
+      [else]
+      “So they are even thinner than I feared,” whispered {companion}.
+      + It seemed rude to ask how they had got the {treasure} out.
+      + {companion} was busy drawing a wanted poster, which showed one straight line.
+  - length: long
+    scene: { place: 1, pose: stand, mood: calm, companion: worried, prop: book }
+    simple: |
+      {hero} asked the {crowd} what they had seen.
+      “No strangers came by all night,” they said.
+      [team] {partners} wrote that down.
+      [else]
+      + They seemed very sure of it.
+    rich: |
+      The {crowd} at {place1} stayed up late and missed nothing, so {hero} went to see them.
+      “Did you spot anyone strange near the vault last night?” asked {hero}.
+      They talked it over and agreed that they had seen nobody strange at all.
+      [team] {partners} asked each of them alone and got the same answer.
+      [else]
+      “Crooks who can’t be seen,” groaned {companion}, “are the worst kind.”
+      + One {local} gave {companion} a puzzled look and a small wave.
+      + It was the sort of wave you give someone you have just seen.
+  - length: long
+    scene: { place: 2, pose: sit, mood: frustrated, companion: sleepy, prop: basket }
+    simple: |
+      {hero} set a trap with a pile of {food}.
+      [team] {partners} kept watch for an hour.
+      [else]
+      It caught one guard, who had skipped lunch.
+      + “Good trap,” said {companion}, still chewing.
+    rich: |
+      A crook who came once might come twice, so {hero} built a trap at {place2}.
+      It took {a rope}, {a cover} and a large heap of {food}.
+      [team] {partners} hid close by and gave the signal when it sprang.
+      [else]
+      Within ten minutes, something big was flopping about inside it.
+      “I was testing the bait,” said {companion}, with a full mouth.
+      + It took far longer to undo the knots than it had to tie them.
+      + Twice, in the middle of being untied, {companion} nodded off.
+  - length: short
+    scene: { place: 3, pose: think, mood: frustrated, companion: worried, prop: lantern }
+    simple: |
+      [team] {hero} sent {partners} to find a tunnel.
+      [friend] {hero} called in {their} friend {friend} to find a tunnel.
+      [else] {hero} searched the vault for a tunnel.
+      [funny] There was just floor, and lots of it.
+      [else] There was no such thing.
+      + @echo
+      “{refrain},” {they} told {themself}.
+    rich: |
+      If nobody had used the door, {hero} decided, then there had to be a tunnel.
+      [team] {partners} tapped every inch of the floor and found only more floor.
+      [friend] {they} called in {their} friend {friend}, who tapped the whole floor and found only more floor.
+      [else] {they} tapped every inch of the floor and found only more floor.
+      @echo
+      “It’s a curse, or a plot, or a cursed plot!” wailed {companion}.
+      + Each new guess was bigger than the last, and each one left less room to think.
+      “{refrain},” said {hero}, and crossed out all that was only a guess.
+  - length: medium
+    scene: { place: 3, pose: sit, mood: calm, companion: sleepy, prop: book }
+    simple: |
+      {hero} made a list of what was sure.
+      [team] {partners} read it out: one door, one key.
+      [else] It said: one door, one key, one lump.
+      “My {companion.feet} ache, too,” said {companion}.
+      + That was odd, after a night in bed.
+    rich: |
+      What was left on the page did not take long for {hero} to read.
+      There was one door, one key, and one guard who had slept badly.
+      [team] {partners} checked the lock for scratches and could not find one.
+      [friend] {friend} checked the lock for scratches and could not find one.
+      [else] The lock did not have so much as a scratch on it.
+      “Put down that my {companion.feet} ache, as if I’d been out all night,” said {companion}.
+      + It was meant as a complaint, but it was the best clue so far.
+      + A short list, it turned out, was much quieter than a long one.
+  - length: long
+    scene: { place: 1, pose: think, mood: surprised, prop: book }
+    simple: |
+      {hero} went back to the {crowd}.
+      “Did you see anyone who was not a stranger?”
+      “Just the guard, same as each night,” they said.
+      + No one had thought to ask them that.
+    rich: |
+      Something the {crowd} had said was nagging at {hero}, who went back to them alone.
+      “You saw nobody strange, but did you see anybody at all?”
+      “Just the guard, going by at two o’clock, the same as most nights,” they said.
+      “We always say hello, and all we ever get back is a snore.”
+      + They had thought this a bit rude, but had not liked to mention it.
+      + It is amazing what you can learn by asking the right question second.
+  - length: short
+    scene: { place: 3, pose: cheer, mood: happy, companion: happy, prop: blanket }
+    simple: |
+      [interest] {hero} dreamed of {interest}, so guards must dream of guarding.
+      [else] Then {hero} thought hard about that lumpy bed.
+      “You moved it in your sleep, to keep it safe!”
+      The lump in the bed was the {treasure}.
+      + {companion} had been lying on the whole case.
+    rich: |
+      [interest] After a day of thinking about {interest}, {hero} often dreamed of it all night.
+      [else] {hero} knew that a busy mind does not always stop when the lights go out.
+      So what would a guard do, fast asleep, with the only key in reach?
+      “You got up and moved it somewhere safer,” {they} said, “and then you locked the door.”
+      {companion} peeled back the mattress, and there was the lump: one {treasure}, slightly warm.
+      + For a while, the only sound was a very small {sound}.
+      “A perfect crime,” said {companion}, trying not to look proud.
+  - length: medium
+    scene: { place: 3, pose: stand, mood: calm, companion: happy, prop: key }
+    simple: |
+      {companion} asked to be locked up at once.
+      {hero} ruled that a night off would do.
+      [team] {partners} hung the key on a far hook.
+      [else] The key went on a hook, far from the bed.
+      + The vault could guard itself.
+    rich: |
+      {companion} made the arrest in person and asked for a long, harsh sentence.
+      {hero} thought it over and handed down eight hours of rest, to be served each night.
+      “But who will worry about the vault?” asked {companion}.
+      [team] “Nobody,” said {partners}, hanging the key on a hook far from the bed.
+      [else] “Nobody, which is why it has a lock,” said {hero}.
+      + This was such a new idea that {companion} had to hear it twice.
+      + The {treasure} went back on its shelf, where it did nothing, safely.
+  - length: long
+    scene: { place: 2, pose: sit, mood: calm, companion: sleepy, prop: letter }
+    simple: |
+      {hero} wrote up the case in one line.
+      [team] {partners} signed it too.
+      [else]
+      It said, “No crooks, just one tired guard.”
+      + {companion} was asleep by the third word.
+    rich: |
+      Every case needs a report, so {hero} wrote one in the quiet at {place2}.
+      It listed the crooks as none and the damage as one dented mattress.
+      [team] {partners} signed at the bottom and blew on the ink.
+      [else]
+      {companion} wanted to add a part about the thin gang, just in case.
+      But halfway through the first line, the guard was sound asleep and going nowhere.
+      + The {crowd} came by with {a cover} and tucked in the edges.
+      + Nothing at all happened next, and it went on happening for hours.
+return:
+  simple: |
+    [favorite] With the case closed, {hero} went back, thinking of {favorite}.
+    [else] The case was closed, and it was time to go back.
+  rich: |
+    [favorite] With the case closed, {hero} had room in {their} head for {favorite} once more.
+    [else] With the case closed, {hero} found that {their} head felt oddly roomy.
+    + There was no fee, but there rarely is for the best cases.
+    Then {land} shrank to a sketch on a card, and the real world was back.
