@@ -1,0 +1,82 @@
+import { darkenColor, mixColors } from '../../shared/color';
+import { pickCyclic, repeatAlongSpan, repeatShape, scatterShapes, traceSpan, type Area, type Span } from '../../shared/layout';
+import { drawCircle, drawEllipse, drawHalo, drawPath, drawRoundedPath, drawShadow, drawStroke, traceCircle, traceStar, type Paint } from '../../shared/shapes';
+import { applyBlendMode, makeEmissive, placeAt, type Svg } from '../../shared/svg';
+import { ACCENT_COLORS, GOLD, LAMPLIGHT, NAVY, WHITE } from './palette';
+
+/** The overlay pass restores warm color to moonlit surfaces; the normal pass adds haze. */
+export const drawGlow = (x: number, y: number, radius: number, color = LAMPLIGHT): Svg => ({
+  day: drawHalo(x, y, radius * 0.6, radius * 0.6, color, 0.2),
+  night: [applyBlendMode('overlay', drawHalo(x, y, radius, radius, color, 0.9)), drawHalo(x, y, radius * 0.7, radius * 0.7, color, 0.4)],
+});
+
+/** Brightens the floor where the app draws the characters. */
+export const drawLightPool = (color = '#FFD98A'): Svg => ({
+  day: drawHalo(500, 830, 460, 110, '#FFF6C8', 0.3),
+  night: [applyBlendMode('overlay', drawHalo(500, 830, 560, 190, color, 0.8)), drawHalo(500, 840, 400, 110, color, 0.2)],
+});
+
+export const drawLitPane = (pathData: string, dayPaint: Paint = ['#7DB9E8', '#C9ECF7']): Svg => ({
+  day: drawPath(pathData, dayPaint),
+  night: drawPath(pathData, ['#FFF0B3', '#FFB650']),
+});
+
+export const drawLantern = (color = NAVY): Svg => [
+  drawGlow(0, 30, 130),
+  drawStroke(traceCircle(0, 0, 6), color, 3),
+  drawLitPane('M-17 16H17L13 52H-13Z', ['#FFF6D6', '#FFD985']),
+  makeEmissive(drawEllipse(0, 37, 5, 9, '#FFFDF0')),
+  drawRoundedPath('M-19 16L0 6L19 16ZM-13 53H13', color, 3),
+];
+
+export const drawHangingLantern = (x: number, y: number, length: number): Svg => [
+  drawStroke(`M${x} ${y}v${length}`, NAVY, 2.5),
+  placeAt(x, y + length, 0.9, drawLantern()),
+];
+
+export const drawLampPost = (color = NAVY): Svg => [
+  drawShadow(0, 0, 44),
+  drawRoundedPath('M-13 0L-8 -36L-3 -44V-220H3V-44L8 -36L13 0ZM-12 -196H12', color, 3),
+  placeAt(0, -286, 1.2, drawLantern(color)),
+];
+
+export const drawStringLights = (span: Span, count: number): Svg => [
+  drawStroke(traceSpan(span), NAVY, 2, 0.55),
+  repeatAlongSpan(span, count, (index) => ({
+    day: drawEllipse(0, 8, 6, 8, pickCyclic(ACCENT_COLORS, index)),
+    night: [drawHalo(0, 8, 32, 32, LAMPLIGHT, 0.55), drawEllipse(0, 8, 6, 8, '#FFF1BE')],
+  })),
+];
+
+export const drawFireflies = (seed: number, area: Area = [30, 480, 940, 330]): Svg => ({
+  night: scatterShapes(seed, 16, area, () => [drawHalo(0, 0, 22, 22, '#FFE680', 0.55), drawCircle(0, 0, 3.4, '#FFFBD6')]),
+});
+
+export const drawBeam = (length: number, width: number, color: string, opacity: number): Svg =>
+  makeEmissive(drawPath(`M-14 0H14L${width / 2} ${length}H${-width / 2}Z`, [color, `${color}/0.6`, `${color}/0`], opacity));
+
+export function drawSunbeams(x: number, y: number, degrees: number): Svg {
+  const drawFan = (color: string, opacity: number) =>
+    repeatShape(4, (index) => placeAt(x, y, 1, drawBeam(950, 90 + (index % 2) * 70, color, opacity), degrees + index * 13));
+  return { day: drawFan('#FFFBDD', 0.3), night: drawFan('#C9CFFF', 0.13) };
+}
+
+export const drawSparkle = (color = '#FFF3C9'): Svg => makeEmissive(drawPath('M0 -13Q2 -2 13 0Q2 2 0 13Q-2 2 -13 0Q-2 -2 0 -13Z', color));
+
+export const drawStar = (color = GOLD): Svg => drawRoundedPath(traceStar(5, 20, 10), color, 3);
+
+export function drawCrystals(color: string): Svg {
+  const prism = [
+    drawPath('M-16 0L-25 -112L0 -150L25 -112L16 0Z', [mixColors(color, WHITE, 0.35), darkenColor(color, 0.2)]),
+    drawPath('M-16 0L-25 -112L0 -150L-7 -108L-4 0Z', WHITE, 0.38),
+    drawPath('M16 0L25 -112L0 -150L11 -108L7 0Z', NAVY, 0.18),
+  ];
+  return [
+    drawGlow(0, -70, 190, color),
+    makeEmissive([
+      placeAt(-14, 0, 0.72, prism, -27), placeAt(14, 0, 0.8, prism, 22), prism,
+      placeAt(-24, 4, 0.42, prism, -52), placeAt(22, 5, 0.45, prism, 50),
+    ]),
+    placeAt(-12, -128, 1, drawSparkle(WHITE)),
+  ];
+}

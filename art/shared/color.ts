@@ -1,0 +1,32 @@
+type Channels = [red: number, green: number, blue: number];
+
+function parseColor(color: string): Channels {
+  if (!/^#[0-9a-f]{6}$/i.test(color)) {
+    throw new Error(`color must have the form #RRGGBB, got "${color}"`);
+  }
+  const value = parseInt(color.slice(1), 16);
+  return [value >> 16, (value >> 8) & 255, value & 255];
+}
+
+function formatColor(channels: Channels): string {
+  const bytes = channels.map((channel) => Math.round(Math.min(255, Math.max(0, channel))));
+  return `#${Buffer.from(bytes).toString('hex')}`;
+}
+
+export function mixColors(from: string, to: string, ratio: number): string {
+  const [red, green, blue] = parseColor(from);
+  const [toRed, toGreen, toBlue] = parseColor(to);
+  return formatColor([red + (toRed - red) * ratio, green + (toGreen - green) * ratio, blue + (toBlue - blue) * ratio]);
+}
+
+/** Highlights shift toward warm cream, because pure white looks chalky. */
+export const lightenColor = (color: string, ratio = 0.25) => mixColors(color, '#FFF8D6', ratio);
+
+/** Shadows shift toward indigo, because pure black looks muddy. */
+export const darkenColor = (color: string, ratio = 0.2) => mixColors(color, '#26215F', ratio);
+
+/** Converts a daylight color to moonlight: greens turn teal, reds plum and whites lavender. */
+export function convertToNight(color: string): string {
+  const [red, green, blue] = parseColor(color);
+  return formatColor([0.7 * red - 0.2 * green + 10, 0.62 * green - 0.08 * red + 8, 0.58 * blue + 0.07 * green + 46]);
+}
