@@ -1,0 +1,128 @@
+label: Bedtime
+need: settle
+night: true
+keywords: [
+  bedtime, bed time, bed, go to bed, going to bed, stay in bed, out of bed, own bed, big kid bed,
+  sleep, go to sleep, fall asleep, can't sleep, won't sleep, sleep alone, sleep through the night,
+  sleepy, tired, overtired, pajamas, pjs, jammies, good night, goodnight, night night, nighttime,
+  tonight, lights out, tuck in, wind down, lullaby, bedtime routine, evening routine, wide awake,
+  stay up late, wakes up at night, one more story, sweet dreams, insomnia,
+  ]
+
+openings:
+  - ages: any
+    scene: { room: bedroom, pose: sit, mood: calm, prop: blanket }
+    simple: |
+      It was bedtime, but {hero} {was} wide awake.
+      + Even {their} toes were not tired.
+      {they} lay still and listened to the night.
+    rich: |
+      It was bedtime, and everyone seemed to know it except {hero}.
+      [young] The toys were asleep in their box, and the socks were asleep on the floor.
+      [else] {they} had tried both sides of the pillow, and neither one worked.
+      + How could anyone sleep with so much of the day still buzzing inside?
+      {they} lay very still and listened to the small sounds of the night.
+  - ages: any
+    scene: { room: bedroom, pose: sit, mood: frustrated, prop: book }
+    simple: |
+      “Just five more minutes,” begged {hero}.
+      + But the clock said it was time for bed.
+      Click went the lamp, and the room grew still.
+    rich: |
+      “Five more minutes,” said {hero}, who had already had fifteen.
+      [young] There had been one more story, one more drink, and one more hug.
+      [else] The best ideas always seemed to show up right at bedtime.
+      + It did not seem fair that a good day had to end at all.
+      But the lamp clicked off, and moonlight spread across the floor.
+  - ages: any
+    scene: { room: bedroom, pose: think, mood: calm, prop: star }
+    simple: |
+      {hero} had pajamas on, but sleep would not come.
+      + Where could it be hiding?
+      {they} looked out at one small star.
+    rich: |
+      {hero} had been in bed for ages, and sleep still had not come.
+      [young] It was not under the pillow, and it was not inside {their} pajamas.
+      [else] {they} had counted back from a hundred and only gotten better at counting.
+      + Across the street, the windows were going dark one by one.
+      Through a gap in the curtains, {they} watched a single star.
+  - ages: any
+    scene: { room: bedroom, pose: sit, mood: sleepy, prop: blanket }
+    simple: |
+      {hero} wiggled and turned in bed.
+      + The covers were too hot, then too cold.
+      At last {they} sat up in the quiet.
+    rich: |
+      {hero} rolled left, rolled right, and wound the covers into a knot.
+      {they} wanted to sleep, but the day kept playing over in {their} {head/heads}.
+      + Somewhere down the hall, a clock was ticking much too proudly.
+      At last {they} sat up in bed and let the room go quiet.
+
+echoes:
+  - ages: any
+    simple: |
+      It was as hard as falling asleep.
+    rich: |
+      It was like trying to fall asleep, when trying only made it harder.
+  - ages: any
+    simple: |
+      {hero} thought of {their} warm {bed/beds}.
+    rich: |
+      For the first time all night, {hero} thought that bed sounded rather nice.
+  - ages: any
+    simple: |
+      It was late, and {hero} hid a yawn.
+    rich: |
+      It was long past bedtime now, and {hero} had to swallow a yawn.
+  - ages: any
+    simple: |
+      {hero} felt all mixed up, like messy covers.
+    rich: |
+      {hero} felt as twisted up as the covers on a wide-awake night.
+
+endings:
+  - ages: any
+    scene: { room: bedroom, pose: sleep, mood: sleepy, prop: blanket }
+    simple: |
+      “{refrain},” whispered {hero}, snug in bed.
+      + The moon peeked in to say good night.
+      One breath, two breaths, and {they} {were} asleep.
+    rich: |
+      The covers were still warm, as if they had been saving {hero} a place.
+      “{refrain},” {they} whispered, and the words came out soft and slow.
+      + The moon slid a little way along the windowsill.
+      Somewhere between one breath and the next, {they} fell asleep.
+  - ages: any
+    scene: { room: bedroom, pose: sleep, mood: calm, prop: star }
+    simple: |
+      {hero} curled up in bed and yawned, “{refrain}.”
+      + The stars could stay up, just this once.
+      Soon {they} {were} fast asleep.
+    rich: |
+      {hero} sank into bed, tired all the way through at last.
+      {they} meant to go over the whole adventure, right from the start.
+      + There was so much of it that {they} wanted to keep.
+      {they} got as far as “{refrain},” and then {they} {were} asleep.
+  - ages: any
+    scene: { room: bedroom, pose: sleep, mood: sleepy }
+    simple: |
+      “{refrain},” {hero} told the pillow.
+      + It had never felt so soft.
+      Then {their} eyes closed, and the dreams came in.
+    rich: |
+      {hero} pulled the blanket up and told the pillow, “{refrain}.”
+      [young] Then {they} said good night to {their} toes, {their} knees, and {their} {nose/noses}.
+      [else] One by one, {their} thoughts went out like the lights along a street.
+      + Nothing needed doing now, and nothing needed finding.
+      When a grown-up looked in at the door, {they} {were} sound asleep.
+  - ages: any
+    scene: { room: bedroom, pose: sleep, mood: calm, prop: blanket }
+    simple: |
+      {hero} tucked in tight and hummed, “{refrain}.”
+      + The hum got smaller and smaller.
+      Hush, now, for {they} {were} asleep in bed.
+    rich: |
+      Bed had never felt so wide and soft to {hero} before.
+      {they} hummed “{refrain}” until it was hardly a sound at all.
+      + Outside, the wind turned the leaves over gently, one at a time.
+      Then {their} eyes closed, and {they} slept the whole night through.

@@ -1,0 +1,125 @@
+label: Just for fun
+need: celebrate
+keywords: [
+  just for fun, for fun, fun, adventure, anything, anything goes, surprise me, surprise us,
+  silly story, funny story, happy story, any story, everyday, ordinary day, normal day, good day,
+  great day, rainy day, lazy day, day off, weekend, saturday, sunday, bored, boring,
+  nothing to do, playtime, free play, free time, pretend, make believe, imagination, quest,
+  treasure hunt, just because, no reason,
+  ]
+
+openings:
+  - ages: any
+    scene: { room: living_room, pose: think, mood: calm }
+    simple: |
+      {hero} had nothing at all to do.
+      + The day was as plain as toast.
+      “I wish something would happen,” {they} said.
+    rich: |
+      It was the kind of day when nothing happens, and then it happens again.
+      [young] {hero} had played every game twice, and one of them upside down.
+      [else] {hero} had been bored for so long that it felt like a hobby.
+      + Even the clock seemed to be thinking about giving up.
+      “I wish something would happen,” {they} said to the quiet room.
+  - ages: any
+    scene: { room: living_room, pose: sit, mood: calm, prop: umbrella }
+    simple: |
+      Rain tapped the glass, and {hero} wanted some fun.
+      + Drip, drop, drip went the long gray day.
+      {they} watched one drop slide down.
+    rich: |
+      It had rained all day, and {hero} badly wanted something to do.
+      {they} picked two drops on the window and made them race.
+      + The fat one took an early lead, but the thin one knew a shortcut.
+      Just before the finish, both drops stopped, and so did the rain.
+  - ages: any
+    scene: { room: living_room, pose: hold, mood: happy, prop: crayons }
+    simple: |
+      {hero} drew a map of a made-up place.
+      + It had hills and loops and one big X.
+      {they} looked and looked, and wished to go.
+    rich: |
+      {hero} had spent all afternoon drawing a map of nowhere at all.
+      It had a twisting path, a few smudges, and one large X.
+      + The only trouble with a made-up place was that nobody could visit.
+      {they} set it down and looked at it, wishing for a real adventure.
+  - ages: any
+    scene: { room: living_room, pose: sit, mood: happy, prop: box }
+    simple: |
+      {hero} found a big, empty box.
+      + It could be a boat, or a cave, or a den.
+      {they} sat and waited for a good idea.
+    rich: |
+      {hero} had a free hour, an empty box, and no plan at all.
+      [young] It could be a boat or a cave, but it had been those yesterday.
+      [else] {they} wanted to make something that nobody had ever thought of.
+      + Good ideas were shy, and they never came when they were called.
+      So {they} sat beside the box and waited without a sound.
+
+echoes:
+  - ages: any
+    simple: |
+      This was not a dull day now!
+    rich: |
+      {hero} had wanted something to do, and this was certainly something.
+  - ages: any
+    simple: |
+      {hero} had not planned on this part.
+    rich: |
+      When {hero} wished for some fun, {they} had not pictured this part.
+  - ages: any
+    simple: |
+      Still, {hero} did not want to quit.
+    rich: |
+      Still, {hero} would not have traded this for a plain old day.
+  - ages: any
+    simple: |
+      No game had ever been this tricky.
+    rich: |
+      None of the games {hero} knew had ever been as tricky as this.
+
+endings:
+  - ages: any
+    scene: { room: living_room, pose: hold, mood: happy, prop: crayons }
+    simple: |
+      {hero} drew it all on one big page.
+      + It took every color in the box.
+      On top, in blue, went the words “{refrain}.”
+    rich: |
+      {hero} found the biggest sheet of paper in the whole place.
+      {they} drew everything, even the part where it all went wrong.
+      + That turned out to be the best part of the picture.
+      Then, across the top in big blue letters, {they} wrote “{refrain}.”
+  - ages: any
+    scene: { room: living_room, pose: cheer, mood: happy, prop: blanket }
+    simple: |
+      {hero} built a fort with a secret password.
+      + It had a blanket roof and pillow walls.
+      “{refrain},” {they} said, and in {they} went.
+    rich: |
+      The room looked the same, but now {hero} saw what it could be.
+      Two chairs and a blanket soon became a very fine hideout.
+      + All it needed was a password that no one else would guess.
+      “{refrain},” {they} said at the door, and in {they} went.
+  - ages: any
+    scene: { room: kitchen, pose: sit, mood: happy, prop: apple }
+    simple: |
+      “What did you do today?” a grown-up asked {hero}.
+      + Oh, where to start?
+      “{refrain},” {they} said, and told the whole tale.
+    rich: |
+      A grown-up came in with apple slices and asked if anything had happened.
+      “{refrain},” said {hero}, trying hard not to laugh.
+      + The grown-up said that sounded like the end of a long story.
+      So {they} pulled out a chair and told it from the very start.
+  - ages: any
+    scene: { room: playground, pose: cheer, mood: happy }
+    simple: |
+      Now {hero} had a brand-new game.
+      + There was still time to play it, too.
+      “{refrain},” {they} called, and the game began.
+    rich: |
+      There was still some day left, and {hero} knew just how to spend it.
+      {they} made up a new game, with three rules and room for everyone.
+      + The third rule was that the first two could always be changed.
+      “{refrain},” {they} called out, and the first round began.

@@ -1,0 +1,124 @@
+label: Going outside
+need: switch
+keywords: [
+  going outside, go outside, outside, outside time, outdoor time, outdoor play, outside play,
+  play outside, playing outside, heading out, recess, playground, park, going to the park, yard,
+  backyard, fresh air, go for a walk, nature walk, coat, coats on, put on coat, jacket, zipper,
+  boots, rain boots, mittens, gloves, snowsuit, snow pants, winter gear, rain gear, sunscreen,
+  sun hat, bundle up, won't go outside,
+  ]
+
+openings:
+  - ages: any
+    scene: { room: classroom, pose: hold, mood: frustrated, prop: hat }
+    simple: |
+      It was time to go out, but the zipper was stuck.
+      + It would not go up, and it would not go down.
+      {hero} let go and sat still.
+    rich: |
+      It was time to go outside, and a zipper had other plans.
+      {hero} tugged it up and tugged it down, but it would not budge.
+      + All that fresh air was out there, being used by other people.
+      {they} let go, sat down by the coat hooks, and took a breath.
+  - ages: any
+    scene: { room: living_room, pose: think, mood: worried }
+    simple: |
+      “Time to go outside,” a grown-up said.
+      + But inside was so snug and warm.
+      {hero} peeked out at the wind.
+    rich: |
+      “Time for some fresh air,” said a grown-up, reaching for the door.
+      {hero} thought the air inside was still perfectly good.
+      + Outside might be too cold, too hot, too bright, or too wet.
+      {they} looked through the glass at one leaf, trembling on its branch.
+  - ages: any
+    scene: { room: classroom, pose: sit, mood: frustrated, prop: hat }
+    simple: |
+      {hero} wanted to be outside right now.
+      + But first came shoes and coats and hats.
+      {they} sat and stared at one lost sock.
+    rich: |
+      {hero} wanted to be outside now, without all the getting ready.
+      [young] But first there were shoes, and sleeves, and a hat with a mind of its own.
+      [else] But first there were shoes to dig out and a jacket to track down.
+      + Dogs never had to go through any of this.
+      {they} sat by the door with one shoe on and listened to the wind.
+  - ages: any
+    scene: { room: living_room, pose: stand, mood: calm, prop: umbrella }
+    simple: |
+      {hero} stopped by the door to the yard.
+      + What was there to do out there?
+      The sky was big and very still.
+    rich: |
+      It was outdoor time, and {hero} had gotten as far as the door.
+      {they} could not think of a single thing to do out there.
+      + It would only be the same old ground under the same old sky.
+      A thin breeze slid under the door and then went still.
+
+echoes:
+  - ages: any
+    simple: |
+      It was stuck, like a bad zipper.
+    rich: |
+      The whole plan had jammed, just like a zipper halfway up a coat.
+  - ages: any
+    simple: |
+      {hero} needed some fresh air to think.
+    rich: |
+      {hero} took a big gulp of air and thought of the wide sky over the yard.
+  - ages: any
+    simple: |
+      Shoes and coats were easy next to this.
+    rich: |
+      Getting ready to go outside had been nothing at all next to this.
+  - ages: any
+    simple: |
+      The first step was hard, like going out.
+    rich: |
+      Starting was the hard part, the same as getting out the door.
+
+endings:
+  - ages: any
+    scene: { room: playground, pose: cheer, mood: happy, prop: ball }
+    simple: |
+      “{refrain},” said {hero}, and zip went the zipper.
+      + The door swung wide.
+      Out {they} went, into the big, fresh day.
+    rich: |
+      “{refrain},” said {hero}, and this time the zipper slid right up.
+      The shoes went on as if they had never been any trouble.
+      + The door swung open on a smell of grass and weather.
+      Out {they} went, under more sky than {they} could ever use.
+  - ages: any
+    scene: { room: playground, pose: walk, mood: happy, prop: kite }
+    simple: |
+      {hero} got all set, from hat to shoes.
+      + The wind was waiting to play.
+      “{refrain},” {they} called, and raced it outside.
+    rich: |
+      {hero} got ready from the top down and did not miss a thing.
+      The wind was rattling the door like a friend who could not wait.
+      + It had already been through all the leaves once without {them}.
+      “{refrain},” {they} called, and went out to meet it.
+  - ages: any
+    scene: { room: playground, pose: think, mood: happy, prop: flower }
+    simple: |
+      {hero} opened the door and said, “{refrain}.”
+      + There were bugs and sticks and clouds to find.
+      {they} went out and found them all.
+    rich: |
+      With a quick “{refrain},” {hero} pushed the door wide open.
+      Outside looked different now, like a place where anything might turn up.
+      + A trail of tiny prints led off along the fence.
+      {they} headed out into the open air and started to explore.
+  - ages: any
+    scene: { room: playground, pose: cheer, mood: happy, prop: hat }
+    simple: |
+      On went the shoes, and on went the coat.
+      + That did not take long at all!
+      “{refrain},” sang {hero}, out under the sky.
+    rich: |
+      One sleeve, two sleeves, and {hero} {was} ready before the grown-ups were.
+      {they} waited at the door, humming “{refrain}” and tapping the frame.
+      + It was a new feeling, being the {one/ones} to say hurry up.
+      Then the latch clicked, and {they} burst out into the daylight.

@@ -1,0 +1,125 @@
+label: Group time
+need: together
+keywords: [
+  group time, circle time, circle, carpet time, rug time, mat time, on the carpet, on the rug,
+  morning meeting, morning circle, class meeting, gathering time, story time, storytime,
+  read aloud, large group, small group, whole group, group activity, assembly, show and tell,
+  sit still, sitting still, listening, listening ears, not listening, pay attention,
+  paying attention, raise your hand, raising hands, calling out, blurting, interrupting,
+  fidgeting, wiggly, join in, joining in, teamwork, working together,
+  ]
+
+openings:
+  - ages: any
+    scene: { room: classroom, pose: sit, mood: calm, prop: book }
+    simple: |
+      It was group time, and {hero} had the wiggles.
+      + It was so hard to sit and listen!
+      Then the whole room went hush.
+    rich: |
+      It was group time, and {hero} {was} trying hard to listen.
+      [young] But the rug had a loose thread, and the window had a bird in it.
+      [else] But {their} thoughts kept slipping out the window and down the street.
+      + Sitting still took a lot more work than it seemed to.
+      Then a page turned, and the whole room went quiet at once.
+  - ages: any
+    scene: { room: classroom, pose: wave, mood: frustrated }
+    simple: |
+      {hero} had so much to say at group time.
+      + The words fizzed and fizzed inside.
+      But it was time to wait and be still.
+    rich: |
+      {hero} had something to tell the group, and it could hardly wait.
+      The words were fizzing inside like a bottle that had been shaken.
+      + But only one voice could go at a time, and this was not {their} turn.
+      {they} pressed {their} lips together and waited in the hush.
+  - ages: any
+    scene: { room: classroom, pose: think, mood: worried }
+    simple: |
+      “Come join the circle,” said the teacher.
+      + The circle looked so big today.
+      {hero} stopped at the edge of the rug.
+    rich: |
+      “Come and join the circle,” said the teacher, patting an empty spot.
+      {hero} wanted to, but a circle has so many eyes in it.
+      + What if {their} turn came and there was nothing to say?
+      {they} stopped at the edge of the rug and stayed there a moment.
+  - ages: any
+    scene: { room: classroom, pose: sit, mood: surprised, prop: drum }
+    simple: |
+      At group time, {hero} could not hear a thing.
+      + All the voices talked at once.
+      Then one small chime rang, and all was still.
+    rich: |
+      Group time had begun, and every voice in the room was going at once.
+      {hero} wanted to hear what was planned, but it was lost in the noise.
+      + It sounded like a tree full of birds who all had big news.
+      Then the teacher tapped a chime, and the note hung in the air.
+
+echoes:
+  - ages: any
+    simple: |
+      It was time to stop and listen.
+    rich: |
+      {hero} went quiet and listened, the way people try to at group time.
+  - ages: any
+    simple: |
+      {hero} thought of the circle on the rug.
+    rich: |
+      {hero} thought of the circle, where one idea could lead to another.
+  - ages: any
+    simple: |
+      This was as hard as waiting to talk.
+    rich: |
+      This was as hard as holding on to a thought until your turn came.
+  - ages: any
+    simple: |
+      Ideas wiggled, just like legs on a rug.
+    rich: |
+      {hero}’s thoughts would not sit still, any more than they did at group time.
+
+endings:
+  - ages: any
+    scene: { room: classroom, pose: sit, mood: happy, prop: book }
+    simple: |
+      {hero} found a spot in the circle.
+      + There was just enough room.
+      “{refrain},” {they} whispered, and listened to it all.
+    rich: |
+      The circle shuffled a little, and there was room for {hero}.
+      “{refrain},” {they} whispered, and let {their} hands go still.
+      + It was surprising how much there was to hear.
+      The teacher opened the book, and {they} leaned in for the first word.
+  - ages: any
+    scene: { room: classroom, pose: wave, mood: happy }
+    simple: |
+      {hero} raised a hand and waited.
+      + At last it was {their} turn!
+      “{refrain},” {they} said, and the group said it back.
+    rich: |
+      Back in the circle, {hero} listened until the last speaker was done.
+      Then the teacher nodded and asked if {they} had something to share.
+      + It was hard to know where to start, so {they} chose the best bit.
+      “{refrain},” {they} said, and the whole group said it back.
+  - ages: any
+    scene: { room: classroom, pose: sit, mood: happy, prop: drum }
+    simple: |
+      {hero} started a clap that went, “{refrain}.”
+      + It spread all the way around the rug.
+      And {they} sat and clapped with the whole group.
+    rich: |
+      {hero} sat down with the group and tapped out a quiet beat.
+      It went with the words “{refrain},” and it was very catching.
+      + Even the teacher had it before long, and was only a little off.
+      Around the circle it went, with {them} keeping time in the middle of it all.
+  - ages: any
+    scene: { room: classroom, pose: sit, mood: calm }
+    simple: |
+      “{refrain},” thought {hero}, and scooted in close.
+      + Now the circle had no gaps.
+      Group time began, and {they} joined right in.
+    rich: |
+      “{refrain},” thought {hero}, and {they} moved in close with the rest.
+      With {them} in it, the circle was finally round.
+      + One voice spoke, then the next, like a ball being passed along.
+      When the first question came, {they} {were} ready, and {they} joined in.

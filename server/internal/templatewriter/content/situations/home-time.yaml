@@ -1,0 +1,125 @@
+label: Home time
+need: switch
+keywords: [
+  home time, hometime, going home, go home, time to go home, heading home, ride home, bus home,
+  pick-up, pickup, pick up time, pickup time, picked up, late pickup, last one picked up,
+  waiting for pickup, waiting for parents, waiting for mom, waiting for dad, end of day,
+  end of the day, end of school, dismissal, closing circle, goodbye circle, goodbye song,
+  closing time, last bell, after school, aftercare, pack up, packing up, pack backpack,
+  leaving daycare, leaving school, see you tomorrow,
+  ]
+
+openings:
+  - ages: any
+    scene: { room: classroom, pose: sit, mood: worried, prop: backpack }
+    simple: |
+      It was almost time to go home.
+      + Who would come through the door next?
+      {hero} sat and watched it.
+    rich: |
+      It was nearly home time, which is the slowest time there is.
+      {hero} looked up whenever the door made the smallest sound.
+      + So far it had been the wind twice and a mop once.
+      {they} rested {their} {chin/chins} on {their} hands and went on watching it.
+  - ages: any
+    scene: { room: classroom, pose: think, mood: sad, prop: backpack }
+    simple: |
+      The day was done, but {hero} {was} not.
+      + {they} wanted to go home and to stay here too.
+      The coats hung still on their hooks.
+    rich: |
+      The day was nearly over, and {hero} felt pulled two ways.
+      {they} wanted to go home, and {they} also wanted to stay.
+      + Nobody had worked out yet how to do both at once.
+      Along the wall, the coats hung quietly and waited on their hooks.
+  - ages: any
+    scene: { room: classroom, pose: hold, mood: sleepy, prop: backpack }
+    simple: |
+      {hero} had to pack up for home.
+      + But it had been such a long, long day.
+      {they} sat down with {their} {bag/bags} wide open.
+    rich: |
+      It was time to pack for home, and {hero} had run out of steam.
+      [young] There was a wet painting to carry and a mitten to find.
+      [else] There were papers to gather and a water bottle to hunt down.
+      + Everything had fit that morning, but it seemed to have grown.
+      {they} sat beside {their} open {bag/bags} while the room grew quiet.
+  - ages: any
+    scene: { room: classroom, pose: think, mood: calm }
+    simple: |
+      “Is it home time yet?” asked {hero}.
+      + “Soon,” said the teacher, but soon was so slow.
+      The sun made long shapes on the floor.
+    rich: |
+      “How long until home time?” asked {hero}, for the fourth time.
+      The teacher said soon, but soon could mean almost anything.
+      + {they} had saved up a whole day of things to tell.
+      The late sun stretched across the floor and lay there, not moving.
+
+echoes:
+  - ages: any
+    simple: |
+      Home felt a long way off.
+    rich: |
+      Home had felt far away all afternoon, and now it felt farther still.
+  - ages: any
+    simple: |
+      It was slow, like waiting to go home.
+    rich: |
+      The minutes dragged for {hero}, just as they did before home time.
+  - ages: any
+    simple: |
+      {hero} wanted a good end to tell at home.
+    rich: |
+      {hero} wanted this story to have a good ending to tell at home.
+  - ages: any
+    simple: |
+      {hero} thought of a warm hello at the door.
+    rich: |
+      {hero} thought of the hello that was waiting at the end of the day.
+
+endings:
+  - ages: any
+    scene: { room: classroom, pose: wave, mood: happy, prop: backpack }
+    simple: |
+      The door swung wide, and it was home time!
+      + There was a face {they} knew so well.
+      “{refrain},” called {hero}, and off {they} went.
+    rich: |
+      Just then the door opened, and it really was time to go home.
+      {hero} had so much to tell that it all got stuck.
+      + It would take the whole way back, and maybe dinner too.
+      “{refrain},” {they} began, and {they} talked all the way out the door.
+  - ages: any
+    scene: { room: classroom, pose: hold, mood: happy, prop: backpack }
+    simple: |
+      “{refrain},” said {hero}, and packed up each thing.
+      + Zip went the bag, all set to go.
+      Then {they} waved and headed home.
+    rich: |
+      “{refrain},” said {hero}, and packed up one thing after another.
+      It all fit, with a little room left over for the adventure.
+      + That would not show, but {they} would know it was in there.
+      {they} zipped up, waved to the teacher, and headed for home.
+  - ages: any
+    scene: { room: playground, pose: walk, mood: happy, prop: backpack }
+    simple: |
+      {hero} said bye to the room and bye to the day.
+      + It would all be here next time.
+      “{refrain},” {they} sang, the whole way home.
+    rich: |
+      {hero} said goodbye to the room, which would keep until next time.
+      Outside, the light had turned the color of warm toast.
+      + Somewhere not far off, a kitchen was starting to smell good.
+      {they} set off for home, with “{refrain}” going around in {their} {head/heads}.
+  - ages: any
+    scene: { room: classroom, pose: cheer, mood: happy, prop: backpack }
+    simple: |
+      {hero} hummed, “{refrain},” and the wait flew by.
+      + Then someone called out a big hello.
+      {they} grabbed {their} things and went home.
+    rich: |
+      {hero} hummed “{refrain}” and forgot to watch the clock.
+      Left alone, the clock hurried right along to home time.
+      + It was almost a surprise when the teacher called {them}.
+      {they} gathered {their} things and went out to the best hello of the day.

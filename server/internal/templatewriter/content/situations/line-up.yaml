@@ -1,0 +1,124 @@
+label: Line up
+need: switch
+keywords: [
+  line up, lineup, line-up, lining up, line, in line, get in line, stay in line, wait in line,
+  waiting in line, stand in line, standing in line, walk in line, walking in line, line leader,
+  first in line, last in line, back of the line, cutting in line, pushing in line, single file,
+  queue, queuing, hallway, quiet in the hall, hall walking, walking feet, hands to yourself,
+  personal space, caboose, door holder, fire drill, waiting, patience,
+  ]
+
+openings:
+  - ages: any
+    scene: { room: classroom, pose: stand, mood: frustrated }
+    simple: |
+      It was time to line up, and {hero} wanted to be first.
+      + But a line has just one front.
+      {they} stopped and looked at the door.
+    rich: |
+      It was time to line up, and {hero} badly wanted to be first.
+      The trouble with a line is that it only has one front.
+      + It has any amount of middle, but nobody ever asks for that.
+      {they} stopped short and gazed at the door, which seemed miles away.
+  - ages: any
+    scene: { room: classroom, pose: think, mood: frustrated }
+    simple: |
+      {hero} waited in line, and waited some more.
+      + The line did not go one inch.
+      Tick, tock went the clock on the wall.
+    rich: |
+      {hero} had been waiting in line for what felt like a year.
+      [young] Somebody needed a shoe tied, and then somebody needed the other one tied.
+      [else] Every time it was about to move, someone had to go back for something.
+      + Waiting would be fine if there were anything to do during it.
+      {they} watched the thin hand of the clock creep all the way around.
+  - ages: any
+    scene: { room: classroom, pose: stand, mood: surprised }
+    simple: |
+      “Line up, please,” the teacher told {hero}.
+      + Bump, bump went all the elbows.
+      The line was a big, stuck knot.
+    rich: |
+      “Line up, please,” said the teacher, and {hero} really did try.
+      But the line bent, bulged, and grew a second tail.
+      + There seemed to be far more elbows in it than people.
+      At last it tied itself in a knot and stopped moving altogether.
+  - ages: any
+    scene: { room: playground, pose: stand, mood: sad, prop: bell }
+    simple: |
+      The bell said it was time to line up.
+      + Lines were slow, and lines were dull.
+      {hero} hung back and looked at the sky.
+    rich: |
+      The bell rang for lining up, and {hero} pretended it was a bird.
+      Lines meant quiet voices, slow going, and the back of someone’s head.
+      + Nothing exciting had ever been known to happen in one.
+      {they} hung back for one more second and looked up at the sky.
+
+echoes:
+  - ages: any
+    simple: |
+      It felt like a line that would not move.
+    rich: |
+      It felt like being stuck in a line that was going nowhere.
+  - ages: any
+    simple: |
+      Pushing ahead would not help here.
+    rich: |
+      {hero} could tell that rushing to the front would not help here, either.
+  - ages: any
+    simple: |
+      {hero} had to wait, just like in line.
+    rich: |
+      {hero} had to wait and think, which was just what lines were like.
+  - ages: any
+    simple: |
+      It was all a muddle, like a bumpy line.
+    rich: |
+      Everything was out of order, like a line with three fronts and no back.
+
+endings:
+  - ages: any
+    scene: { room: classroom, pose: walk, mood: happy }
+    simple: |
+      “{refrain},” said {hero}, and got in line.
+      + Front or back, it all went the same way.
+      Then off the line went, smooth as a train.
+    rich: |
+      “{refrain},” said {hero}, and slipped into line without a fuss.
+      The back, {they} noticed, was going to the same place as the front.
+      + It would get there about four seconds later.
+      The door swung open, and {they} moved off with the rest, smooth as a train.
+  - ages: any
+    scene: { room: classroom, pose: stand, mood: calm }
+    simple: |
+      {hero} got in line and left some room.
+      + There was not one bump.
+      “{refrain},” {they} whispered, all the way down the hall.
+    rich: |
+      {hero} found a place in line and left a little room in front.
+      The next person did the same, and the whole line came straight.
+      + The teacher counted heads and looked pleasantly amazed.
+      All the way down the hall, {they} kept time to a silent “{refrain}.”
+  - ages: any
+    scene: { room: classroom, pose: walk, mood: happy }
+    simple: |
+      {hero} sent a whisper down the line.
+      + It went from ear to ear to ear.
+      “{refrain},” it said, and away they all went.
+    rich: |
+      {hero} joined the line and passed a whisper along it.
+      “{refrain},” went the whisper, from one ear to the next.
+      + By the time it reached the end, the wait was already over.
+      The line began to move, and {they} went right along with it.
+  - ages: any
+    scene: { room: playground, pose: walk, mood: determined }
+    simple: |
+      {hero} thought, “{refrain},” and lined right up.
+      + {they} played at being still as a post.
+      When the teacher said go, {they} went.
+    rich: |
+      A line, {hero} decided, was how explorers would set out.
+      {they} took {their} {place/places} in it and thought, “{refrain}.”
+      + Who could say what might be waiting around the next corner?
+      The teacher gave the signal, and {they} followed the line through the door.

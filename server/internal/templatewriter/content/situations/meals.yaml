@@ -1,0 +1,124 @@
+label: Mealtime
+need: courage
+keywords: [
+  mealtime, meal time, meal, lunch, lunchtime, lunch time, snack, snack time, snacktime, dinner,
+  dinnertime, supper, breakfast, eat, eating, won't eat, picky, picky eating, picky eater,
+  fussy eater, food, new food, try new foods, trying new foods, vegetables, veggies, broccoli,
+  peas, carrots, fruit, healthy eating, taste, one bite, plate, sit at the table,
+  stay at the table, table manners, hungry, cafeteria, lunchbox,
+  ]
+
+openings:
+  - ages: any
+    scene: { room: kitchen, pose: sit, mood: worried }
+    simple: |
+      It was time to eat, and something new was there.
+      + It was green, and it had bumps.
+      {hero} looked at it for a long time.
+    rich: |
+      It was time to eat, and there was a stranger on the plate.
+      It was green and bumpy, and {hero} had not invited it.
+      + Worse still, it was very nearly touching the other food.
+      {they} looked at it, and it sat there, and neither side made a move.
+  - ages: any
+    scene: { room: kitchen, pose: think, mood: frustrated }
+    simple: |
+      “Come and eat,” a grown-up called.
+      + But sitting still was such a bore.
+      {hero} sat and stared into a spoon.
+    rich: |
+      “Come and eat,” called a grown-up, just when things were getting good.
+      {hero} came to the table, but {they} did not much want to stay.
+      + Meals took so long, and so much of them was just sitting.
+      {they} gazed into a spoon, where the whole room hung upside down.
+  - ages: any
+    scene: { room: kitchen, pose: sit, mood: worried, prop: apple }
+    simple: |
+      {hero} sniffed the food on the table.
+      + It did not smell like the same old thing.
+      “Not yet,” {they} said, and sat very still.
+    rich: |
+      {hero} liked food that looked and tasted the same way every time.
+      Today a new smell was coming from the big dish on the table.
+      + It was not a bad smell, exactly, but it was hard to trust.
+      {they} sat back and watched the steam curl up toward the ceiling.
+  - ages: any
+    scene: { room: kitchen, pose: sit, mood: calm }
+    simple: |
+      {hero} pushed the food left, then right.
+      + {they} made a hill with a road around it.
+      But not one bite went in.
+    rich: |
+      {hero} had moved the food all around the plate without eating any.
+      [young] By now it had a hill, two roads, and a small pond.
+      [else] Spread out thin, it almost looked as if some had been eaten.
+      + The first bite was always the hardest one to get to.
+      {they} laid the fork down, and the table went quiet.
+
+echoes:
+  - ages: any
+    simple: |
+      It was like facing a strange new food.
+    rich: |
+      It was like having something new on the plate and not knowing how it would taste.
+  - ages: any
+    simple: |
+      {hero} heard a small tummy rumble.
+    rich: |
+      {hero} heard a stomach rumble and remembered the meal on the table.
+  - ages: any
+    simple: |
+      One small bite would be easy next to this.
+    rich: |
+      After this, {hero} thought, one small bite would be no trouble at all.
+  - ages: any
+    simple: |
+      {hero} poked at the problem like a pea.
+    rich: |
+      {hero} had been pushing this problem around like the last pea on a plate.
+
+endings:
+  - ages: any
+    scene: { room: kitchen, pose: sit, mood: happy }
+    simple: |
+      “{refrain},” said {hero}, and picked up a fork.
+      + First came a sniff, and then a lick.
+      Then {they} took one brave bite.
+    rich: |
+      The food was still warm when {hero} pulled up to the table.
+      “{refrain},” {they} said, and gave it a careful sniff.
+      + Nobody said {they} had to like it, which helped quite a lot.
+      Then {they} took one small bite and chewed it like a judge.
+  - ages: any
+    scene: { room: kitchen, pose: sit, mood: happy, prop: apple }
+    simple: |
+      All that work had made {hero} hungry.
+      + The table was a good place to be.
+      “{refrain},” {they} said, and crunch went the first bite.
+    rich: |
+      Adventures, it turned out, made {hero} very hungry indeed.
+      {they} started with something {they} knew and worked up to the rest.
+      + There was plenty to talk about between one mouthful and the next.
+      “{refrain},” {they} said, and loaded up the fork again.
+  - ages: any
+    scene: { room: kitchen, pose: hold, mood: calm }
+    simple: |
+      {hero} told the spoon, “{refrain}.”
+      + Up it went, with just a bit on top.
+      In it went, and {they} chewed and chewed.
+    rich: |
+      {hero} scooped up the smallest bit that could still be called a bite.
+      “{refrain},” {they} told the spoon, and in it went.
+      + It was a little odd at first, and then it was a little sweet.
+      {they} thought it over, and then {they} scooped up a bigger one.
+  - ages: any
+    scene: { room: kitchen, pose: sit, mood: happy }
+    simple: |
+      {hero} sat down to eat and said, “{refrain}.”
+      + Cups clinked, and the bowl came around.
+      {they} took a scoop and dug in.
+    rich: |
+      Cups were clinking, and there was still room at the table for {hero}.
+      When the big dish came around, {they} thought, “{refrain},” and took some.
+      + It tasted better somehow when {they} got to choose how much.
+      Then {they} settled in and ate along with everyone else.

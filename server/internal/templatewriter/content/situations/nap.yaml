@@ -1,0 +1,123 @@
+label: Nap time
+need: settle
+keywords: [
+  nap, nap time, naptime, napping, won't nap, refuses to nap, skipping naps, afternoon nap,
+  morning nap, after lunch nap, before nap, rest, rest time, resting, rest hour, rest period,
+  quiet time, quiet hour, quiet rest, downtime, down time, lie down, lay down, cot, rest mat,
+  nap mat, nap room, siesta, snooze, doze, daytime sleep, afternoon sleep, settle down, settling,
+  ]
+
+openings:
+  - ages: any
+    scene: { room: classroom, pose: sit, mood: frustrated, prop: blanket }
+    simple: |
+      It was rest time, but {hero} {was} not tired.
+      + The sun was still up, after all!
+      {they} sat and stared at the shades.
+    rich: |
+      It was time to rest, and {hero} did not see the point.
+      The sun was still up, and nobody was asking the sun to lie down.
+      + There were at least six better things to do with an afternoon.
+      {they} stared at a thin gold stripe of light beneath the shades.
+  - ages: any
+    scene: { room: classroom, pose: sit, mood: calm, prop: blanket }
+    simple: |
+      {hero} lay down for a nap, but the wiggles came too.
+      + They got in {their} elbows and {their} knees.
+      Soft music played, and then it stopped.
+    rich: |
+      {hero} lay down for a nap, but the wiggles came along too.
+      [young] They started in one elbow and spread all the way to the toes.
+      [else] Every time {they} got comfortable, a new place began to itch.
+      + Keeping still was turning out to be very hard work.
+      The soft music played its last note, and the room held its breath.
+  - ages: any
+    scene: { room: living_room, pose: think, mood: sleepy }
+    simple: |
+      Lunch was done, and it was time to rest.
+      + Out came the blankets, one by one.
+      “No nap for me,” yawned {hero}, very softly.
+    rich: |
+      Lunch was over, the lights were low, and the blankets were out.
+      {hero} had made up {their} {mind/minds} to stay awake the whole time.
+      + The yawn that came next did not count, and neither did the one after.
+      {they} watched a speck of dust drift slowly through the warm air.
+  - ages: any
+    scene: { room: living_room, pose: sit, mood: worried, prop: blanket }
+    simple: |
+      {hero} did not want to nap and miss things.
+      + What if all the fun came then?
+      So {they} lay still and kept one eye open.
+    rich: |
+      {hero} had a feeling that the best things happened during rest time.
+      Why else would grown-ups be so eager for everyone to close their eyes?
+      + There might be cake, or a parade, or a parade with cake.
+      So {they} lay perfectly still and kept one eye a little bit open.
+
+echoes:
+  - ages: any
+    simple: |
+      A rest did not sound so bad now.
+    rich: |
+      A quiet rest was starting to sound like a fine idea to {hero}.
+  - ages: any
+    simple: |
+      {hero} missed that soft nap blanket.
+    rich: |
+      {hero} thought of the blanket, waiting there with nobody under it.
+  - ages: any
+    simple: |
+      This was harder than lying still!
+    rich: |
+      {hero} had thought that lying still was hard, but this was harder.
+  - ages: any
+    simple: |
+      {hero} rubbed {their} tired eyes.
+    rich: |
+      {hero} rubbed {their} eyes and wondered if {they} might be tired after all.
+
+endings:
+  - ages: any
+    scene: { room: classroom, pose: sleep, mood: sleepy, prop: blanket }
+    simple: |
+      “{refrain},” breathed {hero}, under the blanket.
+      + All the wiggles had gone home.
+      And {they} had a long, warm nap.
+    rich: |
+      The room was still dim, and the blanket was right where it had been.
+      “{refrain},” breathed {hero}, stretching out as long as {they} could go.
+      + Every last wiggle had been used up along the way.
+      The afternoon went by on tiptoe while {they} napped.
+  - ages: any
+    scene: { room: classroom, pose: sleep, mood: calm }
+    simple: |
+      {hero} lay down and thought, “{refrain}.”
+      + The fun would wait until later.
+      Slow breath in, slow breath out, and off to sleep.
+    rich: |
+      {hero} decided to lie down, just to see what it was like.
+      “{refrain},” {they} thought, and let {their} shoulders go loose.
+      + Whatever came next would still be there in an hour.
+      It was like floating, and soon {they} had floated right off to sleep.
+  - ages: any
+    scene: { room: living_room, pose: sleep, mood: calm, prop: blanket }
+    simple: |
+      {hero} found a cozy spot and sighed, “{refrain}.”
+      + The sun made a warm patch there.
+      Shh, it was nap time at last.
+    rich: |
+      A patch of sun had warmed the best resting spot for {hero}.
+      {they} curled into it and sighed, “{refrain},” very low.
+      + Far away, someone was rinsing cups and humming a slow tune.
+      {their} eyes blinked once, blinked twice, and stayed shut.
+  - ages: any
+    scene: { room: living_room, pose: sleep, mood: sleepy }
+    simple: |
+      “Ready to rest?” a grown-up asked {hero}.
+      + Big trips can make you very sleepy.
+      “{refrain},” {they} mumbled, and dozed right off.
+    rich: |
+      A grown-up came by and softly asked if {hero} felt ready to rest.
+      “{refrain},” {they} mumbled, which seemed to mean yes.
+      + The grown-up smiled and drew the shade down one more inch.
+      By the time the blanket was straight, {they} had dozed off.

@@ -1,0 +1,125 @@
+label: Tidy up
+need: switch
+keywords: [
+  tidy, tidy up, tidying, tidy time, clean up, cleanup, clean-up, cleaning, clean up time,
+  clean room, clean her room, clean his room, clean their room, messy room, mess, messy, clutter,
+  put away, put toys away, putting things away, pick up toys, picking up toys, pack away,
+  pack up toys, toys everywhere, toys on the floor, toy box, chores, helping out, housework,
+  sweep, laundry, make the bed, organize, sort toys,
+  ]
+
+openings:
+  - ages: any
+    scene: { room: living_room, pose: think, mood: worried, prop: blocks }
+    simple: |
+      It was time to tidy, and what a mess!
+      + There was stuff on top of other stuff.
+      {hero} just sat and looked at it.
+    rich: |
+      It was time to tidy up, and the floor had completely disappeared.
+      [young] There were blocks in the shoes and crayons in the blocks.
+      [else] There were piles, and some of the piles had piles of their own.
+      + It had been so easy to make, and it had only taken an hour.
+      {hero} sat in the middle of the mess, with no idea where to start.
+  - ages: any
+    scene: { room: classroom, pose: hold, mood: frustrated, prop: box }
+    simple: |
+      “Clean-up time,” a grown-up called.
+      + Clean-up time always came too soon.
+      {hero} peered into the big, empty bin.
+    rich: |
+      “Clean-up time,” called a grown-up, in a much too cheerful voice.
+      {hero} looked at the hundred things that were out, and then at the bin.
+      + Getting things out was fun, so why was putting them back so dull?
+      The empty bin looked back at {them} and did not offer to help.
+  - ages: any
+    scene: { room: living_room, pose: sit, mood: frustrated, prop: broom }
+    simple: |
+      {hero} wished the mess would clean itself.
+      + {they} even asked it nicely.
+      But not one thing moved.
+    rich: |
+      {hero} had a plan for the mess, which was to wait until it left.
+      So far the plan had taken ten minutes and had not worked.
+      + If anything, the heap by the door looked a little bigger.
+      {they} gave it one more long, hard stare, and nothing moved.
+  - ages: any
+    scene: { room: classroom, pose: hold, mood: sad, prop: blocks }
+    simple: |
+      {hero} had put just one thing away.
+      + There were so many more to go!
+      {they} stopped and let out a big sigh.
+    rich: |
+      {hero} had been tidying for ages and had put away exactly one thing.
+      [young] Every toy {they} picked up wanted to be played with first.
+      [else] Everything {they} picked up turned out to be worth a second look.
+      + At this rate, the room would be clean in about nine years.
+      {they} stopped, sighed, and listened to the mess just lying there.
+
+echoes:
+  - ages: any
+    simple: |
+      It felt as big as that big mess.
+    rich: |
+      It felt just like that messy floor, too big to know where to begin.
+  - ages: any
+    simple: |
+      This would not fix itself, either.
+    rich: |
+      {hero} could see that this would not fix itself, any more than a mess would.
+  - ages: any
+    simple: |
+      Even clean-up time was not this hard.
+    rich: |
+      Next to this, putting a few things away did not seem so bad.
+  - ages: any
+    simple: |
+      {hero} felt as jumbled as a heap of socks.
+    rich: |
+      All of {hero}’s ideas lay in a heap, like things waiting to be sorted.
+
+endings:
+  - ages: any
+    scene: { room: living_room, pose: hold, mood: happy, prop: box }
+    simple: |
+      “{refrain},” said {hero}, and got to work.
+      + Bit by bit, the floor came back.
+      Plunk went the last thing, into the box.
+    rich: |
+      The mess had waited, but it looked smaller to {hero} now.
+      “{refrain},” {they} said, and picked up the nearest thing.
+      + A patch of floor appeared, and then it grew into a path.
+      Soon there was just one thing left, and {they} dropped it into the box.
+  - ages: any
+    scene: { room: classroom, pose: cheer, mood: happy, prop: blocks }
+    simple: |
+      {hero} made a clean-up song that went, “{refrain}.”
+      + Red things went first, then blue, then green.
+      {they} sang until the shelves were full.
+    rich: |
+      {hero} turned “{refrain}” into a song with a good, quick beat.
+      Red things went away on the first verse, and blue things on the next.
+      + Things that were no color at all got a verse of their own.
+      On the very last note, {they} slid the last bin onto its shelf.
+  - ages: any
+    scene: { room: living_room, pose: hold, mood: determined, prop: broom }
+    simple: |
+      {hero} picked one corner and said, “{refrain}.”
+      + Look, there was the lost puzzle piece!
+      Swish, swish, {they} swept the whole room clean.
+    rich: |
+      {hero} chose one corner and did not even look at the rest.
+      “{refrain},” {they} said, and that corner led to another.
+      + Under the third one was a puzzle piece that had been lost for weeks.
+      Then {they} took the broom and chased the last crumbs into the pan.
+  - ages: any
+    scene: { room: classroom, pose: hold, mood: happy, prop: book }
+    simple: |
+      “{refrain},” {hero} told the mess.
+      + Each thing had a home to go to.
+      {they} put them all back, right down to the last book.
+    rich: |
+      “{refrain},” {hero} told the mess, and {they} pushed up {their} sleeves.
+      Everything had a home, and it only needed a ride to get there.
+      + A grown-up looked in, blinked, and checked that it was the right room.
+      {they} stood the last book on the shelf and patted it straight.

@@ -1,0 +1,125 @@
+label: Transition
+need: switch
+keywords: [
+  transition, transitions, transition time, switching activities, changing activities,
+  next activity, between activities, what comes next, time to stop, stop playing, stopping play,
+  won't stop, time to go, time to leave, leaving, leaving the park, leaving the playground,
+  won't leave, doesn't want to leave, five more minutes, time's up, timer, turn off, screen time,
+  turn off the tv, tablet, ipad, change of plans, change in routine, schedule change, routine,
+  moving on, all done, come inside, coming inside, end of playtime,
+  ]
+
+openings:
+  - ages: any
+    scene: { room: living_room, pose: sit, mood: frustrated, prop: blocks }
+    simple: |
+      “Time to stop,” a grown-up said.
+      + But this was the very best part!
+      {hero} held on tight and did not move.
+    rich: |
+      “Time to stop,” said a grown-up, right in the middle of the best part.
+      [young] {hero} had a tower going, and it needed just three more blocks.
+      [else] {hero} had finally gotten the hang of it, and now it was over.
+      + Why did nobody ever say that during the boring parts?
+      {they} kept quite still, in case that made the clock keep still too.
+  - ages: any
+    scene: { room: classroom, pose: think, mood: worried, prop: bell }
+    simple: |
+      Ding went the timer, but {hero} {was} not done.
+      + The next thing might not be as fun.
+      {they} listened as the ding died down.
+    rich: |
+      The timer rang, which meant it was time for the next thing.
+      But {hero} had not finished with this thing, and {they} liked it here.
+      + Switching felt like being pulled out of a warm bath too soon.
+      {they} listened as the ring grew thinner and thinner and was gone.
+  - ages: any
+    scene: { room: playground, pose: stand, mood: frustrated, prop: ball }
+    simple: |
+      It was time to go, and {hero} wanted to stay.
+      + “One more turn,” {they} said, three times.
+      The ball rolled off and came to a stop.
+    rich: |
+      It was time to leave, and {hero} wanted very much to stay.
+      {they} had already had one last turn and one very last turn.
+      + There did not seem to be any kind of turn after that.
+      The ball rolled away across the ground, slowed down, and stopped.
+  - ages: any
+    scene: { room: classroom, pose: think, mood: worried }
+    simple: |
+      One thing was over, and the next had not begun.
+      + {hero} did not like that in-between part.
+      So {hero} stayed put, as still as a stone.
+    rich: |
+      One part of the day was over, and the next had not yet begun.
+      {hero} never liked the gap between, when everything moved at once.
+      + Chairs scraped, lids snapped, and everyone seemed to know where to go.
+      {they} stayed right where {they} {were} until the noise had settled.
+
+echoes:
+  - ages: any
+    simple: |
+      {hero} felt stuck, just like at stopping time.
+    rich: |
+      {hero} knew this stuck feeling, because it came whenever it was time to stop.
+  - ages: any
+    simple: |
+      What came next was hard to see.
+    rich: |
+      Once again, {hero} could not tell what was going to come next.
+  - ages: any
+    simple: |
+      It was hard to let the old plan go.
+    rich: |
+      Letting go of a plan was as hard as leaving a good game.
+  - ages: any
+    simple: |
+      {hero} wished for five more minutes.
+    rich: |
+      {hero} wished for five more minutes, and not for the first time that day.
+
+endings:
+  - ages: any
+    scene: { room: classroom, pose: wave, mood: happy }
+    simple: |
+      “{refrain},” said {hero}, and waved bye to the game.
+      + It would keep for next time.
+      Then off {they} went to the next thing.
+    rich: |
+      {hero} took one good look, so {they} would know where {they} had left off.
+      The fun would keep, the way a book keeps its place.
+      + It might even be better for having had a rest.
+      “{refrain},” {they} said, and went to see what came next.
+  - ages: any
+    scene: { room: living_room, pose: walk, mood: happy }
+    simple: |
+      {hero} counted three, two, one, and said, “{refrain}.”
+      + Stopping was not so bad that way.
+      “All done,” {they} called, and came along.
+    rich: |
+      This time {hero} did the counting, from five all the way down to one.
+      Where the zero should have gone, {they} said, “{refrain}.”
+      + Stopping felt different when it was {their} own idea.
+      Then {they} put everything down and headed for the door.
+  - ages: any
+    scene: { room: classroom, pose: walk, mood: determined }
+    simple: |
+      “What comes next?” asked {hero}.
+      + A grown-up told {them}, and it did not sound bad.
+      “{refrain},” {they} said, and led the way.
+    rich: |
+      {hero} found a grown-up and asked exactly what was coming next.
+      It sounded much smaller once it had been said out loud.
+      + Part of it even sounded as though it might be fun.
+      “{refrain},” {they} said, and {they} led the way there.
+  - ages: any
+    scene: { room: playground, pose: walk, mood: happy }
+    simple: |
+      {hero} took one last look and said, “{refrain}.”
+      + A bit of the fun came along inside.
+      Then {they} turned, and {they} {were} on {their} way.
+    rich: |
+      It was still time to go, but now {hero} felt ready for it.
+      {they} picked the best moment of the day to carry along.
+      + It weighed nothing at all, and it fit in any pocket.
+      With a quiet “{refrain},” {they} turned and got going.

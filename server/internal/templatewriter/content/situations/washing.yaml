@@ -1,0 +1,124 @@
+label: Washing up
+need: switch
+keywords: [
+  washing up, wash, washing, wash hands, washing hands, hand washing, handwashing, dirty hands,
+  sticky hands, soap, germs, sink, bath, bath time, bathtime, bathtub, tub, bubble bath,
+  hates baths, shower, shampoo, wash hair, hair washing, wash face, brush teeth, brushing teeth,
+  brush her teeth, brush his teeth, brush their teeth, tooth brushing, toothbrush, toothpaste,
+  floss, hygiene, getting clean, scrub, towel, deodorant,
+  ]
+
+openings:
+  - ages: any
+    scene: { room: kitchen, pose: think, mood: frustrated }
+    simple: |
+      “Time to wash up,” a grown-up said.
+      + But {hero} had washed just the other day!
+      {hero} watched the tap go drip, drip, drip.
+    rich: |
+      “Time to wash up,” said a grown-up, as if it were good news.
+      {hero} felt sure that {they} had done all that yesterday.
+      + What was the use, when a person only got dirty again?
+      {they} watched one drop of water swell at the tip of the tap.
+  - ages: any
+    scene: { room: kitchen, pose: stand, mood: worried }
+    simple: |
+      {hero} had a whole day’s mess to wash off.
+      + Some was paint, and some was jam.
+      But {they} just stared at the soap.
+    rich: |
+      {hero} had collected a fine layer of the day, and now it had to come off.
+      [young] There was paint, there was jam, and there was something nobody could name.
+      [else] There was ink, there was dust, and there was a trace of lunch.
+      + It seemed a shame to lose it after all that work.
+      {they} looked at the soap, and the soap sat there, shining.
+  - ages: any
+    scene: { room: kitchen, pose: think, mood: worried, prop: toothbrush }
+    simple: |
+      {hero} did not like to scrub and brush.
+      + It was too wet, and it took too long.
+      One bubble rose up and hung in the air.
+    rich: |
+      Hands, face, teeth, and ears all needed washing, and they needed it every day.
+      {hero} thought that was a lot of parts to look after.
+      + The water was never quite right, and it always ran up a sleeve.
+      A single bubble drifted off the soap and hung in the air.
+  - ages: any
+    scene: { room: kitchen, pose: stand, mood: calm }
+    simple: |
+      {hero} gave the water one quick poke.
+      + “All clean,” {they} said, but it was not so.
+      The soap sat and waited, dry as can be.
+    rich: |
+      {hero} showed {their} hands to the water and called that washing.
+      A grown-up pointed out that the soap was still perfectly dry.
+      + So was the towel, and so, for the most part, {was} {hero}.
+      {they} went back to the sink and frowned at the quiet drain.
+
+echoes:
+  - ages: any
+    simple: |
+      The answer slid off like wet soap.
+    rich: |
+      Each time {hero} nearly had the answer, it slipped away like wet soap.
+  - ages: any
+    simple: |
+      A quick splash would not do this job.
+    rich: |
+      This job was like washing up, and a quick splash would not do it.
+  - ages: any
+    simple: |
+      The plan had popped like a bubble.
+    rich: |
+      {hero} felt the plan go pop, just like a bubble in the sink.
+  - ages: any
+    simple: |
+      Soap and water seemed easy now.
+    rich: |
+      A little soap and water no longer seemed like much to ask.
+
+endings:
+  - ages: any
+    scene: { room: kitchen, pose: cheer, mood: happy }
+    simple: |
+      “{refrain},” sang {hero}, and turned on the tap.
+      + The bubbles grew and grew.
+      {they} scrubbed until {they} shone.
+    rich: |
+      {hero} turned the tap until the water was exactly right.
+      Singing “{refrain}” a few times over made a good scrubbing song.
+      + The bubbles piled up, and the day swirled off down the drain.
+      {they} rinsed, shook off the drops, and came up shining.
+  - ages: any
+    scene: { room: kitchen, pose: hold, mood: happy, prop: toothbrush }
+    simple: |
+      {hero} washed the fronts, the backs, and the in-betweens.
+      + Even {their} teeth got a turn.
+      “{refrain},” {they} said, with one last splash.
+    rich: |
+      After a trip like that, {hero} really did need a wash.
+      {they} did the fronts, the backs, and all the places in between.
+      + Even {their} teeth got a turn, right to the ones at the back.
+      “{refrain},” {they} told the mirror, and gave one last splash.
+  - ages: any
+    scene: { room: kitchen, pose: stand, mood: happy }
+    simple: |
+      {hero} grabbed the soap and said, “{refrain}.”
+      + It made two big, white bubble gloves.
+      Rub, rub, rinse, and {they} {were} clean!
+    rich: |
+      “{refrain},” said {hero}, getting a good grip on the soap.
+      {they} worked up so much foam that it looked like a pair of gloves.
+      + It smelled of lemons, and it crackled softly as it popped.
+      Then {they} held both hands under the water and rinsed it all away.
+  - ages: any
+    scene: { room: kitchen, pose: stand, mood: calm }
+    simple: |
+      The water was warm, and {hero} took {their} time.
+      + The dirt slid off and swirled away.
+      “{refrain},” {they} hummed, and dried off.
+    rich: |
+      The water ran warm, and for once {hero} did not rush it.
+      {they} hummed “{refrain}” and washed every bit that needed washing.
+      + It felt rather good, though {they} did not plan to say so.
+      Last of all, {they} reached for the towel and rubbed until {they} glowed.
