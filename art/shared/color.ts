@@ -28,5 +28,5 @@ export const darkenColor = (color: string, ratio = 0.2) => mixColors(color, '#26
 /** Converts a daylight color to moonlight: greens turn teal, reds plum and whites lavender. */
 export function convertToNight(color: string): string {
   const [red, green, blue] = parseColor(color);
-  return formatColor([0.7 * red - 0.2 * green + 10, 0.62 * green - 0.08 * red + 8, 0.58 * blue + 0.07 * green + 46]);
+  return formatColor([0.8 * red - 0.32 * green + 14, 0.68 * green - 0.11 * red, 0.56 * blue + 0.11 * green + 40]);
 }

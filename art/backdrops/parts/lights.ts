@@ -57,7 +57,7 @@ export const drawBeam = (length: number, width: number, color: string, opacity: 
 
 export function drawSunbeams(x: number, y: number, degrees: number): Svg {
   const drawFan = (color: string, opacity: number) =>
-    repeatShape(4, (index) => placeAt(x, y, 1, drawBeam(950, 90 + (index % 2) * 70, color, opacity), degrees + index * 13));
+    repeatShape(4, (index) => placeAt(x, y, 1, drawPath(`M0 50L${40 + (index % 2) * 30} 760H-40Z`, [`${color}/0`, color, `${color}/0.6`, `${color}/0`], opacity), degrees + index * 13));
   return { day: drawFan('#FFFBDD', 0.3), night: drawFan('#C9CFFF', 0.13) };
 }
 

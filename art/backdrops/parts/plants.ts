@@ -48,7 +48,7 @@ export const drawMushroom = (color = CORAL): Svg => [
 
 export const drawReeds = (): Svg =>
   [-16, 2, 17].map((degrees, index) =>
-    placeAt(index * 10, 0, 1 - (index % 2) * -0.2, [
+    placeAt(index * 10, 0, 1 + (index % 2) * 0.2, [
       drawPath('M0 0Q-8 -60 -30 -92Q-4 -70 6 0Z', LEAF), drawStroke('M0 0V-128', PINE, 3), drawStroke('M0 -84V-114', BARK, 12),
     ], degrees));
 

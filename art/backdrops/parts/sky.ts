@@ -6,7 +6,7 @@ import { ACCENT_COLORS, BARK, CORAL, CREAM, GOLD, WHITE, WOOD } from './palette'
 
 export const DAY_SKY = ['#6DB9F2', '#A5D8F7', '#E0F2EE', '#FFF0CC'];
 export const GOLDEN_SKY = ['#6FBDE8', '#B3DFEB', '#FFEBC4', '#FFCFA0'];
-const NIGHT_SKY = ['#151A5C', '#2E2B88', '#6947A6', '#D684A8', '#FFB999'];
+const NIGHT_SKY = ['#151A5C', '#28277F', '#4F3A9C', '#9A5FAE', '#EB98A4', '#FFC29C'];
 const CLOUD_PATH = 'M-130 0a24 24 0 0 1 14 -44a42 42 0 0 1 68 -26a54 54 0 0 1 102 8a36 36 0 0 1 54 26a19 19 0 0 1 18 36Z';
 
 export const drawCloud = (): Svg => ({
