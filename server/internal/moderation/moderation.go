@@ -28,7 +28,7 @@ var ErrFlagged = errors.New("flagged by moderation")
 
 // ScreenInput judges one field of user text. SafetyConcern takes precedence over ContentRejected.
 func ScreenInput(text string) Verdict {
-	words := rules.maskAllowedPhrases(splitWords(text, nil))
+	words := rules.maskAllowedPhrases(splitWords(text+sentenceEnd, nil))
 	for _, group := range rules.groups {
 		if group.phrases.matches(words) {
 			return group.verdict
