@@ -1,0 +1,182 @@
+ages: young
+structure: journey
+tones: [calm, curious]
+needs: [comfort]
+topics: [missing someone, goodbyes]
+title: "{hero} and the Bag of Sighs"
+refrain: Love comes with me
+departure:
+  simple: |
+    [team] Then a soft sigh blew {hero} and {partners} to {land}.
+    [friend] Then a sigh blew {hero} and {their} friend {friend} to {land}.
+    [else] Then a soft sigh blew {hero} to {land}.
+  rich: |
+    Just then a long, soft sigh came drifting in, as if it were lost.
+    + It circled once around the room and tugged at a sleeve.
+    [team] {hero} and {partners} followed it home to {land}, to see whose it was.
+    [friend] {hero} and {their} friend {friend} followed it to {land}, to see whose it was.
+    [else] {hero} followed it all the way to {land}, to see whose it was.
+pages:
+  - length: short
+    scene: { place: 1, pose: stand, mood: worried, companion: worried, prop: backpack }
+    simple: |
+      {hero} met {a companion.kind} named {companion}, dragging a big bag.
+      “I miss my Gran, who is far away,” {companion.they} said.
+      + Plunk, went something in the bag.
+      “My bag is full of heavy sighs.”
+    rich: |
+      At {place1}, {hero} met {a companion.kind} named {companion}, dragging a lumpy bag.
+      “It’s full of sighs,” {companion.they} said, “one for each time I miss my Gran.”
+      “She is far away, and I miss her a lot, so it’s getting heavy.”
+      + {hero} peeked in and saw them, round and gray, like a heap of cold stones.
+      {companion} sighed just from talking about it, and plunk, there was one more.
+      + “I have to get them all the way home,” {companion.they} said, “and it’s uphill.”
+  - length: medium
+    scene: { place: 1, pose: walk, mood: determined, companion: worried, prop: rope }
+    simple: |
+      “I will help you pull,” said {hero}.
+      Drag and bump, drag and bump, they went.
+      + It was slow, slow work.
+      But the bag just would not get light.
+    rich: |
+      “I’ll help you pull,” said {hero}, and tied {a rope} to the strap.
+      [team] {partners} pushed from behind, and off they went, drag and bump, drag and bump.
+      [friend] {friend} pushed from behind, and off they went, drag and bump, drag and bump.
+      [else] Off they went together, drag and bump, drag and bump.
+      After a long, long time, they stopped to see how far they had come.
+      They could still reach out and touch the place where they had started.
+      + “That is farther than I got all day yesterday,” said {companion}.
+      + It was nicer with company, but it was not one bit lighter.
+  - length: long
+    scene: { place: 2, pose: stand, mood: surprised, companion: worried, prop: backpack }
+    simple: |
+      At {place2}, {hero} hid the bag.
+      They snuck off and did not look back.
+      + Then came a soft bump, bump.
+      The bag had come too, like a pup.
+    rich: |
+      When they got to {place2}, {hero} had the idea of leaving it behind.
+      They hid the bag under {a cover} and hurried off, looking the other way.
+      Before long, there came a soft bump, bump, bump from close behind them.
+      The bag had followed like a puppy, and it leaned on {companion}’s {companion.feet}.
+      + “It does that,” said {companion}, “even when I’m in the bath.”
+      + {companion.they} gave it a pat, since it was {companion.their} own bag after all.
+  - length: long
+    scene: { place: 2, pose: stand, mood: worried, companion: worried }
+    simple: |
+      “Just cheer up!” said {a local}.
+      So {companion} put on a big, stiff grin.
+      + Plunk, plunk, plunk, went the bag.
+      “You can take that off,” said {hero}.
+    rich: |
+      A busy {local} came by and said, “Just don’t think about her!”
+      So {companion} put on a wide, stiff smile and did not think about Gran.
+      {companion.they} did not think about her voice, or her hugs, or her funny hat.
+      Plunk, plunk, plunk, went the bag, until its seams began to creak.
+      “You can take that smile off if it pinches,” said {hero}.
+      + {companion} took it off at once, and said that it had been much too tight.
+  - length: short
+    scene: { place: 2, pose: sit, mood: sad, companion: worried, prop: backpack }
+    simple: |
+      [funny] {hero} made a silly face, but plunk, in fell a sigh.
+      [brave] {hero} gave a huge tug, but the bag stayed put.
+      [else] {hero} tipped the sighs out, but they rolled back in.
+      [favorite] Talk of {favorite} did not help at all.
+      [else] The bag was as heavy as ever.
+      + @echo
+      [team] So {they} and {partners} just sat close.
+      [friend] So {they} and {friend} just sat close.
+      [else] So {they} just sat close.
+    rich: |
+      [funny] {hero} made {their} silliest face, but it was just like one of Gran’s, so plunk!
+      [brave] {hero} heaved the bag up high, but it sank right back down with a thud.
+      [else] {hero} tipped the sighs out on the ground, but they all rolled back in.
+      [favorite] {they} tried talking about {favorite}, but {companion} just nodded and drooped.
+      [else] {they} tried a riddle and a game, but {companion} just nodded and drooped.
+      @echo
+      + There did not seem to be any way to fix it at all.
+      [team] So {hero} and {partners} stopped trying, and sat down close to {companion}.
+      [friend] So {hero} and {friend} stopped trying, and sat down close to {companion}.
+      [else] So {hero} stopped trying, and just sat down close to {companion}.
+      + For a long while, nobody said a word, and nobody had to.
+  - length: medium
+    scene: { place: 2, pose: hold, mood: surprised, companion: worried, prop: star }
+    simple: |
+      One small sigh rolled into {hero}’s lap.
+      It was not cold at all.
+      + It was as warm as toast.
+      Deep inside, there was a wee light.
+    rich: |
+      While they sat, one small sigh rolled out and came to rest by {hero}.
+      {they} had thought it would be cold, but it was as warm as toast.
+      When {they} held it up close, {they} could see a spark of light inside.
+      + It fluttered a little, like something that was waiting to be let out.
+      “There’s something in here,” {they} said, “and I don’t think it’s all sad.”
+      + {companion} had been so busy dragging them that {companion.they} had never looked.
+  - length: short
+    scene: { place: 2, pose: sit, mood: happy, companion: happy, prop: star }
+    simple: |
+      [interest] Talking of {interest} made {hero} feel light, so {they} said, “Tell me about Gran.”
+      [else] Then {hero} said, “Tell me about Gran.”
+      “She calls me Dumpling,” said {companion}, and the sighs floated up, glowing!
+      + They bobbed along behind {companion.them}.
+      “Now you can say, ‘{refrain},’” said {hero}.
+    rich: |
+      [interest] {hero} loved {interest}, and telling someone about it all made {them} feel light.
+      [else] {hero} knew how light it feels to tell about something you love.
+      “Will you tell me about your Gran?” {they} asked, and {companion} thought for a moment.
+      “She calls me Dumpling,” {companion.they} said, “and she snores like a tuba.”
+      Up from the bag floated one sigh, and then another, glowing like little lamps.
+      + They did not fly away, but bobbed along just over {companion.their} head.
+      “They’re made of love,” said {hero}, “so now you can say, ‘{refrain}.’”
+  - length: medium
+    scene: { place: 3, pose: walk, mood: happy, companion: happy, prop: star }
+    simple: |
+      “Tell me more,” said {hero}, as they went on.
+      “She burns the toast, and she lets me win.”
+      + Up went two more lights.
+      Soon the bag was as light as a sock.
+    rich: |
+      “Tell me more,” said {hero}, and they set off toward {place3}.
+      “She always burns the toast,” said {companion}, “and she says it’s meant to be black.”
+      “She knows all of my hiding places, and she still looks somewhere else first.”
+      + Some of the things made {companion.them} laugh, and some made {companion.their} eyes wet.
+      Up went a light for each one, until the bag flapped like an empty sock.
+      + They were at the top of the hill before they knew it was there.
+  - length: long
+    scene: { place: 3, pose: hold, mood: calm, companion: sleepy, prop: backpack }
+    simple: |
+      One sigh stayed down in the bag.
+      “I want to keep that one,” said {companion}.
+      + It was for when {companion.they} felt like being sad.
+      “It’s just the right size,” said {hero}.
+    rich: |
+      One last sigh stayed at the bottom of the bag, small and gray.
+      “That one is just because I wish she were here,” said {companion}.
+      “I don’t think it’s going to float, and I don’t think I want it to.”
+      {hero} weighed it in {their} hand, and it was no more than {a thing}.
+      “That’s a good size for carrying,” {they} said, and tucked it back in.
+      + The bag curled up around it and gave a contented flap.
+  - length: long
+    scene: { place: 3, pose: sit, mood: calm, companion: happy, prop: lantern }
+    simple: |
+      At {place3}, the lights hung over {companion}’s bed.
+      {hero} heard a small, deep sound.
+      + Oom-pah, oom-pah, it went.
+      One of the lights had Gran’s snore!
+    rich: |
+      Home was a snug corner of {place3}, and the lights all crowded in.
+      {hero} helped to hang them over the bed, from the big ones to the small.
+      + The whole place turned the color of honey, and smelled a bit like toast.
+      Then, from the roundest light of all, came a low, slow oom-pah, oom-pah.
+      “That’s her snore,” whispered {companion}, “oh, I always sleep so well to that.”
+      + It was a dreadful noise, and they both thought it was lovely.
+return:
+  simple: |
+    [team] One warm light showed the children the way back.
+    [else] One warm light showed {hero} the way back.
+  rich: |
+    {companion} gave one more sigh, a happy one, and it came out already shining.
+    + “That one is about you,” {companion.they} said, “so you had better take it.”
+    [team] It floated just ahead of the children and lit the whole way back.
+    [else] It floated just ahead of {hero} and lit the whole way back.

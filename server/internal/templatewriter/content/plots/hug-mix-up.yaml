@@ -1,0 +1,181 @@
+ages: young
+structure: cumulative mix-up
+tones: [funny, calm]
+needs: [comfort, together]
+topics: [hugs, bugs, bad days]
+title: "{hero} and the Rug, the Mug, and the Bug"
+refrain: I can ask for help
+departure:
+  simple: |
+    [team] Then a sniffle led {hero} and {partners} to {land}.
+    [friend] Then a sniffle led {hero} and {their} friend {friend} to {land}.
+    [else] Then a big sniffle led {hero} to {land}.
+  rich: |
+    Just then a tin-can phone began to ring, and someone in it sniffled.
+    + Its string ran out of the room and far, far away.
+    [team] {hero} and {partners} followed the string until it ended in {land}.
+    [friend] {hero} and {their} friend {friend} followed the string until it ended in {land}.
+    [else] {hero} followed the string, hand over hand, until it ended in {land}.
+pages:
+  - length: short
+    scene: { place: 1, pose: stand, mood: worried, companion: worried }
+    simple: |
+      A big {companion.kind} named {companion} was having a bad day.
+      “I need a hug that goes all the way around.”
+      + {hero} tried with all {their} might.
+      But {hero}’s arms were too short.
+    rich: |
+      There at {place1} sat a big, round, droopy {companion.kind} named {companion}.
+      “I bumped my {companion.part}, I lost my {treasure}, and my lunch was bendy,” {companion.they} said.
+      “What I need is a hug, the kind that goes all the way around.”
+      [team] {hero} and {partners} stretched as wide as they could, but it was not enough.
+      [else] {hero} stretched {their} arms as wide as they would go, but it was not enough.
+      + “That’s very nice for the front of me,” said {companion}, with a sniff.
+      + “But the back of me has had a bad day too.”
+  - length: medium
+    scene: { place: 1, pose: wave, mood: surprised, companion: worried }
+    simple: |
+      “Bring a hug!” called {hero} to the {crowd}.
+      They passed it on, psst, psst, psst.
+      + Off they went, as fast as they could.
+      Back they came with a jug.
+    rich: |
+      Far off, {hero} could see a long line of {crowd}, all busy with their work.
+      “Pass it on,” {they} called, “{companion} needs a great big hug!”
+      Psst, psst, psst, went the message, from one small ear to the next.
+      + It got a little bit bent at each corner on the way.
+      Soon they came puffing up, very pleased, with a great big jug.
+      + “It’s a good jug,” said {companion}, “but it isn’t quite what I meant.”
+  - length: long
+    scene: { place: 2, pose: hold, mood: surprised, companion: worried }
+    simple: |
+      “Not a jug, a HUG!” called {hero}.
+      Psst, psst, psst, it went past {place2}.
+      + Glug, glug, glug, went something.
+      Now they had a jug and a bath plug.
+    rich: |
+      “Not a jug,” said {hero}, as clearly as {they} could, “a HUG.”
+      Psst, psst, psst, went the message, all the way to {place2}.
+      There was a pop, a long glug-glug-glug, and a shout from someone in a bath.
+      Back came the {crowd}, dripping wet, and proudly holding up a plug.
+      + So now there was a jug and a plug, but there still was no hug.
+      + {companion} put the plug in the jug, just to be polite.
+  - length: long
+    scene: { place: 2, pose: stand, mood: frustrated, companion: worried, prop: letter }
+    simple: |
+      {hero} wrote HUG on a note.
+      But the ink ran, drip, drip.
+      + Who came back with them, oh so slowly?
+      Now they had a jug, a plug, and a slug.
+    rich: |
+      This time {hero} wrote it down, so that there could be no mistake.
+      But the {crowd} were still so wet that the ink ran down the page.
+      They were gone for ages, because what they were bringing could not be rushed.
+      “I hear that someone needs a slug,” said the slug, “and I came at once.”
+      + So now there was a jug and a plug and a slug, but no hug.
+      + The slug said it would have helped, if only it had some arms.
+  - length: short
+    scene: { place: 3, pose: stand, mood: frustrated, companion: worried, prop: blanket }
+    simple: |
+      [team] “We need a hug!” {hero} and {partners} told the {crowd}.
+      [friend] “We need a hug!” {hero} and {friend} told the {crowd}.
+      [else] “We need a hug!” {hero} told the {crowd}.
+      But they brought a rug, a mug, and a bug.
+      [funny] “Don’t look at me,” said the bug, with a shrug.
+      [else] They just kept hearing it wrong.
+      + @echo
+    rich: |
+      [team] “Hug, hug, HUG!” called {hero} and {partners} to the {crowd} at {place3}.
+      [friend] “Hug, hug, HUG!” called {hero} and {friend} to the {crowd} at {place3}.
+      [else] “Hug, hug, HUG!” called {hero} to the {crowd} over at {place3}.
+      They were very kind, but their ears were small, and they were in a hurry.
+      Back they came with a rug, and a mug, and a rather surprised bug.
+      [funny] “Don’t look at me,” said the bug with a shrug, “I was on my way to the shops.”
+      [else] {companion} looked at the heap, and {companion.their} {companion.part} drooped lower than ever.
+      @echo
+      + It is lonely to say a thing and say it, and not be understood.
+  - length: medium
+    scene: { place: 3, pose: think, mood: surprised, companion: worried }
+    simple: |
+      {hero} scratched {their} head.
+      All the {crowd} scratched their heads too.
+      + {they} waved, and they all waved.
+      Their ears were bad, but their eyes were good!
+    rich: |
+      “Never mind,” said {companion}, “I’m sorry I asked,” and {hero} gave a big shrug.
+      Far down the line, every one of the {crowd} gave a big shrug too.
+      {hero} scratched {their} head, and they all scratched theirs, right to the end.
+      + {they} stuck out {their} tongue, just to be sure, and back came forty tongues.
+      Words got bent on the way, but a thing they could see went through straight.
+      + “Don’t be sorry,” said {hero}, “because I’m not done asking yet.”
+  - length: short
+    scene: { place: 3, pose: cheer, mood: happy, companion: happy, prop: blanket }
+    simple: |
+      [interest] {hero} could act out {interest}, so why not a hug?
+      [else] Then {hero} thought of acting it out.
+      “{refrain},” {they} said, and gave {themself} a squeeze.
+      + “Oh, a HUG!” they all cried.
+      [favorite] They all hugged {companion}, and it felt better than {favorite}.
+      [else] They all joined in, all the way around {companion}!
+    rich: |
+      [interest] {hero} often acted out {interest} with no words at all, so why not this?
+      [else] {hero} was good at acting things out, so why not this?
+      “{refrain},” {they} said, “and I don’t even need to shout.”
+      {they} wrapped both arms around {themself}, gave a big squeeze, and pointed at {companion}.
+      “Oh, a HUG!” cried the {crowd}, “why didn’t you say so?”
+      + They joined on, one after another, around the side and around the back.
+      [favorite] The hug went all the way around, and it felt even better than {favorite}.
+      [else] The hug went all the way around, and it met itself coming back.
+  - length: long
+    scene: { place: 3, pose: hold, mood: happy, companion: happy }
+    simple: |
+      But wait, there was one wee gap.
+      “Who is just that size?” asked {hero}.
+      + They all looked down.
+      “So that’s why I came,” said the bug.
+    rich: |
+      “I hate to fuss,” said {companion}, “but I can feel one tiny draft.”
+      {hero} went around to check, and found a gap the size of a pea.
+      Everyone stretched and everyone strained, but nobody could close it.
+      + The slug set out to help, and said it would be there by Tuesday.
+      “So that’s what I’m for,” said the bug, and held out all six arms.
+      + It fit exactly, and {companion} went soft all over, like warm butter.
+  - length: medium
+    scene: { place: 3, pose: sit, mood: calm, companion: sleepy, prop: blanket }
+    simple: |
+      Then {hero} rolled out the rug.
+      They poured warm milk from the jug to the mug.
+      + Glug, glug, glug, it went.
+      And they all sat as snug as the bug.
+    rich: |
+      When the hug was done, {hero} looked over the heap of wrong things.
+      {they} rolled out the rug, and there was just enough room for all.
+      [team] {partners} tipped up the jug, and warm cocoa went glug into the mug.
+      [friend] {friend} tipped up the jug, and warm cocoa went glug into the mug.
+      [else] Then {they} tipped up the jug, and warm cocoa went glug into the mug.
+      So they sat on the rug with the jug and the mug, as snug as the bug.
+      + “It’s funny,” said {companion}, “but this is just what I needed next.”
+      + The bad day was still there, but it seemed to have moved a long way off.
+  - length: long
+    scene: { place: 3, pose: sit, mood: happy, companion: happy, prop: hat }
+    simple: |
+      “Now I need a nap,” said {companion}.
+      Psst, psst, psst, went the {crowd}.
+      + “Oh no,” said {hero}, with a grin.
+      Back they came to {hero} with a cap and a map!
+    rich: |
+      {companion} stretched and said, “Do you know, I think I’d like a little nap.”
+      “Wait!” cried {hero}, but it was too late, for the message was on its way.
+      Psst, psst, psst, it went, and there was a scurry of small, helpful feet.
+      Back they came with a cap, and a map, and the kitchen tap.
+      + {companion} pulled the cap down over {companion.their} eyes and used the map as a blanket.
+      + Nobody could think what to do with the tap, so they gave it to the slug.
+return:
+  simple: |
+    [team] Snug at last, {companion} waved the children back.
+    [else] Snug at last, {companion} waved {hero} back.
+  rich: |
+    {companion} said that the back of {companion.them} felt much better, and so did the front.
+    + “If you ever need one, just ring,” {companion.they} said, “but speak very clearly.”
+    [team] Still warm from the hug, the children followed the string all the way back.
+    [else] Still warm from the hug, {hero} followed the string all the way back.

@@ -1,0 +1,182 @@
+ages: young
+structure: rescue
+tones: [brave, calm]
+needs: [courage]
+topics: [heights, being stuck]
+title: "{hero} and the Long Way Down"
+refrain: Brave can be wobbly
+departure:
+  simple: |
+    [team] Then a small “help” brought {hero} and {partners} to {land}.
+    [friend] A small “help” brought {hero} and {their} friend {friend} to {land}.
+    [else] Then a small “help” brought {hero} to {land}.
+  rich: |
+    Just then a paper plane landed nearby, with one shaky word on it: “Stuck.”
+    + It had clearly been folded by someone who was not looking.
+    [team] {hero} and {partners} grabbed some crayons to write back, but it flew them to {land}.
+    [friend] {hero} and {their} friend {friend} got crayons to write back, but it flew them to {land}.
+    [else] {hero} grabbed {their} crayons to write back, but it flew {them} to {land}.
+pages:
+  - length: short
+    scene: { place: 1, pose: wave, mood: surprised, companion: worried }
+    simple: |
+      {a companion.kind} named {companion} was stuck on top of a long ramp.
+      “Up was fun, but down is too far!” {companion.they} told {hero}.
+      + {companion.they} held on tight.
+      Wibble, wobble, went {companion.their} {companion.feet}.
+    rich: |
+      High above {place1}, at the top of a long, curly ramp, sat {a companion.kind}.
+      “My name is {companion},” {companion.they} called, “and I live here now.”
+      + “I only came up for the view, and there is far too much of it.”
+      {hero} asked why {companion.they} did not just come down the same way.
+      “Because down is much longer than up,” said {companion}, “and I’ve got the wobbles.”
+      + Even from the ground, {hero} could hear {companion.their} {companion.feet} going wibble, wobble.
+  - length: medium
+    scene: { place: 1, pose: hold, mood: determined, companion: worried, prop: blanket }
+    simple: |
+      {hero} held out {a cover}.
+      “Jump, and I will catch you!”
+      + From the top, it looked like a stamp.
+      “No, thank you,” said {companion}.
+    rich: |
+      [team] {hero} and {partners} stretched out {a cover} and held it by the corners.
+      [friend] {hero} and {friend} stretched out {a cover} and held it by the corners.
+      [else] {hero} and some {crowd} stretched out {a cover} and held it by the corners.
+      “You could drop into this,” {they} called, “it’s quite soft in the middle!”
+      {companion} opened one eye, and from up there it looked like a postage stamp.
+      “No, thank you,” {companion.they} said, “but please could you send up my pillow?”
+      + {companion.they} would also be needing a lamp, and somewhere to put {companion.their} mail.
+      + It was starting to sound as if {companion.they} really meant to stay.
+  - length: long
+    scene: { place: 2, pose: hold, mood: surprised, companion: worried, prop: basket }
+    simple: |
+      {hero} got some {food} from {place2}.
+      “Come down and get them!” {they} called.
+      + {companion} sniffed and sniffed.
+      But {companion} just fished them up with a string.
+    rich: |
+      {hero} hurried to {place2} and came back with a basket of {food}.
+      {they} set it at the foot of the ramp and fanned the smell upward.
+      There was a long sniff from above, and then a busy sort of silence.
+      Down came {a rope} with a hook on it, and up went the basket.
+      + “That was kind,” called {companion}, “and I like lunch at about noon.”
+      + {hero} could see that {they} would have to think of something else.
+  - length: long
+    scene: { place: 1, pose: walk, mood: worried, companion: worried }
+    simple: |
+      So {hero} went up, round and round.
+      Oh my, it was high!
+      + The {crowd} looked like dots.
+      Now {they} had the wobbles too.
+    rich: |
+      There was nothing for it but to go up, so up went {hero}, round and round.
+      It was easy, because all {they} had to look at was the next bit of ramp.
+      Then {they} got to the top, turned around, and saw the whole way down.
+      + The {crowd} were dots, and {place2} was the size of a plate.
+      “Oh,” said {hero}, as a wobble began in {their} middle and spread.
+      + “I know,” said {companion}, and moved over to make room.
+  - length: short
+    scene: { place: 1, pose: sit, mood: worried, companion: worried }
+    simple: |
+      [brave] Up at the top, {hero} said, “Just don’t be scared!”
+      [funny] Up at the top, {hero} said, “Go home, wobbles!”
+      [else] Up at the top, {hero} said, “Just don’t look down.”
+      But {companion} looked down and shook like jelly.
+      [favorite] {hero} shook too, and wished for {favorite}.
+      [else] It made {hero} shake like jelly too.
+      + @echo
+    rich: |
+      [brave] Up at the top, {hero} said in a big voice, “There’s no need to be scared.”
+      [funny] Up at the top, {hero} said sternly, “Now, wobbles, it’s time you went home.”
+      [else] Up at the top, {hero} said, “It’s easy, as long as you don’t look down.”
+      So of course they both looked down, and they shook like two bowls of jelly.
+      “I’ll go as soon as the wobbles stop,” said {companion}, but they did not stop.
+      [favorite] {hero} held on to the rail and wished very hard for {favorite}.
+      [else] {hero} held on to the rail and wished very hard for the ground.
+      @echo
+      + The whole way down was just too much to look at all at once.
+  - length: medium
+    scene: { place: 1, pose: think, mood: surprised, companion: worried, prop: crayons }
+    simple: |
+      A crayon fell from {hero}’s pocket.
+      It rolled a bit, and left a red line.
+      + “What did it draw?” asked {companion}.
+      {companion} slid down one inch to see.
+    rich: |
+      All that shaking jiggled a red crayon out of {hero}’s pocket.
+      It rolled a little way down the ramp, leaving a squiggle behind it.
+      “Is that a worm or a noodle?” asked {companion}, and shuffled over to see.
+      + {companion.they} decided that it was a worm who was dressed as a noodle.
+      {companion.they} was still wobbling all over, but {companion.they} had come down a whole foot.
+      + {hero} kept very quiet about that, and felt for the other crayons.
+  - length: short
+    scene: { place: 1, pose: hold, mood: determined, companion: happy, prop: crayons }
+    simple: |
+      [interest] Then {hero} drew {interest} all down the ramp, bit by bit.
+      [else] Then {hero} drew cats all down the ramp, bit by bit.
+      [team] “Come and see the next one!” called {partners}.
+      [friend] “Come and see the next one!” called {friend}.
+      [else] {companion} just had to see the next one, and the next.
+      + Wibble, wobble, down they went.
+      “{refrain},” said {hero}, and bump, there was the ground!
+    rich: |
+      “{refrain},” said {hero}, “so let’s just take the wobbles with us.”
+      [interest] {they} could draw {interest} even with a shaky hand, so {they} drew a bit on the ramp.
+      [else] {they} could draw cats even with a shaky hand, so {they} drew one on the ramp.
+      [team] {partners} drew the next picture a little lower, and {companion} crept down to look.
+      [friend] {friend} drew the next picture a little lower, and {companion} crept down to look.
+      [else] The next picture was a little lower, and {companion} crept down to look.
+      Wibble, wobble, picture by picture, they went round and round the curly ramp.
+      + Each one was only a little way off, and anyone can go a little way.
+      “Where’s the next one?” asked {companion}, but there was no more ramp, only ground.
+  - length: medium
+    scene: { place: 1, pose: cheer, mood: happy, companion: happy }
+    simple: |
+      {companion} gave the ground a big pat.
+      “But I was scared the whole way, {hero}!”
+      + “So was I,” said {hero}.
+      They did a wibble-wobble dance.
+    rich: |
+      {companion} patted the ground all over and told it how much {companion.they} had missed it.
+      “But how can I be down,” {companion.they} asked, “when I never stopped being scared?”
+      “I didn’t stop either,” said {hero}, and held out a hand to show the shake.
+      They had so much wobble left over that they made it into a dance.
+      + It went wibble to the left, wobble to the right, and {sound} in the middle.
+      + It is still danced in {land}, mostly before trying something new.
+  - length: long
+    scene: { place: 3, pose: sit, mood: happy, companion: happy, prop: crayons }
+    simple: |
+      From {place3}, {hero} could see all the art.
+      The lines were wiggly from top to toe.
+      + The {crowd} came to look.
+      “How did you get such fine wiggles?” they asked.
+    rich: |
+      From {place3}, they could see the whole ramp, bright with pictures.
+      Every line that {hero} had drawn was as crinkly as a noodle.
+      The {crowd} came from all around and said that it was great art.
+      + They liked the ones near the top best, where the shaking had been worst.
+      “How do you get such lovely wiggles?” they asked, “we can only do straight.”
+      + {hero} told them that you have to start from somewhere very high.
+  - length: long
+    scene: { place: 1, pose: wave, mood: surprised, companion: happy, prop: hat }
+    simple: |
+      “Oh no, I left my hat up there,” said {companion}.
+      {hero} got set to go back up.
+      + But {companion} got there first.
+      “I’ll go, since I know a good way down.”
+    rich: |
+      Then {companion} felt the top of {companion.their} head and said, “Oh, dear.”
+      Far, far up, at the very tip of the ramp, sat one small hat.
+      {hero} took a deep breath and got ready to go all the way up again.
+      “No, I’ll get it,” said {companion}, “I want to see the pictures anyway.”
+      + Up {companion.they} went, wibble, and down {companion.they} came, wobble, hat and all.
+      + {companion.they} only shut {companion.their} eyes once, and that was for a sneeze.
+return:
+  simple: |
+    [team] {companion} cheered, and the children drew a door to go back.
+    [else] {companion} cheered, and {hero} drew a door to go back.
+  rich: |
+    There was just one stub of crayon left, and {hero} knew what it was for.
+    + {companion} held the paper plane steady, so that it would not miss the goodbye.
+    [team] {they} drew a wobbly door, and all of the children went back through it.
+    [else] {they} drew a wobbly door, waved to {companion}, and went back through it.

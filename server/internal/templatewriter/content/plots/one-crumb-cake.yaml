@@ -1,0 +1,180 @@
+ages: young
+structure: surprise party
+tones: [funny, calm]
+needs: [celebrate, together]
+topics: [birthdays, parties, cake]
+title: "{hero} and the One-Crumb Cake"
+refrain: A little is a lot
+departure:
+  simple: |
+    [team] Then the smell of cake led {hero} and {partners} to {land}.
+    [friend] The smell of cake led {hero} and {their} friend {friend} to {land}.
+    [else] Then the smell of cake led {hero} to {land}.
+  rich: |
+    Just then a card slid across the floor, smelling strongly of cake.
+    + It said, “Come to a party, but SHH,” and one corner had been nibbled.
+    [team] {hero} and {partners} opened it up, and it unfolded into {land}.
+    [friend] {hero} and {their} friend {friend} opened it up, and it unfolded into {land}.
+    [else] {hero} opened it up, and it kept on unfolding until it was {land}.
+pages:
+  - length: short
+    scene: { place: 1, pose: stand, mood: happy, companion: happy, prop: cake }
+    simple: |
+      {a companion.kind} named {companion} showed {hero} a huge cake.
+      “It’s a surprise for Dot, my wee bug friend.”
+      + It was as big as a bed.
+      “I will just take one small taste.”
+    rich: |
+      At {place1}, {a companion.kind} named {companion} was icing a cake as big as a bed.
+      “Shh, it’s a surprise for my friend Dot,” {companion.they} told {hero}.
+      “She’s a very small bug, and she has never had a party before.”
+      + “She came to mine once, but she got lost behind a sprinkle.”
+      Then {companion.they} frowned at the cake and said, “I had better just check one corner.”
+      + {hero} said that it looked fine, but the corner had been checked already.
+  - length: medium
+    scene: { place: 1, pose: stand, mood: surprised, companion: happy, prop: cake }
+    simple: |
+      “Now it’s not even,” said {hero}.
+      So {companion} ate a bit from the other side.
+      + Nibble, nibble, just a little.
+      Oops, now that side was too short!
+    rich: |
+      “Now it’s lower on the left,” said {hero}, and wished {they} had not.
+      “I can fix that,” said {companion}, and took a nibble from the right.
+      That made it lower on the right, so {companion.they} fixed the left again.
+      + Nibble, nibble, just a little, from the edges to the middle.
+      When {companion.they} stopped, the cake was very even, and the size of a chair.
+      + “It’s neater this way,” {companion.they} said, in a thick sort of voice.
+  - length: long
+    scene: { place: 2, pose: walk, mood: worried, companion: happy, prop: cake }
+    simple: |
+      {hero} and {companion} took the cake past {place2}.
+      Ten {crowd} came to help.
+      + They each had to lick their feet.
+      Now it was as small as a hat.
+    rich: |
+      The party was to be at {place3}, so {hero} got the cake moving.
+      At {place2}, ten kind {crowd} came out and offered to carry it.
+      They went underneath, and from there came a lot of small, wet noises.
+      + Nibble, nibble, just a little, from the bottom to the middle.
+      “It’s getting lighter all the time,” they called, and soon it was hat-sized.
+      + They were too full to go any farther, and had to lie down.
+  - length: long
+    scene: { place: 2, pose: wave, mood: surprised, companion: worried, prop: hat }
+    simple: |
+      “Hello,” said a wee voice, and it was Dot!
+      Quick, {hero} put the cake on {companion}’s head.
+      + A blob slid down into {companion.their} mouth.
+      “Nice hat, but big things make me dizzy,” said Dot.
+    rich: |
+      “Hello, what are you all doing?” said a tiny voice, and there was Dot.
+      Quick as a wink, {hero} popped the cake on top of {companion}’s head.
+      “Trying on hats,” {they} said, while a slice slid down into {companion}’s mouth.
+      “It’s very nice,” said Dot, “but big things always make me feel dizzy.”
+      + “Just once, I’d like to see the top of something.”
+      + Then off she went, and it took her quite a while.
+  - length: short
+    scene: { place: 3, pose: hold, mood: worried, companion: worried }
+    simple: |
+      [team] {hero} and {partners} hid the cake, but {companion} found it.
+      [friend] {hero} and {friend} hid the cake, but {companion} found it.
+      [else] {hero} hid the cake, but {companion} found it.
+      Nibble, nibble, and just one crumb was left!
+      [funny] “It shrank,” said {companion}, with a sticky face.
+      [else] “Oh no, I spoiled the party,” said {companion}.
+      + @echo
+    rich: |
+      [team] At {place3}, {hero} and {partners} hid the cake under {a cover}.
+      [friend] At {place3}, {hero} and {friend} hid the cake under {a cover}.
+      [else] At {place3}, {hero} hid the cake under {a cover} to keep it safe.
+      But {companion} kept looking in to see if it was lonely.
+      When {hero} lifted the edge, there was nothing on the plate but one crumb.
+      [funny] “It must have shrunk in the wash,” said {companion}, who had icing on {companion.their} {companion.part}.
+      [else] “Oh, I’ve eaten Dot’s whole party,” said {companion}, and {companion.their} {companion.part} drooped.
+      @echo
+      + There was no time to bake another, and no flour left in {land}.
+  - length: medium
+    scene: { place: 3, pose: think, mood: determined, companion: worried }
+    simple: |
+      {hero} bent down low to see the crumb.
+      From there, it looked quite big.
+      + It had a blob of pink on top.
+      This must be how things looked to Dot!
+    rich: |
+      {hero} put {their} chin right down on the table and stared at the crumb.
+      From there, it had cliffs and caves, and a snowy peak of icing.
+      The plate went on for miles, and the spoon was a silver bridge.
+      + Far, far above, {companion} was saying sorry, like distant thunder.
+      This, thought {hero}, must be how the world looked to Dot every day.
+      + A cake as big as a bed would have been nothing but a wall.
+  - length: short
+    scene: { place: 3, pose: cheer, mood: happy, companion: happy, prop: cake }
+    simple: |
+      [interest] {hero} loved the small bits of {interest} best, and Dot was small.
+      [else] But {hero} thought of how small Dot was.
+      “{refrain},” {they} said, and stuck a spark on top.
+      + “Surprise!” they all whispered.
+      [favorite] “A cake my size is better than {favorite}!” cried Dot.
+      [else] “At last, a cake just my size!” cried Dot.
+    rich: |
+      [interest] What {hero} loved most about {interest} was the tiny things that others missed.
+      [else] But {hero} was good at seeing the tiny things that others missed.
+      “{refrain},” {they} said, “if you happen to be a bug.”
+      {they} set the crumb on a button, with one speck of glitter for a candle.
+      When Dot came in, they all whispered, “Surprise,” so as not to blow her over.
+      + She went all the way around it twice, with her feelers trembling.
+      [favorite] “A whole cake, just my size!” she cried, and that was even better than {favorite}.
+      [else] “A whole cake, just my size!” she cried, “and I can see the top!”
+  - length: medium
+    scene: { place: 3, pose: cheer, mood: happy, companion: happy, prop: balloon }
+    simple: |
+      {hero} made the rest of the party small too.
+      They sang a song with just one note.
+      + One bubble was the balloon.
+      They all danced, but just with their eyes.
+    rich: |
+      After that, {hero} made the rest of the party small to match.
+      [team] {partners} blew one bubble for a balloon, and hung up a thread for a streamer.
+      [friend] {friend} blew one bubble for a balloon, and hung up a thread for a streamer.
+      [else] There was one bubble for a balloon, and a thread for a streamer.
+      They sang a birthday song that had only one note, which was “ping.”
+      Then everybody danced, but just with their eyes, so that no one got bumped.
+      + {companion} turned out to be a wild and splendid blinker.
+      + Dot said that she had never been to such a rowdy party.
+  - length: long
+    scene: { place: 3, pose: sit, mood: calm, companion: worried }
+    simple: |
+      {hero} gave {companion} a nudge.
+      “Dot, it was bigger, but I ate it,” {companion.they} said.
+      + {companion.they} hung {companion.their} head.
+      “All that work, just for me?” said Dot.
+    rich: |
+      {companion} had been looking a bit odd, so {hero} gave {companion.them} a nudge.
+      “Dot, I have to tell you something,” {companion.they} said, “and I’m very sorry.”
+      “That cake used to be as big as a bed, and I ate it.”
+      + Dot looked at the crumb, and then up and up at {companion}.
+      “You ate all that, just to get it to the right size for me?” she said.
+      + {companion} said that it had been no trouble, which was true.
+  - length: long
+    scene: { place: 3, pose: sit, mood: happy, companion: sleepy, prop: cake }
+    simple: |
+      Dot cut the crumb up to share.
+      {hero} got a speck, and it was so sweet.
+      + “Some for you, {companion}?” asked Dot.
+      For once, {companion} said, “No, thanks.”
+    rich: |
+      Dot made a wish, and then she cut the crumb into slices for everyone.
+      {hero}’s slice was so small that {they} had to be told where it was.
+      It tasted of sugar and sunshine, and it lasted for one whole blink.
+      + There was even some left over, for Dot to have all week.
+      “None for me, thanks,” groaned {companion}, “I couldn’t eat another crumb.”
+      + A moment later, {companion.they} asked if the corner needed checking.
+return:
+  simple: |
+    [team] The children got a wee hug each and went back.
+    [else] {hero} got a wee bug hug and went back.
+  rich: |
+    Dot said thank you with a hug that went almost around one finger.
+    + It was the smallest hug ever given, and it stayed warm for hours.
+    [team] Then the party card folded up again, and the children were back.
+    [else] Then the party card folded itself up again, and {hero} was back.

@@ -1,0 +1,181 @@
+ages: young
+structure: swap
+tones: [curious, funny]
+needs: [together, courage]
+topics: [sharing, trading]
+title: "{hero} and the Swap Shop"
+refrain: I have what I need
+departure:
+  simple: |
+    [team] Then a shop bell rang {hero} and {partners} off to {land}.
+    [friend] Then a bell rang {hero} and {their} friend {friend} off to {land}.
+    [else] Then a shop bell rang {hero} off to {land}.
+  rich: |
+    Just then a shop bell jingled, and a voice called, “Swip, swap, who’ll stop?”
+    + There had never been a shop there before, not even a small one.
+    [team] {hero} and {partners} ducked under its striped awning and came out in {land}.
+    [friend] {hero} and {their} friend {friend} ducked under its awning and came out in {land}.
+    [else] {hero} ducked under its striped awning and came out in {land}.
+pages:
+  - length: short
+    scene: { place: 1, pose: stand, mood: worried, companion: worried, prop: teddy }
+    simple: |
+      {a companion.kind} named {companion} had swapped {companion.their} teddy by mistake.
+      Now a grumpy {local} had it in a shop.
+      + “Swip, swap,” it said to {hero}.
+      It told {hero}, “Bring me a thing that we both can keep.”
+    rich: |
+      At {place1}, {hero} found {a companion.kind} named {companion} gazing at a shop shelf.
+      “That’s my teddy,” {companion.they} said, “and I swapped him for a sandwich by mistake.”
+      + “I would swap back, but something has happened to the sandwich.”
+      The shop was run by a grumpy {local}, who sat all alone among its things.
+      “Swip, swap,” it said, “bring me something that you can give me and still keep.”
+      + Then it sat back, for no one had ever solved that one.
+  - length: medium
+    scene: { place: 1, pose: hold, mood: worried, companion: worried }
+    simple: |
+      {hero} held out {a thing}.
+      “If I have it, do you?” asked the {local}.
+      + {hero} looked at {their} empty hand.
+      “Then swip, swap, nope!”
+    rich: |
+      {hero} picked up the best {thing} in sight and polished it on {their} sleeve.
+      The {local} took it, sniffed it, and put it behind its back.
+      “Now I have it,” it said, “so tell me, do you have it too?”
+      {hero} looked at {their} empty hand and had to say no.
+      + {they} checked the other hand, just in case, but it was the same.
+      “Then swip, swap, nope,” said the {local}, and handed it back.
+  - length: long
+    scene: { place: 2, pose: hold, mood: determined, companion: happy, prop: hat }
+    simple: |
+      At {place2}, {hero} swapped the {thing} for a hat.
+      {they} swapped the hat for a drum.
+      + Swip, swap, swip, swap!
+      {they} swapped the drum for {a treasure}.
+    rich: |
+      “Maybe we need something grander,” said {hero}, so they went to {place2}.
+      There {they} swapped the {thing} for a sock, and the sock for a hat.
+      [team] {partners} swapped the hat for a drum, and the drum for a goose.
+      [friend] {friend} swapped the hat for a drum, and the drum for a goose.
+      [else] {they} swapped the hat for a drum, and the drum for a goose.
+      + {companion} nearly swapped the goose for a sandwich, but was stopped in time.
+      The goose swapped itself for {a treasure}, and went home pleased.
+      + It was the finest thing in all of {land}, and it shone.
+  - length: long
+    scene: { place: 1, pose: hold, mood: sad, companion: worried, prop: star }
+    simple: |
+      {hero} took the {treasure} to the shop.
+      “I have ten of those,” said the {local}.
+      + They were all thick with dust.
+      “Not one of them says a word.”
+    rich: |
+      {hero} carried the {treasure} back to the shop and set it down with care.
+      The {local} pulled out a drawer that was full of them, all dusty.
+      “I have ten,” it said, “and not one has ever asked about my day.”
+      + “I have a lot of things, you know, and they are all very quiet.”
+      For a moment it looked less grumpy, and more like something else.
+      + Then it banged the drawer shut and said, “So, swip, swap, no thank you.”
+  - length: short
+    scene: { place: 1, pose: hold, mood: worried, companion: worried, prop: cookie }
+    simple: |
+      [team] {hero} and {partners} tried a cookie, but crunch, it was gone.
+      [friend] {hero} and {friend} tried a cookie, but crunch, it was gone.
+      [else] {hero} tried a cookie, but crunch, it was gone.
+      [funny] “You can keep the crumbs,” burped the {local}.
+      [else] “You can’t keep that,” said the {local}.
+      [favorite] {hero} thought of {favorite}, but no, not that!
+      [else] Now {hero} had nothing left to swap.
+      + @echo
+    rich: |
+      [team] {hero} and {partners} tried a cookie, which they could at least hold by the edge.
+      [friend] {hero} and {friend} tried a cookie, which they could at least hold by the edge.
+      [else] {hero} tried a cookie, and kept a tight hold on the edge of it.
+      [funny] Crunch, went the {local}, and it burped, “You don’t seem to have kept much.”
+      [else] Crunch, went the {local}, and it said, “You don’t seem to have kept much.”
+      [favorite] {hero} thought of {favorite}, but some things are not for swapping.
+      [else] {hero} turned out {their} pockets, and there was not so much as a button.
+      + Up on the shelf, the teddy had slumped over to one side.
+      @echo
+      + How could anyone give a thing away and have it too?
+  - length: medium
+    scene: { place: 3, pose: sit, mood: surprised, companion: sleepy }
+    simple: |
+      They sat at {place3}, and {companion} yawned.
+      Then {hero} yawned too.
+      + “I gave you that,” said {companion}.
+      {companion} had passed it on and still had more!
+    rich: |
+      They went off to {place3} to think, and {companion} gave a great big yawn.
+      A moment later, {hero} found that {they} {were} yawning too.
+      “Sorry, I gave you that,” said {companion}, who was still not done with it.
+      {hero} sat up straight, for here was a thing that was given and kept.
+      + Nobody would swap a teddy for a yawn, of course, but it was close.
+      + What else did {they} carry around that did not need a pocket?
+  - length: short
+    scene: { place: 1, pose: cheer, mood: happy, companion: happy, prop: teddy }
+    simple: |
+      Then {hero} tapped {their} head and said, “{refrain}.”
+      [interest] {they} told the {local} a tale all about {interest}.
+      [else] {they} told the {local} a tale of {their} own.
+      + It smiled for the first time in years.
+      “Now you have it, and so do I!”
+    rich: |
+      “{refrain},” said {hero} all at once, “and I had it the whole time!”
+      [interest] {they} leaned on the counter and told the {local} the best story {they} knew about {interest}.
+      [else] {they} leaned on the counter and told the {local} the best story {they} knew.
+      It gasped at the middle, and at the end it fell off its stool.
+      + No one had ever stayed at the shop long enough to get to an end.
+      “Now you have that story,” said {hero}, “and look, I still have it too.”
+      “Swip, swap, YES!” cried the {local}, and it lifted down the teddy.
+  - length: long
+    scene: { place: 1, pose: sit, mood: happy, companion: happy }
+    simple: |
+      “I have one too,” said the {local}, shyly.
+      It was about a lost sock.
+      + It had never had someone to tell.
+      {hero} clapped, and asked to hear it twice.
+    rich: |
+      The {local} fiddled with a bit of string and cleared its throat.
+      “I have one of those too,” it said, “but it has never been used.”
+      It was about a sock that went to sea, and it was really quite good.
+      + There was a storm in it, and a part with a very rude crab.
+      {hero} clapped, and the {local} checked to see if it still had the story.
+      + It did, and in fact the story seemed to have grown a little.
+  - length: medium
+    scene: { place: 1, pose: cheer, mood: happy, companion: happy, prop: bell }
+    simple: |
+      Soon all the {crowd} came to swap.
+      They swapped jokes for songs, and songs for jigs.
+      + Swip, swap, don’t stop!
+      {hero} gave lots away and still had it all.
+    rich: |
+      Word got around, and soon there was a line of {crowd} at the door.
+      They swapped jokes for songs, and songs for dances, and dances for bird calls.
+      [team] {hero} and {partners} gave away the same riddle nine times.
+      [else] {hero} gave away the same riddle nine times, and it never wore out.
+      + {companion} gave a loud {sound} to anyone who would stand still.
+      Everyone went home with more than they had brought, and nobody had less.
+      + The shop had never been so noisy, and its owner had never been so glad.
+  - length: long
+    scene: { place: 1, pose: wave, mood: happy, companion: happy, prop: teddy }
+    simple: |
+      Then {companion} saw a big, fat sandwich.
+      {companion.they} looked at it, and then at the teddy.
+      + {companion.their} tummy went {sound}.
+      “Swap a joke for it!” said {hero}, just in time.
+    rich: |
+      At closing time, the {local} unwrapped a big, fat sandwich for its supper.
+      {companion} looked at the sandwich, and then {companion.they} looked at the teddy.
+      + The teddy looked back, as if to say, “We have talked about this.”
+      “Try a joke instead!” cried {hero}, and only just in time.
+      It was not a very good joke, but it was worth half a sandwich.
+      + They ate it side by side, with the teddy safe in the middle.
+return:
+  simple: |
+    [team] {companion} got the teddy, and the children went back.
+    [else] {companion} got the teddy, and {hero} went back.
+  rich: |
+    {companion} hugged that teddy until its ears stood straight up.
+    + The {local} called out, “Come again, and bring more of those!”
+    [team] Then the bell jingled, and the children were back, with all their stories.
+    [else] Then the bell jingled, and {hero} was back, with the story safe inside.
