@@ -1,182 +1,188 @@
-ages: young
-structure: contest
-tones: [calm, funny, curious]
-needs: [settle, celebrate]
-topics: [races, winning]
-title: "{hero} and the Slowest Race"
-refrain: Slow is still going
+ages: older
+structure: race
+tones: [funny, calm]
+needs: [switch, together]
+topics: [races, rivals, being stubborn]
+title: "{hero} and the Slowest Race in History"
+refrain: Try it another way
 departure:
   simple: |
-    [team] Then {hero} and {partners} rode a snail to {land}.
-    [friend] Then {hero} and {their} friend {friend} rode a snail to {land}.
-    [else] Then {hero} rode a big snail to {land}.
+    [friend] A whistle called {hero} and {their} friend {friend} to {land}.
+    [else] Then a whistle blew, and there was {land}.
   rich: |
-    Just then a very large snail pulled up, wearing a bus driver’s cap.
-    + “All aboard,” it said, which took about a minute.
-    [team] {hero} and {partners} got on, and by and by they came to {land}.
-    [friend] {hero} and {their} friend {friend} got on, and by and by they came to {land}.
-    [else] {hero} got on, and by and by and by, {they} came to {land}.
+    Then a whistle blew, and the floor grew a white line that ran off through the wall.
+    + It looked official, as white lines do.
+    [friend] It led to {land}, where {hero} found {their} friend {friend} following it from the other side.
+    [else] It led all the way to {land}, where someone was calling for a new referee.
 pages:
   - length: short
-    scene: { place: 1, pose: stand, mood: happy, companion: worried, prop: trophy }
+    scene: { place: 1, pose: stand, mood: surprised, companion: sleepy, prop: trophy }
     simple: |
-      It was the day of the Slow Race, where last place wins.
-      Zoom, up came {a companion.kind} named {companion}.
-      + {companion.they} could not keep still.
-      “Help me, {hero}, I always come first!”
+      {hero} had to judge a race where the last cart won.
+      {companion} the {companion.kind} would not move an inch.
+      Nor would Dot, who had the other cart.
+      + They had been there for three days.
     rich: |
-      It was the day of the Great Slow Race, in which the last one home wins.
-      + The only rule was that you had to keep going.
-      {hero} had just reached {place1} when {a companion.kind} named {companion} zoomed up.
-      “Every year I try to come last, and every year I’m first,” {companion.they} said.
-      “My {companion.feet} get all fizzy, and then off they go with me on top.”
-      + {companion.they} had gone around {hero} three times just while saying so.
+      {hero} was handed a whistle and put in charge of a very odd race.
+      It had just one rule: the prize goes to the owner of the last cart over the line.
+      {companion}, a proud {companion.kind} with a red cart, had not moved for three days.
+      Nor had Dot, {a local} with a blue cart and a long book.
+      + The last referee had gone to get a sandwich and never come back.
+      [funny] “I’m setting a blistering pace,” said {companion}, from under a cobweb.
+      [else] “Nobody goes home until it’s over,” said {companion}, “and I never give in.”
   - length: medium
-    scene: { place: 1, pose: wave, mood: surprised, companion: worried }
+    scene: { place: 1, pose: sit, mood: calm, companion: sleepy, prop: bell }
     simple: |
-      “Let’s try it,” said {hero}.
-      “Ready, set,” {they} said, and zip, zap, zoom!
-      + The dust flew up.
-      “Was that slow?” asked {companion}, who was back.
+      The fans told {hero} they could not leave.
+      One of them still called the race out loud.
+      “And it’s neck and neck,” he said, once an hour.
+      + His soup had been on since Monday.
     rich: |
-      “Let’s have a practice,” said {hero}, “so get ready, get set, and—”
-      Zip, zap, zoom, there was nothing left but a cloud of dust.
-      {hero} had just opened {their} mouth to say “go” when someone tapped {them}.
-      “How was that?” asked {companion}, who had been twice around {land}.
-      + “I stopped for lunch on the way, to use up some time.”
-      + {hero} said that there was still a bit of work to do.
+      The {crowd} in the stands told {hero} that it was bad manners to leave before the end.
+      Some had started a school, and one was growing beans.
+      [team] {partners} went to cheer up the announcer, who had run out of things to say.
+      [else] The announcer had run out of things to say on the first morning.
+      “And it’s still neck and neck,” he croaked, “as they go into the start.”
+      + There had been a thrill on day two, when Dot turned a page.
+      + People were still talking about it.
   - length: long
-    scene: { place: 1, pose: sit, mood: calm, companion: worried }
+    scene: { place: 1, pose: think, mood: calm, companion: worried, prop: trophy }
     simple: |
-      {hero} asked the snail for a tip.
-      “Well,” said the snail, and had a rest.
-      + {companion} did ten laps.
-      “There is so much to see,” it said at last.
+      {hero} asked to see the prize.
+      It was one old jar of {food}.
+      “I don’t even want it,” said {companion}.
+      + “I just don’t want Dot to have it.”
     rich: |
-      The snail had won nine years in a row, so {hero} asked for its secret.
-      “Well,” said the snail, and it gazed for a while at {a thing}.
-      + {companion} used the time to do forty laps and learn to juggle.
-      “I never try to be slow,” it said at last, “I just keep seeing things.”
-      “What things?” asked {companion}, who had only ever seen blurs.
-      + But the snail had noticed another {thing}, and there was no more to be had.
+      {hero} asked to see the prize, thinking that it must be quite something.
+      It was a small jar of {food}, and the lid was dented.
+      [team] {partners} checked behind it, in case there was more.
+      [else]
+      “Oh, I don’t want it,” said {companion}, “but I’ve been here three days.
+      If I stop now, I’ll have wasted them, so I plan to stay for a fourth.”
+      + {hero} could feel that there was a hole in this somewhere.
+      + It was annoying how much it sounded like things {they} had said {themself}.
   - length: long
-    scene: { place: 2, pose: hold, mood: surprised, companion: worried, prop: rope }
+    scene: { place: 2, pose: hold, mood: determined, companion: worried, prop: basket }
     simple: |
-      {hero} tied {companion} to {a boulder}.
-      That should slow {companion.them} down!
-      + Zip, zap, bump, bump, bump!
-      It was the best ride that {boulder} ever had.
+      {hero} set out hot snacks past the finish line.
+      [team] {partners} fanned the smell down the track.
+      [else]
+      Both racers drooled, but both stayed put.
+      + The fans ate the snacks.
     rich: |
-      At {place2}, {hero} found {a rope} and tied {companion} to {a boulder}.
-      It had sat in one spot for a hundred years, so it knew about slow.
-      {companion} gave one small fidget, and zip, zap, bumpety-bump, off they both went.
-      + They passed two {crowd}, a picnic, and their own echo.
-      It was the fastest {boulder} that anyone had ever seen.
-      + When {hero} untied it, it looked as if it would like another turn.
+      Bait seemed worth a try, so {hero} laid out a feast just past the finish line.
+      [team] {partners} flapped {a cover} to send the smell up the track.
+      [friend] {friend} flapped {a cover} to send the smell up the track.
+      [else] {they} flapped {a cover} to send the smell up the track.
+      {companion}’s {companion.part} quivered, and Dot read the same line six times.
+      Then each of them glanced at the other and backed up an inch.
+      + It was the first movement in days, and it was the wrong way.
+      + The announcer had to be given a glass of water.
   - length: short
-    scene: { place: 2, pose: walk, mood: worried, companion: worried }
+    scene: { place: 1, pose: stand, mood: frustrated, companion: sleepy, prop: bell }
     simple: |
-      [team] The race began, and {hero} and {partners} held on tight.
-      [friend] The race began, and {hero} and {friend} held on tight.
-      [else] The race began, and {hero} held {companion} tight.
-      [funny] “Think like a pudding!” {they} cried, but zip, zap, zoom!
-      [calm] “Easy now,” {they} said, but zip, zap, zoom!
-      [else] “Slow down!” {they} cried, but zip, zap, zoom!
-      Oh no, they were almost at the end!
+      [team] {hero} begged them to go, and {partners} begged louder.
+      [friend] {hero} begged them to go, and {friend} begged louder.
+      [else] {hero} begged them to go, then begged louder.
+      [funny] A snail went by, showing off.
+      [else] Both carts stayed right where they were.
       + @echo
+      “{refrain},” {hero} told {themself}.
     rich: |
-      The flag came down, and the snail and the {crowd} began to creep along.
-      [team] {hero} and {partners} held on to {companion} and leaned back hard.
-      [friend] {hero} and {friend} held on to {companion} and leaned back hard.
-      [else] {hero} held on to {companion} and leaned back as hard as {they} could.
-      [funny] “Think like a pudding!” {they} cried, but {companion} thought like a very fast pudding.
-      [calm] “Easy does it,” {they} said, but the harder {companion} tried, the more {companion.they} fizzed.
-      [else] “Slow down!” {they} cried, but the harder {companion} tried, the more {companion.they} fizzed.
-      Zip, zap, zoom, they shot past {place2}, and there was the finish line already!
-      + It was only as far off as the length of a rug.
+      {hero} blew the whistle and shouted “Go,” and when that failed, {they} did it louder.
+      [team] {partners} joined in for the third try, and the tenth, and the twentieth.
+      [friend] {friend} joined in for the third try, and the tenth, and the twentieth.
+      [else] {they} did it twenty times, in case the twentieth was the one.
+      “You keep doing the same thing and it keeps not working,” said Dot, “so you’ll fit right in.”
       @echo
+      + It was true, and it is never nice to be told so by someone in a parked cart.
+      “{refrain},” {hero} said to {themself}, and put the whistle away.
   - length: medium
-    scene: { place: 3, pose: think, mood: surprised, companion: happy, prop: flower }
+    scene: { place: 2, pose: sit, mood: calm, companion: worried }
     simple: |
-      Then {hero} said, “Oh, look at that!”
-      It was a wee blue bud.
-      + {companion} had never seen one up close.
-      For one whole blink, {companion.they} forgot to zoom.
+      “I used to be fast,” {companion} told {hero}.
+      “So did I,” said Dot, “and I miss it.”
+      [team] {partners} saw them both eye the track.
+      [else]
+      + They just could not be the first to quit.
     rich: |
-      Right then, {hero} spotted a tiny blue flower at the edge of {place3}.
-      “Oh, look,” {they} said, without even meaning to, and {companion} looked.
-      “So that’s what they are,” {companion.they} said, “I thought they were stripes.”
-      + Everything looks like stripes if you go past it fast enough.
-      For as long as {companion.they} was looking, {companion.their} {companion.feet} forgot to fizz.
-      + It lasted for only a breath, but {hero} saw it happen.
-  - length: short
-    scene: { place: 3, pose: walk, mood: calm, companion: happy }
-    simple: |
-      [interest] “Let’s spot things that look like {interest},” said {hero}.
-      [else] “Let’s spot all the small things,” said {hero}.
-      [favorite] {companion} slowed down to look, and even found {favorite}.
-      [else] {companion} slowed down to look, and look, and look.
-      + One by one, the rest crept past.
-      “{refrain},” said {hero}, and they came in last!
-    rich: |
-      [interest] {hero} could find {interest} in anything, if {they} looked long enough, so {they} made it a game.
-      [else] {hero} could find a picture in anything, so {they} made it into a game.
-      [interest] “What can you see here that looks like {interest}?” {they} asked.
-      [else] “What can you see here that looks like something else?” {they} asked.
-      [favorite] {companion} found one shape, then two, then a shadow just like {favorite}.
-      [else] {companion} found one shape, then two, then a shadow just like a teapot.
-      “{refrain},” murmured {hero}, as they inched from one find to the next.
-      + The fizz had gone out of {companion}, like soda left in a cup.
-      One by one the others crept by, and last of all came {companion}.
+      Instead of shouting, {hero} tried asking what they would rather be doing.
+      “Going fast,” said {companion} at once, “with everything rattling.”
+      “We used to race to {place3} every morning,” said Dot, “and I used to win.”
+      “You did not,” said {companion}, and for a moment they both looked happy.
+      [team] {partners} caught {hero}’s eye, because this seemed important.
+      [else]
+      + So they did not need to be made to move.
+      + They needed a way to move that did not count as giving in.
   - length: long
-    scene: { place: 3, pose: sit, mood: calm, companion: sleepy }
+    scene: { place: 2, pose: think, mood: determined, prop: book }
     simple: |
-      “When does the race end?” asked {companion}.
-      “It just did,” said {hero}.
-      + The line was right behind them.
-      Even the snail had come in first.
+      {hero} read the rule one word at a time.
+      It said a lot about carts.
+      [team] {partners} saw that it said nothing about drivers.
+      [else] It did not say a thing about drivers.
+      + That was odd, for a race.
     rich: |
-      “Tell me when we’re getting near the end,” said {companion}, dreamily.
-      “We went over it a while ago,” said {hero}, and pointed behind them.
-      The lamps had been lit, and the judge had fallen asleep in a chair.
-      The snail had been back so long that it had put on its slipper.
-      + “I have never been beaten by so much,” it said, with deep respect.
-      + “You must tell me all that you saw, and don’t rush.”
-  - length: medium
+      The rule was carved on {a boulder}, and {hero} went to read it in person.
+      Everyone knew what it said, which is why no one had looked in years.
+      [team] {partners} read it aloud, slowly, leaning on each word in turn.
+      [else] {they} read it aloud, slowly, leaning on each word in turn.
+      It cared a great deal about who owned the cart that came last.
+      On the subject of who had to drive it, the rule had nothing to say.
+      + {hero} felt a grin coming on, and tried to keep it official.
+  - length: short
     scene: { place: 3, pose: cheer, mood: happy, companion: happy, prop: trophy }
     simple: |
-      The crowd gave a slow, slow cheer.
-      “Hip,” they said, and then, “hip.”
-      + {hero} waited and waited.
-      “Hooray for {companion} and {hero}!”
+      [interest] When stuck on {interest}, {hero} liked to switch things around.
+      [else] Then {hero} thought of a switch.
+      “Swap carts, then win, so your own cart comes last!”
+      They shot off so fast that it was a tie.
+      + Three days of racing took nine seconds.
     rich: |
-      All of the {crowd} gathered around to give the winner three slow cheers.
-      “Hip,” they said, and they had a little rest, and then they said, “hip.”
-      [team] {hero} and {partners} had time to share a plate of {food} before the “hooray.”
-      [else] {hero} had time for a plate of {food} before they got to “hooray.”
-      Then came the clapping, which went clap, and a good while later, clap.
-      + {companion} did not fidget once, not even with {companion.their} {companion.part}.
-      + {companion.they} had never known that a good thing could last so long.
-  - length: long
-    scene: { place: 3, pose: hold, mood: happy, companion: sleepy, prop: trophy }
+      [interest] Whenever {hero} got stuck with {interest}, it helped to change one thing and look again.
+      [else] {hero} could not change the rule or the racers, which left only one thing.
+      “Swap carts,” {they} said, and waited for that to sink in.
+      If {companion} got Dot’s cart over the line first, then {companion.their} own would come last.
+      Dot worked it out at the same moment, and her book was still in the air when they left.
+      + The {sound} could be heard from the top of {tall}.
+      Nine seconds later it ended in a tie, and both of them were laughing too hard to argue.
+  - length: medium
+    scene: { place: 3, pose: hold, mood: happy, companion: happy, prop: trophy }
     simple: |
-      The prize was a big gold cup.
-      {hero} saw two slow, sleepy faces in it.
-      + They looked for a long, long time.
-      “What a lot there is to see,” said {companion}.
+      {hero} split the prize in two.
+      [team] {partners} woke the fans to tell them.
+      [else] Most of the fans had blinked and missed it.
+      “Your cart is not bad,” {companion} told Dot.
+      + From {companion}, that was a hug.
     rich: |
-      The prize was a gold cup, with LAST written on it in curly letters.
-      {hero} held it up, and they saw their own faces, all stretched and shiny.
-      “Who is that fine-looking {companion.kind}?” asked {companion}, leaning in close.
-      {companion.they} had never held still in front of a mirror long enough to find out.
-      + “That’s the slowest one in all of {land},” said {hero}.
-      + {companion} smiled, and it took a lovely long time to reach both ends.
+      {hero} ruled that the prize would be split, and nobody asked to see it in writing.
+      Most of the fans had missed the finish, having chosen that moment to blink.
+      [team] {partners} acted it out for them, twice, in slow motion.
+      [friend] {friend} acted it out for them, twice, in slow motion.
+      [else] The announcer told them all about it, with tears of joy on his face.
+      “Your cart pulls to the left,” {companion} told Dot, “and I never knew that.”
+      + “It always has,” said Dot, “and I still used to beat you.”
+      + It was the friendliest talk they had had all year.
+  - length: long
+    scene: { place: 2, pose: wave, mood: calm, companion: sleepy, prop: trophy }
+    simple: |
+      {hero} asked who had made up such a race.
+      “I did,” said {companion}, “to have more time with Dot.”
+      “You could just ask me to lunch,” said Dot.
+      + That had not crossed {companion}’s mind.
+    rich: |
+      While the stands emptied, {hero} asked who had dreamed up such a race.
+      “I did,” mumbled {companion}, “because our old ones were always over so soon.”
+      Dot looked at her oldest rival for quite a long time.
+      “You could have just asked me to lunch,” she said.
+      + {companion} had honestly not thought of that.
+      + They fixed it for noon the next day, and both planned to get there first.
 return:
   simple: |
-    [team] {companion} had won, and the snail took the children back.
-    [else] {companion} had won, and the snail took {hero} back.
+    [favorite] {hero} raced back, with {favorite} in mind as the prize.
+    [else] The trip back was quick, with no stops.
   rich: |
-    “Last at last!” said {companion}, and waved goodbye as slowly as a cloud.
-    + For all anyone knows, {companion.they} may be finishing that wave right now.
-    [team] The snail drove the children back, and there was plenty to see.
-    [else] The snail drove {hero} back, and there was plenty to see on the way.
+    [favorite] {hero} hung up the whistle, thinking that {favorite} would have made a far better prize.
+    [else] {hero} hung up the whistle and retired with a perfect record.
+    + It is best to leave these jobs while people still like you.
+    The white line rolled itself up like a tape measure, all the way back.

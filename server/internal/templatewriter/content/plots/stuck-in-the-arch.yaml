@@ -1,0 +1,195 @@
+ages: older
+structure: rescue
+tones: [calm, brave]
+needs: [cool_down, comfort]
+topics: [being stuck, rescues, losing your temper]
+title: "{hero} and the Very Tight Spot"
+refrain: Ease off a little
+departure:
+  simple: |
+    [friend] A rescue bell called {hero} and {their} friend {friend} to {land}.
+    [else] Then a rescue bell rang, far off in {land}.
+  rich: |
+    Then a bell clanged, and a brass pole came down through the ceiling, marked RESCUE SQUAD.
+    + It seemed that the usual squad was on vacation.
+    [friend] It ended in {land}, where {hero} landed just ahead of {their} friend {friend}, who had been called too.
+    [else] One short slide later, the newest rescue squad in {land} was on duty.
+pages:
+  - length: short
+    scene: { place: 2, pose: stand, mood: surprised, companion: worried, prop: bell }
+    simple: |
+      {hero} found {companion} the {companion.kind} stuck in an arch.
+      “I fit just fine this morning!” {companion.they} snapped.
+      {companion} puffed up with each cross word.
+      + “And I am NOT upset.”
+    rich: |
+      At {place2}, {hero} found {a companion.kind} named {companion} wedged in a stone arch.
+      “I am not stuck, I am resting,” said {companion}, “and I am NOT upset.
+      I have been through this arch every day of my life, and it has always fit.”
+      With each word, {companion.they} seemed to puff up a little, and the stones creaked.
+      + A crowd had formed on both sides, though one side had the better view.
+      [brave] {hero} had never rescued anyone, but this looked like a good size to start with.
+      [funny] {hero} asked how long the rest had been going on, and was told four hours.
+      [else] {hero} promised not to leave until the rest was over.
+  - length: medium
+    scene: { place: 2, pose: think, mood: calm, companion: worried, prop: rope }
+    simple: |
+      {hero} checked, and the arch had not shrunk.
+      [team] {partners} found that {companion} was a foot too wide.
+      [else] But {companion} was a foot too wide.
+      “How rude,” said {companion}, and grew an inch.
+      + That seemed worth writing down.
+    rich: |
+      A good rescue starts with facts, so {hero} measured everything with {a rope}.
+      The arch was the same size that it had been for two hundred years.
+      [team] {partners} measured {companion}, who was four inches wider than the arch.
+      [friend] {friend} measured {companion}, who was four inches wider than the arch.
+      [else] {companion}, on the other hand, was four inches wider than the arch.
+      “How dare you,” said {companion}, and when they checked again it was five.
+      + {hero} wrote down both numbers and drew a question mark between them.
+      + Nobody grows an inch that fast on {food}.
+  - length: long
+    scene: { place: 2, pose: stand, mood: frustrated, companion: worried }
+    simple: |
+      The {crowd} all had tips to give.
+      “Just calm down!” they yelled, and {companion} swelled.
+      [team] {hero} had {partners} move them back.
+      [else] {hero} asked them to move back.
+      + That tip has never worked on anyone.
+    rich: |
+      The {crowd} had plenty of advice, and they were giving it away for free.
+      One said to think thin thoughts, and one said that she would have gone around.
+      Then somebody at the back called out, “Have you tried calming down?”
+      {hero} shut {their} eyes, and heard the arch groan like an old sofa.
+      [team] {partners} moved the crowd back, starting with that one.
+      [else]
+      + In the whole history of {land}, those words had never calmed down anybody.
+      + “I AM CALM,” said {companion}, and a small stone fell out.
+  - length: long
+    scene: { place: 2, pose: hold, mood: determined, companion: worried, prop: basket }
+    simple: |
+      {hero} tried ten bars of soap.
+      [team] {partners} scrubbed the back half.
+      [else]
+      Now {companion} was stuck and very clean.
+      + It did not help {companion.their} mood.
+    rich: |
+      The rescue handbook said to try soap, so {hero} sent for all there was.
+      [team] {partners} took the back half, and they met in the middle.
+      [else] It took twelve bars, a mop and most of an hour.
+      At the end of it, {companion} was just as stuck, but smelled of lemons.
+      “I have never been so clean or so insulted,” {companion.they} said.
+      + Three {crowd} slid slowly past, unable to stop.
+      + The handbook had only one more page, and it said PULL.
+  - length: short
+    scene: { place: 2, pose: hold, mood: frustrated, companion: worried, prop: rope }
+    simple: |
+      [team] {hero} pulled hard, and {partners} pushed.
+      [friend] {hero} pulled hard, and {friend} pushed.
+      [else] {hero} tied on {a rope} and pulled hard.
+      [funny] {companion} got mad and swelled like bread.
+      [else] {companion} got mad, and stuck twice as tight.
+      + @echo
+      “{refrain},” {hero} said, and let go.
+    rich: |
+      {hero} tied {a rope} around {companion} and pulled with everything {they} had.
+      [team] {partners} shoved from behind, on a count of three.
+      [friend] {friend} shoved from behind, on a count of three.
+      [else] Twenty {crowd} shoved from behind, on a count of three.
+      The harder they tried, the crosser {companion} got, and the tighter {companion.they} stuck.
+      Soon {hero}’s own jaw was clenched, and {their} shoulders were up by {their} ears.
+      @echo
+      + If there had been a second arch, {they} would not have fit through it either.
+      “{refrain},” {they} said, mostly to {themself}, and dropped the {rope}.
+  - length: medium
+    scene: { place: 2, pose: sit, mood: calm, companion: worried }
+    simple: |
+      {hero} asked what kind of day it had been.
+      “I tried out for the band, and did not get in.”
+      [team] {partners} said that was rough.
+      [else] “That’s rough,” said {hero}.
+      + {companion} sighed, and slid half an inch.
+    rich: |
+      {hero} asked what sort of day it had been, before the arch.
+      “Fine,” said {companion}, and then, a good while later, “I tried out for the band.
+      I practiced all year, and they read the names, and I clapped for everyone else.”
+      [team] {partners} did not say that there was always next time.
+      [friend] {friend} did not say that there was always next time.
+      [else] {hero} did not say that there was always next time.
+      “That’s rotten,” said {hero}, and {companion} sighed and slipped half an inch.
+      + It was the first breath {companion.they} had let out since the list was read.
+  - length: long
+    scene: { place: 2, pose: think, mood: calm, companion: worried, prop: blanket }
+    simple: |
+      “They’re all staring,” {companion} said in a small voice.
+      So {hero} hung up {a cover} as a screen.
+      [team] {partners} sent the crowd home.
+      [else]
+      + It is hard to be sad in front of fans.
+    rich: |
+      “I was only trying to get home before my face did anything,” said {companion}.
+      “And now the whole town has come to look at it.”
+      {hero} propped up {a cover} on {a stick}, so that nobody could see in.
+      [team] {partners} told the crowd that something better was stuck at {place1}.
+      [else] With nothing to stare at, the crowd soon wandered off to {place1}.
+      Behind the screen, {companion}’s face did what it needed to do.
+      + {hero} took a great interest in the stonework until it was done.
+  - length: short
+    scene: { place: 2, pose: sit, mood: happy, companion: happy }
+    simple: |
+      [interest] Talk of {interest} always calmed {hero}, so {they} sat and shared some.
+      [else] {hero} just sat down close and told bad jokes.
+      {companion} forgot to be mad, and breathed out.
+      Then {companion.they} slid right out of the arch.
+      + No one had pulled at all.
+    rich: |
+      [interest] On bad days, getting lost in {interest} was what loosened {hero} up, so it was worth a try.
+      [else] If being cross had made {companion} bigger, thought {hero}, then the arch was not the problem.
+      “The rescue’s off, and I’m just keeping you company,” {they} said, settling down.
+      [interest] {they} began with the best thing about {interest}, and went on to the second best.
+      [else] {they} talked about nothing much, such as the claim that {fact}.
+      {companion} grunted, then asked a question, then laughed a long, leaky laugh.
+      + Bit by bit, like a tent being taken down, {companion.they} went back to the usual size.
+      “Go on,” said {companion}, leaning closer, and slid out of the arch without noticing.
+  - length: medium
+    scene: { place: 3, pose: walk, mood: calm, companion: happy, prop: drum }
+    simple: |
+      “I’m still sad about the band,” said {companion}.
+      “You can be,” said {hero}, “and still fit.”
+      [team] {partners} asked to hear the song.
+      [else] Then {they} asked to hear the song.
+      + It was pretty good, too.
+    rich: |
+      “I’m still sad about the band,” said {companion}, testing each of {companion.their} {companion.feet}.
+      {hero} said that seemed fair, and that sad took up less room than not upset.
+      [team] At {place3}, {partners} asked to hear the song from the tryout.
+      [friend] At {place3}, {friend} asked to hear the song from the tryout.
+      [else] At {place3}, {they} asked to hear the song from the tryout.
+      It had a {sound} in the middle that no band deserved.
+      + {companion} played it twice, the second time with feeling.
+      + The applause was small, but none of it was for anyone else.
+  - length: long
+    scene: { place: 1, pose: hold, mood: happy, companion: happy, prop: book }
+    simple: |
+      {hero} added a page to the rescue book.
+      It said, “Try sitting down first.”
+      [team] {partners} drew a picture to go with it.
+      [else]
+      + {companion} put a bench by the arch.
+    rich: |
+      The squad had to log each rescue, so {hero} filled in the book.
+      Under “Tools used,” {they} crossed out the soap and the rope and put “None.”
+      [team] Under “Method,” {partners} wrote “Sat there,” and spelled it with pride.
+      [else] Under “Method,” {they} thought for a while and wrote “Sat there.”
+      {companion} had a bench put beside the arch, for anyone who arrived too wide.
+      + It gets used most days, often by the mayor.
+      + It still smells faintly of lemons.
+return:
+  simple: |
+    [favorite] {hero} went back, as calm as when thinking of {favorite}.
+    [else] The job was done, and the way back was wide.
+  rich: |
+    [favorite] {hero} thought about {favorite} for a moment, and felt {their} own shoulders come down.
+    [else] {hero} noticed that {their} own shoulders had come down at some point.
+    + It was nice to have a neck again.
+    The brass pole, it turned out, worked just as well for sliding back up.

@@ -1,0 +1,191 @@
+ages: older
+structure: mistaken identity
+tones: [funny, brave]
+needs: [together, courage]
+topics: [experts, pretending, asking for help]
+title: "{hero} and the Wrong Professor"
+refrain: I can always ask
+departure:
+  simple: |
+    Then a red carpet rolled in, all the way from {land}.
+  rich: |
+    Then a red carpet unrolled across the room and stopped politely in front of {hero}.
+    + It had the air of a carpet that would not take no for an answer.
+    [team] It scooped up the whole team and reeled them in to {land}.
+    [else] It scooped {them} up and reeled {them} in to {land}, where a band was playing.
+pages:
+  - length: short
+    scene: { place: 1, pose: stand, mood: surprised, companion: happy, prop: hat }
+    simple: |
+      Mayor {companion}, {a companion.kind}, took {hero} for a great expert.
+      “Our gate is stuck, and you know it all!”
+      Some {crowd} tried to speak, but were shushed.
+      + {hero} was too shy to say, “Wrong kid.”
+    rich: |
+      “The Professor is here!” cried the mayor, {a companion.kind} named {companion}, who never let anyone finish.
+      “Actually, I’m,” began {hero}, and was given a sash and a round of applause.
+      The town gate had been stuck for a month, and only a genius could open it.
+      Three {crowd} put up their hands, but the mayor told them not to bother the expert.
+      + There is a right moment to say that you are someone else, and it went by very fast.
+      [funny] By then there was a statue, so it seemed rude to bring it up.
+      [else] Everyone looked so hopeful that {hero} just nodded.
+  - length: medium
+    scene: { place: 2, pose: sit, mood: worried, companion: happy, prop: cake }
+    simple: |
+      At lunch, {hero} said, “Please pass the salt.”
+      “So wise!” said {companion}, and wrote it down.
+      [team] {partners} tried hard not to laugh.
+      [else]
+      + Soon it was on a flag.
+    rich: |
+      At the welcome lunch, {hero} tried to say as little as possible.
+      This was a mistake, since it made everything {they} did say sound deep.
+      “Is there any more water?” {they} asked, and {companion} had it put on a banner.
+      [team] {partners} had been taken for famous helpers, and got asked to sign a napkin.
+      [else]
+      “Is there, indeed?” the guests murmured to each other, shaking their heads.
+      + Nobody brought any water.
+      + It was lonely, being so admired by people who had not met you.
+  - length: long
+    scene: { place: 2, pose: stand, mood: worried, companion: happy, prop: key }
+    simple: |
+      A small {local} tugged at {hero}’s sleeve.
+      “I heard it go clunk, on the left,” she said.
+      “Hush, the expert knows that,” said {companion}.
+      + The expert had not known that.
+    rich: |
+      On the tour of {place2}, a young {local} tugged at {hero}’s sash.
+      “I live next to the gate, and on the night it stuck I heard,” she began.
+      “The Professor knows what you heard,” said {companion}, steering her away.
+      {hero} would have given a lot to hear the end of that sentence.
+      [team] {partners} tried to follow her, but got swept into a parade.
+      [else]
+      + But a genius would not need to ask, so {they} just looked thoughtful.
+      + It was starting to make {their} forehead ache.
+  - length: long
+    scene: { place: 2, pose: think, mood: frustrated, prop: book }
+    simple: |
+      {hero} snuck off to read up on gates.
+      [team] {partners} found the one book there was.
+      [else] The town had just one book on them.
+      It said, “If stuck, send for the expert.”
+      + That was not much help.
+    rich: |
+      With an hour to go, {hero} slipped off to become an expert in secret.
+      [team] {partners} searched the library and came back with its only book on gates.
+      [else] The library had one book on gates, and it was as thick as a mattress.
+      The first nine hundred pages were about the history of the hinge.
+      The last page said, “If stuck, send for the Professor.”
+      + The librarian was right there and looked as if she knew all sorts of things.
+      + {hero} hid behind the book until she had gone.
+  - length: short
+    scene: { place: 3, pose: stand, mood: worried, companion: worried, prop: key }
+    simple: |
+      {hero} faked it, and tapped the gate with {a stick}.
+      [team] {partners} said some long words.
+      [friend] {their} friend {friend}, sent for as a helper, said “Hmm.”
+      [else] {they} said “Hmm” in a smart way.
+      [funny] The handle fell off, and the crowd clapped.
+      [else] The gate did not budge.
+      + @echo
+    rich: |
+      The whole town came to {place3} to watch, so {hero} did what an expert might do.
+      {they} tapped the gate with {a stick}, said “Hmm,” and told everyone to {knack}.
+      [team] {partners} backed this up with some long words, a few of them real.
+      [friend] {their} friend {friend}, fetched by the carpet to be an assistant, said “Hmm” as well.
+      [else] It was good advice in general, and {they} had found it on a poster.
+      The gate did not move, except for the handle, which fell off.
+      + “Brilliant,” said {companion}, though with a bit less force than before.
+      @echo
+  - length: medium
+    scene: { place: 3, pose: sit, mood: sad, companion: worried }
+    simple: |
+      “I don’t know how to be mayor,” {companion} told {hero}.
+      “I just talk a lot, so no one can tell.”
+      [team] {partners} knew the feeling.
+      [else]
+      + So that made two fakes.
+    rich: |
+      {companion} called a short break and took {hero} to one side.
+      “It must be so nice to know things,” the mayor said, in a much smaller voice.
+      “I have no idea what I’m doing, so I just keep talking until people go home.”
+      For once there was a gap at the end, big enough for someone else to speak in.
+      [team] {partners} gave {hero} a long look.
+      [friend] {friend} gave {hero} a long look.
+      [else]
+      + So there were two of them, both wearing sashes, both hoping not to be found out.
+      + It looked every bit as tiring from the outside.
+  - length: short
+    scene: { place: 3, pose: cheer, mood: happy, companion: happy, prop: key }
+    simple: |
+      [interest] {hero} had learned about {interest} by asking, not faking.
+      [else] {hero} was sick of faking it.
+      “I’m no expert, but {refrain}: what did you see?”
+      The {crowd} showed {them} a stuck {thing}, and the gate swung free.
+      + They had known for a month.
+    rich: |
+      [interest] All that {hero} knew about {interest} had begun with not knowing and saying so.
+      [else] {hero} noticed that the same three hands were still up.
+      “I’m not the Professor, and I don’t know,” {they} said, “but {refrain}.”
+      One {local} had heard a clunk, one knew which hinge, and one had lost {a thing} that same night.
+      None of it had meant much until it was all said out loud, in a row.
+      + {companion} opened {companion.their} mouth, thought about it, and closed it again.
+      {hero} poked the {thing} out of the hinge, and the gate swung wide.
+  - length: medium
+    scene: { place: 3, pose: wave, mood: surprised, companion: happy, prop: backpack }
+    simple: |
+      The real expert was on the other side.
+      {hero} asked how she would have fixed it.
+      “No idea, so I’d have asked around,” she said.
+      + She had been knocking for weeks.
+    rich: |
+      On the other side sat a small old lady with a suitcase, eating a sandwich.
+      “I’m the Professor,” she said, “and I’ve been knocking for three weeks.”
+      {hero} gave her the sash and asked how she would have fixed it.
+      “Oh, I never know, so I ask whoever lives closest,” she said.
+      [team] {partners} asked if that was really all there was to it.
+      [else]
+      + “I have won eleven medals that way,” she added.
+      + “It’s amazing how few people try it.”
+  - length: long
+    scene: { place: 1, pose: sit, mood: calm, companion: happy, prop: bell }
+    simple: |
+      {companion} asked the town what else was wrong.
+      {hero} helped the mayor stay quiet and hear it.
+      [team] {partners} kept the list.
+      [else]
+      + Half of it was fixed by dinner.
+    rich: |
+      That evening, {companion} held a meeting and tried out a question for the first time.
+      “Is there anything else that I should know?” {companion.they} asked, and then waited.
+      {hero} sat close by and coughed whenever the mayor looked like interrupting.
+      [team] {partners} wrote down the answers, which ran to six pages.
+      [else] The answers ran to six pages, and most came with a fix attached.
+      + It turned out that the town had been full of experts all along.
+      + Somebody even brought the water.
+  - length: long
+    scene: { place: 2, pose: wave, mood: happy, companion: happy, prop: trophy }
+    simple: |
+      At last, {companion} asked for {hero}’s real name.
+      It felt good to say it.
+      [team] {partners} got a turn too.
+      [else]
+      + The mayor let {them} get all the way to the end.
+    rich: |
+      At the very end, {companion} came up with one more question.
+      “If you’re not the Professor, then who have I been talking at all day?”
+      “I’m {hero},” said {hero}, and it felt like taking off tight shoes.
+      [team] {partners} got a turn too, without being cut off once.
+      [else]
+      The town put up a small sign by the gate, with the name spelled right.
+      + Under that it said DID NOT KNOW, in gold.
+      + It is thought to be the highest honor in {land}.
+return:
+  simple: |
+    [favorite] {hero} rode back, still an expert on {favorite}.
+    [else] The red carpet rolled all the way back.
+  rich: |
+    [favorite] On the ride home, {hero} gave the carpet a short talk on {favorite}, a subject {they} did know.
+    [else] {hero} had no idea how to steer a carpet, so {they} asked it.
+    + It seemed pleased to be spoken to.
+    It rolled all the way back, gave a small bow, and left.
