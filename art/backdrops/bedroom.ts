@@ -1,19 +1,22 @@
-import { drawPath, drawShadow, drawStroke, shadeCylinder } from '../shared/shapes';
+import { pickCyclic, repeatShape } from '../shared/layout';
+import { drawPath, drawShadow, shadeCylinder } from '../shared/shapes';
 import { placeAt, type Svg } from '../shared/svg';
 import { drawBlocks, drawBooks, drawCushion, drawDrawers, drawHangingStar, drawPottedPlant, drawRainbowPicture, drawShelf } from './parts/furniture';
 import { drawCurtains, drawLamp, drawPlankFloor, drawRug, drawWainscot, drawWall, drawWallpaper, drawWindow } from './parts/interior';
 import { drawGlow, drawLightPool, drawLitPane, drawStar, drawStringLights } from './parts/lights';
-import { CORAL, CREAM, GOLD, TEAL, WOOD } from './parts/palette';
-import { drawBall, drawClock } from './parts/structures';
+import { CORAL, CREAM, GOLD, TEAL } from './parts/palette';
+import { drawBall, drawClock, drawFlag } from './parts/structures';
 
 const playTent: Svg = [
-  drawShadow(0, 0, 170),
-  drawStroke('M-24 -330L20 -250M24 -330L-20 -250', WOOD, 8),
-  drawPath('M-10 -288H10L136 0H-136Z', shadeCylinder('#FFEFD6')),
-  drawPath('M-45 -208H45L55 -184H-55ZM-120 -36H120L129 -16H-129Z', CORAL),
-  drawLitPane('M0 -176Q22 -60 70 0H-70Q-22 -60 0 -176Z', ['#C98F86', '#EBB98F']),
+  drawShadow(0, 0, 160),
+  drawPath('M-92 -190H92L112 0H-112Z', shadeCylinder('#FFEFD6')),
+  drawLitPane('M0 -160Q18 -56 66 0H-66Q-18 -56 0 -160Z', ['#C98F86', '#EBB98F']),
   placeAt(0, -26, 0.68, drawCushion(TEAL), 10),
-  drawGlow(0, -70, 220),
+  placeAt(0, -292, 0.7, drawFlag(GOLD)),
+  drawPath('M0 -300Q40 -220 110 -186H-110Q-40 -220 0 -300Z', shadeCylinder(CORAL)),
+  drawPath('M0 -300Q12 -220 36 -186H-36Q-12 -220 0 -300Z', CREAM),
+  repeatShape(6, (index) => drawPath(`M${index * 36 - 108} -187h36a18 20 0 0 1 -36 0Z`, pickCyclic([GOLD, TEAL], index))),
+  drawGlow(0, -70, 200),
 ];
 
 export const bedroom: Svg[] = [
@@ -41,7 +44,7 @@ export const bedroom: Svg[] = [
     placeAt(130, 756, 1.08, playTent),
     placeAt(950, 830, 0.9, drawBall(CORAL)),
     drawLightPool(),
-    placeAt(40, 980, 2, drawCushion('#6D62BE'), 18),
+    placeAt(50, 965, 3.2, drawStar('#7668C9'), 18),
     placeAt(965, 1000, 1.25, drawBlocks()),
   ],
 ];

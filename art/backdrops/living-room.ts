@@ -1,11 +1,11 @@
 import { darkenColor } from '../shared/color';
+import { repeatShape } from '../shared/layout';
 import { drawPath, drawRect, drawShadow, drawStroke, shadeVertically, traceArch } from '../shared/shapes';
 import { addMirrorImage, makeEmissive, placeAt, type Svg } from '../shared/svg';
 import { drawCushion, drawFlowerPicture, drawPicture, drawPottedPlant, drawRainbowPicture, drawShelf } from './parts/furniture';
-import { drawCurtains, drawLamp, drawPendantLamp, drawPlankFloor, drawRoomFrame, drawRug, drawWall, drawWallpaper, drawWindow } from './parts/interior';
+import { drawCurtains, drawLamp, drawPendantLamp, drawPlankFloor, drawRoomFrame, drawRug, drawWall, drawWindow } from './parts/interior';
 import { drawGlow, drawStar } from './parts/lights';
 import { BARK, BLUE, CORAL, CREAM, GOLD, PINK, TEAL, WOOD } from './parts/palette';
-import { drawLeafFan } from './parts/plants';
 import { drawBricks, drawClock } from './parts/structures';
 
 const sofa: Svg = [
@@ -39,7 +39,7 @@ const fireplace: Svg = [
 export const livingRoom: Svg[] = [
   [
     drawWall('#FBD5B0'),
-    drawWallpaper(placeAt(0, 0, 0.2, drawLeafFan('#E8A57E'))),
+    repeatShape(13, (index) => drawPath(`M${index * 80} 0h34v720h-34Z`, CREAM, 0.22)),
     drawPlankFloor('#D39A68'),
     drawWindow(900, 200, 330),
     drawCurtains(900, 160, 180, '#F2B64F'),

@@ -1,11 +1,12 @@
 import { pickCyclic, repeatShape } from '../shared/layout';
 import { drawEllipse, drawPath, drawRect, drawRoundedPath, drawShadow, drawStroke, shadeVertically } from '../shared/shapes';
 import { addMirrorImage, placeAt, type Svg } from '../shared/svg';
-import { drawFireflies, drawHangingLantern, drawLampPost, drawLightPool } from './parts/lights';
+import { drawFireflies, drawFloodlight, drawHangingLantern, drawLampPost } from './parts/lights';
 import { ACCENT_COLORS, BARK, BLUE, CORAL, GOLD, LIME, NAVY, TEAL, WOOD } from './parts/palette';
 import { drawLeafFrame, drawMeadow } from './parts/plants';
 import { drawSky } from './parts/sky';
-import { drawBall, drawFence, drawFlag, drawSkyline } from './parts/structures';
+import { drawBall, drawFence, drawFlag } from './parts/structures';
+import { drawHills } from './parts/terrain';
 import { drawTree, drawTreeLine } from './parts/trees';
 
 const slideTower: Svg = [
@@ -33,18 +34,18 @@ const swingSet: Svg = [
 export const playground: Svg[] = [
   [
     drawSky(6, 740, 170),
-    drawSkyline(3, 660, '#B7CDEC'),
+    drawHills(3, 560, 60, ['#B3CDEA', '#DCEBE0']),
     drawTreeLine(2, 650, '#86C79A'),
     drawFence(0, 722, 33),
     drawMeadow(4),
     drawEllipse(500, 842, 470, 112, ['#FBE5B4', '#EDC78E']),
-    drawLightPool(),
-    placeAt(975, 730, 1.7, drawTree(LIME)),
+      placeAt(975, 730, 1.7, drawTree(LIME)),
     placeAt(15, 720, 1.55, drawTree()),
     placeAt(195, 740, 1.1, swingSet),
     placeAt(490, 740, 1, slideTower),
     placeAt(825, 745, 1.1, drawLampPost()),
     placeAt(920, 830, 0.9, drawBall(BLUE)),
+    drawFloodlight(480, 640, 440),
     drawFireflies(5),
     drawLeafFrame(),
   ],

@@ -2,14 +2,16 @@ import { darkenColor, lightenColor } from '../../shared/color';
 import { repeatGrid, repeatShape } from '../../shared/layout';
 import { drawCircle, drawEllipse, drawHalo, drawPath, drawRect, drawStroke, shadeCylinder, shadeVertically, traceArch } from '../../shared/shapes';
 import { addMirrorImage, applyOpacity, clipToPath, makeEmissive, placeAt, scaleAxes, type Svg } from '../../shared/svg';
-import { drawBeam, drawGlow, drawLightPool, drawLitPane } from './lights';
+import { drawBeam, drawFloodlight, drawGlow, drawLightPool, drawLitPane } from './lights';
 import { BARK, CREAM, GOLD, NAVY } from './palette';
 import { drawLeafFan } from './plants';
 import { drawCloud, drawSkyGradient, drawSunOrMoon } from './sky';
 import { drawHills } from './terrain';
 import { drawTreeLine } from './trees';
 
-export const drawWall = (color: string): Svg => drawRect(0, 0, 1000, 730, [darkenColor(color, 0.1), color, lightenColor(color, 0.3)]);
+export const drawWall = (color: string): Svg => [
+ drawRect(0, 0, 1000, 730, [darkenColor(color, 0.06), color, lightenColor(color, 0.2)]),
+ { night: drawRect(0, 0, 1000, 730, ['#24227A/0.7', '#3A2F96/0.4', '#3A2F96/0.2']) }];
 
 export const drawWallpaper = (motif: Svg): Svg =>
   applyOpacity(0.35, repeatGrid(11, 7, (column, row) => placeAt(column * 100 + (row % 2) * 50, 36 + row * 84, 1, motif)));
@@ -57,8 +59,8 @@ export const drawRug = (color: string): Svg => [
 /** Draws the outdoors inside `pathData`, with the sun or moon at (`sunX`, `sunY`). */
 export const drawOutdoorView = (pathData: string, sunX: number, sunY: number): Svg =>
   clipToPath(pathData, [
-    drawSkyGradient(4),
-    placeAt(sunX, sunY, 0.6, drawSunOrMoon(true)),
+    drawSkyGradient(4, ['#4FA8EE', '#7CC4F5', '#BFE6F7', '#FFF0CC']),
+    placeAt(sunX, sunY, 0.5, drawSunOrMoon(true)),
     placeAt(sunX - 110, sunY + 84, 0.5, drawCloud()),
     drawHills(2, 490, 36, '#A9D6B8'),
     drawTreeLine(3, 570, '#6FBB84'),
@@ -71,7 +73,7 @@ export const drawWindow = (x: number, width: number, height: number): Svg => [
   drawStroke(`M${x} 550v${-height}M${x - width / 2} ${550 - height * 0.45}h${width}`, CREAM, 9),
   drawRect(x - width / 2 - 22, 562, width + 44, 14, [`${NAVY}/0.25`, `${NAVY}/0`]),
   drawRect(x - width / 2 - 30, 546, width + 60, 18, shadeVertically(CREAM), 8),
-  { day: drawHalo(x, 440, width * 1.4, 320, '#FFF8D6', 0.22) },
+  { day: drawHalo(x, 440, width * 1.4, 320, '#FFF8D6', 0.1) },
 ];
 
 export const drawCurtains = (x: number, halfWidth: number, top: number, color: string): Svg => [
@@ -84,14 +86,15 @@ export const drawCurtains = (x: number, halfWidth: number, top: number, color: s
 ];
 
 export const drawPendantLamp = (x: number, y: number, color: string): Svg => [
-  { night: placeAt(x, y - 14, 1, drawBeam(480, 520, '#FFD98A', 0.26)) },
-  drawGlow(x, y + 50, 400),
+  { night: placeAt(x, y - 14, 1, drawBeam(480, 520, '#FFD98A', 0.16)) },
+  drawFloodlight(x, y + 200, 340),
+ drawGlow(x, y, 170),
   drawStroke(`M${x} 0V${y - 50}`, NAVY, 3.5),
   placeAt(x, y, 1, makeEmissive([drawCircle(0, 2, 19, '#FFF8D8'), drawPath('M-58 0C-58 -72 58 -72 58 0Z', shadeCylinder(color)), drawRect(-62, -5, 124, 9, lightenColor(color, 0.5), 4)])),
 ];
 
 export const drawLamp = (stemHeight: number): Svg => [
-  drawGlow(0, -stemHeight - 30, 420),
+  drawGlow(0, -stemHeight - 30, 340),
   drawStroke(`M0 0V${-stemHeight}`, BARK, 8),
   drawPath('M-28 0C-28 -22 28 -22 28 0Z', BARK),
   drawLitPane(`M-54 ${-stemHeight}l22 -76h64l22 76Z`, ['#FFF0C2', '#FFD67E']),

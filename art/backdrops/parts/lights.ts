@@ -4,17 +4,23 @@ import { drawCircle, drawEllipse, drawHalo, drawPath, drawRoundedPath, drawShado
 import { applyBlendMode, makeEmissive, placeAt, type Svg } from '../../shared/svg';
 import { ACCENT_COLORS, GOLD, LAMPLIGHT, NAVY, WHITE } from './palette';
 
-/** The overlay pass restores warm color to moonlit surfaces; the normal pass adds haze. */
+/** Color dodge multiplies the surfaces below, which restores their color without losing contrast. */
+const drawIllumination = (x: number, y: number, radiusX: number, radiusY: number, color: string): Svg =>
+  applyBlendMode('color-dodge', drawHalo(x, y, radiusX, radiusY, mixColors(color, '#000000', 0.58), 1));
+
 export const drawGlow = (x: number, y: number, radius: number, color = LAMPLIGHT): Svg => ({
   day: drawHalo(x, y, radius * 0.6, radius * 0.6, color, 0.2),
-  night: [applyBlendMode('overlay', drawHalo(x, y, radius, radius, color, 0.9)), drawHalo(x, y, radius * 0.7, radius * 0.7, color, 0.4)],
+  night: [drawIllumination(x, y, radius * 1.15, radius * 1.15, color), drawHalo(x, y, radius * 0.5, radius * 0.5, color, 0.3)],
 });
 
 /** Brightens the floor where the app draws the characters. */
-export const drawLightPool = (color = '#FFD98A'): Svg => ({
+export const drawLightPool = (color = '#FFC870'): Svg => ({
   day: drawHalo(500, 830, 460, 110, '#FFF6C8', 0.3),
-  night: [applyBlendMode('overlay', drawHalo(500, 830, 560, 190, color, 0.8)), drawHalo(500, 840, 400, 110, color, 0.2)],
+  night: [drawIllumination(500, 820, 560, 200, darkenColor(color, 0.1))],
 });
+
+/** Lifts a landmark out of the night without drawing a lamp. */
+export const drawFloodlight = (x: number, y: number, radius: number): Svg => ({ night: drawIllumination(x, y, radius, radius, '#E8B060') });
 
 export const drawLitPane = (pathData: string, dayPaint: Paint = ['#7DB9E8', '#C9ECF7']): Svg => ({
   day: drawPath(pathData, dayPaint),

@@ -1,0 +1,101 @@
+import { lightenColor } from '../shared/color';
+import { pickCyclic, repeatShape, scatterShapes } from '../shared/layout';
+import { drawEllipse, drawHalo, drawPath, drawShadow, drawStroke, shadeCylinder, shadeVertically, traceCircle } from '../shared/shapes';
+import { applyOpacity, flipHorizontally, makeEmissive, placeAt, type Svg } from '../shared/svg';
+import { drawCaveWalls, drawStalactites } from './parts/cave';
+import { drawCrystals, drawFireflies, drawGlow } from './parts/lights';
+import { BARK, CORAL, GOLD, LEAF, LIME, NAVY, PINE, PINK, TEAL, VIOLET, WOOD } from './parts/palette';
+import { drawFern, drawFernFrame, drawLeafFrame, drawMeadow, drawReeds, drawVine } from './parts/plants';
+import { drawSky, drawSkyGradient, drawSunOrMoon, GOLDEN_SKY } from './parts/sky';
+import { drawGround, drawHills, drawMountain, drawPebbles, drawRipples, drawRock, drawSteam, drawWater } from './parts/terrain';
+import { drawPalm, drawTreeLine } from './parts/trees';
+
+const volcano: Svg = [
+  placeAt(0, -296, 1.5, drawSteam()),
+  drawPath('M-360 0Q-140 -90 -58 -280Q0 -296 58 -280Q140 -90 360 0Z', ['#A57FC4', '#C9B3DA', '#E3DAD8']),
+  drawPath('M22 -287L58 -280Q140 -90 360 0H110Q40 -120 22 -287Z', [NAVY, `${NAVY}/0`], 0.2),
+  makeEmissive(drawPath('M-58 -280Q0 -298 58 -280L74 -244Q56 -226 44 -250Q40 -196 20 -206Q12 -214 10 -244Q-6 -222 -20 -246Q-30 -214 -46 -222Q-50 -232 -52 -246Q-62 -236 -73 -246Z', ['#FFD07A', '#FF8F6B'])),
+  drawGlow(0, -280, 150, '#FF9A6B'),
+];
+
+const footprints: Svg = repeatShape(5, (index) =>
+  placeAt(290 + index * 100, 950 + (index % 2) * 24, 1, drawPath('M-16 0Q-16 -9 0 -8L22 -12L12 -3L30 0L12 3L22 12L0 8Q-16 9 -16 0Z', PINE, 0.4)));
+
+const fernMeadow: Svg = [
+  drawSky(7, 240, 210, GOLDEN_SKY),
+  drawHills(2, 570, 60, ['#C3BEE6', '#E8DFDD']),
+  placeAt(490, 660, 1.05, volcano),
+  drawHills(5, 650, 30, '#9ACFAE'),
+  scatterShapes(3, 9, [0, 690, 1000, 14], () => placeAt(0, 0, 0.7, drawFern('#62B48C'))),
+  placeAt(170, 710, 0.72, drawPalm('#6DBA98', '#C4A68F')),
+  drawMeadow(11, [PINK, GOLD]),
+  placeAt(40, 780, 1.35, drawPalm(PINE)),
+  flipHorizontally(placeAt(50, 770, 1.2, drawPalm(LEAF))),
+  placeAt(110, 790, 0.95, drawFern(PINE)),
+  placeAt(890, 785, 1, drawFern(PINE)),
+  placeAt(490, 730, 0.55, drawFern('#3F9E68')),
+  footprints,
+  drawFireflies(7),
+  drawFernFrame(),
+];
+
+const warmLake: Svg = [
+  drawSky(8, 480, 330, GOLDEN_SKY),
+  placeAt(210, 560, 0.72, volcano),
+  placeAt(820, 560, 0.72, drawMountain('#B5A2DA', '#C9B9E6')),
+  drawTreeLine(3, 580, '#94CBAA'),
+  drawWater('M0 566Q500 548 1000 566V780H0Z', ['#FFF0CC', '#7FDCD5', '#3CB4C6', '#35A2C4']),
+  makeEmissive(drawHalo(480, 610, 130, 90, '#FFF3C9', 0.6)),
+  drawRipples(2, 14, [80, 580, 840, 120]),
+  scatterShapes(4, 4, [220, 610, 600, 50], () => applyOpacity(0.7, drawSteam())),
+  placeAt(350, 650, 0.5, drawRock('#B9A0B8')),
+  placeAt(720, 630, 0.7, drawRock('#B9A0B8')),
+  drawGround(['#F7E2AC', '#E9C48C', '#C99B7B']),
+  drawPebbles(3, '#B98C6C'),
+  placeAt(30, 790, 1.3, drawPalm()),
+  flipHorizontally([placeAt(110, 740, 0.85, drawPalm(LIME)), placeAt(10, 790, 1.45, drawPalm(PINE))]),
+  placeAt(140, 745, 1, drawReeds()),
+  placeAt(60, 810, 1.1, drawRock('#B9A0B8')),
+  placeAt(940, 810, 0.75, drawFern()),
+  drawFireflies(8),
+  drawLeafFrame(),
+];
+
+const drawEgg = (color: string): Svg =>
+  makeEmissive([
+    drawPath('M0 -116C48 -116 70 0 0 0S-48 -116 0 -116Z', shadeCylinder(lightenColor(color, 0.7))),
+    drawPath(traceCircle(-12, -84, 8) + traceCircle(18, -62, 10) + traceCircle(-20, -46, 7) + traceCircle(12, -96, 4), color),
+  ]);
+
+const nest: Svg = [
+  drawGlow(0, -70, 280),
+  drawShadow(0, 0, 190),
+  drawEllipse(0, -58, 128, 26, BARK),
+  placeAt(-56, -30, 0.9, drawEgg(TEAL), -16),
+  placeAt(58, -30, 0.9, drawEgg(VIOLET), 16),
+  placeAt(0, -30, 1.1, drawEgg(CORAL)),
+  drawPath('M-136 -62Q0 -26 136 -62Q130 4 0 4T-136 -62Z', shadeVertically(WOOD)),
+  scatterShapes(2, 24, [-104, -44, 208, 32], (index) => placeAt(0, 0, 1, drawStroke('M-30 0Q0 10 30 0', pickCyclic([GOLD, BARK, '#EBC48F'], index), 4), (index % 5) * 9 - 18)),
+];
+
+const nestCave: Svg = [
+  drawSkyGradient(9, GOLDEN_SKY),
+  placeAt(570, 470, 0.6, drawSunOrMoon(true)),
+  drawHills(2, 610, 40, '#BFC6E4'),
+  drawTreeLine(1, 690, '#8CC8A4'),
+  drawCaveWalls('#F2B896', '#8A5688'),
+  drawStalactites([150, 120, 850, 120, -84], 10, ['#84507F', '#9A6489']),
+  drawGround(['#F3CC9C', '#D9A184', '#9F6C82']),
+  drawPebbles(5, '#9A6475'),
+  drawVine([110, -10, 130, 430, 0], 13, LEAF),
+  drawVine([50, -10, 40, 300, 0], 9),
+  drawVine([900, -10, 880, 370, 0], 11, LEAF),
+  placeAt(495, 738, 1.05, nest),
+  placeAt(130, 760, 1, drawCrystals(GOLD)),
+  placeAt(880, 765, 1.15, drawCrystals(PINK)),
+  placeAt(40, 800, 0.9, drawRock('#B07C92')),
+  drawFireflies(9, [150, 300, 700, 350]),
+  drawFernFrame(),
+];
+
+export const dinosaurs = [fernMeadow, warmLake, nestCave];
