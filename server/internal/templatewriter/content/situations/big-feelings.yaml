@@ -1,0 +1,125 @@
+label: Big feelings
+need: cool_down
+keywords: [
+  big feelings, big emotions, feelings, emotions, angry, anger, mad, furious, rage, temper,
+  loses temper, tantrum, temper tantrum, meltdown, outburst, frustrated, frustration, hitting,
+  hit, hit his sister, hit her brother, biting, kicking, pushing, throwing things, threw, yelling,
+  screaming, shouting, stomping, slamming doors, talking back, calm down, calming down, cool down,
+  self control, emotional regulation, dysregulated, gentle hands, feels bad, guilty, saying sorry,
+  apologize, told no, not fair,
+  ]
+
+openings:
+  - ages: any
+    scene: { room: living_room, pose: stand, mood: frustrated }
+    simple: |
+      {hero} felt mad, mad, mad.
+      + It was hot, and it went right up to {their} ears.
+      {they} made two fists and held very still.
+    rich: |
+      The answer had been no, and {hero} felt it go off like a firework.
+      Heat rushed into {their} {face/faces}, and {their} hands curled up tight.
+      + It was not fair, and it kept on being not fair.
+      {they} held perfectly still, with all that noise shut up inside.
+  - ages: any
+    scene: { room: bedroom, pose: sit, mood: sad }
+    simple: |
+      A big roar had come out of {hero}.
+      + {they} had not meant it to be so big.
+      Now the room was much too quiet.
+    rich: |
+      The shout had come out of {hero} before {they} could catch it.
+      [young] There had been some banging too, and something had gone flying.
+      [else] So had a few words that {they} would have liked to take back.
+      + Now the anger was draining off and leaving a sorry feeling behind.
+      {they} sat alone, and the room was much too quiet.
+  - ages: any
+    scene: { room: living_room, pose: sit, mood: frustrated, prop: blocks }
+    simple: |
+      It would not work, and {hero} had had enough!
+      + A storm rolled around in {their} {chest/chests}.
+      {they} sat and frowned at the floor.
+    rich: |
+      {hero} had tried five times, and five times it had all gone wrong.
+      A storm was building under {their} ribs, with thunder in it.
+      + {they} wanted to throw something, or cry, or maybe both.
+      Instead {they} glared at one spot on the floor and breathed hard.
+  - ages: any
+    scene: { room: bedroom, pose: think, mood: frustrated }
+    simple: |
+      {hero} had a feeling too big to hold.
+      + It was part mad and part sad.
+      {they} hugged a pillow and hid in it.
+    rich: |
+      {hero} had a feeling that was several sizes too big for {them}.
+      It was mostly mad on the outside, with something sad in the middle.
+      + Being told to calm down had only made it grow.
+      {they} pressed {their} {face/faces} into a pillow, where it was dark and still.
+
+echoes:
+  - ages: any
+    simple: |
+      The hot, mad feeling crept back.
+    rich: |
+      The hot feeling started to climb again, and {hero} noticed it coming.
+  - ages: any
+    simple: |
+      {hero} wanted to roar, but did not.
+    rich: |
+      {hero} wanted to yell, but yelling had not fixed anything last time.
+  - ages: any
+    simple: |
+      {hero} made a fist, then let it go.
+    rich: |
+      {hero} felt two fists forming and slowly let the fingers out again.
+  - ages: any
+    simple: |
+      The storm inside gave a low grumble.
+    rich: |
+      Somewhere inside {hero}, the old storm gave a low grumble.
+
+endings:
+  - ages: any
+    scene: { room: living_room, pose: breathe, mood: calm }
+    simple: |
+      “{refrain},” said {hero}, and blew out a long breath.
+      + The hot feeling went out with it.
+      Then {they} went to make things right.
+    rich: |
+      The feeling was still there, but now it was a size {hero} could carry.
+      “{refrain},” {they} said, and let out a breath as long as a hallway.
+      + {their} shoulders came down from around {their} ears.
+      Then {they} went to find the others and make things right.
+  - ages: any
+    scene: { room: living_room, pose: sit, mood: calm }
+    simple: |
+      {hero} thought, “{refrain},” and found a grown-up.
+      + The grown-up made room, like always.
+      “I was so mad,” {they} said, and got a big hug.
+    rich: |
+      {hero} thought, “{refrain},” and went looking for a grown-up.
+      “I got really mad, and I didn’t know how to stop,” {they} said.
+      + The grown-up knew that feeling well and loved {them} right through it.
+      They sat side by side and talked until the last of it had cooled.
+  - ages: any
+    scene: { room: bedroom, pose: breathe, mood: calm }
+    simple: |
+      {hero} squeezed both hands, then let them go soft.
+      + The storm had rained itself out.
+      “{refrain},” {they} said, in a calm, small voice.
+    rich: |
+      {hero} squeezed {their} hands as hard as {they} could, then let them fall open.
+      The storm had moved off, and everything felt rinsed.
+      + It might be back someday, but {they} would know it by its first rumble.
+      “{refrain},” {they} said, and it came out in {their} own calm {voice/voices}.
+  - ages: any
+    scene: { room: living_room, pose: hold, mood: calm, prop: blocks }
+    simple: |
+      {hero} took three slow breaths and said, “{refrain}.”
+      + Now there was room to think.
+      {they} tried again, with gentle hands.
+    rich: |
+      {hero} took three slow breaths, with “{refrain}” tucked inside each one.
+      By the third, there was room in {their} {head/heads} to think.
+      + The problem had not changed, but it had stopped shouting.
+      {they} went back to where it all began and started over, gently.

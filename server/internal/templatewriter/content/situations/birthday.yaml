@@ -1,0 +1,125 @@
+label: Birthday
+need: celebrate
+keywords: [
+  birthday, birthdays, bday, b-day, happy birthday, birthday party, birthday cake, birthday wish,
+  birthday girl, birthday boy, birthday kid, birthday present, birthday surprise, party,
+  surprise party, cake, cupcakes, candles, presents, balloons, pinata, turning two, turning three,
+  turning four, turning five, turning six, turning seven, turning eight, turning nine,
+  turning ten, turning eleven, turning twelve, turning thirteen, turning 3, turning 4, turning 5,
+  turning 6, double digits, one year older, special day, celebrate, celebration,
+  ]
+
+openings:
+  - ages: any
+    scene: { room: bedroom, pose: sit, mood: happy, prop: balloon }
+    simple: |
+      It was {hero}’s birthday at last!
+      + But no one else was up yet.
+      {they} sat in bed and tried to wait.
+    rich: |
+      It was {hero}’s birthday, and {they} had woken up before the sun.
+      {they} checked all over, but {they} did not feel any older yet.
+      + Maybe it came later in the day, like the mail.
+      {they} sat in the gray light and waited for something special to begin.
+  - ages: any
+    scene: { room: kitchen, pose: think, mood: happy, prop: cake }
+    simple: |
+      {hero} needed a birthday wish.
+      + It had to be just the right one.
+      {they} looked at the cake and thought hard.
+    rich: |
+      The birthday cake was ready, but {hero} did not have a wish yet.
+      [young] A pet elephant would not fit, and a pile of candy would not last.
+      [else] The old wishes seemed too small now, like last year’s shoes.
+      + There was only one a year, so it would be a shame to waste it.
+      {they} gazed at the unlit candles and thought as hard as {they} could.
+  - ages: any
+    scene: { room: living_room, pose: hold, mood: happy, prop: balloon }
+    simple: |
+      The birthday fun was still hours away.
+      + How could {hero} wait that long?
+      {hero} watched one balloon turn in the air.
+    rich: |
+      The birthday part of {hero}’s birthday would not start for hours.
+      {they} had been sent out of the kitchen twice for looking.
+      + A whole year had gone by faster than this one afternoon.
+      {they} watched a balloon turn slowly at the end of its string.
+  - ages: any
+    scene: { room: living_room, pose: think, mood: calm, prop: hat }
+    simple: |
+      Today, {hero} turned one whole year older.
+      + What could {they} do now that was new?
+      {they} sat still and tried to feel it.
+    rich: |
+      As of today, {hero} {was} one whole year older than before.
+      {they} had liked the old age and had only just gotten good at it.
+      + The new one had not come with any instructions.
+      {they} sat quietly and wondered what a person this old could do.
+
+echoes:
+  - ages: any
+    simple: |
+      This was a big job for a birthday.
+    rich: |
+      This was not how {hero} had pictured spending a birthday.
+  - ages: any
+    simple: |
+      A wish would not be enough this time.
+    rich: |
+      {hero} could have used the birthday wish, but this called for a real idea.
+  - ages: any
+    simple: |
+      But {hero} {was} a year older now.
+    rich: |
+      Last year {hero} might have given up, but that was a whole year ago.
+  - ages: any
+    simple: |
+      {hero} thought of cake, and kept going.
+    rich: |
+      {hero} thought of the candles waiting at home and did not give up.
+
+endings:
+  - ages: any
+    scene: { room: kitchen, pose: cheer, mood: happy, prop: cake }
+    simple: |
+      The candles were lit, and they all sang to {hero}.
+      + Now {they} knew just what to wish.
+      “{refrain},” {they} thought, and blew them all out.
+    rich: |
+      The lights went down, and in came the cake, glowing like a small town.
+      Everyone sang to {hero}, each in a key of their own.
+      + The wish arrived just in time, and it is still a secret.
+      “{refrain},” {they} thought, and blew out every candle.
+  - ages: any
+    scene: { room: living_room, pose: cheer, mood: happy, prop: balloon }
+    simple: |
+      “Happy birthday, {hero}!” they all called.
+      + There were hats and hugs and balloons.
+      “{refrain},” {they} cheered, and the fun began.
+    rich: |
+      A door flew open, and a crowd of voices shouted, “Happy birthday!”
+      {hero} looked around at all the people who were glad {they} had been born.
+      + Not one of them knew that the day had already had an adventure in it.
+      “{refrain},” {they} cheered, and dove into the middle of it all.
+  - ages: any
+    scene: { room: kitchen, pose: hold, mood: happy, prop: cake }
+    simple: |
+      Now {hero} did feel a bit bigger.
+      + It must have come on during the trip.
+      “{refrain},” {they} said, and cut the birthday cake.
+    rich: |
+      Somewhere along the way, {hero} had started to feel a year older.
+      It fit well, with a little room to grow.
+      + The new year could use a motto, and {they} had just the one.
+      “{refrain},” {they} announced, and cut the first slice of birthday cake.
+  - ages: any
+    scene: { room: living_room, pose: hold, mood: happy, prop: box }
+    simple: |
+      One birthday gift was waiting for {hero}.
+      + It had a big bow and lots of tape.
+      “{refrain},” {they} laughed, and pulled off the paper.
+    rich: |
+      A birthday present was waiting for {hero}, wrapped with far too much tape.
+      The card said, “We are so glad that you are you.”
+      + {they} read that part twice and saved it for later.
+      “{refrain},” {they} laughed, and started on the first corner.

@@ -1,0 +1,124 @@
+label: Dentist
+need: courage
+keywords: [
+  dentist, dentist visit, dentist appointment, going to the dentist, scared of the dentist,
+  first dentist visit, dentist chair, dental, dental visit, dental checkup, dental cleaning,
+  dental work, teeth cleaning, teeth cleaned, teeth checked, hygienist, cavity, cavities, filling,
+  tooth pulled, pull a tooth, extraction, toothache, sore tooth, chipped tooth, loose tooth,
+  wiggly tooth, lost tooth, tooth fairy, braces, orthodontist, retainer, fluoride, sealants,
+  open wide,
+  ]
+
+openings:
+  - ages: any
+    scene: { room: clinic, pose: sit, mood: worried, prop: toothbrush }
+    simple: |
+      It was dentist day, and {hero} kept {their} lips shut.
+      + Those teeth were private!
+      {they} sat and did not make a peep.
+    rich: |
+      It was dentist day, and {hero} had decided not to open {their} {mouth/mouths}.
+      {their} teeth were private, and they were happy in the dark.
+      + On the wall, a poster of a tooth was grinning for no good reason.
+      {they} pressed {their} lips tight and sat without a sound.
+  - ages: any
+    scene: { room: clinic, pose: think, mood: worried }
+    simple: |
+      {hero} looked at the dentist’s big chair.
+      + It had a long arm with a light on top.
+      The chair just sat there and waited.
+    rich: |
+      {hero} took a long look at the dentist’s chair and did not get in.
+      It had buttons, hoses, and a lamp on a long, bent arm.
+      + A chair that could lie down by itself was hard to trust.
+      The lamp gazed back with its one big eye, and all was still.
+  - ages: any
+    scene: { room: clinic, pose: sit, mood: worried }
+    simple: |
+      At the dentist, something went whirr.
+      + {hero} did not like that sound one bit.
+      Then it stopped, and {hero} held {their} breath.
+    rich: |
+      From the dentist’s waiting room, {hero} could hear something going whirr.
+      {they} did not know what it was, so {they} imagined the worst.
+      + The air smelled of mint, which was not fooling anyone.
+      Then the whirring stopped, and the quiet was enormous.
+  - ages: any
+    scene: { room: bedroom, pose: hold, mood: worried, prop: toothbrush }
+    simple: |
+      {hero} had brushed and brushed for the dentist.
+      + But what would the dentist find in there?
+      {they} peered in the mirror, very still.
+    rich: |
+      {hero} had brushed three times that morning, because of the dentist.
+      It was probably too late to make up for all the quick ones.
+      + What if the dentist looked inside and said “Hmm” in that way?
+      {they} leaned close to the mirror and stared at one back tooth.
+
+echoes:
+  - ages: any
+    simple: |
+      {hero} bit down hard and thought.
+    rich: |
+      {hero}’s teeth were clamped as tight as they had been all morning.
+  - ages: any
+    simple: |
+      The dentist’s chair did not seem so bad now.
+    rich: |
+      Next to this, the dentist’s chair was starting to look quite comfy.
+  - ages: any
+    simple: |
+      It was time to shine a light on things.
+    rich: |
+      What this needed was a good, close look, the kind a dentist takes.
+  - ages: any
+    simple: |
+      {hero} felt as wobbly as a loose tooth.
+    rich: |
+      {hero} felt as wobbly as a loose tooth on its last day.
+
+endings:
+  - ages: any
+    scene: { room: clinic, pose: sit, mood: happy }
+    simple: |
+      Soon {hero} rode the big chair up and back.
+      + It was a bit like a rocket.
+      “{refrain},” {they} thought, and opened wide.
+    rich: |
+      When it was time, {hero} rode the dentist’s chair up and back.
+      It hummed like a small ship getting ready for launch.
+      + There were even dark glasses for the trip.
+      “{refrain},” {they} thought, and opened wide.
+  - ages: any
+    scene: { room: clinic, pose: sit, mood: calm }
+    simple: |
+      “Raise a hand if you need a break,” said the dentist.
+      + That was a good deal.
+      “{refrain},” said {hero}, and then, “Ahh.”
+    rich: |
+      The dentist said that one raised hand would stop everything.
+      {hero} tested it right away, and it really worked.
+      + After that, {they} did not need it nearly as much.
+      “{refrain},” {they} said, and then {they} said a long, steady “Ahh.”
+  - ages: any
+    scene: { room: clinic, pose: cheer, mood: happy, prop: toothbrush }
+    simple: |
+      {hero} thought, “{refrain},” while the dentist counted.
+      + The whirr was just a brush that tickled.
+      Then {they} showed off a big, bright smile.
+    rich: |
+      {hero} thought, “{refrain},” once for every tooth the dentist checked.
+      The things that buzzed and slurped were mostly just noisy.
+      + {they} ran out of teeth before {they} ran out of nerve.
+      Then {they} sat up, rinsed, and tried out {their} smile.
+  - ages: any
+    scene: { room: clinic, pose: hold, mood: happy, prop: toothbrush }
+    simple: |
+      The dentist let {hero} hold the tiny mirror.
+      + So that was all it was!
+      “{refrain},” {they} said, and let the dentist look.
+    rich: |
+      The dentist let {hero} hold the tiny mirror and ask about every tool.
+      Up close, they were smaller and duller than {they} had pictured.
+      + One of them turned out to be nothing but a straw.
+      “{refrain},” {they} said, and leaned back to let the dentist look.

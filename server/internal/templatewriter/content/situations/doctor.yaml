@@ -1,0 +1,124 @@
+label: Doctor’s visit
+need: courage
+keywords: [
+  doctor, doctor's visit, doctor’s visit, doctor visit, doctor's appointment, doctor appointment,
+  going to the doctor, scared of the doctor, pediatrician, nurse, clinic, checkup, check-up,
+  check up, well visit, physical, shot, shots, getting a shot, flu shot, vaccine, vaccination,
+  immunization, booster, needle, injection, blood test, blood draw, hospital, surgery, operation,
+  tonsils, x-ray, mri, scan, stitches, stethoscope, eye doctor, eye exam, hearing test,
+  urgent care, waiting room,
+  ]
+
+openings:
+  - ages: any
+    scene: { room: clinic, pose: sit, mood: worried }
+    simple: |
+      {hero} had to see the doctor today.
+      + The waiting room had a fish, but it did not help.
+      {they} sat and watched the door.
+    rich: |
+      {hero} had to see the doctor, and the waiting was the worst part.
+      The fish in the tank looked calm, but the fish did not have an appointment.
+      + Each time a name was called, {their} {heart/hearts} gave a jump.
+      {they} watched a bubble wobble all the way up to the top.
+  - ages: any
+    scene: { room: clinic, pose: sit, mood: worried }
+    simple: |
+      {hero} sat on the doctor’s high bed.
+      + The paper went crinkle, crinkle.
+      So {they} kept as still as {they} could.
+    rich: |
+      The paper on the doctor’s table crackled whenever {hero} moved.
+      {they} did not know what would happen next, or if it would pinch.
+      + All the things on the wall had cords, and none of them had labels.
+      {they} kept so still that even the paper went quiet.
+  - ages: any
+    scene: { room: living_room, pose: think, mood: worried }
+    simple: |
+      “We see the doctor soon,” a grown-up said.
+      + {hero} felt a flip and a flop inside.
+      {hero} got one shoe on, then stopped.
+    rich: |
+      The doctor’s visit had been on the calendar all week, getting closer.
+      Now it was today, and {hero} had thought of nine reasons not to go.
+      + A grown-up had listened kindly to all nine and picked up the keys.
+      {they} put on one shoe and sat looking at the other.
+  - ages: any
+    scene: { room: clinic, pose: think, mood: worried, prop: book }
+    simple: |
+      {hero} had a lot to ask the doctor.
+      + Would it hurt, and would it be quick?
+      {they} held it all in and waited.
+    rich: |
+      {hero} had a question for the doctor, but it was stuck halfway up.
+      The question was whether any of this was going to hurt.
+      + {they} had been staring at the same page of a book for ten minutes.
+      Down the hall, a door closed softly, and then there was no sound at all.
+
+echoes:
+  - ages: any
+    simple: |
+      It felt like waiting for the doctor.
+    rich: |
+      It was the waiting-room feeling again, all cold hands and not knowing.
+  - ages: any
+    simple: |
+      {hero} heard {their} own {heart/hearts} go bump, bump.
+    rich: |
+      No doctor would have needed any tools to hear {hero}’s {heart/hearts} just then.
+  - ages: any
+    simple: |
+      A doctor would take a good look first.
+    rich: |
+      A doctor, thought {hero}, would start by finding out just what was wrong.
+  - ages: any
+    simple: |
+      This was a pinch, but a pinch does not last.
+    rich: |
+      This part stung, like a pinch at the doctor’s, but pinches come to an end.
+
+endings:
+  - ages: any
+    scene: { room: clinic, pose: sit, mood: determined }
+    simple: |
+      Soon the doctor said, “Hello, {hero}.”
+      + {they} took a grown-up’s hand and squeezed.
+      “{refrain},” {they} said, and held nice and still.
+    rich: |
+      Before long, the doctor came in and said hello to {hero}.
+      {they} found a grown-up’s hand and got a good grip on it.
+      + Being nervous and being ready, it seemed, could happen at the same time.
+      “{refrain},” {they} said, and held still until it was all done.
+  - ages: any
+    scene: { room: clinic, pose: sit, mood: happy }
+    simple: |
+      The doctor let {hero} hear {their} own {heart/hearts}.
+      + It was loud and strong and steady.
+      It seemed to say, “{refrain},” and {they} grinned.
+    rich: |
+      When it was {their} turn, the doctor let {hero} listen to {their} own {heart/hearts}.
+      It had been on quite a trip, and it was still going strong.
+      + If you listened the right way, it almost had words.
+      “{refrain},” {they} said along with it, and took a big breath for the doctor.
+  - ages: any
+    scene: { room: clinic, pose: sit, mood: calm }
+    simple: |
+      “{refrain},” thought {hero}, and asked what came first.
+      + The doctor showed {them} each thing.
+      “Okay,” {they} said, “you can start.”
+    rich: |
+      {hero} thought, “{refrain},” and asked the doctor to explain each step first.
+      The doctor told the truth, even about the parts that might feel odd.
+      + Things were much less scary once they had names.
+      {they} nodded, pushed up a sleeve, and said that {they} {were} ready.
+  - ages: any
+    scene: { room: clinic, pose: walk, mood: determined }
+    simple: |
+      At last the nurse called for {hero}.
+      + {their} grown-up came along too.
+      “{refrain},” {they} said, and went in to see the doctor.
+    rich: |
+      At last a nurse leaned out with a clipboard and called for {hero}.
+      The hall was short, compared with where {they} had just been.
+      + A grown-up would be right there for every minute of it.
+      “{refrain},” {they} said, and went in first to meet the doctor.

@@ -1,0 +1,125 @@
+label: Drop-off
+need: courage
+keywords: [
+  drop-off, drop off, dropoff, dropping off, dropped off, daycare drop off, school drop off,
+  morning drop off, cries at drop off, separation, separation anxiety, separating, saying goodbye,
+  say goodbye, hard goodbyes, goodbye at the door, clingy, clinging, won't let go,
+  cries when i leave, when i leave, when i go to work, back to work, doesn't want me to leave,
+  doesn't want to go to school, won't go to school, school refusal, going to daycare, babysitter,
+  sitter, nanny, arrival, grown-ups come back, left at daycare,
+  ]
+
+openings:
+  - ages: any
+    scene: { room: classroom, pose: hold, mood: worried, prop: backpack }
+    simple: |
+      It was time to say bye, and {hero} held on tight.
+      + The hug did not feel done yet.
+      The hall was very quiet.
+    rich: |
+      It was drop-off time, and {hero} {was} not ready for the goodbye.
+      [young] {they} held on to {their} grown-up’s sleeve with every finger.
+      [else] {they} kept thinking of one more thing to say, just to make it last.
+      + The day ahead looked very long from this end of it.
+      For a moment, nobody in the doorway moved at all.
+  - ages: any
+    scene: { room: classroom, pose: wave, mood: sad }
+    simple: |
+      {hero} waved and waved at the window.
+      + {their} grown-up would be back, but not yet.
+      {they} kept one hand on the glass.
+    rich: |
+      {hero} waved at the window until there was no one left to wave to.
+      {their} grown-up would come back later, but later felt a long way off.
+      + Behind {them}, the room was starting its day, and {they} could not turn around.
+      {they} watched a small patch of breath fade slowly from the glass.
+  - ages: any
+    scene: { room: playground, pose: stand, mood: worried, prop: backpack }
+    simple: |
+      “Can’t you stay?” asked {hero} at the gate.
+      + “I’ll be back,” said {their} grown-up, “I always am.”
+      {they} looked at the big front door.
+    rich: |
+      “Couldn’t you stay, just for today?” asked {hero} at the gate.
+      {their} grown-up smiled and promised to be back at the usual time.
+      + It was a good promise, but it was not the same as staying.
+      {they} looked at the front door, and {their} {stomach/stomachs} went tight.
+  - ages: any
+    scene: { room: classroom, pose: sit, mood: sad, prop: backpack }
+    simple: |
+      The goodbye was over, and {hero} felt small.
+      + There was a lump where {their} voice should be.
+      {they} sat by the coats, very still.
+    rich: |
+      The goodbye had gone by too fast, the way it always did.
+      {hero} could still feel the warm place where the hug had been.
+      + Other people seemed to sail right in, and {they} wondered how it was done.
+      {they} sat down beside the coats and did not take {theirs} off.
+
+echoes:
+  - ages: any
+    simple: |
+      {hero} wished for one more hug.
+    rich: |
+      {hero} wished {their} grown-up were there to say what to do.
+  - ages: any
+    simple: |
+      It felt like the hard part of goodbye.
+    rich: |
+      It was the same wobbly feeling that came right after a goodbye.
+  - ages: any
+    simple: |
+      The goodbye hug was still there, deep down.
+    rich: |
+      {hero} checked, and the goodbye hug was still there, warm as ever.
+  - ages: any
+    simple: |
+      No grown-up could do this part for {hero}.
+    rich: |
+      Like going in at the door, this was something no grown-up could do for {hero}.
+
+endings:
+  - ages: any
+    scene: { room: classroom, pose: wave, mood: happy }
+    simple: |
+      “{refrain},” said {hero}, and hung up {their} things.
+      + The hug would last all day.
+      Then {they} went in and said hello.
+    rich: |
+      {hero} found that the hug had lasted through the whole adventure.
+      If it could do that, it could surely last until pickup.
+      + {they} hung up {their} things and smoothed {their} sleeves.
+      “{refrain},” {they} said, and went in to say good morning.
+  - ages: any
+    scene: { room: classroom, pose: sit, mood: happy, prop: crayons }
+    simple: |
+      {hero} took a breath and said, “{refrain}.”
+      + There was a free seat by the crayons.
+      {they} sat and drew a gift for pickup time.
+    rich: |
+      {hero} still missed {their} grown-up, but there was room for other things too.
+      There was a free seat, for one, and a stack of clean paper.
+      + A day went faster with something in it.
+      “{refrain},” {they} said, and began a drawing to hand over at pickup.
+  - ages: any
+    scene: { room: classroom, pose: walk, mood: calm }
+    simple: |
+      A kind voice called, “Come on in, {hero}.”
+      + {they} sent one last wave to the door.
+      “{refrain},” {they} said, and in {they} went.
+    rich: |
+      A kind voice called {hero} by name and said there was a spot saved.
+      {they} sent one last wave toward the street, for luck.
+      + The same door that let people out would let them back in later.
+      “{refrain},” {they} said, and turned around to face the day.
+  - ages: any
+    scene: { room: classroom, pose: cheer, mood: happy, prop: blocks }
+    simple: |
+      {hero} had gone far away and come back.
+      + That was just what grown-ups did, too!
+      “{refrain},” {they} said, and went off to play.
+    rich: |
+      {hero} had gone a very long way, and here {they} {were} again.
+      So that was how it worked, and it worked for grown-ups too.
+      + They went off, did what they had to, and came back with things to tell.
+      “{refrain},” {they} said, and went over to join the others.

@@ -1,0 +1,124 @@
+label: Feeling sick
+need: settle
+keywords: [
+  feeling sick, sick, sick day, home sick, sick in bed, stuck in bed, ill, illness, unwell,
+  not feeling well, doesn't feel well, under the weather, poorly, has a cold, bad cold, flu,
+  fever, cough, coughing, sneezing, runny nose, stuffy nose, sore throat, strep, ear infection,
+  earache, headache, tummy ache, stomach ache, stomachache, stomach bug, tummy bug, throwing up,
+  chickenpox, covid, virus, allergies, taking medicine, medicine, get well, get better,
+  recovering, broken arm, broken leg, injured,
+  ]
+
+openings:
+  - ages: any
+    scene: { room: bedroom, pose: sit, mood: sad, prop: blanket }
+    simple: |
+      {hero} did not feel well at all.
+      + Even {their} hair felt tired.
+      {they} lay and looked up at the ceiling.
+    rich: |
+      {hero} did not feel well, and even {their} hair seemed tired.
+      {they} wanted to be better now, and not in a few days.
+      + It was a dull sort of job, lying there while a body did its mending.
+      {they} gazed at a mark on the ceiling that looked a bit like a map.
+  - ages: any
+    scene: { room: living_room, pose: sit, mood: sad, prop: blanket }
+    simple: |
+      {hero} had to stay in and rest.
+      + Outside, the fun went on without {them}.
+      {they} listened from under a blanket.
+    rich: |
+      {hero} {was} stuck on the couch, feeling sick and missing everything.
+      Somewhere, people were having an ordinary day and not even enjoying it.
+      + Staying home had always sounded better than it turned out to be.
+      {they} listened to the far-off sounds of the street until they faded.
+  - ages: any
+    scene: { room: bedroom, pose: sit, mood: sleepy, prop: teddy }
+    simple: |
+      It was a sick day, and it was so slow.
+      + {hero} felt too tired to play and too bored to sleep.
+      {hero} watched the curtain puff in and out.
+    rich: |
+      It was a sick day, and it had been going on for about a month.
+      {hero} felt too worn out to do anything and too bored to do nothing.
+      + The toast on the plate had one small bite out of it.
+      {they} watched the curtain breathe slowly in and out.
+  - ages: any
+    scene: { room: bedroom, pose: sit, mood: frustrated, prop: blanket }
+    simple: |
+      “Rest will help,” a grown-up told {hero}.
+      + But it was hard to rest when things felt so yucky.
+      {they} sighed and sank into the pillow.
+    rich: |
+      A grown-up had tucked {hero} in and said to try to rest.
+      But it was hard to get comfortable in a body that felt all wrong.
+      + The blanket was too much, and no blanket was not enough.
+      {they} turned the pillow to its cool side and lay there, blinking.
+
+echoes:
+  - ages: any
+    simple: |
+      {hero} felt droopy, and had to go slow.
+    rich: |
+      {hero} did not have much strength today, so it would have to be brains.
+  - ages: any
+    simple: |
+      Like getting well, this would take time.
+    rich: |
+      This was like getting well, which could not be hurried either.
+  - ages: any
+    simple: |
+      {hero} wished for a cool, soft pillow.
+    rich: |
+      {hero} thought of the cool pillow at home and took a moment to rest.
+  - ages: any
+    simple: |
+      Even so, {hero} forgot to feel sick.
+    rich: |
+      At least {hero} had gone a whole minute without thinking about being sick.
+
+endings:
+  - ages: any
+    scene: { room: bedroom, pose: sleep, mood: calm, prop: blanket }
+    simple: |
+      “{refrain},” {hero} told {their} tired {body/bodies}.
+      + It was working hard in there.
+      Then {they} closed {their} eyes and let it rest.
+    rich: |
+      {hero} sank back on the pillow, and it felt good to be lying down.
+      {their} {body/bodies} had been working away on the problem the whole time.
+      + The kindest thing was to keep quiet and let the work go on.
+      “{refrain},” {they} murmured, and drifted into a long, soft rest.
+  - ages: any
+    scene: { room: living_room, pose: sit, mood: calm, prop: blanket }
+    simple: |
+      A grown-up came with a cup and a cool hand.
+      + It was nice to be cared for.
+      “{refrain},” said {hero}, and snuggled down to rest.
+    rich: |
+      A grown-up came in and laid a cool hand on {hero}’s {forehead/foreheads}.
+      {they} had done a lot of helping, and now it was {their} turn to be helped.
+      + The blanket got straightened, and the pillow got plumped.
+      “{refrain},” {they} said with a small smile, and settled down to rest.
+  - ages: any
+    scene: { room: bedroom, pose: hold, mood: calm, prop: book }
+    simple: |
+      {hero} made a nest of pillows.
+      + The fun would still be there next week.
+      “{refrain},” {they} sighed, and curled up in it.
+    rich: |
+      {hero} built a nest of pillows, with everything in reach.
+      If {they} had to rest, {they} might as well be excellent at it.
+      + The world outside would keep {their} place until {they} came back.
+      “{refrain},” {they} sighed, and curled up in the very middle.
+  - ages: any
+    scene: { room: bedroom, pose: sleep, mood: sleepy, prop: teddy }
+    simple: |
+      {hero} still felt sick, but not so glum.
+      + Now there was a good trip to dream of.
+      “{refrain},” {they} yawned, and had a cozy nap.
+    rich: |
+      {hero} did not feel all better, but {they} did feel less gloomy.
+      It was not everyone who could go so far on a sick day.
+      + There was plenty to think about now, with {their} eyes closed.
+      “{refrain},” {they} yawned, and dozed off under the warm covers.

@@ -1,0 +1,125 @@
+label: First day
+need: courage
+keywords: [
+  first day, first day of school, first week, starting school, start school, starts school,
+  new school, changing schools, back to school, school starts, starting kindergarten,
+  kindergarten, starting preschool, preschool, pre-k, starting daycare, new daycare, first grade,
+  middle school, starting middle school, high school, new class, new classroom, new teacher,
+  new grade, new year at school, moving up, new kid, new student, first day of camp, summer camp,
+  orientation, first day jitters, first day nerves, school bus,
+  ]
+
+openings:
+  - ages: any
+    scene: { room: classroom, pose: hold, mood: worried, prop: backpack }
+    simple: |
+      It was the first day, and {hero} knew no one.
+      + Even {their} shoes felt new and stiff.
+      {they} stopped just outside the door.
+    rich: |
+      It was the first day, and {hero} had made it as far as the door.
+      Behind it was a room full of names that {they} did not know.
+      + A laugh came through the wall, and {they} wondered what the joke was.
+      {they} looked at the handle and did not touch it just yet.
+  - ages: any
+    scene: { room: bedroom, pose: hold, mood: worried, prop: backpack }
+    simple: |
+      {hero} had packed for the first day three times.
+      + But the what-ifs would not fit in the bag.
+      {they} sat on the bed and held it tight.
+    rich: |
+      {hero} had packed for the first day, unpacked, and packed again.
+      [young] What if the teacher was loud, or the bathroom was hard to find?
+      [else] What if {they} went to the wrong room, or had nowhere to sit at lunch?
+      + There was no pocket in any bag big enough for all the questions.
+      {they} sat on the edge of the bed in the early quiet.
+  - ages: any
+    scene: { room: playground, pose: stand, mood: worried, prop: backpack }
+    simple: |
+      The new place was so big!
+      + It had more doors than {hero} could count.
+      On the first day, {hero} just looked up and up.
+    rich: |
+      The new place looked much bigger on the first day than it had before.
+      Everyone but {hero} seemed to know exactly where to go.
+      + {they} wished it could be the tenth day, with the hard part over.
+      {they} waited by the gate while the crowd thinned out and went quiet.
+  - ages: any
+    scene: { room: kitchen, pose: sit, mood: worried }
+    simple: |
+      It was the first day, and {hero} could not eat.
+      + {their} {tummy/tummies} had too many flutters.
+      {they} sat and watched the toast go cold.
+    rich: |
+      On the morning of the first day, {hero} had no room for breakfast.
+      The space was all taken up by flutters, some glad and some not.
+      + Grown-ups kept saying it would be great, but they were not the ones going.
+      {they} watched the butter melt slowly into the toast.
+
+echoes:
+  - ages: any
+    simple: |
+      It was all so new, like a first day.
+    rich: |
+      Nothing here worked the way {hero} was used to, just like on a first day.
+  - ages: any
+    simple: |
+      The first-day flutters came back.
+    rich: |
+      The first-day flutters woke up again and did a slow loop.
+  - ages: any
+    simple: |
+      {hero} did not know the way things went yet.
+    rich: |
+      {hero} did not know how things worked yet, and yet was the important word.
+  - ages: any
+    simple: |
+      {hero} thought of that big new door.
+    rich: |
+      {hero} thought of the new room, with its door still waiting to be opened.
+
+endings:
+  - ages: any
+    scene: { room: classroom, pose: wave, mood: happy, prop: backpack }
+    simple: |
+      Soon {hero} came to the new door.
+      + {they} had been to stranger places than this.
+      “{refrain},” {they} said, and went right in.
+    rich: |
+      When the time came, {hero} faced the new door and took a breath.
+      {they} had already been somewhere much stranger that day.
+      + That place had been full of new faces too, for the first five minutes.
+      “{refrain},” {they} said, and turned the handle.
+  - ages: any
+    scene: { room: classroom, pose: sit, mood: happy }
+    simple: |
+      In the new room, {hero} found {their} own {name/names}.
+      + Someone had saved {them} a place!
+      “{refrain},” {they} whispered, and sat down.
+    rich: |
+      In the new room, {hero} spotted {their} own {name/names} written out neatly.
+      Someone had been getting ready for {them} all this time.
+      + The flutters did not leave, but they folded their wings.
+      “{refrain},” {they} whispered, and settled in for the first day.
+  - ages: any
+    scene: { room: classroom, pose: wave, mood: happy }
+    simple: |
+      At school, one more new kid hung back by the wall.
+      + {hero} knew just how that felt.
+      “{refrain},” said {hero}, and they all went in.
+    rich: |
+      Outside the new room, another kid was staring hard at the floor.
+      It had not crossed {hero}’s {mind/minds} that it was everyone’s first day.
+      + There must have been enough flutters in that hall to lift the roof.
+      “{refrain},” {they} offered, and they all went in together.
+  - ages: any
+    scene: { room: classroom, pose: stand, mood: determined, prop: backpack }
+    simple: |
+      “{refrain},” thought {hero}, all the way there.
+      + The new teacher had a warm smile.
+      {they} said a big hello, and the first day began.
+    rich: |
+      {hero} carried the words “{refrain}” all the way to the new room.
+      The teacher turned out to have a crooked name tag and a kind face.
+      + It was hard to be very afraid of someone with a crooked name tag.
+      {they} said hello, nice and clear, and the first day began.

@@ -1,0 +1,125 @@
+label: Hard day
+need: comfort
+keywords: [
+  hard day, bad day, rough day, tough day, long day, terrible day, awful day, horrible day,
+  worst day, off day, hard afternoon, rough afternoon, tough afternoon, bad afternoon,
+  hard morning, rough morning, hard week, rough week, everything went wrong, nothing went right,
+  got in trouble, bad grade, sad, feeling down, feeling blue, upset, in tears, crying, grumpy,
+  cranky, bad mood, disappointed, let down, overwhelmed, stressed, worn out, exhausted, cheer up,
+  needs a hug, comfort,
+  ]
+
+openings:
+  - ages: any
+    scene: { room: living_room, pose: sit, mood: sad }
+    simple: |
+      {hero} had had a hard, hard day.
+      + One thing went wrong, and then it brought friends.
+      {they} sat down in a heap.
+    rich: |
+      It had been the kind of day when one wrong thing brings all its friends.
+      By the afternoon, {hero} had stopped counting them.
+      + None was very big alone, but together they weighed a ton.
+      {they} sank down in a heap and let the room be quiet.
+  - ages: any
+    scene: { room: living_room, pose: sit, mood: sad, prop: blanket }
+    simple: |
+      “How was your day?” a grown-up asked.
+      + The words were all stuck.
+      {hero} just hid under a blanket.
+    rich: |
+      “How was your day?” asked a grown-up, and {hero} only shrugged.
+      It had been too hard to explain, and trying might bring tears.
+      + The grown-up said that there was no hurry and stayed nearby.
+      {they} pulled a blanket over {their} {head/heads} and sat in the soft dark.
+  - ages: any
+    scene: { room: classroom, pose: think, mood: sad }
+    simple: |
+      Nothing had gone right for {hero} all day.
+      + It felt like a wet sock that would not dry.
+      {they} stared out at the gray sky.
+    rich: |
+      Nothing had gone right for {hero} since first thing that morning.
+      [young] Things had spilled, things had torn, and things had not been fair.
+      [else] {they} had said the wrong thing, lost the right thing, and been late for the rest.
+      + The whole day felt like a wet sock that could not be taken off.
+      {they} stared out at a cloud that looked the way {they} felt.
+  - ages: any
+    scene: { room: living_room, pose: sit, mood: frustrated, prop: backpack }
+    simple: |
+      {hero} wanted to start the day over.
+      + This one had come out all wrong.
+      {they} shut {their} eyes and let out a long breath.
+    rich: |
+      {hero} wished there were a counter where you could return a day.
+      This one had been faulty from the start, and {they} wanted a new one.
+      + {they} had tried so hard, too, which was the part that stung.
+      {they} shut {their} eyes and let out a long, tired breath.
+
+echoes:
+  - ages: any
+    simple: |
+      Oh no, not one more wrong thing!
+    rich: |
+      Of course it had gone wrong, thought {hero}, on a day like this one.
+  - ages: any
+    simple: |
+      The hard day felt heavy again.
+    rich: |
+      The whole hard day came back and sat on {hero}’s shoulders.
+  - ages: any
+    simple: |
+      But the day was not over yet.
+    rich: |
+      It had been a rotten day so far, but it was not over yet.
+  - ages: any
+    simple: |
+      {hero} blinked back a tired tear.
+    rich: |
+      {hero} had been holding it together all day and almost let go.
+
+endings:
+  - ages: any
+    scene: { room: living_room, pose: sit, mood: calm, prop: blanket }
+    simple: |
+      {hero} told a grown-up all the hard parts.
+      + The grown-up listened to every one.
+      “{refrain},” {they} sighed, and leaned in close.
+    rich: |
+      {hero} found a grown-up and told the whole day, bad parts first.
+      The grown-up did not try to fix it and just moved over to make room.
+      + Out loud, it all took up much less space.
+      “{refrain},” {they} sighed, and leaned on a good, warm shoulder.
+  - ages: any
+    scene: { room: kitchen, pose: sit, mood: happy, prop: cookie }
+    simple: |
+      “{refrain},” said {hero}, and washed the day off.
+      + There was still a bit of it left to use.
+      {they} spent it on a snack and a laugh.
+    rich: |
+      {hero} splashed some cool water on {their} {face/faces} and said, “{refrain}.”
+      There was still a piece of the day left, and nothing had spoiled it.
+      + It was not a large piece, but it would do.
+      {they} spent it on a snack, some company, and one real laugh.
+  - ages: any
+    scene: { room: living_room, pose: hold, mood: calm, prop: crayons }
+    simple: |
+      {hero} drew the bad day as a big gray cloud.
+      + Then {they} drew a bit of sun at the edge.
+      “{refrain},” {they} said, and turned to a fresh page.
+    rich: |
+      {hero} took a pencil and scribbled the day as one big gray cloud.
+      To be fair, {they} added a bright edge for the adventure.
+      + The edge came out wider than {they} had planned.
+      “{refrain},” {they} said, and turned to a fresh, clean page.
+  - ages: any
+    scene: { room: living_room, pose: breathe, mood: calm }
+    simple: |
+      The hard day had grown small, like a pebble.
+      + It did not need to be carried now.
+      “{refrain},” said {hero}, and smiled at last.
+    rich: |
+      The hard day had still happened, but it had shrunk while {hero} {was} away.
+      It was about the size of a pebble in a shoe, and it could be shaken out.
+      + Tomorrow was already on its way, without a mark on it.
+      “{refrain},” {they} said, and stretched, and smiled for the first time in hours.

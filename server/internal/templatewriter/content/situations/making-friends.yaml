@@ -1,0 +1,125 @@
+label: Making friends
+need: together
+keywords: [
+  making friends, make friends, make a friend, new friend, new friends, friendship, no friends,
+  has no friends, wants a friend, finding friends, meeting new kids, meeting new people,
+  other kids, shy, shyness, too shy, timid, slow to warm up, lonely, plays alone, playing alone,
+  sits alone, no one to play with, nobody to play with, ask to play, asking to play, join a game,
+  joining play, say hello, saying hi, introduce herself, introduce himself, playdate, play date,
+  social skills, social anxiety, fitting in, being a good friend,
+  ]
+
+openings:
+  - ages: any
+    scene: { room: playground, pose: stand, mood: worried, prop: ball }
+    simple: |
+      {hero} watched the other kids play.
+      + It looked like such a good game.
+      But “Can I play?” would not come out.
+    rich: |
+      {hero} had watched the game so long that {they} knew all the rules.
+      It would only take a few words to ask to join.
+      + The words were easy ones, and {they} had known them for years.
+      {they} stayed by the fence, with all of them stuck behind {their} teeth.
+  - ages: any
+    scene: { room: classroom, pose: think, mood: worried }
+    simple: |
+      {hero} wanted to make a friend.
+      + But how do you start?
+      {they} tried a tiny hello, too small to hear.
+    rich: |
+      {hero} wanted a new friend and had even picked one out.
+      [young] It was the kid with the green boots, who made good animal noises.
+      [else] It was the kid by the window, who drew comics in the margins.
+      + People talked about making friends, but they never gave the recipe.
+      {they} tried out a hello, so softly that not even the air moved.
+  - ages: any
+    scene: { room: playground, pose: sit, mood: sad }
+    simple: |
+      {hero} sat on the bench, with room to spare.
+      + All the kids seemed to have a pal.
+      {they} watched a leaf drift down.
+    rich: |
+      There was plenty of room on the bench next to {hero}.
+      Everyone else seemed to have been handed a friend on some day {they} had missed.
+      + {they} had good jokes saved up and no one new to try them on.
+      A leaf came down, turned over once, and took the empty spot.
+  - ages: any
+    scene: { room: classroom, pose: hold, mood: worried, prop: book }
+    simple: |
+      {hero} almost said hi to a new kid.
+      + But {their} cheeks got hot, and the kid went by.
+      “Next time,” {they} told the floor.
+    rich: |
+      {hero} had very nearly said hi to someone three times that day.
+      Each time, {their} cheeks got warm and the moment went by.
+      + What if the other kid just stared, or said nothing back?
+      “Next time,” {they} promised the floor, and the floor kept quiet.
+
+echoes:
+  - ages: any
+    simple: |
+      The shy feeling crept back in.
+    rich: |
+      The shy feeling crept back and told {hero} not to bother trying.
+  - ages: any
+    simple: |
+      It was as hard as that first hello.
+    rich: |
+      This was as hard as a first hello, and {hero} knew how hard those were.
+  - ages: any
+    simple: |
+      But a new friend was counting on {hero}.
+    rich: |
+      But someone who had been a stranger an hour ago was counting on {hero}.
+  - ages: any
+    simple: |
+      {hero} did not want to just watch.
+    rich: |
+      {hero} had done enough watching from the edge for one day.
+
+endings:
+  - ages: any
+    scene: { room: playground, pose: wave, mood: happy, prop: ball }
+    simple: |
+      “{refrain},” thought {hero}, and asked to play.
+      + It came out small, but it came out.
+      “Sure,” said a kid, and {they} joined the game.
+    rich: |
+      {hero} had already made one friend today, so it could be done.
+      {they} thought, “{refrain},” and asked if there was room in the game.
+      + It came out a bit squeaky, but nobody seemed to mind.
+      “You’re on our side,” said a kid, and just like that, {they} {were} playing.
+  - ages: any
+    scene: { room: classroom, pose: sit, mood: happy, prop: crayons }
+    simple: |
+      {hero} saw a kid who was all alone.
+      + Maybe that kid felt shy too.
+      “{refrain},” {they} thought, and said, “Hi, want to draw?”
+    rich: |
+      {hero} noticed a kid at the next table, glancing over and glancing away.
+      {they} knew that look, having worn it all week.
+      + Somebody had to go first, or they would both wait forever.
+      “{refrain},” {they} told {themself}, and said hello out loud.
+  - ages: any
+    scene: { room: playground, pose: sit, mood: happy }
+    simple: |
+      {hero} whispered, “{refrain},” and a kid looked up.
+      + “What does that mean?” the kid asked.
+      So {they} scooted over and told the whole tale.
+    rich: |
+      {hero} said, “{refrain},” a little louder than {they} meant to.
+      A kid nearby looked up and asked what that was all about.
+      + It was a long story, and the kid said that long ones were best.
+      So {they} made room, traded names, and began at the beginning.
+  - ages: any
+    scene: { room: playground, pose: wave, mood: happy }
+    simple: |
+      “{refrain},” said {hero}, and gave a small wave.
+      + A small wave came right back!
+      {they} went over and asked the kid’s name.
+    rich: |
+      With “{refrain}” still in {their} ears, {hero} tried a small wave.
+      For one long second nothing happened, and then a small wave came back.
+      + It was not a whole friendship yet, but it was the first inch of one.
+      {they} crossed the playground and asked the kid’s name.

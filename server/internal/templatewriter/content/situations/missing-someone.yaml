@@ -1,0 +1,125 @@
+label: Missing someone
+need: comfort
+keywords: [
+  missing someone, misses, missing, miss you, misses mom, misses dad, misses mommy, misses daddy,
+  misses grandma, misses grandpa, missing mom, missing dad, missing grandma, missing grandpa,
+  far away, lives far away, long distance, away for work, work trip, business trip,
+  traveling for work, out of town, mom is away, dad is away, deployed, deployment, military,
+  overseas, in prison, friend moved away, best friend moved, homesick, grandma died, grandpa died,
+  grandmother died, grandfather died, nana died, mom died, dad died, died, passed away, death,
+  funeral, grief, grieving, in heaven, lost her grandma, lost his grandpa, loved one,
+  ]
+
+openings:
+  - ages: any
+    scene: { room: living_room, pose: sit, mood: sad }
+    simple: |
+      {hero} missed someone very much.
+      + The missing felt like a hug with no one in it.
+      {they} sat by the window, quiet as can be.
+    rich: |
+      Someone {hero} loved was not there, and today it was hard to think of anything else.
+      The missing felt like a hug with nobody inside it.
+      + Some days it was small, and other days it filled the room.
+      {they} sat by the window and watched the light change.
+  - ages: any
+    scene: { room: bedroom, pose: hold, mood: sad, prop: letter }
+    simple: |
+      {hero} held a photo of a face {they} loved.
+      + The smile was there, but the hug was not.
+      {they} looked at it for a long, long time.
+    rich: |
+      {hero} had a photo of someone {they} missed, and {they} knew every inch of it.
+      It had the smile just right, but it could not do the voice.
+      + It could not do the laugh, either, or the warm hands.
+      {they} held it by the edges and looked for a long time.
+  - ages: any
+    scene: { room: kitchen, pose: think, mood: sad }
+    simple: |
+      One chair had no one in it.
+      + It was the chair of someone {hero} loved.
+      {hero} looked at it and did not eat.
+    rich: |
+      There was a place at the table where someone ought to be.
+      {hero} had so many things saved up to tell that person.
+      + They were mostly small things, the kind that nobody else would get.
+      {they} looked at the empty chair while the kitchen clock ticked on.
+  - ages: any
+    scene: { room: living_room, pose: sit, mood: sad, prop: blanket }
+    simple: |
+      {hero} heard a song and thought of someone dear.
+      + Oh, how {they} wished that someone was here.
+      The song came to an end, and all was still.
+    rich: |
+      {hero} had been fine all day, until a certain song came on.
+      It belonged to someone {they} loved, who was not there to sing it.
+      + Missing could sneak up like that, right in the middle of nothing.
+      The last note faded, and {they} stayed still so as not to lose it.
+
+echoes:
+  - ages: any
+    simple: |
+      {hero} wished that one dear someone was here.
+    rich: |
+      {hero} wished for the one person who would have known what to say.
+  - ages: any
+    simple: |
+      {hero} thought of a voice {they} loved.
+    rich: |
+      {hero} listened inside for a well-loved voice, and there it was.
+  - ages: any
+    simple: |
+      The missing gave a little tug.
+    rich: |
+      The missing gave a tug, like a string with someone dear at the other end.
+  - ages: any
+    simple: |
+      Someone would be so proud of {hero} for trying.
+    rich: |
+      {hero} knew someone who would be proud of {them} just for trying.
+
+endings:
+  - ages: any
+    scene: { room: bedroom, pose: hold, mood: calm, prop: letter }
+    simple: |
+      {hero} made a card for the one {they} missed.
+      + The whole trip went in it, and lots of hearts.
+      At the end {they} put, “{refrain}, and I love you.”
+    rich: |
+      {hero} got out some paper and began a letter to the person {they} missed.
+      The whole adventure went in, with pictures down the side.
+      + While {they} worked on it, that person did not feel so far.
+      At the bottom {they} put, “{refrain},” and then, much bigger, “I love you.”
+  - ages: any
+    scene: { room: living_room, pose: sit, mood: calm, prop: blanket }
+    simple: |
+      “{refrain},” thought {hero}, and told a grown-up who {they} missed.
+      + “Me too,” the grown-up said.
+      They sat close and shared the best stories.
+    rich: |
+      {hero} thought, “{refrain},” and told a grown-up who {they} had been missing.
+      “Me too,” said the grown-up, and lifted one side of the blanket.
+      + The grown-up knew a story about that person that {they} had never heard.
+      {they} moved in close and asked to hear one, and then one more.
+  - ages: any
+    scene: { room: living_room, pose: breathe, mood: calm, prop: star }
+    simple: |
+      {hero} put a hand on {their} {heart/hearts}.
+      + The love was right there, safe and warm.
+      “{refrain},” {they} whispered, and sent some to the one {they} missed.
+    rich: |
+      {hero} had been a long way off, and the love had reached the whole time.
+      It did not seem to care about distance at all.
+      + {they} could feel it under one hand, going along as steady as ever.
+      “{refrain},” {they} whispered, and sent some back to the one {they} missed.
+  - ages: any
+    scene: { room: kitchen, pose: cheer, mood: happy }
+    simple: |
+      {hero} still missed that someone a lot.
+      + But {they} knew that someone’s best song.
+      “{refrain},” {they} said, and sang it out loud.
+    rich: |
+      {hero} still missed that someone and supposed {they} would go on missing.
+      But {they} had that person’s favorite song, and nobody could take it away.
+      + {they} even had the part that the person always got wrong.
+      “{refrain},” {they} said, and sang it all the way through.

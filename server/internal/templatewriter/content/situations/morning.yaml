@@ -1,0 +1,125 @@
+label: Getting ready
+need: switch
+keywords: [
+  getting ready, get ready, ready for school, ready for the day, morning, mornings,
+  morning routine, morning rush, busy mornings, before school, wake up, waking up, won't wake up,
+  hard to wake, get up, getting up, won't get up, alarm, getting dressed, get dressed,
+  won't get dressed, dress herself, dress himself, clothes, picking clothes, outfit, socks,
+  shoes on, put on shoes, tie shoes, brush hair, out the door, running late, late for school,
+  on time, hurry, dawdling, slow in the morning, good morning,
+  ]
+
+openings:
+  - ages: any
+    scene: { room: bedroom, pose: sit, mood: sleepy, prop: blanket }
+    simple: |
+      It was morning, but {hero} {was} not ready for it.
+      + The bed was so warm, and the floor was so cold.
+      {they} poked out one toe and stopped.
+    rich: |
+      Morning had arrived without asking if {hero} {was} ready for it.
+      The bed was exactly the right warmth, for the first time all night.
+      + Out there were clothes, and breakfast, and people wanting things.
+      {they} sent one toe out to check, and it reported that it was cold.
+  - ages: any
+    scene: { room: bedroom, pose: think, mood: calm }
+    simple: |
+      {hero} had on just one sock.
+      + “Are you dressed yet?” a grown-up called.
+      The other sock was nowhere at all.
+    rich: |
+      “Are you ready?” called a grown-up, and {hero} said, “Almost!”
+      This was true if you counted one sock as almost.
+      + {they} had been looking for the other and had found three better things.
+      {they} sat on the floor and tried to think like a sock.
+  - ages: any
+    scene: { room: kitchen, pose: sit, mood: worried, prop: backpack }
+    simple: |
+      Hurry, hurry, it was time to get ready!
+      + There were teeth and shoes and a bag to do.
+      {hero} did not know what came first, and froze.
+    rich: |
+      Everyone was in a hurry that morning, and hurrying made {hero} slower.
+      [young] There were teeth to brush, buttons to do, and shoes to get on the right way.
+      [else] There were teeth to brush, a bag to pack, and a form that needed signing.
+      + All the jobs were shouting at once that they should go first.
+      {they} stopped in the middle of the kitchen and did none of them.
+  - ages: any
+    scene: { room: bedroom, pose: sit, mood: frustrated, prop: hat }
+    simple: |
+      {hero} did not want to get dressed.
+      + One shirt was itchy, and one was just wrong.
+      {they} sat in {their} pajamas and did not budge.
+    rich: |
+      It was time to get dressed, and {hero} had nothing that felt right.
+      One shirt itched, one pinched, and the good one was in the wash.
+      + Pajamas had never given anybody this kind of trouble.
+      {they} sat among the clothes while the sun crept across the rug.
+
+echoes:
+  - ages: any
+    simple: |
+      It was like hunting for a lost sock.
+    rich: |
+      It was like the lost sock, which is never where you look first.
+  - ages: any
+    simple: |
+      Rushing did not help here, either.
+    rich: |
+      Rushing worked no better here than it did on a school morning.
+  - ages: any
+    simple: |
+      {hero} had to pick what came first.
+    rich: |
+      As with getting ready, {hero} had to work out what came first.
+  - ages: any
+    simple: |
+      {hero} felt wide awake now!
+    rich: |
+      {hero} had been half asleep before, but {they} {were} wide awake now.
+
+endings:
+  - ages: any
+    scene: { room: bedroom, pose: cheer, mood: happy, prop: backpack }
+    simple: |
+      “{refrain},” said {hero}, and got dressed.
+      + Shirt, pants, sock, and there was the other sock!
+      {they} got to the door first of all.
+    rich: |
+      The clock had hardly moved, and {hero} felt wide awake.
+      “{refrain},” {they} said, and got dressed from the top down.
+      + The missing things all turned up, looking innocent.
+      When the grown-up came to call {them}, {they} {were} already at the door.
+  - ages: any
+    scene: { room: kitchen, pose: hold, mood: happy, prop: toothbrush }
+    simple: |
+      {hero} did one thing, and then the next.
+      + Clothes, food, teeth, and shoes were done.
+      “{refrain},” {they} sang, all set for the day.
+    rich: |
+      {hero} lined the morning’s jobs up and made them take turns.
+      Clothes went first, then breakfast, then teeth, then shoes.
+      + Taken singly, not one of them put up much of a struggle.
+      “{refrain},” {they} said, and swung {their} {bag/bags} on with a minute to spare.
+  - ages: any
+    scene: { room: bedroom, pose: stand, mood: happy }
+    simple: |
+      {hero} gave a big stretch and said, “{refrain}.”
+      + The sun was up, so {they} got up too.
+      On went the clothes, and out {they} went.
+    rich: |
+      {hero} stretched until something popped and pulled the curtains wide.
+      If the day had started like that, the rest might be worth seeing.
+      + {they} found something soft to wear and got it right way out.
+      “{refrain},” {they} told the mirror, and set off to meet the morning.
+  - ages: any
+    scene: { room: living_room, pose: walk, mood: happy, prop: backpack }
+    simple: |
+      {hero} raced the clock to get ready.
+      + Tick went the clock, and zip went the coat.
+      “{refrain},” {they} called, and beat it out the door.
+    rich: |
+      {hero} gave the clock a look and challenged it to a race.
+      The clock was steady, but it had never had an adventure before breakfast.
+      + {they} pulled ahead at the sink and never looked back.
+      “{refrain},” {they} called, and went out the door with both shoes on.

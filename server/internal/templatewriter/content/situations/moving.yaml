@@ -1,0 +1,125 @@
+label: Moving house
+need: comfort
+keywords: [
+  moving house, moving, move house, we are moving, we're moving, we moved, just moved,
+  moving away, moving day, big move, moving soon, moving to, new house, new home, new apartment,
+  new room, new bedroom, new town, new city, new state, new country, new neighborhood,
+  new neighbors, old house, old home, misses old house, leaving friends, leaving our house,
+  relocating, relocation, moving truck, moving boxes, packing boxes, unpacking, selling our house,
+  pcs,
+  ]
+
+openings:
+  - ages: any
+    scene: { room: bedroom, pose: sit, mood: sad, prop: box }
+    simple: |
+      All of {hero}’s things were in boxes.
+      + Moving house made the room look so bare.
+      {they} sat on a box in the quiet.
+    rich: |
+      Everything {hero} owned was in a box, because of the move.
+      [young] Even the night-light was in one, and nobody knew which.
+      [else] A whole life had fit into nine of them, which felt a bit rude.
+      + Without its things, the room hardly knew who it belonged to.
+      {they} sat on the one marked THIS SIDE UP and listened to the echo.
+  - ages: any
+    scene: { room: living_room, pose: think, mood: worried, prop: box }
+    simple: |
+      {hero} liked the old home best.
+      + {they} knew each creak and crack of it.
+      Could a new place ever feel like that?
+    rich: |
+      {hero} knew the old home by heart, down to which door squeaked.
+      The new one did not know a thing about {them}.
+      + It would not know {their} hiding spots or where the sun came in.
+      {they} leaned on a stack of boxes and wondered how long it took to learn a home.
+  - ages: any
+    scene: { room: living_room, pose: stand, mood: sad, prop: box }
+    simple: |
+      {hero} had not asked to move.
+      + You can’t pack a tree, or a street, or a pal.
+      {they} stared at the roll of brown tape.
+    rich: |
+      Nobody had asked {hero} to vote on moving, or it would have been a no.
+      The best things could not be packed, like the corner and the people next door.
+      + There was no box in the world that shape.
+      {they} turned a roll of tape around and around, and then let it stop.
+  - ages: any
+    scene: { room: bedroom, pose: hold, mood: worried, prop: key }
+    simple: |
+      {hero} held the key to the new home.
+      + It was cold and bright and strange.
+      {they} closed one hand on it and thought.
+    rich: |
+      The key to the new home was so shiny that it looked fake.
+      {hero} wanted to be excited about the move, and part of {them} did.
+      + The other part wanted to hold on to the old doorknob and not let go.
+      {they} closed a hand around the key and waited for it to warm up.
+
+echoes:
+  - ages: any
+    simple: |
+      {hero} missed knowing where things were.
+    rich: |
+      {hero} missed being somewhere that {they} knew by heart.
+  - ages: any
+    simple: |
+      It felt like the bare room, full of boxes.
+    rich: |
+      It was like hunting through moving boxes and never finding the right one.
+  - ages: any
+    simple: |
+      New places were hard at first.
+    rich: |
+      New places were hard at the start, and {hero} had had plenty of them lately.
+  - ages: any
+    simple: |
+      {hero} thought of the old front door.
+    rich: |
+      {hero} pictured the old front door and felt a tug behind the ribs.
+
+endings:
+  - ages: any
+    scene: { room: bedroom, pose: hold, mood: happy, prop: box }
+    simple: |
+      In the new room, {hero} opened the first box.
+      + Out came the smell of home!
+      “{refrain},” {they} said, and found each thing a place.
+    rich: |
+      When the time came, {hero} opened the first box in the new room.
+      It smelled just like home, which must have climbed in when no one was looking.
+      + The window was in a different place, but it had a good tree in it.
+      “{refrain},” {they} said, and set {their} best thing on the shelf.
+  - ages: any
+    scene: { room: living_room, pose: walk, mood: happy, prop: key }
+    simple: |
+      At the new home, {hero} got to turn the key.
+      + The door had a squeak of its very own.
+      “{refrain},” {they} called, and in {they} went.
+    rich: |
+      At the new home, {hero} got to be the {one/ones} to turn the key.
+      The door had a squeak, a little higher than the old one.
+      + That was one thing {they} knew about the place already.
+      “{refrain},” {they} called into the hall, and went in to learn the rest.
+  - ages: any
+    scene: { room: bedroom, pose: hold, mood: calm, prop: crayons }
+    simple: |
+      {hero} drew the old home, with all its best parts.
+      + Now it could come along too.
+      “{refrain},” {they} said, and hung it in the new room.
+    rich: |
+      {hero} drew the old home, with everything that could not be packed.
+      On paper it folded up small enough to carry anywhere.
+      + {they} would go on missing it, and now {they} had somewhere to look.
+      In the new room {they} whispered, “{refrain},” and taped it to the wall.
+  - ages: any
+    scene: { room: playground, pose: wave, mood: happy }
+    simple: |
+      On the new street, a kid waved at {hero}.
+      + It was a small wave, but a good one.
+      “{refrain},” {they} thought, and waved back.
+    rich: |
+      On the new street, {hero} set out to explore, one corner at a time.
+      There was a good wall, a friendly cat, and a kid on some steps.
+      + The kid lifted one hand, not quite sure about it.
+      “{refrain},” {they} thought, and waved back like someone who lived there.

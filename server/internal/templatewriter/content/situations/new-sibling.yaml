@@ -1,0 +1,124 @@
+label: New sibling
+need: comfort
+keywords: [
+  new sibling, new baby, baby, baby brother, baby sister, new brother, new sister, little brother,
+  little sister, big brother, big sister, becoming a big brother, becoming a big sister,
+  big sibling, newborn, infant, baby coming, baby on the way, baby arrives, having a baby,
+  expecting, pregnant, pregnancy, due date, twins, adopting a baby, adoption, jealous of the baby,
+  sibling jealousy, jealous, wants attention, less attention, growing family, baby cries, crib,
+  nursery,
+  ]
+
+openings:
+  - ages: any
+    scene: { room: living_room, pose: think, mood: worried, prop: baby }
+    simple: |
+      All the talk was about the new baby.
+      + It was baby this and baby that.
+      {hero} sat on the side and felt small.
+    rich: |
+      These days, every talk at home found its way to the new baby.
+      {hero} had tested this by bringing up sandwiches, and it took one minute.
+      + {they} {were} glad, mostly, but glad was not the only thing {they} felt.
+      {they} sat at the far end of the couch and wondered who would notice.
+  - ages: any
+    scene: { room: bedroom, pose: hold, mood: worried, prop: blanket }
+    simple: |
+      {hero} found a tiny, tiny sock.
+      + It was for the new baby.
+      Could there be love for the baby and {them} too?
+    rich: |
+      {hero} found one of the new baby’s socks, no longer than a thumb.
+      It was odd that someone so small could change so much.
+      + When a cake had to go further, everyone’s slice got thinner.
+      {they} held the sock and wondered if love worked that way too.
+  - ages: any
+    scene: { room: living_room, pose: sit, mood: sad, prop: book }
+    simple: |
+      “In a minute,” the grown-up said.
+      + A new baby takes a lot of minutes.
+      {hero} sat and waited with a book.
+    rich: |
+      “In a minute,” said a grown-up, who was busy with baby things again.
+      {hero} had collected a lot of those minutes lately.
+      + {they} missed the days when a minute really was one.
+      {they} sat with the thing {they} had wanted to show, and waited.
+  - ages: any
+    scene: { room: bedroom, pose: think, mood: calm, prop: baby }
+    simple: |
+      A new baby meant a new job for {hero}.
+      + But no one had said how to do it.
+      {they} looked at the small crib and thought.
+    rich: |
+      Everyone kept saying how good {hero} would be with the new baby.
+      Nobody had asked if {they} wanted the job or explained how it was done.
+      + Some days {they} felt proud, and some days {they} wanted to be the small {one/ones}.
+      {they} looked through the bars of the crib and thought it over.
+
+echoes:
+  - ages: any
+    simple: |
+      Being the big one was hard work.
+    rich: |
+      Being the big one was hard, when {hero} did not feel big at all.
+  - ages: any
+    simple: |
+      {hero} wanted to be held, just like a baby.
+    rich: |
+      For a second, {hero} wished someone would scoop {them} up like the baby.
+  - ages: any
+    simple: |
+      Was there still a place for {hero}?
+    rich: |
+      The question from home came back, the one about where {hero} fit now.
+  - ages: any
+    simple: |
+      No baby could help with this job.
+    rich: |
+      This was no job for a baby, so it was lucky that {hero} had come.
+
+endings:
+  - ages: any
+    scene: { room: living_room, pose: sit, mood: happy, prop: blanket }
+    simple: |
+      A grown-up said, “There you are, {hero}!”
+      + {their} spot was still {their} spot.
+      “{refrain},” {they} said, and snuggled in.
+    rich: |
+      “There you are,” said a grown-up, “I was just missing you.”
+      It turned out that {hero}’s place had not been given to anyone.
+      + The baby would get a new place, made from scratch.
+      “{refrain},” {they} said, and squeezed in close, right where {they} had always fit.
+  - ages: any
+    scene: { room: bedroom, pose: hold, mood: happy, prop: baby }
+    simple: |
+      {hero} had a tip to give the baby.
+      + Babies have so much to learn.
+      “{refrain},” {they} whispered by the crib.
+    rich: |
+      {hero} realized that the baby did not know one single thing yet.
+      Someone would have to explain puddles, jokes, and where the snacks were kept.
+      + It should be someone with experience, who had been places.
+      {they} leaned on the crib and practiced the first lesson, which was “{refrain}.”
+  - ages: any
+    scene: { room: living_room, pose: hold, mood: happy, prop: teddy }
+    simple: |
+      {hero} picked out a soft toy for the baby.
+      + {they} kept the best one, and that was fine.
+      “{refrain},” {they} said, and tucked it in.
+    rich: |
+      {hero} went through {their} old things and chose a soft one for the baby.
+      It was not {their} very best one, and nobody said it had to be.
+      + Still, it had been a good friend, and it knew the work.
+      “{refrain},” {they} told it, and set it with the baby’s things.
+  - ages: any
+    scene: { room: living_room, pose: sit, mood: calm, prop: book }
+    simple: |
+      “{refrain},” thought {hero}, and asked, “Can we have a turn?”
+      + The baby things could wait a bit.
+      Then {they} got a long, long hug.
+    rich: |
+      {hero} thought, “{refrain},” and said out loud that {they} needed a turn too.
+      The grown-up put down the tiny laundry right away.
+      + There would be time for the baby, and there would be time like this.
+      {they} told the whole adventure, and not one word of it was missed.

@@ -1,0 +1,125 @@
+label: Missing a pet
+need: comfort
+keywords: [
+  missing a pet, pet loss, lost a pet, loss of a pet, pet died, pet death, death of a pet,
+  dog died, cat died, fish died, goldfish died, hamster died, rabbit died, bunny died,
+  guinea pig died, bird died, puppy died, kitten died, horse died, pet passed away,
+  dog passed away, cat passed away, put down, put to sleep, euthanized, rainbow bridge,
+  lost our dog, lost our cat, misses our dog, misses our cat, misses the dog, misses the cat,
+  misses her dog, misses his dog, misses her cat, misses his cat, dog ran away, cat ran away,
+  rehomed, goodbye to our pet, class pet died,
+  ]
+
+openings:
+  - ages: any
+    scene: { room: kitchen, pose: sit, mood: sad }
+    simple: |
+      {hero} missed {their} pet so much.
+      + The little dish was still in its place.
+      {they} sat next to it in the quiet.
+    rich: |
+      The dish was still in its usual place, but {hero}’s pet was gone.
+      {they} had almost filled it that morning, before {they} remembered.
+      + Remembering kept happening, and it was new every time.
+      {they} sat down beside it, and the house was very quiet.
+  - ages: any
+    scene: { room: living_room, pose: think, mood: sad }
+    simple: |
+      {hero} had said goodbye to a dear pet.
+      + It was the hardest goodbye of all.
+      {they} looked at the spot where it liked to be.
+    rich: |
+      {hero} had had to say goodbye to a pet, and it still hurt.
+      {their} eyes kept going to its favorite spot, all on their own.
+      + It was strange that such a small space could be so empty.
+      The sun lay there now, in the same old place, keeping it warm.
+  - ages: any
+    scene: { room: bedroom, pose: hold, mood: sad, prop: letter }
+    simple: |
+      {hero} held a picture of {their} pet.
+      + {they} wished for just one more day.
+      A tear slid down and landed, plip.
+    rich: |
+      {hero} had a picture of {their} pet that was going soft at the corners.
+      It was a bit blurry, because good pets never do hold still.
+      + {they} would have traded anything for one more plain old day together.
+      {they} held it carefully and let the tears come if they wanted to.
+  - ages: any
+    scene: { room: living_room, pose: sit, mood: sad, prop: blanket }
+    simple: |
+      {hero} had news to tell {their} pet.
+      + That pet had always been good at secrets.
+      But the pet was gone, and the room was still.
+    rich: |
+      {hero} came home with news and went to tell {their} pet, like always.
+      Halfway there, {they} remembered that there was no one to tell.
+      + Nobody else had ever listened in quite that way.
+      {they} stopped where {they} {were}, with the words still unsaid.
+
+echoes:
+  - ages: any
+    simple: |
+      {hero} wished {their} pet could be here.
+    rich: |
+      {hero} wished {their} pet were there, just to keep {them} company.
+  - ages: any
+    simple: |
+      The sad feeling had come along too.
+    rich: |
+      The sadness had come along on the trip, and {hero} let it stay.
+  - ages: any
+    simple: |
+      {hero} thought of a small, dear face.
+    rich: |
+      {hero} thought of one small, dear face and felt a little stronger.
+  - ages: any
+    simple: |
+      {hero} knew how to care for a friend.
+    rich: |
+      {hero} had learned a lot about caring from a pet, and none of it was lost.
+
+endings:
+  - ages: any
+    scene: { room: bedroom, pose: hold, mood: calm, prop: crayons }
+    simple: |
+      {hero} drew {their} pet on its very best day.
+      + It made {them} cry a bit, and smile a bit.
+      “{refrain},” {they} whispered, and hung it by the bed.
+    rich: |
+      {hero} drew {their} pet on its best day, doing the thing it loved most.
+      {they} cried a little and smiled a little, and both felt right.
+      + It took a long time, because {they} remembered so much.
+      “{refrain},” {they} whispered, and hung it where {they} would see it each morning.
+  - ages: any
+    scene: { room: living_room, pose: sit, mood: calm, prop: blanket }
+    simple: |
+      “{refrain},” thought {hero}, and went to find a grown-up.
+      + The grown-up missed that pet too.
+      They sat close and told the funny stories.
+    rich: |
+      {hero} thought, “{refrain},” and went to sit with a grown-up.
+      It turned out that the grown-up had been missing the same small someone.
+      + For a while they just missed together, which was better than doing it alone.
+      Then {they} said, “Remember the time,” and told the funniest one.
+  - ages: any
+    scene: { room: playground, pose: hold, mood: calm, prop: flower }
+    simple: |
+      {hero} found a smooth stone and a flower.
+      + {they} set them in a sunny spot for {their} pet.
+      “{refrain},” {they} said, “and thank you.”
+    rich: |
+      {hero} chose a smooth stone and carried it to a sunny spot.
+      It would be a place to come whenever {they} wanted to think of {their} pet.
+      + Nothing {they} did had made the goodbye happen, and all the love still counted.
+      “{refrain},” {they} said softly, and then {they} said thank you for everything.
+  - ages: any
+    scene: { room: living_room, pose: hold, mood: calm, prop: box }
+    simple: |
+      {hero} made a box of things {their} pet had loved.
+      + {they} could open it any time.
+      “{refrain},” {they} said, and held it close.
+    rich: |
+      {hero} found a box and filled it with things {their} pet had loved.
+      The missing did not go away, but now it had somewhere to live.
+      + {they} left the lid loose, so that it would be easy to visit.
+      “{refrain},” {they} murmured, and said that dear name out loud.

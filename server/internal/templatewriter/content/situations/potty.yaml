@@ -1,0 +1,129 @@
+label: Potty time
+need: courage
+keywords: [
+  potty, potty time, potty training, potty train, potty trained, use the potty, sit on the potty,
+  going potty, potty chair, potty break, toilet, toilet training, toilet learning, toileting,
+  use the toilet, scared of the toilet, bathroom, bathroom break, restroom, public bathroom,
+  flush, flushing, pee, poop, pooping, wee, holding it, withholding, accidents, having accidents,
+  wet pants, wetting, bedwetting, wets the bed, diaper, diapers, no more diapers, pull-ups,
+  underwear, undies, big kid underwear,
+  ]
+
+openings:
+  - ages: any
+    scene: { room: living_room, pose: sit, mood: worried, prop: blocks }
+    simple: |
+      {hero} felt a wiggle that meant it was time to go.
+      + But {they} did not want to stop and do it.
+      So {they} sat very, very still.
+    rich: |
+      [young] {hero} had the wiggly feeling that meant it was potty time.
+      [else] {hero} needed the bathroom and had been putting it off for a while.
+      But going meant stopping, and {they} {were} right in the middle of something.
+      + Maybe if {they} paid no attention, it would go and bother someone else.
+      {they} sat extremely still and tried to think of other things.
+  - ages: any
+    scene: { room: bedroom, pose: think, mood: worried }
+    simple: |
+      [young] {hero} took a long look at the potty.
+      [else] {hero} took a long look at the bathroom door.
+      + It was a new thing, and new things are odd.
+      “Not yet,” {they} whispered.
+    rich: |
+      [young] The potty was waiting, and {hero} {was} not so sure about it.
+      [else] The bathroom was just down the hall, and {hero} {was} not so sure about it.
+      The seat was cold, and the room made every sound bigger.
+      + Other people acted as though there was nothing to it.
+      {they} stopped outside the door and looked at the light underneath.
+  - ages: any
+    scene: { room: living_room, pose: sit, mood: sad }
+    simple: |
+      {hero} did not always get to the toilet in time.
+      + “That’s okay, you’re learning,” a grown-up said.
+      {they} sat and hoped for next time.
+    rich: |
+      {hero} did not always make it to the toilet in time.
+      A grown-up said that every body learns at its own speed, and nobody was cross.
+      + Still, {they} wished {their} {body/bodies} would give a bit more notice.
+      {they} sat quietly and listened for the next small signal.
+  - ages: any
+    scene: { room: living_room, pose: think, mood: worried }
+    simple: |
+      {hero} did not like the loud flush.
+      + Whoosh, it went, like a big wet sneeze.
+      So {they} stayed out in the quiet hall.
+    rich: |
+      {hero} would not have minded the toilet if it were not for the flush.
+      It roared like a lion with a mouthful of water.
+      + It never did anything else, but it did that every time.
+      {they} waited in the hall, where it was nice and quiet.
+
+echoes:
+  - ages: any
+    simple: |
+      Some things take a lot of tries.
+    rich: |
+      Some things take many tries, as {hero} knew from the bathroom at home.
+  - ages: any
+    simple: |
+      Oops, but an oops can be cleaned up.
+    rich: |
+      It was only an accident, and {hero} knew that accidents can be put right.
+  - ages: any
+    simple: |
+      {hero} stopped to listen to {their} {tummy/tummies}.
+    rich: |
+      {hero} stopped and paid attention, the way you do when your body has news.
+  - ages: any
+    simple: |
+      It was time to sit and wait a bit.
+    rich: |
+      Sometimes, {hero} knew, you just have to sit a while and not force it.
+
+endings:
+  - ages: any
+    scene: { room: living_room, pose: walk, mood: happy }
+    simple: |
+      The wiggle came, and {hero} said, “{refrain}.”
+      + The fun could wait right there.
+      [young] Off {they} went, and sat on the potty.
+      [else] Off {they} went to the bathroom, in good time.
+    rich: |
+      The signal came again, and this time {hero} listened to it.
+      Whatever {they} {were} doing would still be there in two minutes.
+      + It had waited through a whole adventure, after all.
+      [young] “{refrain},” {they} said, and went and sat right down on the potty.
+      [else] “{refrain},” {they} said, and got to the bathroom in plenty of time.
+  - ages: any
+    scene: { room: living_room, pose: cheer, mood: happy }
+    simple: |
+      “{refrain},” said {hero}, and sat and tried.
+      + Trying was the whole job.
+      Then {they} washed {their} hands, proud as can be.
+    rich: |
+      “{refrain},” said {hero}, and went into the bathroom to try.
+      Trying was the whole job, whether anything came of it or not.
+      + {they} took {their} time, and nobody rushed {them}.
+      Afterward {they} washed {their} hands and gave the mirror a proud nod.
+  - ages: any
+    scene: { room: living_room, pose: cheer, mood: happy, prop: star }
+    simple: |
+      {hero} used the toilet and counted to three.
+      + The flush was just water, going for a ride.
+      “{refrain},” {they} called, and whoosh it went!
+    rich: |
+      {hero} used the toilet, and then there was only the flush to go.
+      It was just water in a hurry, and it could not start until {they} said so.
+      + That put {them} in charge, when you thought about it.
+      “{refrain},” {they} said, and pushed the handle.
+  - ages: any
+    scene: { room: living_room, pose: walk, mood: determined }
+    simple: |
+      “Time to go!” said {hero}, before anyone asked.
+      + A grown-up gave a big thumbs-up.
+      {they} hummed, “{refrain},” all the way to the toilet.
+    rich: |
+      A little later, {hero} noticed the feeling before anyone had to ask.
+      “Back in a minute,” {they} said, as if it were nothing much.
+      + The grown-up looked up, smiled, and wisely did not make a fuss.
+      {they} hummed “{refrain}” down the hall and shut the bathroom door.

@@ -1,0 +1,125 @@
+label: Sharing
+need: together
+keywords: [
+  sharing, share, shared, won't share, wouldn't share, doesn't share, not sharing,
+  hard time sharing, share toys, share crayons, taking turns, take turns, turn taking, my turn,
+  your turn, wait her turn, wait his turn, wait their turn, waiting for a turn, grabbing,
+  grabs toys, snatching, taking toys, fighting over, fight over toys, arguing over, same toy,
+  hogging, possessive, selfish, greedy, generous, generosity, fair play, playing fair, fairness,
+  trading, borrowing, lend,
+  ]
+
+openings:
+  - ages: any
+    scene: { room: living_room, pose: hold, mood: frustrated, prop: crayons }
+    simple: |
+      {hero} had the best crayons, and did not want to share.
+      + What if they came back broken?
+      {they} held the box close and kept still.
+    rich: |
+      [young] {hero} had the good crayons, and now someone else wanted them too.
+      [else] {hero} had the good markers, and now someone else wanted them too.
+      People called it sharing, but it felt a lot like giving things up.
+      + What if the blue came back ruined, or never came back at all?
+      {they} curled an arm around the box and kept very still.
+  - ages: any
+    scene: { room: playground, pose: hold, mood: frustrated, prop: ball }
+    simple: |
+      There was just one ball, and {hero} had it.
+      + “Can I have a turn?” someone asked.
+      {they} hugged it tight and did not say a word.
+    rich: |
+      There was only one good ball, and {hero} had gotten to it first.
+      “Can I have a turn?” asked a kid who had been waiting a while.
+      + It was a fair question, which made it all the more annoying.
+      {they} held on tight and stared at the ground without answering.
+  - ages: any
+    scene: { room: classroom, pose: sit, mood: sad, prop: blocks }
+    simple: |
+      {hero} had kept all the blocks.
+      + Now the other kids had gone off to play.
+      It was a big pile, and a very quiet one.
+    rich: |
+      {hero} had managed to keep every last piece for {their} own project.
+      The others had given up asking and gone to do something else.
+      + Having it all was not as much fun as it had looked.
+      {they} sat beside the great big pile, and it was very quiet there.
+  - ages: any
+    scene: { room: living_room, pose: think, mood: frustrated }
+    simple: |
+      {hero} did not like taking turns.
+      + Other turns were long, and {theirs} were short.
+      {they} folded {their} arms and waited.
+    rich: |
+      {hero} had noticed something unfair about taking turns.
+      Other people’s turns lasted for years, and {theirs} lasted about a blink.
+      + The timer said they were the same, but the timer was clearly wrong.
+      {they} folded {their} arms and watched the last seconds trickle away.
+
+echoes:
+  - ages: any
+    simple: |
+      Holding on tight would not fix this.
+    rich: |
+      {hero} had been holding on tight all day, and it had not helped here either.
+  - ages: any
+    simple: |
+      It was no fun to be stuck alone.
+    rich: |
+      Having things was one thing, but right now {hero} would rather have help.
+  - ages: any
+    simple: |
+      {hero} knew how it felt to wait for a turn.
+    rich: |
+      So this was how it felt to want something and not be able to get it.
+  - ages: any
+    simple: |
+      Maybe a new idea needed a turn.
+    rich: |
+      {hero}’s first idea had had a long turn, and maybe it was time for another.
+
+endings:
+  - ages: any
+    scene: { room: living_room, pose: hold, mood: happy, prop: crayons }
+    simple: |
+      “{refrain},” said {hero}, and slid the colors over.
+      + The other kid drew a sun on top.
+      They all made one big picture.
+    rich: |
+      “{refrain},” said {hero}, and pushed the colors to the middle of the table.
+      Another kid took the blue and drew something {they} never would have thought of.
+      + The blue came back a bit more worn and perfectly fine.
+      They traded back and forth until the whole page was full.
+  - ages: any
+    scene: { room: playground, pose: cheer, mood: happy, prop: ball }
+    simple: |
+      {hero} got the ball and called, “{refrain}!”
+      + Off it went, and back it came.
+      It was {their} turn, your turn, all day long.
+    rich: |
+      {hero} picked up the ball and looked for someone who needed a turn.
+      “{refrain},” {they} called, and let it go.
+      + That was the hard part, and it only lasted a second.
+      The ball came flying right back, and {they} sent it off again.
+  - ages: any
+    scene: { room: classroom, pose: sit, mood: happy, prop: blocks }
+    simple: |
+      “{refrain},” thought {hero}, and made two piles.
+      + It was hard, but just for a bit.
+      “These are for you,” {they} said.
+    rich: |
+      {hero} thought, “{refrain},” and began to make two even piles.
+      {they} kept one special piece, because that was allowed.
+      + The rest looked like more, somehow, once it was spread around.
+      “These are for you,” {they} said, and slid a pile across.
+  - ages: any
+    scene: { room: living_room, pose: sit, mood: happy }
+    simple: |
+      {hero} had a plan to make turns fair.
+      + Each turn would be one song long.
+      “{refrain},” {they} sang, “and now it’s your turn!”
+    rich: |
+      {hero} came up with a rule that each turn would last one song.
+      Whoever was waiting got to pick it, so nobody was stuck doing nothing.
+      + The first song had only the words “{refrain}” and a lot of humming.
+      When it ended, {they} said, “{refrain},” and handed over the next turn.

@@ -1,0 +1,126 @@
+label: The dark
+need: settle
+night: true
+keywords: [
+  the dark, dark, darkness, afraid of the dark, scared of the dark, fear of the dark, dark room,
+  monster, monsters, scared of monsters, monster under the bed, under the bed, in the closet,
+  ghost, boogeyman, shadows, scary shadows, noises at night, scary noises, scared at night,
+  afraid at night, scared at bedtime, nighttime fears, bad dream, bad dreams, scary dream,
+  nightmare, nightmares, night terrors, night light, nightlight, lights on, wakes up scared,
+  scared to sleep, afraid to sleep alone, thunder, thunderstorm, power outage,
+  ]
+
+openings:
+  - ages: any
+    scene: { room: bedroom, pose: sit, mood: worried, prop: blanket }
+    simple: |
+      The light went off, and {hero} did not like it.
+      + The dark made the room look all wrong.
+      {they} pulled the blanket up and listened.
+    rich: |
+      When the light went off, {hero}’s room seemed to turn into a different one.
+      The corners moved farther away, and the closet got bigger.
+      + {they} knew it was the same room, but knowing did not help much.
+      {they} pulled the blanket up to {their} {chin/chins} and listened to the dark.
+  - ages: any
+    scene: { room: bedroom, pose: think, mood: worried, prop: lantern }
+    simple: |
+      {hero} saw a lumpy shape in the dark.
+      + Was it a monster, or was it just a coat?
+      {they} kept still and peeked at it.
+    rich: |
+      There was a lumpy shape in the dark, and {hero} had an eye on it.
+      [young] By day it was a coat, but at night it looked a bit like a monster.
+      [else] {they} felt too old to be bothered by a coat, and it bothered {them} anyway.
+      + So far it had done nothing but hang there, as coats do.
+      {they} lay very still and peeked at it over the covers.
+  - ages: any
+    scene: { room: bedroom, pose: sit, mood: worried }
+    simple: |
+      {hero} did not want a bad dream to come.
+      + So {they} tried to keep both eyes open.
+      The night was dark and hushed.
+    rich: |
+      {hero} did not want to close {their} eyes, in case of a bad dream.
+      Dreams were not real, but they were very good at pretending.
+      + Morning seemed to be on the far side of a lot of dark.
+      {they} watched the thin line of light beneath the door.
+  - ages: any
+    scene: { room: bedroom, pose: hold, mood: worried, prop: lantern }
+    simple: |
+      Creak went the house, in the dark.
+      + It never did that in the day!
+      {hero} held a small light and waited.
+    rich: |
+      The house made noises in the dark that it never made by day.
+      {hero} had counted two creaks, a tick, and a long, low hum.
+      + {they} wished {they} could see what each one was, just to be sure.
+      {they} clicked on a small light and sat inside its yellow circle.
+
+echoes:
+  - ages: any
+    simple: |
+      It was like the dark, and hard to see through.
+    rich: |
+      Not knowing what to do felt a lot like lying in the dark.
+  - ages: any
+    simple: |
+      But eyes get used to the dark, bit by bit.
+    rich: |
+      Still, {hero} knew that even in the dark, you see more if you wait.
+  - ages: any
+    simple: |
+      {hero} wished for a little light.
+    rich: |
+      {hero} wished there were a switch to flip that would make it all plain.
+  - ages: any
+    simple: |
+      The worry grew big, like a shadow.
+    rich: |
+      The worry stretched up tall, the way a small thing’s shadow does.
+
+endings:
+  - ages: any
+    scene: { room: bedroom, pose: sleep, mood: calm, prop: blanket }
+    simple: |
+      “{refrain},” said {hero}, and took a good look around.
+      + The coat was a coat, and the chair was a chair.
+      Safe in bed, {they} fell asleep.
+    rich: |
+      “{refrain},” said {hero}, and took a slow look around the room.
+      The coat was a coat, the chair was a chair, and the closet was full of socks.
+      + It was all {their} own stuff, with the color turned down for the night.
+      {they} wished it good night and fell asleep, safe in bed.
+  - ages: any
+    scene: { room: bedroom, pose: sleep, mood: calm, prop: star }
+    simple: |
+      Now the dark felt soft to {hero}.
+      + It was where the stars came out.
+      “{refrain},” {they} whispered, and went to sleep.
+    rich: |
+      The dark was still there, but it seemed softer to {hero} now.
+      It had been holding a whole window of stars the entire time.
+      + Close by, a grown-up who loved {them} was near enough to hear a call.
+      “{refrain},” {they} whispered, and let the night tuck {them} in to sleep.
+  - ages: any
+    scene: { room: bedroom, pose: sleep, mood: sleepy }
+    simple: |
+      {hero} picked out a good dream to have.
+      + It had a new friend in it.
+      “{refrain},” {they} yawned, and slept until the sun came up.
+    rich: |
+      {hero} got into bed with a good dream already picked out.
+      It had a new friend in it, and {they} knew that it ended well.
+      + There was no room left over for any other kind.
+      “{refrain},” {they} yawned, and slept until the window turned gold.
+  - ages: any
+    scene: { room: bedroom, pose: sleep, mood: sleepy, prop: lantern }
+    simple: |
+      The house gave a creak, and {hero} said, “{refrain}.”
+      + It was just the house, getting comfy.
+      {they} got comfy too, and fell asleep.
+    rich: |
+      The house gave one more creak, and {hero} answered, “{refrain}.”
+      It was only cooling off and getting comfortable after a long day.
+      + The hum was the fridge, keeping watch over the milk.
+      {they} got comfortable too, and soon the house and {they} were both asleep.

@@ -1,0 +1,126 @@
+label: A big trip
+need: courage
+keywords: [
+  big trip, a big trip, trip, going on a trip, family trip, road trip, field trip, school trip,
+  camping trip, vacation, going on vacation, holiday, going on holiday, travel, traveling,
+  travelling, journey, flight, first flight, long flight, flying, scared of flying, airport,
+  plane ride, airplane ride, on a plane, long drive, long car ride, car ride, train ride,
+  are we there yet, suitcase, packing for a trip, passport, hotel, cruise, going abroad,
+  visiting grandma, visiting grandparents, visiting family, sleepover, away from home,
+  sleepaway camp,
+  ]
+
+openings:
+  - ages: any
+    scene: { room: bedroom, pose: hold, mood: worried, prop: backpack }
+    simple: |
+      {hero} had packed for a big trip.
+      + But {their} own bed would not fit in the bag.
+      {they} sat on top of it and thought.
+    rich: |
+      {hero} had packed for the big trip, and the bag would barely close.
+      Even so, it did not have {their} own bed in it, or {their} own window.
+      + {they} wanted to go, and {they} wanted everything to stay the same.
+      {they} sat on top of the bag and looked around the quiet room.
+  - ages: any
+    scene: { room: living_room, pose: think, mood: calm, prop: map }
+    simple: |
+      {hero} looked at the map for the trip.
+      + Here was home, and way over there was there.
+      {they} put a finger on it and kept still.
+    rich: |
+      On the map, the whole trip was no longer than {hero}’s hand.
+      In real life it would take hours, and {they} had never been to the other end.
+      + The map did not say what it smelled like or what was for dinner.
+      {they} rested a finger on the spot and tried to picture it.
+  - ages: any
+    scene: { room: living_room, pose: sit, mood: frustrated, prop: backpack }
+    simple: |
+      “Is it time to go yet?” asked {hero}.
+      + The bags were all lined up by the door.
+      But big trips start with a big wait.
+    rich: |
+      The bags were by the door, and {hero} had been ready for an hour.
+      Nobody had mentioned that a big trip is mostly waiting.
+      + The grown-ups kept going back to check things they had just checked.
+      {they} sat down among the luggage and listened to the clock.
+  - ages: any
+    scene: { room: bedroom, pose: think, mood: worried, prop: backpack }
+    simple: |
+      {hero} would soon go far, far away.
+      + It made {them} feel fizzy and funny inside.
+      {they} looked out at the long, long road.
+    rich: |
+      Soon {hero} would be going a very long way from home.
+      [young] There would be loud engines, long lines, and a bed {they} had never met.
+      [else] There would be crowds, long hours, and nothing where {they} had left it.
+      + It was hard to tell the excited feeling from the nervous one.
+      {they} watched a thin white trail stretch slowly across the sky.
+
+echoes:
+  - ages: any
+    simple: |
+      Trips do have bumps in them.
+    rich: |
+      Every trip has a bumpy stretch, and {hero} had reached this one’s.
+  - ages: any
+    simple: |
+      “Are we there yet?” thought {hero}.
+    rich: |
+      It was the are-we-there-yet part, when both ends seem far away.
+  - ages: any
+    simple: |
+      {hero} had not packed for this!
+    rich: |
+      Of all the things {hero} had packed, not one was any use for this.
+  - ages: any
+    simple: |
+      No map could show {hero} what to do.
+    rich: |
+      There was no map for this part, so {hero} would have to find the way.
+
+endings:
+  - ages: any
+    scene: { room: living_room, pose: walk, mood: happy, prop: backpack }
+    simple: |
+      “Time to go!” a grown-up called.
+      + {hero} knew all about trips by now.
+      “{refrain},” said {hero}, and off they all went.
+    rich: |
+      “Time to go,” called a grown-up, and this time it really was.
+      {hero} had been on one journey already and had come home just fine.
+      + This one even came with snacks.
+      “{refrain},” {they} said, and carried {their} own {bag/bags} out the door.
+  - ages: any
+    scene: { room: living_room, pose: wave, mood: happy, prop: backpack }
+    simple: |
+      {hero} waved bye to home.
+      + It would stay right there and wait.
+      “{refrain},” {they} called, and the big trip began.
+    rich: |
+      {hero} took a last look around and told home to wait right there.
+      Home was good at that and had never once wandered off.
+      + It would be all the nicer for having been missed.
+      “{refrain},” {they} said, as the door clicked shut and the big trip began.
+  - ages: any
+    scene: { room: living_room, pose: hold, mood: happy, prop: map }
+    simple: |
+      Soon {hero} {was} in a seat, on {their} way.
+      + The world slid by, all new.
+      “{refrain},” {they} hummed, and watched for what came next.
+    rich: |
+      Before long, {hero} {was} settled in a seat with the world sliding by.
+      The streets {they} knew ran out, and ones {they} did not know took over.
+      + Any one of them might have a friend at the end of it.
+      “{refrain},” {they} hummed, and leaned toward the window to see more.
+  - ages: any
+    scene: { room: bedroom, pose: hold, mood: happy, prop: backpack }
+    simple: |
+      {hero} had one more thing to pack.
+      + It took up no room at all.
+      “{refrain},” {they} told the bag, and set off.
+    rich: |
+      {hero} thought of one more thing that might be useful on a trip.
+      {they} opened the bag an inch and whispered, “{refrain},” into it.
+      + It was the only thing all day that had fit on the first try.
+      Then {they} zipped it shut and set off to see somewhere new.

@@ -1,0 +1,124 @@
+label: Two homes
+need: comfort
+keywords: [
+  two homes, two houses, two bedrooms, two families, both houses, other house, between houses,
+  switching houses, back and forth, divorce, divorced, getting divorced, parents divorcing,
+  separated, parents separated, parents separating, we are separating, split up, splitting up,
+  broke up, custody, shared custody, co-parenting, coparenting, mom's house, dad's house,
+  weekend with dad, weekend with mom, dad moved out, mom moved out, handover, visitation, stepmom,
+  stepdad, stepparent, stepfamily, blended family, living apart,
+  ]
+
+openings:
+  - ages: any
+    scene: { room: bedroom, pose: hold, mood: sad, prop: backpack }
+    simple: |
+      {hero} had two homes and one bag.
+      + Today it was time to pack it again.
+      {they} sat on the bed and held the zipper.
+    rich: |
+      {hero} had two homes, and today was the day for switching.
+      Whatever {they} packed, the thing {they} needed would be at the other one.
+      + The bag had made the trip so often that it could have gone alone.
+      {they} sat on the bed with the zipper halfway closed.
+  - ages: any
+    scene: { room: living_room, pose: think, mood: sad }
+    simple: |
+      At one home, {hero} missed the other.
+      + And at the other, {they} missed this one.
+      {they} looked out at the road in between.
+    rich: |
+      Whichever home {hero} {was} in, {they} missed someone in the other.
+      It was like a blanket that could cover your head or your toes, but not both.
+      + {they} did not always say so, in case it made anyone sad.
+      {they} looked out at the road that ran between the two.
+  - ages: any
+    scene: { room: kitchen, pose: think, mood: worried }
+    simple: |
+      Once there was one home, and now there were two.
+      + The cups and the rules were not the same.
+      {hero} sat and tried to get used to it.
+    rich: |
+      There used to be one home, and now {hero} had two to keep track of.
+      The spoons were in different drawers, and so were the rules.
+      + Sometimes {they} woke up and had to wait to find out where {they} {were}.
+      {they} stared at the calendar, with its days in two colors.
+  - ages: any
+    scene: { room: bedroom, pose: hold, mood: worried, prop: crayons }
+    simple: |
+      {hero} tried to draw {their} home.
+      + But there were two, and just one page.
+      The crayon stopped in the air.
+    rich: |
+      {hero} had set out to draw home and had run into a problem.
+      There were two of them now, and {they} did not want to put either one second.
+      + Nobody had asked {them} to choose, but it felt that way sometimes.
+      The pencil hung over the middle of the page and did not move.
+
+echoes:
+  - ages: any
+    simple: |
+      {hero} felt pulled two ways at once.
+    rich: |
+      {hero} felt pulled two ways at once, and {they} knew that feeling well.
+  - ages: any
+    simple: |
+      But {hero} knew how to try things two ways.
+    rich: |
+      But anyone with two homes knows there is more than one way to do a thing.
+  - ages: any
+    simple: |
+      It was not {hero}’s fault, and that helped.
+    rich: |
+      Some things go wrong without being your fault, and {hero} held on to that.
+  - ages: any
+    simple: |
+      {hero} thought of two doors, and two hugs.
+    rich: |
+      {hero} thought of two front doors, with a light left on at each.
+
+endings:
+  - ages: any
+    scene: { room: bedroom, pose: hold, mood: happy, prop: backpack }
+    simple: |
+      {hero} packed socks, a book, and the words “{refrain}.”
+      + The love did not need packing.
+      It was there when {they} got to the other door.
+    rich: |
+      {hero} packed some socks, a book, and the words “{refrain}.”
+      There was no need to pack being loved, since both homes kept plenty.
+      + The bag felt lighter than usual on the way.
+      At the other door, {they} barely had to knock before it flew open.
+  - ages: any
+    scene: { room: living_room, pose: sit, mood: calm }
+    simple: |
+      “I miss my other home,” {hero} said.
+      + “That’s okay, you can love both,” said {their} grown-up.
+      “{refrain},” {they} said, and called to say hi.
+    rich: |
+      {hero} thought, “{refrain},” and admitted to missing the other home.
+      The grown-up said that was fine, and that loving both took nothing from either.
+      + Having two homes was a grown-up choice, and no child had caused it.
+      So {they} called the other home and told the adventure all over again.
+  - ages: any
+    scene: { room: bedroom, pose: hold, mood: happy, prop: crayons }
+    simple: |
+      {hero} drew two homes with a path in between.
+      + There was room on the page for both.
+      “{refrain},” {they} said, and drew a heart on each door.
+    rich: |
+      {hero} turned a page sideways, and both homes fit with room to spare.
+      {they} drew {themself} on the path between, with an arm out to each.
+      + Then {they} made a copy, since there were two fridges to think of.
+      “{refrain},” {they} said, and hung up the first one.
+  - ages: any
+    scene: { room: bedroom, pose: sit, mood: happy, prop: star }
+    simple: |
+      {hero} picked two small stones, one for each home.
+      + Now each place had a bit of the trip.
+      “{refrain},” {they} said, and set one by the bed.
+    rich: |
+      {hero} chose two small stones that were almost, but not quite, alike.
+      One would stay here, and one would live beside the other bed.
+      + Whichever {they} woke up next to, it would mean {they} {were} home.
+      “{refrain},” {they} said, and slipped the second one into the bag.

@@ -1,0 +1,126 @@
+label: Unkind words
+need: comfort
+keywords: [
+  unkind words, unkind, mean words, mean kids, mean girls, being mean, was mean,
+  said something mean, teasing, teased, made fun of, making fun, laughed at, name calling,
+  called names, picked on, bully, bullies, bullied, bullying, cyberbullying, left out,
+  leaving her out, leaving him out, excluded, not invited, won't let her play, won't let him play,
+  not my friend, hurt feelings, feelings hurt, gossip, rumors, friend drama, friend trouble,
+  fight with a friend, fight with her friend, fight with his friend, argument, quarrel,
+  falling out, group chat, embarrassed,
+  ]
+
+openings:
+  - ages: any
+    scene: { room: playground, pose: sit, mood: sad }
+    simple: |
+      A kid had said a mean thing to {hero}.
+      + It stuck like a burr on a sock.
+      {they} sat by the wall, very quiet.
+    rich: |
+      Someone had said a mean thing to {hero}, and it had only taken a second.
+      Hours later it was still there, stuck on like a burr.
+      + {they} had thought of several good answers, all of them too late.
+      {they} sat against the wall and picked at a blade of grass.
+  - ages: any
+    scene: { room: playground, pose: stand, mood: sad, prop: ball }
+    simple: |
+      “You can’t play,” a kid told {hero}.
+      + Three small words can feel so big.
+      The game went on, far away.
+    rich: |
+      [young] “You can’t play,” a kid had said, and {hero} had not known where to look.
+      [else] “This seat’s taken,” a kid had said, though {hero} could see that it was not.
+      {they} had acted as if it did not matter, which was hard work.
+      + {they} kept going over it, looking for what {they} had done wrong.
+      The voices drifted farther off, until it was quiet all around.
+  - ages: any
+    scene: { room: bedroom, pose: sit, mood: sad, prop: backpack }
+    simple: |
+      Some kids had laughed, and not in a nice way.
+      + The laugh came all the way home.
+      {hero} had not told anyone yet.
+    rich: |
+      There are two kinds of laughing, and today {hero} had met the other kind.
+      It had followed {them} all the way home and into {their} room.
+      + {they} had not told anyone, because that would mean saying the words again.
+      {they} sat with the door shut and {their} coat still on.
+  - ages: any
+    scene: { room: classroom, pose: think, mood: sad }
+    simple: |
+      {hero} and a pal had had a quarrel.
+      + Sharp words had come out, and they still stung.
+      Now no one said a thing.
+    rich: |
+      The quarrel had started over almost nothing, and then the words got sharp.
+      They hurt {hero} more because they came from a friend.
+      + {they} wondered if a thing could be true just because someone said it.
+      {they} stared at the table, and the silence stretched out long.
+
+echoes:
+  - ages: any
+    simple: |
+      The mean words buzzed back again.
+    rich: |
+      The unkind words came buzzing back, asking if they had been right.
+  - ages: any
+    simple: |
+      But mean words did not know {hero} at all.
+    rich: |
+      But whoever said those words had never seen what {hero} could do.
+  - ages: any
+    simple: |
+      {hero} knew how it felt to be hurt.
+    rich: |
+      {hero} knew how it felt to be let down and would not pass that on.
+  - ages: any
+    simple: |
+      It was too big to hold all alone.
+    rich: |
+      Like the hurt from before, this was a lot to carry without telling anyone.
+
+endings:
+  - ages: any
+    scene: { room: classroom, pose: sit, mood: calm }
+    simple: |
+      “{refrain},” thought {hero}, and told the teacher.
+      + “That was not okay, and I will help,” the teacher said.
+      {they} sat up a bit taller.
+    rich: |
+      {hero} thought, “{refrain},” and told a teacher exactly what had been said.
+      The teacher listened to all of it and said that it was not {their} fault.
+      + Telling had seemed like the heavy part, but not telling had been heavier.
+      Then {they} pulled up a chair, and together they made a plan.
+  - ages: any
+    scene: { room: living_room, pose: sit, mood: calm, prop: blanket }
+    simple: |
+      {hero} told a grown-up the words that hurt.
+      + The grown-up had true words to put in their place.
+      “{refrain},” {they} said, and kept the true ones.
+    rich: |
+      {hero} found a grown-up {they} trusted and said the hurtful words out loud.
+      The grown-up promised to help, then listed some things that were really true.
+      + The list had kind on it, and funny, and it went on for quite a while.
+      “{refrain},” {they} said, and chose those words to keep.
+  - ages: any
+    scene: { room: playground, pose: stand, mood: determined }
+    simple: |
+      A grown-up helped {hero} find what to say.
+      + {they} tried it soft, and then strong.
+      “{refrain},” {they} thought, and said, “Stop, that’s not kind.”
+    rich: |
+      {hero} told a grown-up, who helped {them} work out what to say next time.
+      They practiced until it came out level and clear.
+      + The grown-up would be close by and would be checking, too.
+      “{refrain},” {they} thought, and then {they} said it: “Don’t talk to me like that.”
+  - ages: any
+    scene: { room: playground, pose: cheer, mood: happy, prop: ball }
+    simple: |
+      {hero} told a grown-up, who said, “I’m glad you did.”
+      + Then a kind kid waved {them} over.
+      “{refrain},” {they} said, and went to play.
+    rich: |
+      {hero} told a grown-up, who took it seriously and knew what to do.
+      The words still stung a bit, but they had stopped being a secret.
+      + Across the way, a kid who had never once been mean was waving.
+      “{refrain},” {they} said, and went where {they} {were} wanted.
