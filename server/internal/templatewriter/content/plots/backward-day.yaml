@@ -35,7 +35,8 @@ pages:
     scene: { place: 1, pose: stand, mood: surprised, companion: worried }
     simple: |
       “Sit down,” said {hero}, and they jumped up.
-      “Hush,” said {hero}, and they sang.
+      [team] “Hush,” said {partners}, and they sang.
+      [else] “Hush,” said {hero}, and they sang.
       + They sang the end of the song first.
       “Oh, no,” said {companion}, and they yelled, “Oh, yes!”
     rich: |
@@ -51,14 +52,16 @@ pages:
     scene: { place: 2, pose: walk, mood: surprised, companion: worried }
     simple: |
       “Come here,” called {hero}.
-      Off they all went to {place2}.
+      [team] {partners} saw them all go off to {place2}.
+      [else] Off they all went to {place2}.
       + They took the toys with them.
       Now there were two big messes.
     rich: |
       “Come here, all of you, and we’ll talk it over,” called {hero}.
       At once they scooped up half of the toys and left for {place2}.
       + They went bottom first, so there was a good deal of bumping.
-      By the time {hero} caught up, there were blocks in every puddle and crack.
+      [team] By the time {hero} and {partners} caught up, there were blocks in every crack.
+      [else] By the time {hero} caught up, there were blocks in every puddle and crack.
       “We used to have one mess,” said {companion}, “and now we have a pair.”
       + A toy duck sailed by and landed neatly on {companion.their} {companion.part}.
   - length: long
@@ -99,7 +102,8 @@ pages:
     scene: { place: 3, pose: think, mood: happy, companion: happy }
     simple: |
       {hero} had a little test for them.
-      “Do not pat {companion},” {they} said.
+      [team] “Do not pat {companion},” said {partners}.
+      [else] “Do not pat {companion},” {they} said.
       Pat, pat, pat, they all went.
       + {companion} liked that test a lot.
     rich: |
@@ -112,8 +116,7 @@ pages:
   - length: short
     scene: { place: 3, pose: cheer, mood: happy, companion: happy, prop: box }
     simple: |
-      [favorite] “{refrain},” thought {hero}, as glad as if {they} had {favorite}.
-      [else] “{refrain},” thought {hero} with a grin.
+      “{refrain},” thought {hero} with a grin.
       [team] “Do NOT pick up those toys!” {they} and {partners} said.
       [friend] “Do NOT pick up those toys!” {they} and {friend} said.
       [else] “Do NOT pick up those toys!” {they} said.
@@ -127,17 +130,16 @@ pages:
       [else] “And don’t you dare be quick about it,” {they} added.
       Plink, plonk, plunk, the mess was gone before {companion} could say {sound}.
       + They even lined up the blocks by size, just to be naughty.
-      [favorite] “That was a better sight than {favorite},” said {hero}, “I mean, much worse!”
-      [else] “What a dreadful job you have done,” said {hero}, and they glowed with pride.
+      “What a dreadful job you have done,” said {hero}, and they glowed with pride.
   - length: long
     scene: { place: 3, pose: think, mood: calm, companion: happy, prop: ball }
     simple: |
-      One small {local} still held a ball.
+      One last {local} still held a ball.
       “I am not sad to stop,” it sniffed.
       + {hero} knew what that meant.
       “We will never play again,” said {hero} with a wink.
     rich: |
-      Just one small {local} hung back, with a red ball held tight.
+      Just one {local} hung back, with a red ball held tight.
       “I am not sad that the game is over,” it said, with a sniff.
       + “I was having no fun at all, and I don’t want one more turn.”
       {hero} knew enough Backward by now to tell what that meant.
@@ -147,12 +149,14 @@ pages:
     scene: { place: 1, pose: walk, mood: happy, companion: happy }
     simple: |
       “Do not line up,” said {hero}, so they did.
-      “Do not follow me,” {they} said.
+      [team] “Do not follow us,” said {partners}.
+      [else] “Do not follow me,” {they} said.
       + Off they went, bottoms first.
       It was the best line in {land}.
     rich: |
       “Now, do not wash up,” said {hero}, and they scrubbed until they shone.
-      “Do not get in line, and please, please do not follow me.”
+      [team] “Do not get in line,” said {partners}, “and please do not follow us.”
+      [else] “Do not get in line, and please, please do not follow me.”
       Off they all went to {place1}, in the straightest line ever seen.
       + They still went bottom first, but nobody can fix it all in one day.
       {companion} {companion.moved} along at the back, which they all agreed was the front.
@@ -161,22 +165,27 @@ pages:
     scene: { place: 1, pose: sit, mood: happy, companion: happy, prop: cake }
     simple: |
       Now there was time for a picnic.
-      The cake came first, of course.
+      [team] {partners} cut the cake, which came first.
+      [else] The cake came first, of course.
       + It was upside-down cake.
       “We don’t like you one bit, {hero},” they said, hugging {them}.
     rich: |
       With the toys away, there was lots of time left for the picnic.
-      They began with the cake, of course, and worked their way to the soup.
+      [team] {partners} served the cake first, of course, and saved the soup for last.
+      [else] They began with the cake, of course, and worked their way to the soup.
       + It was upside-down cake, so they served it the right way up.
       Then the {crowd} climbed all over {hero} in one warm, wriggly heap.
       “We don’t like you one bit,” they said, “and we won’t miss you at all.”
       + It was one of the nicest things that {they} had ever been told.
 return:
   simple: |
-    [team] “Hello!” waved {companion}, as the children slid back.
-    [else] “Hello!” waved {companion}, as {hero} slid back.
+    [team favorite] {companion} said not to think of {favorite}, so they did, and slid back.
+    [team] “Hello!” called {companion}, as the children slid back.
+    [favorite] {companion} said not to think of {favorite}, so {hero} did, and slid back.
+    [else] “Hello!” called {companion}, as {hero} slid back.
   rich: |
-    When it was time to go, everyone waved and called, “Hello, hello!”
+    [favorite] They all waved hello, and told {hero} never to think of {favorite}, so {they} did.
+    [else] When it was time to go, everyone waved and called, “Hello, hello!”
     + “Don’t come again soon,” said {companion}, with a very large wink.
     [team] The children sat on the top of the slide and whooshed all the way back.
     [else] {hero} sat on the top of the slide and whooshed all the way back.

@@ -35,7 +35,8 @@ pages:
     scene: { place: 1, pose: walk, mood: determined, companion: worried, prop: rope }
     simple: |
       “I will help you pull,” said {hero}.
-      Drag and bump, drag and bump, they went.
+      [team] {partners} pushed, and it went drag, bump, drag.
+      [else] Drag and bump, drag and bump, they went.
       + It was slow, slow work.
       But the bag just would not get light.
     rich: |
@@ -51,12 +52,14 @@ pages:
     scene: { place: 2, pose: stand, mood: surprised, companion: worried, prop: backpack }
     simple: |
       At {place2}, {hero} hid the bag.
-      They snuck off and did not look back.
+      [team] {partners} led them off, and no one looked back.
+      [else] They snuck off and did not look back.
       + Then came a soft bump, bump.
       The bag had come too, like a pup.
     rich: |
       When they got to {place2}, {hero} had the idea of leaving it behind.
-      They hid the bag under {a cover} and hurried off, looking the other way.
+      [team] {partners} hid the bag under {a cover}, and they all hurried off.
+      [else] They hid the bag under {a cover} and hurried off, looking the other way.
       Before long, there came a soft bump, bump, bump from close behind them.
       The bag had followed like a puppy, and it leaned on {companion}’s {companion.feet}.
       + “It does that,” said {companion}, “even when I’m in the bath.”
@@ -81,7 +84,7 @@ pages:
       [funny] {hero} made a silly face, but plunk, in fell a sigh.
       [brave] {hero} gave a huge tug, but the bag stayed put.
       [else] {hero} tipped the sighs out, but they rolled back in.
-      [favorite] Talk of {favorite} did not help at all.
+      [favorite] {they} told about {favorite}, but that did not help.
       [else] The bag was as heavy as ever.
       + @echo
       [team] So {they} and {partners} just sat close.
@@ -103,12 +106,14 @@ pages:
     scene: { place: 2, pose: hold, mood: surprised, companion: worried, prop: star }
     simple: |
       One small sigh rolled into {hero}’s lap.
-      It was not cold at all.
+      [team] {partners} felt it, and it was not cold.
+      [else] It was not cold at all.
       + It was as warm as toast.
       Deep inside, there was a wee light.
     rich: |
       While they sat, one small sigh rolled out and came to rest by {hero}.
-      {they} had thought it would be cold, but it was as warm as toast.
+      [team] {partners} had thought it would be cold, but it was as warm as toast.
+      [else] {they} had thought it would be cold, but it was as warm as toast.
       When {they} held it up close, {they} could see a spark of light inside.
       + It fluttered a little, like something that was waiting to be let out.
       “There’s something in here,” {they} said, “and I don’t think it’s all sad.”
@@ -120,7 +125,7 @@ pages:
       [else] Then {hero} said, “Tell me about Gran.”
       “She calls me Dumpling,” said {companion}, and the sighs floated up, glowing!
       + They bobbed along behind {companion.them}.
-      “Now you can say, ‘{refrain},’” said {hero}.
+      “Look, they are full of love,” said {hero}.
     rich: |
       [interest] {hero} loved {interest}, and telling someone about it all made {them} feel light.
       [else] {hero} knew how light it feels to tell about something you love.
@@ -135,7 +140,8 @@ pages:
       “Tell me more,” said {hero}, as they went on.
       “She burns the toast, and she lets me win.”
       + Up went two more lights.
-      Soon the bag was as light as a sock.
+      [team] Soon {partners} could swing the bag like a sock.
+      [else] Soon the bag was as light as a sock.
     rich: |
       “Tell me more,” said {hero}, and they set off toward {place3}.
       “She always burns the toast,” said {companion}, “and she says it’s meant to be black.”
@@ -160,21 +166,23 @@ pages:
   - length: long
     scene: { place: 3, pose: sit, mood: calm, companion: happy, prop: lantern }
     simple: |
-      At {place3}, the lights hung over {companion}’s bed.
+      [team] At {place3}, {partners} hung the lights by {companion}’s bed.
+      [else] At {place3}, the lights hung over {companion}’s bed.
       {hero} heard a small, deep sound.
       + Oom-pah, oom-pah, it went.
       One of the lights had Gran’s snore!
     rich: |
       Home was a snug corner of {place3}, and the lights all crowded in.
-      {hero} helped to hang them over the bed, from the big ones to the small.
+      [team] {hero} and {partners} hung them over the bed, from the big ones to the small.
+      [else] {hero} helped to hang them over the bed, from the big ones to the small.
       + The whole place turned the color of honey, and smelled a bit like toast.
       Then, from the roundest light of all, came a low, slow oom-pah, oom-pah.
       “That’s her snore,” whispered {companion}, “oh, I always sleep so well to that.”
       + It was a dreadful noise, and they both thought it was lovely.
 return:
   simple: |
-    [team] One warm light showed the children the way back.
-    [else] One warm light showed {hero} the way back.
+    [team] “{refrain},” said {companion}, and one light led the children back.
+    [else] “{refrain},” said {companion}, and one light led {hero} back.
   rich: |
     {companion} gave one more sigh, a happy one, and it came out already shining.
     + “That one is about you,” {companion.they} said, “so you had better take it.”

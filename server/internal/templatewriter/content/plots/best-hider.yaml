@@ -22,7 +22,7 @@ pages:
     simple: |
       {hero} played with a giggly {companion.kind} named {companion}.
       + Any joke at all set {companion.them} off.
-      Then ding, it was time to stop.
+      Then ding, it was time to stop and eat.
       “Not if you can’t find me!” said {companion}, and hid.
     rich: |
       At {place1}, {hero} played tag with a giggly {companion.kind} named {companion}.
@@ -35,7 +35,8 @@ pages:
     scene: { place: 1, pose: stand, mood: happy, companion: happy }
     simple: |
       {companion} hid behind one small {thing}.
-      “I can see you,” said {hero}.
+      [team] “We can see you,” said {hero} and {partners}.
+      [else] “I can see you,” said {hero}.
       + Quite a lot stuck out.
       “That one did not count,” said {companion}, and zoomed off.
     rich: |
@@ -49,12 +50,14 @@ pages:
     scene: { place: 2, pose: think, mood: happy, companion: happy }
     simple: |
       At {place2}, {hero} saw {companion.glimpse}.
-      “Is that you?” {they} asked.
+      [team] “Is that you?” asked {partners}.
+      [else] “Is that you?” {they} asked.
       + “No, I am a tree,” it said.
       Then the thing went {sound} and got away.
     rich: |
       At {place2}, {hero} spotted {companion.glimpse} with {a container} on top.
-      “Excuse me,” {they} said, “have you seen {a companion.kind} go by?”
+      [team] “Excuse me,” said {partners}, “have you seen {a companion.kind} go by?”
+      [else] “Excuse me,” {they} said, “have you seen {a companion.kind} go by?”
       “No,” said a voice, “I am a tree, and trees don’t see much.”
       + {hero} asked if trees could talk, and there was a long pause.
       Then the tree said, “Oops,” and hurried off with a loud {sound}.
@@ -65,7 +68,8 @@ pages:
       {hero} saw a tail and gave it a tug.
       It was just {a rope}.
       + So {they} poked a big, round back.
-      The next find was just {a boulder}.
+      [team] {partners} found a back, but it was {a boulder}.
+      [else] The next find was just {a boulder}.
     rich: |
       After that, {hero} found all sorts of things that were not {companion}.
       {they} tugged on something long and wiggly, but it was just {a rope}.
@@ -81,17 +85,17 @@ pages:
       [team] {hero} looked high, and {partners} looked low.
       [friend] {hero} looked high, and {friend} looked low.
       [else] {hero} looked high and low.
-      [favorite] {they} even called, “Come and see {favorite}!”
+      [favorite] {they} called out about {favorite}, but no one came.
       [brave] {they} even looked in the darkest spots.
       [else] {they} called and called.
-      [funny] But there was just one big, lumpy, bumpy hill.
-      [else] But there was just a big, quiet hill.
+      [funny] There was just one big, lumpy, bumpy hill.
+      [else] There was just a big, quiet hill.
       + @echo
     rich: |
       [team] At {place3}, {hero} looked high while {partners} looked low.
       [friend] At {place3}, {hero} looked high while {friend} looked low.
       [else] At {place3}, {hero} looked high and low and in between.
-      [favorite] “Come out, and I’ll tell you about {favorite}!” {they} called, but no one came.
+      [favorite] {they} offered to tell all about {favorite}, but even then no one came.
       [else] “Come out, come out, it’s time to eat!” {they} called, but no one came.
       + There was no {sound} to be heard, not even a small one.
       [funny] There was nothing there but a lumpy hill, shaped a bit like a potato.
@@ -119,22 +123,24 @@ pages:
       If eyes did not work, maybe ears would.
       “Noodle,” said {hero}, and the hill shook.
       + It shook just a tiny bit.
-      “Noodle poodle,” {they} said, and it squeaked.
+      [team] “Noodle poodle,” said {partners}, and it squeaked.
+      [else] “Noodle poodle,” {they} said, and it squeaked.
     rich: |
       If looking did not work, thought {hero}, then maybe listening would.
       “Noodle,” {they} said, to no one at all, and the hill gave a twitch.
-      “Noodle poodle,” {they} said, and it squeaked like a pinched balloon.
+      [team] “Noodle poodle,” said {partners}, and it squeaked like a pinched balloon.
+      [else] “Noodle poodle,” {they} said, and it squeaked like a pinched balloon.
       + A few {things} came loose and went rattling down the side.
       It was trying so very hard to be a serious hill.
       + One really good joke would do it, and {hero} knew just the kind.
   - length: short
     scene: { place: 3, pose: cheer, mood: happy, companion: happy }
     simple: |
-      [interest] So {hero} sang about {interest}, with all the words wrong.
-      [else] So {hero} sang a song, with all the words wrong.
+      [interest] So {hero} sang, “Tick, tock, I keep {interest} in my sock!”
+      [else] So {hero} sang, “Tick, tock, I keep jelly in my sock!”
       “Hee, hee, {sound}!” went the hill, for it was {companion}!
       + “But I don’t want the fun to end.”
-      “Fun comes with us, so say, ‘{refrain}!’”
+      “Now go seek your supper,” {they} said, “and shout, ‘{refrain}!’”
     rich: |
       [interest] {hero} knew {interest} so well that {they} could get it all wrong on purpose.
       [else] {hero} knew one thing that {companion} could never hide, and that was a giggle.
@@ -150,7 +156,8 @@ pages:
       Now it was {companion}’s turn to seek.
       “Let’s find your supper,” said {hero}.
       + Was it up high, or down low?
-      Sniff, sniff, they went, past {place2}.
+      [team] “Warm, warmer, hot!” called {partners}.
+      [else] Sniff, sniff, they went, past {place2}.
     rich: |
       {companion} had never been the seeker before, and {companion.they} took it very seriously.
       {companion.they} counted to ten, leaving out only the six and the eight.
@@ -175,10 +182,10 @@ pages:
       + {companion.they} was already looking forward to finding {companion.their} bath.
 return:
   simple: |
-    [team] {companion} came along, and the children counted their way back.
-    [else] {companion} came along, and {hero} counted {their} way back.
+    [team] Soon {companion} was full, and the children went back.
+    [else] Soon {companion} was full, and {hero} went back.
   rich: |
-    {companion} agreed that it was the best game {companion.they} had played all day.
+    When the last bite was gone, {companion} said that supper was a very good game.
     + “Noodle,” whispered {hero}, by way of saying goodbye.
     [team] Then the children counted down from ten, and at one they were back.
     [else] Then {hero} counted down from ten, and at one {they} {were} back.

@@ -23,7 +23,7 @@ pages:
       {a companion.kind} named {companion} rushed up to {hero}.
       Clatter-bump, clatter-bump, went something close behind.
       + It stayed just out of sight.
-      “It follows me, and I’m too scared to look!”
+      “It’s after me, and I’m too scared to look!” said {companion}.
     rich: |
       {a companion.kind} named {companion} came rushing past {place1} and nearly bumped into {hero}.
       Clatter-bump, clatter-bump, went something a long way behind, just out of sight.
@@ -35,7 +35,8 @@ pages:
     scene: { place: 1, pose: think, mood: worried, companion: worried }
     simple: |
       “I bet it has ten feet,” said {companion}.
-      “I bet it has ten big boots!”
+      [team] “I bet it has ten big boots,” said {partners}.
+      [else] “I bet it has ten big boots!”
       + “I bet it never wipes them!”
       The more {hero} heard, the bigger it seemed.
     rich: |
@@ -49,7 +50,8 @@ pages:
     scene: { place: 2, pose: walk, mood: determined, companion: worried }
     simple: |
       “Let’s sneak off,” said {hero}.
-      They crept past {place2}, oh so slowly.
+      [team] {partners} led the way, oh so slowly.
+      [else] They crept past {place2}, oh so slowly.
       + No one made a peep.
       Clat-ter-bump, it crept slowly too.
     rich: |
@@ -62,7 +64,8 @@ pages:
   - length: long
     scene: { place: 2, pose: hold, mood: surprised, companion: worried, prop: hat }
     simple: |
-      {hero} hid {companion} under a big hat.
+      [team] {hero} and {partners} hid {companion} in a big hat.
+      [else] {hero} hid {companion} under a big hat.
       “I am just a lamp,” said {companion}, sliding off.
       + It was a very good hat.
       But the noise went after the lamp.
@@ -82,7 +85,7 @@ pages:
       [funny] “No one’s home!” called {hero}, but still it came.
       [else] {hero} and {companion} sped off, but it sped up.
       + @echo
-      [interest] Then {companion} stopped to hear about {interest}.
+      [interest] Then {they} spoke of {interest}, and {companion} stopped to hear.
       [else] Then {companion} stopped to rest.
       [team] “The noise stopped too!” said {partners}.
       [friend] “The noise stopped too!” said {friend}.
@@ -117,7 +120,8 @@ pages:
     scene: { place: 3, pose: hold, mood: determined, companion: worried, prop: rope }
     simple: |
       {hero} saw a thin line on the ground.
-      It went all the way around a bend.
+      [team] {partners} saw it go around a bend.
+      [else] It went all the way around a bend.
       + {their} heart went pit-a-pat.
       What was at the other end?
     rich: |
@@ -162,7 +166,8 @@ pages:
     scene: { place: 1, pose: cheer, mood: happy, companion: happy, prop: drum }
     simple: |
       {hero} gave the Clatter-Bump a tap.
-      It made a very fine drum.
+      [team] {partners} tapped too, and it made a fine drum.
+      [else] It made a very fine drum.
       + Clatter-bump, clatter-bump, boom!
       Now {companion} followed it, for a change.
     rich: |

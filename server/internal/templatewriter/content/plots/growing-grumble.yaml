@@ -37,7 +37,8 @@ pages:
       “Get off my snack!” yelled {companion}.
       FOOF, it was as big as a bed.
       + “Mumble, grumble, humph,” it said.
-      Now {hero} had fuzz up {their} nose.
+      [team] Now {hero} and {partners} had fuzz all over.
+      [else] Now {hero} had fuzz up {their} nose.
     rich: |
       “You get away from my snack this minute!” shouted {companion}.
       FOOF, went the Grumble, and now it was as big as a bed.
@@ -49,12 +50,14 @@ pages:
     scene: { place: 2, pose: walk, mood: frustrated, companion: worried }
     simple: |
       “Let’s act like it’s not there,” said {hero}.
-      They went to {place2}, and it rolled along.
+      [team] {partners} led the way, but it rolled along.
+      [else] They went to {place2}, and it rolled along.
       + It sat on {companion}’s {companion.part}.
       “I am FINE!” yelled {companion}, and FOOF it went.
     rich: |
       “Let’s pretend that it isn’t there,” said {hero}, so they went to {place2}.
-      They talked about the weather, while the Grumble breathed down their necks.
+      [team] {partners} chatted about lunch, while the Grumble breathed down their necks.
+      [else] They talked about the weather, while the Grumble breathed down their necks.
       + It followed so close that it kept bumping into {companion}’s {companion.part}.
       A passing {local} stopped to ask if anything was the matter.
       “Nothing at all, I am FINE!” roared {companion}, and there was another FOOF.
@@ -63,7 +66,8 @@ pages:
     scene: { place: 2, pose: hold, mood: determined, companion: worried, prop: box }
     simple: |
       {hero} stuffed the Grumble in a box.
-      {companion} sat on the lid.
+      [team] {partners} shut the lid, and {companion} sat on it.
+      [else] {companion} sat on the lid.
       + The box began to creak.
       Pop, out it came, as big as a bus!
     rich: |
@@ -118,7 +122,7 @@ pages:
       [interest] So {they} hummed a soft song, all about {interest}.
       [else] So {they} hummed a soft, slow song.
       + {companion} let out a long breath.
-      [favorite] Pip, pip, pip, it shrank, and it dreamed of {favorite}.
+      [favorite] {they} hummed of {favorite}, and pip, it shrank to a pea.
       [else] Pip, pip, pip, it shrank as small as a pea.
     rich: |
       “{refrain},” whispered {hero}, “so I need something nice to say softly.”
@@ -146,12 +150,14 @@ pages:
   - length: medium
     scene: { place: 1, pose: sit, mood: happy, companion: happy, prop: basket }
     simple: |
-      {hero} helped {companion} find more {food}.
+      [team] {hero} and {partners} found more {food}.
+      [else] {hero} helped {companion} find more {food}.
       Oops, one fell!
       + The Grumble opened one eye.
       “Oh, well,” said {companion}, as soft as fuzz.
     rich: |
-      Back at {place1}, {hero} helped {companion} gather a fresh pile of {food}.
+      [team] Back at {place1}, {hero} and {partners} piled up some fresh {food}.
+      [else] Back at {place1}, {hero} helped {companion} gather a fresh pile of {food}.
       The very best one wobbled on the top, and then it fell, splat.
       The Grumble opened one eye, and {companion} took a very big breath.
       + All over {land}, the {crowd} covered their ears and waited.
@@ -161,7 +167,8 @@ pages:
     scene: { place: 1, pose: hold, mood: happy, companion: happy, prop: blanket }
     simple: |
       {hero} made the Grumble a bed in {a container}.
-      “It may wake up some day,” {they} said.
+      [team] “It may wake up some day,” said {partners}.
+      [else] “It may wake up some day,” {they} said.
       + Grumbles often do.
       “Then I will know what to sing,” said {companion}.
     rich: |

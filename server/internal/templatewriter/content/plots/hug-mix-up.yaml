@@ -36,12 +36,14 @@ pages:
     scene: { place: 1, pose: wave, mood: surprised, companion: worried }
     simple: |
       “Bring a hug!” called {hero} to the {crowd}.
-      They passed it on, psst, psst, psst.
+      [team] {partners} called too, and psst, psst, it was passed on.
+      [else] They passed it on, psst, psst, psst.
       + Off they went, as fast as they could.
       Back they came with a jug.
     rich: |
       Far off, {hero} could see a long line of {crowd}, all busy with their work.
-      “Pass it on,” {they} called, “{companion} needs a great big hug!”
+      [team] “Pass it on,” called {partners}, “{companion} needs a great big hug!”
+      [else] “Pass it on,” {they} called, “{companion} needs a great big hug!”
       Psst, psst, psst, went the message, from one small ear to the next.
       + It got a little bit bent at each corner on the way.
       Soon they came puffing up, very pleased, with a great big jug.
@@ -64,12 +66,14 @@ pages:
     scene: { place: 2, pose: stand, mood: frustrated, companion: worried, prop: letter }
     simple: |
       {hero} wrote HUG on a note.
-      But the ink ran, drip, drip.
+      [team] {partners} took it to them, but the ink ran.
+      [else] But the ink ran, drip, drip.
       + Who came back with them, oh so slowly?
       Now they had a jug, a plug, and a slug.
     rich: |
       This time {hero} wrote it down, so that there could be no mistake.
-      But the {crowd} were still so wet that the ink ran down the page.
+      [team] {partners} took it over, but the {crowd} were so wet that the ink ran.
+      [else] But the {crowd} were still so wet that the ink ran down the page.
       They were gone for ages, because what they were bringing could not be rushed.
       “I hear that someone needs a slug,” said the slug, “and I came at once.”
       + So now there was a jug and a plug and a slug, but no hug.
@@ -80,8 +84,11 @@ pages:
       [team] “We need a hug!” {hero} and {partners} told the {crowd}.
       [friend] “We need a hug!” {hero} and {friend} told the {crowd}.
       [else] “We need a hug!” {hero} told the {crowd}.
-      But they brought a rug, a mug, and a bug.
+      [calm] But they gently brought a rug, a mug, and a bug.
+      [else] But they brought a rug, a mug, and a bug.
+      [funny favorite] {hero} asked for {favorite}, but got just a shrug.
       [funny] “Don’t look at me,” said the bug, with a shrug.
+      [favorite] {hero} sighed, and wished for {favorite}.
       [else] They just kept hearing it wrong.
       + @echo
     rich: |
@@ -90,7 +97,7 @@ pages:
       [else] “Hug, hug, HUG!” called {hero} to the {crowd} over at {place3}.
       They were very kind, but their ears were small, and they were in a hurry.
       Back they came with a rug, and a mug, and a rather surprised bug.
-      [funny] “Don’t look at me,” said the bug with a shrug, “I was on my way to the shops.”
+      [funny] “Don’t look at me,” said the bug with a shrug, “I was on my way to lunch.”
       [else] {companion} looked at the heap, and {companion.their} {companion.part} drooped lower than ever.
       @echo
       + It is lonely to say a thing and say it, and not be understood.
@@ -98,9 +105,10 @@ pages:
     scene: { place: 3, pose: think, mood: surprised, companion: worried }
     simple: |
       {hero} scratched {their} head.
-      All the {crowd} scratched their heads too.
+      [team] So did {partners}, and so did all the {crowd}.
+      [else] All the {crowd} scratched their heads too.
       + {they} waved, and they all waved.
-      Their ears were bad, but their eyes were good!
+      They were too far to hear, but they could see!
     rich: |
       “Never mind,” said {companion}, “I’m sorry I asked,” and {hero} gave a big shrug.
       Far down the line, every one of the {crowd} gave a big shrug too.
@@ -115,8 +123,7 @@ pages:
       [else] Then {hero} thought of acting it out.
       “{refrain},” {they} said, and gave {themself} a squeeze.
       + “Oh, a HUG!” they all cried.
-      [favorite] They all hugged {companion}, and it felt better than {favorite}.
-      [else] They all joined in, all the way around {companion}!
+      The {crowd} got it, and hugged {companion} all the way around!
     rich: |
       [interest] {hero} often acted out {interest} with no words at all, so why not this?
       [else] {hero} was good at acting things out, so why not this?
@@ -124,7 +131,7 @@ pages:
       {they} wrapped both arms around {themself}, gave a big squeeze, and pointed at {companion}.
       “Oh, a HUG!” cried the {crowd}, “why didn’t you say so?”
       + They joined on, one after another, around the side and around the back.
-      [favorite] The hug went all the way around, and it felt even better than {favorite}.
+      [favorite] The hug went all the way around, and to {hero} it felt as good as {favorite}.
       [else] The hug went all the way around, and it met itself coming back.
   - length: long
     scene: { place: 3, pose: hold, mood: happy, companion: happy }
@@ -144,7 +151,8 @@ pages:
     scene: { place: 3, pose: sit, mood: calm, companion: sleepy, prop: blanket }
     simple: |
       Then {hero} rolled out the rug.
-      They poured warm milk from the jug to the mug.
+      [team] {partners} poured milk from the jug to the mug.
+      [else] They poured warm milk from the jug to the mug.
       + Glug, glug, glug, it went.
       And they all sat as snug as the bug.
     rich: |
@@ -167,9 +175,9 @@ pages:
       {companion} stretched and said, “Do you know, I think I’d like a little nap.”
       “Wait!” cried {hero}, but it was too late, for the message was on its way.
       Psst, psst, psst, it went, and there was a scurry of small, helpful feet.
-      Back they came with a cap, and a map, and the kitchen tap.
+      Back they came with a cap, and a map, and a ginger snap.
       + {companion} pulled the cap down over {companion.their} eyes and used the map as a blanket.
-      + Nobody could think what to do with the tap, so they gave it to the slug.
+      + The ginger snap went to the slug, who had come such a long way.
 return:
   simple: |
     [team] Snug at last, {companion} waved the children back.

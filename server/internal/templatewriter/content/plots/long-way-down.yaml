@@ -23,19 +23,26 @@ pages:
       {a companion.kind} named {companion} was stuck on top of a long ramp.
       “Up was fun, but down is too far!” {companion.they} told {hero}.
       + {companion.they} held on tight.
-      Wibble, wobble, went {companion.their} {companion.feet}.
+      [music] {companion.their} wings were much too wobbly to fly.
+      [castle] {companion.their} wings were much too wobbly to fly.
+      [ocean] {companion.their} fins were much too wobbly to swim.
+      [else] Wibble, wobble, went {companion.their} {companion.feet}.
     rich: |
       High above {place1}, at the top of a long, curly ramp, sat {a companion.kind}.
       “My name is {companion},” {companion.they} called, “and I live here now.”
       + “I only came up for the view, and there is far too much of it.”
-      {hero} asked why {companion.they} did not just come down the same way.
+      [music] {hero} asked why {companion.they} did not just flap {companion.their} wings and fly down.
+      [castle] {hero} asked why {companion.they} did not just flap {companion.their} wings and fly down.
+      [ocean] {hero} asked why {companion.they} did not just flip {companion.their} tail and swim down.
+      [else] {hero} asked why {companion.they} did not just come down the same way.
       “Because down is much longer than up,” said {companion}, “and I’ve got the wobbles.”
       + Even from the ground, {hero} could hear {companion.their} {companion.feet} going wibble, wobble.
   - length: medium
     scene: { place: 1, pose: hold, mood: determined, companion: worried, prop: blanket }
     simple: |
       {hero} held out {a cover}.
-      “Jump, and I will catch you!”
+      [team] “Jump, and we will catch you!” called {partners}.
+      [else] “Jump, and I will catch you!”
       + From the top, it looked like a stamp.
       “No, thank you,” said {companion}.
     rich: |
@@ -51,12 +58,14 @@ pages:
     scene: { place: 2, pose: hold, mood: surprised, companion: worried, prop: basket }
     simple: |
       {hero} got some {food} from {place2}.
-      “Come down and get them!” {they} called.
+      [team] “Come down and get them!” called {partners}.
+      [else] “Come down and get them!” {they} called.
       + {companion} sniffed and sniffed.
       But {companion} just fished them up with a string.
     rich: |
       {hero} hurried to {place2} and came back with a basket of {food}.
-      {they} set it at the foot of the ramp and fanned the smell upward.
+      [team] {partners} set it at the foot of the ramp and fanned the smell upward.
+      [else] {they} set it at the foot of the ramp and fanned the smell upward.
       There was a long sniff from above, and then a busy sort of silence.
       Down came {a rope} with a hook on it, and up went the basket.
       + “That was kind,” called {companion}, “and I like lunch at about noon.”
@@ -65,12 +74,14 @@ pages:
     scene: { place: 1, pose: walk, mood: worried, companion: worried }
     simple: |
       So {hero} went up, round and round.
-      Oh my, it was high!
+      [team] {partners} came too, and oh my, it was high!
+      [else] Oh my, it was high!
       + The {crowd} looked like dots.
       Now {they} had the wobbles too.
     rich: |
       There was nothing for it but to go up, so up went {hero}, round and round.
-      It was easy, because all {they} had to look at was the next bit of ramp.
+      [team] {partners} came too, and it was easy, with just the next bit to look at.
+      [else] It was easy, because all {they} had to look at was the next bit of ramp.
       Then {they} got to the top, turned around, and saw the whole way down.
       + The {crowd} were dots, and {place2} was the size of a plate.
       “Oh,” said {hero}, as a wobble began in {their} middle and spread.
@@ -135,12 +146,14 @@ pages:
       {companion} gave the ground a big pat.
       “But I was scared the whole way, {hero}!”
       + “So was I,” said {hero}.
-      They did a wibble-wobble dance.
+      [team] {partners} led a wibble-wobble dance.
+      [else] They did a wibble-wobble dance.
     rich: |
       {companion} patted the ground all over and told it how much {companion.they} had missed it.
       “But how can I be down,” {companion.they} asked, “when I never stopped being scared?”
       “I didn’t stop either,” said {hero}, and held out a hand to show the shake.
-      They had so much wobble left over that they made it into a dance.
+      [team] {partners} had so much wobble left over that it turned into a dance.
+      [else] They had so much wobble left over that they made it into a dance.
       + It went wibble to the left, wobble to the right, and {sound} in the middle.
       + It is still danced in {land}, mostly before trying something new.
   - length: long

@@ -37,11 +37,13 @@ pages:
       “Now it’s not even,” said {hero}.
       So {companion} ate a bit from the other side.
       + Nibble, nibble, just a little.
-      Oops, now that side was too short!
+      [team] “Now that side is too short!” said {partners}.
+      [else] Oops, now that side was too short!
     rich: |
       “Now it’s lower on the left,” said {hero}, and wished {they} had not.
       “I can fix that,” said {companion}, and took a nibble from the right.
-      That made it lower on the right, so {companion.they} fixed the left again.
+      [team] “Now it’s lower on the right,” said {partners}, so {companion} fixed the left again.
+      [else] That made it lower on the right, so {companion.they} fixed the left again.
       + Nibble, nibble, just a little, from the edges to the middle.
       When {companion.they} stopped, the cake was very even, and the size of a chair.
       + “It’s neater this way,” {companion.they} said, in a thick sort of voice.
@@ -49,12 +51,14 @@ pages:
     scene: { place: 2, pose: walk, mood: worried, companion: happy, prop: cake }
     simple: |
       {hero} and {companion} took the cake past {place2}.
-      Ten {crowd} came to help.
-      + They each had to lick their feet.
+      [team] {partners} asked ten {crowd} to help.
+      [else] Ten {crowd} came to help.
+      + They each had one small lick.
       Now it was as small as a hat.
     rich: |
       The party was to be at {place3}, so {hero} got the cake moving.
-      At {place2}, ten kind {crowd} came out and offered to carry it.
+      [team] At {place2}, {partners} found ten kind {crowd} to carry it.
+      [else] At {place2}, ten kind {crowd} came out and offered to carry it.
       They went underneath, and from there came a lot of small, wet noises.
       + Nibble, nibble, just a little, from the bottom to the middle.
       “It’s getting lighter all the time,” they called, and soon it was hat-sized.
@@ -112,10 +116,9 @@ pages:
     simple: |
       [interest] {hero} loved the small bits of {interest} best, and Dot was small.
       [else] But {hero} thought of how small Dot was.
-      “{refrain},” {they} said, and stuck a spark on top.
+      “{refrain},” {they} said, and gave Dot the crumb.
       + “Surprise!” they all whispered.
-      [favorite] “A cake my size is better than {favorite}!” cried Dot.
-      [else] “At last, a cake just my size!” cried Dot.
+      “At last, a cake just my size!” cried Dot.
     rich: |
       [interest] What {hero} loved most about {interest} was the tiny things that others missed.
       [else] But {hero} was good at seeing the tiny things that others missed.
@@ -123,13 +126,13 @@ pages:
       {they} set the crumb on a button, with one speck of glitter for a candle.
       When Dot came in, they all whispered, “Surprise,” so as not to blow her over.
       + She went all the way around it twice, with her feelers trembling.
-      [favorite] “A whole cake, just my size!” she cried, and that was even better than {favorite}.
-      [else] “A whole cake, just my size!” she cried, “and I can see the top!”
+      “A whole cake, just my size!” she cried, “and I can see the top!”
   - length: medium
     scene: { place: 3, pose: cheer, mood: happy, companion: happy, prop: balloon }
     simple: |
       {hero} made the rest of the party small too.
-      They sang a song with just one note.
+      [team] {partners} sang a song with just one note.
+      [else] They sang a song with just one note.
       + One bubble was the balloon.
       They all danced, but just with their eyes.
     rich: |
@@ -158,12 +161,14 @@ pages:
   - length: long
     scene: { place: 3, pose: sit, mood: happy, companion: sleepy, prop: cake }
     simple: |
-      Dot cut the crumb up to share.
+      [team] {partners} helped Dot cut up the crumb.
+      [else] Dot cut the crumb up to share.
       {hero} got a speck, and it was so sweet.
       + “Some for you, {companion}?” asked Dot.
       For once, {companion} said, “No, thanks.”
     rich: |
-      Dot made a wish, and then she cut the crumb into slices for everyone.
+      [team] Dot made a wish, and {partners} helped her slice the crumb for everyone.
+      [else] Dot made a wish, and then she cut the crumb into slices for everyone.
       {hero}’s slice was so small that {they} had to be told where it was.
       It tasted of sugar and sunshine, and it lasted for one whole blink.
       + There was even some left over, for Dot to have all week.
@@ -171,10 +176,13 @@ pages:
       + A moment later, {companion.they} asked if the corner needed checking.
 return:
   simple: |
+    [team favorite] They all went back, and Dot’s wee hug felt as good as {favorite}.
     [team] The children got a wee hug each and went back.
+    [favorite] {hero} went back with a bug hug, as nice as {favorite}.
     [else] {hero} got a wee bug hug and went back.
   rich: |
-    Dot said thank you with a hug that went almost around one finger.
+    [favorite] Dot hugged one of {hero}’s fingers, and it made {them} as glad as {favorite} did.
+    [else] Dot said thank you with a hug that went almost around one finger.
     + It was the smallest hug ever given, and it stayed warm for hours.
     [team] Then the party card folded up again, and the children were back.
     [else] Then the party card folded itself up again, and {hero} was back.

@@ -36,7 +36,8 @@ pages:
     scene: { place: 1, pose: sit, mood: surprised, companion: happy }
     simple: |
       “Try to count {crowd},” said {hero}.
-      One hopped by, then two, then three.
+      [team] {partners} sent one by, then two, then three.
+      [else] One hopped by, then two, then three.
       + Hop, hop, hop, they went.
       Number four was {companion}, hopping too!
     rich: |
@@ -50,12 +51,14 @@ pages:
   - length: long
     scene: { place: 2, pose: hold, mood: surprised, companion: happy, prop: basket }
     simple: |
-      Would a snack at {place2} help?
+      [team] {partners} found a snack at {place2}.
+      [else] Would a snack at {place2} help?
       {hero} gave {companion} ten {food}.
       + Munch, crunch, gulp!
       Now the giant had wiggles and hiccups.
     rich: |
-      Maybe a small snack would help, so they all went to {place2}.
+      [team] {partners} thought a snack might help, so they all went to {place2}.
+      [else] Maybe a small snack would help, so they all went to {place2}.
       {hero} filled a basket with {food} and said, “Just have one.”
       + {companion} had just one, which is to say, one whole basket.
       For a moment, all was still, and it seemed to have worked.
@@ -104,7 +107,8 @@ pages:
       “I am too big for sleep,” said {companion}.
       “It can’t get all the way around me.”
       + A big tear went plop.
-      {hero} sat close and had a think.
+      [team] {hero} and {partners} sat close by.
+      [else] {hero} sat close and had a think.
     rich: |
       “I think I am just too big for sleep,” said {companion} in a small voice.
       “By the time it gets to one end of me, the other end is up.”
@@ -117,7 +121,8 @@ pages:
     scene: { place: 3, pose: think, mood: surprised, companion: worried, prop: blanket }
     simple: |
       Then {hero} took a peek under the blanket.
-      That one small bit of {companion} lay still.
+      [team] “That bit is so still,” said {partners}.
+      [else] That one small bit of {companion} lay still.
       + All the rest went wiggle, jiggle.
       But that bit was fast asleep!
     rich: |
@@ -130,7 +135,7 @@ pages:
   - length: short
     scene: { place: 3, pose: sit, mood: calm, companion: sleepy, prop: lantern }
     simple: |
-      [interest] {hero} had learned {interest} bit by bit, so why not sleep?
+      [interest] {hero} learned about {interest} bit by bit, so why not sleep that way?
       [else] Then {hero} thought of starting small.
       “{refrain},” {they} said.
       “Good night, {companion.feet}, good night, {companion.part}, good night, eyes.”
@@ -162,7 +167,8 @@ pages:
   - length: medium
     scene: { place: 3, pose: breathe, mood: sleepy, companion: sleepy, prop: lantern }
     simple: |
-      Hush went {place3}.
+      [team] “Hush,” said {partners} to {place3}.
+      [else] Hush went {place3}.
       Hush went all of {land}.
       + Even the lantern grew dim.
       “Thank you, {hero},” said a slow, slow voice.

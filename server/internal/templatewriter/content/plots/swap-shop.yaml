@@ -22,8 +22,8 @@ pages:
     simple: |
       {a companion.kind} named {companion} had swapped {companion.their} teddy by mistake.
       Now a grumpy {local} had it in a shop.
-      + “Swip, swap,” it said to {hero}.
-      It told {hero}, “Bring me a thing that we both can keep.”
+      + “Swip, swap,” it sniffed.
+      It told {hero}, “Swap me a thing we can both keep.”
     rich: |
       At {place1}, {hero} found {a companion.kind} named {companion} gazing at a shop shelf.
       “That’s my teddy,” {companion.they} said, “and I swapped him for a sandwich by mistake.”
@@ -34,12 +34,14 @@ pages:
   - length: medium
     scene: { place: 1, pose: hold, mood: worried, companion: worried }
     simple: |
-      {hero} held out {a thing}.
+      [team] {partners} found {a thing}, and {hero} held it out.
+      [else] {hero} held out {a thing}.
       “If I have it, do you?” asked the {local}.
       + {hero} looked at {their} empty hand.
       “Then swip, swap, nope!”
     rich: |
-      {hero} picked up the best {thing} in sight and polished it on {their} sleeve.
+      [team] {partners} found the best {thing} in sight, and {hero} gave it a polish.
+      [else] {hero} picked up the best {thing} in sight and polished it on {their} sleeve.
       The {local} took it, sniffed it, and put it behind its back.
       “Now I have it,” it said, “so tell me, do you have it too?”
       {hero} looked at {their} empty hand and had to say no.
@@ -49,7 +51,8 @@ pages:
     scene: { place: 2, pose: hold, mood: determined, companion: happy, prop: hat }
     simple: |
       At {place2}, {hero} swapped the {thing} for a hat.
-      {they} swapped the hat for a drum.
+      [team] {partners} swapped the hat for a drum.
+      [else] {they} swapped the hat for a drum.
       + Swip, swap, swip, swap!
       {they} swapped the drum for {a treasure}.
     rich: |
@@ -101,12 +104,14 @@ pages:
     scene: { place: 3, pose: sit, mood: surprised, companion: sleepy }
     simple: |
       They sat at {place3}, and {companion} yawned.
-      Then {hero} yawned too.
+      [team] Then {hero} and {partners} yawned too.
+      [else] Then {hero} yawned too.
       + “I gave you that,” said {companion}.
       {companion} had passed it on and still had more!
     rich: |
       They went off to {place3} to think, and {companion} gave a great big yawn.
-      A moment later, {hero} found that {they} {were} yawning too.
+      [team] A moment later, {hero} and {partners} could not help yawning too.
+      [else] A moment later, {hero} found that {they} {were} yawning too.
       “Sorry, I gave you that,” said {companion}, who was still not done with it.
       {hero} sat up straight, for here was a thing that was given and kept.
       + Nobody would swap a teddy for a yawn, of course, but it was close.
@@ -117,7 +122,7 @@ pages:
       Then {hero} tapped {their} head and said, “{refrain}.”
       [interest] {they} told the {local} a tale all about {interest}.
       [else] {they} told the {local} a tale of {their} own.
-      + It smiled for the first time in years.
+      + It quite forgot to be grumpy.
       “Now you have it, and so do I!”
     rich: |
       “{refrain},” said {hero} all at once, “and I had it the whole time!”
@@ -138,14 +143,15 @@ pages:
       The {local} fiddled with a bit of string and cleared its throat.
       “I have one of those too,” it said, “but it has never been used.”
       It was about a sock that went to sea, and it was really quite good.
-      + There was a storm in it, and a part with a very rude crab.
+      + There was a storm in it, and a part with a very rude gull.
       {hero} clapped, and the {local} checked to see if it still had the story.
       + It did, and in fact the story seemed to have grown a little.
   - length: medium
     scene: { place: 1, pose: cheer, mood: happy, companion: happy, prop: bell }
     simple: |
       Soon all the {crowd} came to swap.
-      They swapped jokes for songs, and songs for jigs.
+      [team] {partners} swapped a joke for a song.
+      [else] They swapped jokes for songs, and songs for jigs.
       + Swip, swap, don’t stop!
       {hero} gave lots away and still had it all.
     rich: |

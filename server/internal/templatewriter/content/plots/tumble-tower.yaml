@@ -21,13 +21,18 @@ pages:
     scene: { place: 1, pose: stand, mood: determined, companion: worried, prop: kite }
     simple: |
       {a companion.kind} named {companion} had lost {companion.their} kite.
-      It was stuck way up on {tall}.
+      [music] It was up on {tall}, too high for small wings.
+      [castle] It was up on {tall}, too high for small wings.
+      [else] It was stuck way up on {tall}.
       + Its tail went flip, flap.
       “Let’s stack blocks and get it,” said {hero}.
     rich: |
       {a companion.kind} named {companion} was staring up at {tall}.
       At the very top, flip-flap, hung {companion.their} brand-new red kite.
-      “I only got to fly it for one minute,” {companion.they} said.
+      [music] “My wings can’t go that high, and I only had it a minute,” {companion.they} said.
+      [castle] “My wings can’t go that high, and I only had it a minute,” {companion.they} said.
+      [ocean] “It’s too tangled for fins, and I only had it a minute,” {companion.they} said.
+      [else] “I only got to fly it for one minute,” {companion.they} said.
       + “And for half of that minute, it was on the ground.”
       {hero} saw a heap of big blocks at {place1} and said, “Let’s build a tower.”
       + It would only have to be about a hundred blocks high.
@@ -35,12 +40,14 @@ pages:
     scene: { place: 1, pose: hold, mood: surprised, companion: worried, prop: blocks }
     simple: |
       {hero} made a quick, thin stack.
-      Tip, top, tippy-top, flop!
+      [team] {partners} put one more on, and flop!
+      [else] Tip, top, tippy-top, flop!
       + It made just a small heap.
       {companion} went a bit pink.
     rich: |
       {hero} began with a quick, thin tower, just one block wide.
-      Up it went, tip, top, tippy-top, until it was over {their} head.
+      [team] {partners} passed up more, tip, top, tippy-top, until it was over their heads.
+      [else] Up it went, tip, top, tippy-top, until it was over {their} head.
       Then {a local} strolled by and looked at it a bit too hard.
       + That was all it took, for it was a very shy tower.
       Down it came in a small heap, and {companion} turned a little bit pink.
@@ -49,12 +56,14 @@ pages:
     scene: { place: 2, pose: hold, mood: determined, companion: happy, prop: rope }
     simple: |
       {hero} went to {place2} for more stuff.
-      They took {a stick}, {a cover}, and {a boulder}.
+      [team] {partners} found {a stick} and {a boulder}.
+      [else] They took {a stick}, {a cover}, and {a boulder}.
       + It was hard to move it all.
       “We will {knack},” {they} said.
     rich: |
       “We need bigger stuff,” said {hero}, so they went hunting at {place2}.
-      They found {a stick}, {a cover}, and a fine, fat {boulder}.
+      [team] {partners} found {a stick}, {a cover}, and a fine, fat {boulder}.
+      [else] They found {a stick}, {a cover}, and a fine, fat {boulder}.
       The {boulder} would not budge, no matter how nicely {companion} asked it.
       + {companion.they} even tried asking in a deep voice, and then in a hat.
       “I know, we have to {knack},” said {hero}, and off it rolled.
@@ -115,7 +124,8 @@ pages:
     scene: { place: 3, pose: walk, mood: calm, companion: worried }
     simple: |
       {hero} took {companion} off to {place3}.
-      They huffed and puffed the whole way.
+      [team] {partners} huffed and puffed along too.
+      [else] They huffed and puffed the whole way.
       + Each huff was a bit less huffy.
       From there, the mess looked quite small.
     rich: |
@@ -130,9 +140,9 @@ pages:
     simple: |
       [interest] But {interest} had taught {hero} what to do with an oops.
       [else] But {hero} knew what to do with an oops.
-      “{refrain},” {they} said, and saw low heaps and high heaps.
-      + {they} gave them a push here and there.
-      The mess made steps, right up to the kite!
+      “{refrain},” {they} said, and took a long, slow look.
+      + The blocks lay in heaps, low to high.
+      With one push, the mess made a ramp to the kite!
     rich: |
       [interest] {hero} had made lots of mistakes while learning about {interest}, and some were useful.
       [else] {hero} had made lots of mistakes before, and some had turned out useful.
@@ -140,14 +150,16 @@ pages:
       The blocks lay in a low heap, a middle heap, and a high heap.
       + With {their} head tipped to one side, it hardly looked like a mess at all.
       “That’s not a broken tower,” {they} said, “that’s most of a ramp!”
-      A push here and a plank there, and it ran right up to the kite.
+      [team] {partners} added a plank or two, and it ran right up to the kite.
+      [else] A push here and a plank there, and it ran right up to the kite.
   - length: medium
     scene: { place: 1, pose: cheer, mood: happy, companion: happy, prop: kite }
     simple: |
       Up went {companion}, with {hero} close by.
       Tip, top, tippy-top, and no flop!
       + Not one block slipped.
-      The kite came free with a flap.
+      [team] {partners} gave a cheer as the kite came free.
+      [else] The kite came free with a flap.
     rich: |
       Up went {companion}, a little at a time, with {hero} close beside {companion.them}.
       [team] {partners} called out, “Tip, top, tippy-top,” and waited for the crash.
@@ -159,7 +171,8 @@ pages:
   - length: long
     scene: { place: 1, pose: cheer, mood: happy, companion: happy, prop: kite }
     simple: |
-      The {crowd} all came to see.
+      [team] {partners} called the {crowd} to see.
+      [else] The {crowd} all came to see.
       “How did you make it?” they asked.
       + They wanted one just like it.
       “First,” said {hero}, “you need a good crash.”
