@@ -46,7 +46,7 @@ openings:
       [else] {they} had counted back from a hundred and only gotten better at counting.
       + Across the street, the windows were going dark one by one.
       Through a gap in the curtains, {they} watched a single star.
-  - ages: any
+  - ages: young
     scene: { room: bedroom, pose: sit, mood: sleepy, prop: blanket }
     simple: |
       {hero} wiggled and turned in bed.
@@ -57,13 +57,24 @@ openings:
       {they} wanted to sleep, but the day kept playing over in {their} {head/heads}.
       + Somewhere down the hall, a clock was ticking much too proudly.
       At last {they} sat up in bed and let the room go quiet.
+  - ages: older
+    scene: { room: bedroom, pose: think, mood: worried }
+    simple: |
+      {hero} lay in bed and thought too much.
+      + One thought led to six more.
+      The clock glowed, and the night went still.
+    rich: |
+      {hero} had turned out the light, but {their} {brain/brains} had not taken the hint.
+      Now seemed to be the time to go over everything {they} had said since Tuesday.
+      + {they} worked out how much sleep was left, which used up some more of it.
+      The numbers on the clock glowed in the dark and would not change.
 
 echoes:
   - ages: any
     simple: |
-      It was as hard as falling asleep.
+      This was as hard as falling asleep.
     rich: |
-      It was like trying to fall asleep, when trying only made it harder.
+      {hero} knew from bedtime that trying harder does not always help.
   - ages: any
     simple: |
       {hero} thought of {their} warm {bed/beds}.

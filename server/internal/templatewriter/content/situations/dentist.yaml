@@ -104,7 +104,7 @@ endings:
     scene: { room: clinic, pose: cheer, mood: happy, prop: toothbrush }
     simple: |
       {hero} thought, “{refrain},” while the dentist counted.
-      + The whirr was just a brush that tickled.
+      + The buzzy brush just tickled.
       Then {they} showed off a big, bright smile.
     rich: |
       {hero} thought, “{refrain},” once for every tooth the dentist checked.

@@ -58,9 +58,9 @@ openings:
 echoes:
   - ages: any
     simple: |
-      It felt like waiting for the doctor.
+      {hero} had that going-to-the-doctor feeling.
     rich: |
-      It was the waiting-room feeling again, all cold hands and not knowing.
+      {hero} had that doctor’s-office feeling again, all cold hands and not knowing.
   - ages: any
     simple: |
       {hero} heard {their} own {heart/hearts} go bump, bump.

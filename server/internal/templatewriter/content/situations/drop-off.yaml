@@ -10,7 +10,7 @@ keywords: [
   ]
 
 openings:
-  - ages: any
+  - ages: young
     scene: { room: classroom, pose: hold, mood: worried, prop: backpack }
     simple: |
       It was time to say bye, and {hero} held on tight.
@@ -18,10 +18,20 @@ openings:
       The hall was very quiet.
     rich: |
       It was drop-off time, and {hero} {was} not ready for the goodbye.
-      [young] {they} held on to {their} grown-up’s sleeve with every finger.
-      [else] {they} kept thinking of one more thing to say, just to make it last.
+      {they} held on to {their} grown-up’s sleeve with every finger.
       + The day ahead looked very long from this end of it.
       For a moment, nobody in the doorway moved at all.
+  - ages: older
+    scene: { room: playground, pose: think, mood: worried, prop: backpack }
+    simple: |
+      It was time to go in, but {hero} hung back.
+      + No one could see the knot inside.
+      {they} checked {their} {bag/bags} one more time.
+    rich: |
+      {hero} felt too old to mind being dropped off, and minded anyway.
+      {they} checked {their} {bag/bags} for something that was not missing, just to gain a minute.
+      + From the outside it probably looked like any other morning.
+      The last few people went in, and the doors sighed shut.
   - ages: any
     scene: { room: classroom, pose: wave, mood: sad }
     simple: |
@@ -64,9 +74,9 @@ echoes:
       {hero} wished {their} grown-up were there to say what to do.
   - ages: any
     simple: |
-      It felt like the hard part of goodbye.
+      {hero} felt wobbly, like at goodbye time.
     rich: |
-      It was the same wobbly feeling that came right after a goodbye.
+      {hero} had the same wobbly feeling that came right after a goodbye.
   - ages: any
     simple: |
       The goodbye hug was still there, deep down.

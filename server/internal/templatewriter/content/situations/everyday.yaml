@@ -43,7 +43,7 @@ openings:
       It had a twisting path, a few smudges, and one large X.
       + The only trouble with a made-up place was that nobody could visit.
       {they} set it down and looked at it, wishing for a real adventure.
-  - ages: any
+  - ages: young
     scene: { room: living_room, pose: sit, mood: happy, prop: box }
     simple: |
       {hero} found a big, empty box.
@@ -51,10 +51,20 @@ openings:
       {they} sat and waited for a good idea.
     rich: |
       {hero} had a free hour, an empty box, and no plan at all.
-      [young] It could be a boat or a cave, but it had been those yesterday.
-      [else] {they} wanted to make something that nobody had ever thought of.
+      It could be a boat or a cave, but it had been those yesterday.
       + Good ideas were shy, and they never came when they were called.
       So {they} sat beside the box and waited without a sound.
+  - ages: older
+    scene: { room: living_room, pose: sit, mood: calm }
+    simple: |
+      {hero} had a free day and no plans.
+      + Every game felt old, and every show did too.
+      {they} lay back and stared at the ceiling.
+    rich: |
+      {hero} had waited all week for some free time, and now it was going to waste.
+      Every game was too much trouble, and every show was one {they} had seen.
+      + {they} had checked the fridge three times, in case there was news.
+      {they} hung upside down off the couch and dared the day to get interesting.
 
 echoes:
   - ages: any
@@ -90,7 +100,7 @@ endings:
       {they} drew everything, even the part where it all went wrong.
       + That turned out to be the best part of the picture.
       Then, across the top in big blue letters, {they} wrote “{refrain}.”
-  - ages: any
+  - ages: young
     scene: { room: living_room, pose: cheer, mood: happy, prop: blanket }
     simple: |
       {hero} built a fort with a secret password.
@@ -101,6 +111,17 @@ endings:
       Two chairs and a blanket soon became a very fine hideout.
       + All it needed was a password that no one else would guess.
       “{refrain},” {they} said at the door, and in {they} went.
+  - ages: older
+    scene: { room: living_room, pose: hold, mood: happy, prop: book }
+    simple: |
+      {hero} found a notebook with nothing in it.
+      + A day like this should not get lost.
+      {they} wrote “{refrain},” and kept on going.
+    rich: |
+      Nobody was ever going to believe it, so {hero} decided to call it fiction.
+      {they} dug out a notebook that had always seemed too nice to use.
+      + The names would have to be changed, and possibly the snacks.
+      On the first page {they} wrote, “Chapter One: {refrain},” and kept going.
   - ages: any
     scene: { room: kitchen, pose: sit, mood: happy, prop: apple }
     simple: |

@@ -58,7 +58,7 @@ openings:
 echoes:
   - ages: any
     simple: |
-      It was stuck, like a bad zipper.
+      The plan was stuck, like a bad zipper.
     rich: |
       The whole plan had jammed, just like a zipper halfway up a coat.
   - ages: any
@@ -85,8 +85,8 @@ endings:
       + The door swung wide.
       Out {they} went, into the big, fresh day.
     rich: |
-      “{refrain},” said {hero}, and this time the zipper slid right up.
-      The shoes went on as if they had never been any trouble.
+      “{refrain},” said {hero}, and zipped up {their} {jacket/jackets} in one go.
+      Even the shoes went on without an argument.
       + The door swung open on a smell of grass and weather.
       Out {they} went, under more sky than {they} could ever use.
   - ages: any

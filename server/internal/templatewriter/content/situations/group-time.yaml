@@ -33,7 +33,7 @@ openings:
       The words were fizzing inside like a bottle that had been shaken.
       + But only one voice could go at a time, and this was not {their} turn.
       {they} pressed {their} lips together and waited in the hush.
-  - ages: any
+  - ages: young
     scene: { room: classroom, pose: think, mood: worried }
     simple: |
       “Come join the circle,” said the teacher.
@@ -44,6 +44,17 @@ openings:
       {hero} wanted to, but a circle has so many eyes in it.
       + What if {their} turn came and there was nothing to say?
       {they} stopped at the edge of the rug and stayed there a moment.
+  - ages: older
+    scene: { room: classroom, pose: think, mood: worried }
+    simple: |
+      The group had met, and {hero} had an idea.
+      + But what if it was a bad one?
+      {they} kept it in, and the talk died down.
+    rich: |
+      The chairs had been dragged into a circle, so there was no back row to hide in.
+      {hero} had an idea that was either very good or very embarrassing.
+      + The only way to find out was to say it in front of everyone.
+      “Anyone else?” asked the teacher, and the room went silent.
   - ages: any
     scene: { room: classroom, pose: sit, mood: surprised, prop: drum }
     simple: |
@@ -79,7 +90,7 @@ echoes:
       {hero}’s thoughts would not sit still, any more than they did at group time.
 
 endings:
-  - ages: any
+  - ages: young
     scene: { room: classroom, pose: sit, mood: happy, prop: book }
     simple: |
       {hero} found a spot in the circle.
@@ -90,6 +101,17 @@ endings:
       “{refrain},” {they} whispered, and let {their} hands go still.
       + It was surprising how much there was to hear.
       The teacher opened the book, and {they} leaned in for the first word.
+  - ages: older
+    scene: { room: classroom, pose: sit, mood: determined }
+    simple: |
+      {hero} pulled a chair up to the group.
+      + {they} listened first, and then came a gap.
+      “{refrain},” {they} thought, and spoke up.
+    rich: |
+      {hero} pulled in closer to the group and really listened for a while.
+      Somebody said half of a good idea, and {they} had the other half.
+      + A gap opened in the talk, just about the right size.
+      “{refrain},” {they} thought, and spoke up.
   - ages: any
     scene: { room: classroom, pose: wave, mood: happy }
     simple: |

@@ -101,7 +101,7 @@ endings:
       There was still a piece of the day left, and nothing had spoiled it.
       + It was not a large piece, but it would do.
       {they} spent it on a snack, some company, and one real laugh.
-  - ages: any
+  - ages: young
     scene: { room: living_room, pose: hold, mood: calm, prop: crayons }
     simple: |
       {hero} drew the bad day as a big gray cloud.
@@ -112,6 +112,17 @@ endings:
       To be fair, {they} added a bright edge for the adventure.
       + The edge came out wider than {they} had planned.
       “{refrain},” {they} said, and turned to a fresh, clean page.
+  - ages: older
+    scene: { room: bedroom, pose: sit, mood: calm }
+    simple: |
+      {hero} put on a good song and lay back.
+      + One bad day was just one day.
+      “{refrain},” {they} said, and let it go by.
+    rich: |
+      {hero} put on a song that had never let {them} down and lay back.
+      By the second verse, the day had started to sound like something from last week.
+      + One or two parts of it might even be funny by Friday.
+      “{refrain},” {they} said, and went to see who was around to talk to.
   - ages: any
     scene: { room: living_room, pose: breathe, mood: calm }
     simple: |

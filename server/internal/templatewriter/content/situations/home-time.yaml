@@ -64,7 +64,7 @@ echoes:
       Home had felt far away all afternoon, and now it felt farther still.
   - ages: any
     simple: |
-      It was slow, like waiting to go home.
+      Time went slow, like waiting to go home.
     rich: |
       The minutes dragged for {hero}, just as they did before home time.
   - ages: any

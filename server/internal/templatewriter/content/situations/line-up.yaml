@@ -58,9 +58,9 @@ openings:
 echoes:
   - ages: any
     simple: |
-      It felt like a line that would not move.
+      {hero} felt stuck, like in a slow line.
     rich: |
-      It felt like being stuck in a line that was going nowhere.
+      {hero} might as well have been stuck in a line that was going nowhere.
   - ages: any
     simple: |
       Pushing ahead would not help here.

@@ -64,7 +64,7 @@ echoes:
       The shy feeling crept back and told {hero} not to bother trying.
   - ages: any
     simple: |
-      It was as hard as that first hello.
+      This was as hard as a first hello.
     rich: |
       This was as hard as a first hello, and {hero} knew how hard those were.
   - ages: any

@@ -42,7 +42,7 @@ openings:
       Today a new smell was coming from the big dish on the table.
       + It was not a bad smell, exactly, but it was hard to trust.
       {they} sat back and watched the steam curl up toward the ceiling.
-  - ages: any
+  - ages: young
     scene: { room: kitchen, pose: sit, mood: calm }
     simple: |
       {hero} pushed the food left, then right.
@@ -50,17 +50,27 @@ openings:
       But not one bite went in.
     rich: |
       {hero} had moved the food all around the plate without eating any.
-      [young] By now it had a hill, two roads, and a small pond.
-      [else] Spread out thin, it almost looked as if some had been eaten.
+      By now it had a hill, two roads, and a small pond.
       + The first bite was always the hardest one to get to.
       {they} laid the fork down, and the table went quiet.
+  - ages: older
+    scene: { room: kitchen, pose: sit, mood: worried }
+    simple: |
+      {hero} wished that food was not so hard.
+      + Other kids just picked it up and ate.
+      {they} sat and looked at the plate.
+    rich: |
+      Other people could just eat whatever turned up, and {hero} envied them.
+      {they} needed to know first if it was slimy, gritty, or hiding onions.
+      + It was not being difficult, though it was certainly difficult.
+      {they} lifted one edge of the meal with a fork and looked underneath.
 
 echoes:
   - ages: any
     simple: |
-      It was like facing a strange new food.
+      {hero} made a face, like at a strange new food.
     rich: |
-      It was like having something new on the plate and not knowing how it would taste.
+      {hero} eyed the problem like a strange new food at the edge of a plate.
   - ages: any
     simple: |
       {hero} heard a small tummy rumble.

@@ -59,9 +59,9 @@ openings:
 echoes:
   - ages: any
     simple: |
-      It was like hunting for a lost sock.
+      The answer was hiding, like a lost sock.
     rich: |
-      It was like the lost sock, which is never where you look first.
+      The answer was like a lost sock, which is never where you look first.
   - ages: any
     simple: |
       Rushing did not help here, either.
@@ -83,7 +83,7 @@ endings:
     scene: { room: bedroom, pose: cheer, mood: happy, prop: backpack }
     simple: |
       “{refrain},” said {hero}, and got dressed.
-      + Shirt, pants, sock, and there was the other sock!
+      + Shirt, pants, sock, sock, shoe, shoe, done!
       {they} got to the door first of all.
     rich: |
       The clock had hardly moved, and {hero} felt wide awake.

@@ -64,9 +64,9 @@ echoes:
       {hero} missed being somewhere that {they} knew by heart.
   - ages: any
     simple: |
-      It felt like the bare room, full of boxes.
+      {hero} felt as empty as a packed-up room.
     rich: |
-      It was like hunting through moving boxes and never finding the right one.
+      Hunting for an idea was like digging through moving boxes and never finding the right one.
   - ages: any
     simple: |
       New places were hard at first.

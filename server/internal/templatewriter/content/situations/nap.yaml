@@ -19,7 +19,7 @@ openings:
       The sun was still up, and nobody was asking the sun to lie down.
       + There were at least six better things to do with an afternoon.
       {they} stared at a thin gold stripe of light beneath the shades.
-  - ages: any
+  - ages: young
     scene: { room: classroom, pose: sit, mood: calm, prop: blanket }
     simple: |
       {hero} lay down for a nap, but the wiggles came too.
@@ -27,10 +27,20 @@ openings:
       Soft music played, and then it stopped.
     rich: |
       {hero} lay down for a nap, but the wiggles came along too.
-      [young] They started in one elbow and spread all the way to the toes.
-      [else] Every time {they} got comfortable, a new place began to itch.
+      They started in one elbow and spread all the way to the toes.
       + Keeping still was turning out to be very hard work.
       The soft music played its last note, and the room held its breath.
+  - ages: older
+    scene: { room: living_room, pose: sit, mood: sleepy, prop: blanket }
+    simple: |
+      {hero} felt too old to need a rest.
+      + But the day had used {them} all up.
+      {they} lay down, just to prove it would not work.
+    rich: |
+      {hero} felt much too old for naps and had said so, between yawns.
+      {they} had agreed to lie down for twenty minutes, purely as a favor.
+      + It was odd to be flat while the rest of the day was still going.
+      A lawn mower droned a few streets away and then cut out.
   - ages: any
     scene: { room: living_room, pose: think, mood: sleepy }
     simple: |

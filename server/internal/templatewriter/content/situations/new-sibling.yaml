@@ -114,7 +114,7 @@ endings:
   - ages: any
     scene: { room: living_room, pose: sit, mood: calm, prop: book }
     simple: |
-      “{refrain},” thought {hero}, and asked, “Can we have a turn?”
+      “{refrain},” thought {hero}, and asked for a turn too.
       + The baby things could wait a bit.
       Then {they} got a long, long hug.
     rich: |

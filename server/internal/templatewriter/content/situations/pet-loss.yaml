@@ -49,7 +49,7 @@ openings:
     simple: |
       {hero} had news to tell {their} pet.
       + That pet had always been good at secrets.
-      But the pet was gone, and the room was still.
+      But the pet was not there, and the room was still.
     rich: |
       {hero} came home with news and went to tell {their} pet, like always.
       Halfway there, {they} remembered that there was no one to tell.

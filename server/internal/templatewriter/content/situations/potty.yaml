@@ -43,7 +43,7 @@ openings:
       {they} sat and hoped for next time.
     rich: |
       {hero} did not always make it to the toilet in time.
-      A grown-up said that every body learns at its own speed, and nobody was cross.
+      A grown-up said that every body learns at its own speed, and nobody was upset.
       + Still, {they} wished {their} {body/bodies} would give a bit more notice.
       {they} sat quietly and listened for the next small signal.
   - ages: any
@@ -66,9 +66,9 @@ echoes:
       Some things take many tries, as {hero} knew from the bathroom at home.
   - ages: any
     simple: |
-      Oops, but an oops can be cleaned up.
+      It was an oops, and an oops is okay.
     rich: |
-      It was only an accident, and {hero} knew that accidents can be put right.
+      {hero} knew by now that things can go wrong while you learn, and nobody minds.
   - ages: any
     simple: |
       {hero} stopped to listen to {their} {tummy/tummies}.
@@ -76,7 +76,7 @@ echoes:
       {hero} stopped and paid attention, the way you do when your body has news.
   - ages: any
     simple: |
-      It was time to sit and wait a bit.
+      Some things can’t be rushed, as {hero} knew.
     rich: |
       Sometimes, {hero} knew, you just have to sit a while and not force it.
 

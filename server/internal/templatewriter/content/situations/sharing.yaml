@@ -33,7 +33,7 @@ openings:
       “Can I have a turn?” asked a kid who had been waiting a while.
       + It was a fair question, which made it all the more annoying.
       {they} held on tight and stared at the ground without answering.
-  - ages: any
+  - ages: young
     scene: { room: classroom, pose: sit, mood: sad, prop: blocks }
     simple: |
       {hero} had kept all the blocks.
@@ -44,6 +44,17 @@ openings:
       The others had given up asking and gone to do something else.
       + Having it all was not as much fun as it had looked.
       {they} sat beside the great big pile, and it was very quiet there.
+  - ages: older
+    scene: { room: living_room, pose: hold, mood: frustrated }
+    simple: |
+      {hero} had been asked to share, again.
+      + But other people were not as careful.
+      {they} held on and said, “In a minute.”
+    rich: |
+      {hero} had been asked to share, and had said “in a minute” three times.
+      It was not that {they} {were} greedy, but other people had sticky hands.
+      + Still, {they} had seen the look on the other kid’s face and could not unsee it.
+      {they} kept {their} eyes down, and the fun slowly leaked out of it.
   - ages: any
     scene: { room: living_room, pose: think, mood: frustrated }
     simple: |
@@ -82,22 +93,22 @@ endings:
   - ages: any
     scene: { room: living_room, pose: hold, mood: happy, prop: crayons }
     simple: |
-      “{refrain},” said {hero}, and slid the colors over.
-      + The other kid drew a sun on top.
+      “{refrain},” said {hero}, and passed the crayons around.
+      + One kid drew a sun on top.
       They all made one big picture.
     rich: |
-      “{refrain},” said {hero}, and pushed the colors to the middle of the table.
+      “{refrain},” said {hero}, and put the best colors in the middle of the table.
       Another kid took the blue and drew something {they} never would have thought of.
       + The blue came back a bit more worn and perfectly fine.
       They traded back and forth until the whole page was full.
   - ages: any
     scene: { room: playground, pose: cheer, mood: happy, prop: ball }
     simple: |
-      {hero} got the ball and called, “{refrain}!”
+      {hero} tossed a ball and called, “{refrain}!”
       + Off it went, and back it came.
-      It was {their} turn, your turn, all day long.
+      {they} made sure each kid got a turn.
     rich: |
-      {hero} picked up the ball and looked for someone who needed a turn.
+      {hero} picked up a ball and looked for someone who needed a turn.
       “{refrain},” {they} called, and let it go.
       + That was the hard part, and it only lasted a second.
       The ball came flying right back, and {they} sent it off again.
@@ -121,5 +132,5 @@ endings:
     rich: |
       {hero} came up with a rule that each turn would last one song.
       Whoever was waiting got to pick it, so nobody was stuck doing nothing.
-      + The first song had only the words “{refrain}” and a lot of humming.
-      When it ended, {they} said, “{refrain},” and handed over the next turn.
+      + Nobody had ever looked forward to waiting before.
+      When the first song ended, {they} said, “{refrain},” and handed over the turn.

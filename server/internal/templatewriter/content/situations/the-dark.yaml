@@ -22,7 +22,7 @@ openings:
       The corners moved farther away, and the closet got bigger.
       + {they} knew it was the same room, but knowing did not help much.
       {they} pulled the blanket up to {their} {chin/chins} and listened to the dark.
-  - ages: any
+  - ages: young
     scene: { room: bedroom, pose: think, mood: worried, prop: lantern }
     simple: |
       {hero} saw a lumpy shape in the dark.
@@ -30,10 +30,20 @@ openings:
       {they} kept still and peeked at it.
     rich: |
       There was a lumpy shape in the dark, and {hero} had an eye on it.
-      [young] By day it was a coat, but at night it looked a bit like a monster.
-      [else] {they} felt too old to be bothered by a coat, and it bothered {them} anyway.
+      By day it was a coat, but at night it looked a bit like a monster.
       + So far it had done nothing but hang there, as coats do.
       {they} lay very still and peeked at it over the covers.
+  - ages: older
+    scene: { room: bedroom, pose: sit, mood: worried, prop: lantern }
+    simple: |
+      {hero} felt too old to mind the dark.
+      + But the dark did not ask how old you were.
+      {they} lay stiff and listened hard.
+    rich: |
+      {hero} had not told anyone that the dark still got to {them}.
+      By day it seemed silly, but by day there was no dark to argue back.
+      + The trouble with a good imagination is that it works nights.
+      {they} lay stiff as a board and listened to nothing at all.
   - ages: any
     scene: { room: bedroom, pose: sit, mood: worried }
     simple: |
@@ -60,7 +70,7 @@ openings:
 echoes:
   - ages: any
     simple: |
-      It was like the dark, and hard to see through.
+      {hero} felt lost, like in the dark.
     rich: |
       Not knowing what to do felt a lot like lying in the dark.
   - ages: any
@@ -123,4 +133,4 @@ endings:
       The house gave one more creak, and {hero} answered, “{refrain}.”
       It was only cooling off and getting comfortable after a long day.
       + The hum was the fridge, keeping watch over the milk.
-      {they} got comfortable too, and soon the house and {they} were both asleep.
+      {they} got comfortable too, and soon the whole house was asleep.

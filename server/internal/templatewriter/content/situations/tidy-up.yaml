@@ -21,7 +21,7 @@ openings:
       [else] There were piles, and some of the piles had piles of their own.
       + It had been so easy to make, and it had only taken an hour.
       {hero} sat in the middle of the mess, with no idea where to start.
-  - ages: any
+  - ages: young
     scene: { room: classroom, pose: hold, mood: frustrated, prop: box }
     simple: |
       “Clean-up time,” a grown-up called.
@@ -32,6 +32,17 @@ openings:
       {hero} looked at the hundred things that were out, and then at the bin.
       + Getting things out was fun, so why was putting them back so dull?
       The empty bin looked back at {them} and did not offer to help.
+  - ages: older
+    scene: { room: bedroom, pose: think, mood: frustrated, prop: box }
+    simple: |
+      {hero} had to clean up before anything fun.
+      + It did not look that bad, with the lights off.
+      {they} stared at the heap on the chair.
+    rich: |
+      Nothing fun was allowed to happen until {hero} had cleaned up.
+      {they} had explained that it was not a mess but a system.
+      + Then {they} had been asked to find one thing in it, and the case fell apart.
+      {they} studied the heap where a chair had last been seen.
   - ages: any
     scene: { room: living_room, pose: sit, mood: frustrated, prop: broom }
     simple: |
@@ -59,9 +70,9 @@ openings:
 echoes:
   - ages: any
     simple: |
-      It felt as big as that big mess.
+      {hero} felt lost, just like in that big mess.
     rich: |
-      It felt just like that messy floor, too big to know where to begin.
+      {hero} felt the way {they} had about the mess, with no idea where to begin.
   - ages: any
     simple: |
       This would not fix itself, either.

@@ -10,7 +10,7 @@ keywords: [
   ]
 
 openings:
-  - ages: any
+  - ages: young
     scene: { room: living_room, pose: sit, mood: frustrated, prop: blocks }
     simple: |
       “Time to stop,” a grown-up said.
@@ -18,10 +18,20 @@ openings:
       {hero} held on tight and did not move.
     rich: |
       “Time to stop,” said a grown-up, right in the middle of the best part.
-      [young] {hero} had a tower going, and it needed just three more blocks.
-      [else] {hero} had finally gotten the hang of it, and now it was over.
+      {hero} had a tower going, and it needed just three more blocks.
       + Why did nobody ever say that during the boring parts?
       {they} kept quite still, in case that made the clock keep still too.
+  - ages: older
+    scene: { room: living_room, pose: sit, mood: frustrated }
+    simple: |
+      “Time’s up,” came the call, too soon.
+      + {hero} had been so close to the end.
+      {hero} froze and hoped for one more minute.
+    rich: |
+      “Time’s up,” came the call, when {hero} had only just gotten into it.
+      Half an hour could not possibly have gone by, but the clock backed it up.
+      + People said “just stop” as if a brain came with a switch.
+      {they} stayed frozen in place, half in one thing and half in the next.
   - ages: any
     scene: { room: classroom, pose: think, mood: worried, prop: bell }
     simple: |
@@ -79,7 +89,7 @@ echoes:
       {hero} wished for five more minutes, and not for the first time that day.
 
 endings:
-  - ages: any
+  - ages: young
     scene: { room: classroom, pose: wave, mood: happy }
     simple: |
       “{refrain},” said {hero}, and waved bye to the game.
@@ -90,6 +100,17 @@ endings:
       The fun would keep, the way a book keeps its place.
       + It might even be better for having had a rest.
       “{refrain},” {they} said, and went to see what came next.
+  - ages: older
+    scene: { room: living_room, pose: walk, mood: calm }
+    simple: |
+      {hero} found a good place to stop.
+      + It would all be there next time.
+      “{refrain},” {they} said, and moved on.
+    rich: |
+      {hero} found a decent stopping place and made a note of what to do next time.
+      Once it was written down, {their} {mind/minds} agreed to let go of it.
+      + Nobody even had to call twice, which caused some surprise.
+      “{refrain},” {they} said, and got on with the next part of the day.
   - ages: any
     scene: { room: living_room, pose: walk, mood: happy }
     simple: |

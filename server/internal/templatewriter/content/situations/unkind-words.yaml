@@ -22,18 +22,28 @@ openings:
       Hours later it was still there, stuck on like a burr.
       + {they} had thought of several good answers, all of them too late.
       {they} sat against the wall and picked at a blade of grass.
-  - ages: any
+  - ages: young
     scene: { room: playground, pose: stand, mood: sad, prop: ball }
     simple: |
       “You can’t play,” a kid told {hero}.
       + Three small words can feel so big.
       The game went on, far away.
     rich: |
-      [young] “You can’t play,” a kid had said, and {hero} had not known where to look.
-      [else] “This seat’s taken,” a kid had said, though {hero} could see that it was not.
+      “You can’t play,” a kid had said, and {hero} had not known where to look.
       {they} had acted as if it did not matter, which was hard work.
       + {they} kept going over it, looking for what {they} had done wrong.
       The voices drifted farther off, until it was quiet all around.
+  - ages: older
+    scene: { room: bedroom, pose: sit, mood: sad }
+    simple: |
+      {hero} had seen the mean words, and could not unsee them.
+      + It was just a joke, they said.
+      {they} sat still, and did not laugh.
+    rich: |
+      It was only a joke, they had said, and {hero} had even pretended to laugh.
+      But a joke is supposed to be over afterward, and this one kept playing.
+      + The worst part was the people who had heard it and said nothing.
+      {they} lay back and stared at the ceiling while it played again.
   - ages: any
     scene: { room: bedroom, pose: sit, mood: sad, prop: backpack }
     simple: |
@@ -75,7 +85,7 @@ echoes:
       {hero} knew how it felt to be let down and would not pass that on.
   - ages: any
     simple: |
-      It was too big to hold all alone.
+      Some things are too big to hold alone.
     rich: |
       Like the hurt from before, this was a lot to carry without telling anyone.
 
