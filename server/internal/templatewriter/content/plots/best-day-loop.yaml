@@ -7,27 +7,28 @@ title: "{hero} and the Ninth Saturday in a Row"
 refrain: There’s more ahead
 departure:
   simple: |
-    [friend] Time skipped, dropping {hero} and {their} friend {friend} in {land}.
-    [else] Then time skipped, and the room became {land}.
+    [friend] Time skipped for {hero} and {their} friend {friend}.
+    [else] Then time skipped to a Saturday in {land}.
   rich: |
     Just then, time gave a small hiccup, like a song that skips.
     + It is not a thing you expect time to do, and it seemed embarrassed.
-    [friend] When it caught up, {hero} was in {land}, next to {their} puzzled friend {friend}.
+    [friend] It dropped {hero} in {land}, next to {their} puzzled friend {friend}.
     [else] When it caught up, the room had gone and {land} was there instead.
 pages:
   - length: short
     scene: { place: 1, pose: stand, mood: surprised, companion: happy, prop: balloon }
     simple: |
       {companion} the {companion.kind} showed {hero} the big fair.
-      At ten, the whole day started over!
-      All forgot but {hero}, yet {companion} said, “Welcome back.”
+      That night, the whole day started over!
+      The crowd forgot, but {companion} said, “Welcome back.”
       + It did that eight times in a row.
     rich: |
-      It was the day of the big fair, and {a companion.kind} named {companion} was in charge.
+      It was Saturday, the day of the big fair.
+      {a companion.kind} named {companion} was in charge, and enjoying every minute.
       [favorite] {hero} found games, a band and a whole stall devoted to {favorite}.
       [else] {hero} found games, a band and all the {food} anyone could eat.
-      Then the clock struck ten at night, and it was the same morning all over.
-      The {crowd} put up the same flags, and none of them remembered a thing.
+      Then the clock struck ten, and it was Saturday morning all over.
+      The {crowd} put up the same flags and remembered nothing.
       + The same balloon got away from the same {local}, who was just as shocked.
       “Welcome back,” said {companion} brightly, “and what a day we have planned!”
   - length: medium
@@ -36,7 +37,7 @@ pages:
       At first, {hero} did not mind at all.
       [team] {partners} learned to win each game.
       [else] {they} learned how to win each game.
-      But a joke gets old when you know the end.
+      But even good jokes get old.
       + So does a prize.
     rich: |
       To be fair, the first few Saturdays were the best of {hero}’s life.
@@ -52,16 +53,16 @@ pages:
     simple: |
       What if the day just had to go right?
       {hero} fixed each spill and saved the cake.
-      [team] {partners} caught each lost hat.
-      [else]
-      + It was perfect, and it still came back.
+      [team] {partners} helped, but the day still came back.
+      [else] It was perfect, but it still came back.
     rich: |
       In books, a day like this repeats until somebody gets it right.
       So {hero} made a list of every spill, trip and lost hat, with times.
       [team] {partners} took the morning shift and caught eleven things in a row.
       [else]
       At noon {they} saved the cake, and at three {they} saved the tuba.
-      It was a flawless day, and at ten it was thrown out like all the rest.
+      It was a flawless day, from start to finish.
+      At ten, it was thrown out like all the rest.
       + Nobody even said thanks, since nobody knows about a cake that did not fall.
       + The books, it seemed, had been written by people who had never tried it.
   - length: long
@@ -86,16 +87,17 @@ pages:
       [team] {partners} helped {hero} jam the clock.
       [friend] {friend} helped {hero} jam the clock.
       [else] {hero} jammed the clock with {a stick}.
-      [funny] The day came back like a bad smell.
+      [funny] Saturday came back like a rash.
       [else] The day came back all the same.
       + @echo
       But wait, why had {companion} said “back”?
     rich: |
-      On the eighth Saturday, {hero} went to {place3} to deal with the clock.
+      By the eighth Saturday, {hero} had had enough.
+      The trouble seemed to start with the clock at {place3}.
       [team] {partners} wedged {a stick} in the works, so it could never reach ten.
       [friend] {friend} helped wedge {a stick} in the works, so it could never reach ten.
       [else] {they} wedged {a stick} in the works, so it could never reach ten.
-      [funny] Someone quietly pulled it out, and Saturday turned up like a guest who won’t leave.
+      [funny] Someone pulled it out, and Saturday came back like a bad penny.
       [else] Someone quietly pulled it out, and the ninth Saturday began right on time.
       @echo
       + Somewhere below, the band struck up the song it always struck up.
@@ -135,23 +137,24 @@ pages:
   - length: short
     scene: { place: 3, pose: stand, mood: happy, companion: happy, prop: bell }
     simple: |
-      “I rewind it, since it’s my best day,” said {companion}.
-      [interest] “{refrain}, like the day I found {interest},” said {hero}.
-      [else] “{refrain}, and it might be better,” said {hero}.
-      So {companion} let the clock tick on to Sunday.
+      “I keep rewinding my best day,” said {companion}.
+      [interest] “I found {interest} after my best day,” said {hero}.
+      [else] “The next one might beat it,” said {hero}.
+      “{refrain},” said {companion}, and let time go on.
       + It was odd, and new, and not bad.
     rich: |
       “You remember it all because you’re the one winding it back,” said {hero}.
-      “It’s the best day I ever had,” said {companion}, “so the rest must be worse.”
+      “It’s the best day I ever had,” said {companion}.
+      “Whatever comes next is bound to be worse.”
       [interest] “I had a best day once, before I’d even heard of {interest},” said {hero}.
-      [else] “I had a best day when I was four, and it was mostly about a box,” said {hero}.
+      [else] “I had a best day at four, with a cardboard box,” said {hero}.
       “If I’d stopped there, just think what I would have missed.”
       + {companion} had never thought of Sunday as a thing that could be missed.
       “{refrain},” {they} added, and at last {companion} let the clock tick past ten.
   - length: medium
     scene: { place: 2, pose: hold, mood: happy, companion: happy, prop: broom }
     simple: |
-      The new day was mostly sweeping up.
+      Sunday was mostly sweeping up.
       [team] Then {partners} beat {hero} at broom hockey.
       [else] Then {hero} made up broom hockey.
       {companion} lost badly and had a great time.
@@ -175,14 +178,15 @@ pages:
       That evening, {companion} pushed the little clock key across to {hero}.
       “You had better take this, because I’m starting to like Sunday too much.”
       They saved one flag from the fair instead, and tied it to {tall}.
-      “What comes after this one?” asked {companion}, and {hero} had to break the news about Mondays.
+      “What comes after this one?” asked {companion}.
+      {hero} had to break the news about Mondays.
       + {companion} took it well, all things considered.
       + “I might be good at them,” {companion.they} said.
 return:
   simple: |
-    [favorite] One tick later, {hero} was back, with {favorite} still to come.
+    [favorite] {hero} went back, hoping for {favorite}.
     [else] One tick later, the real day was back.
   rich: |
-    The next tick of the clock was an ordinary one, and so was the tick after that.
+    The next tick was an ordinary one, and so was the next.
     + It was a surprisingly nice sound.
     Somewhere between the two, the real day slid back into place.

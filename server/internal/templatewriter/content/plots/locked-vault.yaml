@@ -7,23 +7,24 @@ title: "{hero} and the Case of the Locked Vault"
 refrain: Stick to the facts
 departure:
   simple: |
-    Then a case came in, straight from {land}.
+    Then a mystery arrived from {land}.
   rich: |
-    Then a card slid into the room, with the words HELP WANTED on the front.
+    Then a card slid into the room, marked DETECTIVE WANTED.
     + Someone had underlined them so hard that the pen had gone through.
-    On the back was a sketch of {land}, which grew until it was the real thing.
+    On the back was a sketch of {land}, which grew life-size.
 pages:
   - length: short
     scene: { place: 3, pose: think, mood: surprised, companion: sleepy, prop: key }
     simple: |
       {hero} met {companion} the {companion.kind}, a tired guard.
-      “The {treasure} left my locked vault last night!
-      I had the one key, in my lumpy bed.”
+      “The {treasure} vanished from my locked vault!
+      The only key was in my lumpy bed.”
       + {companion} had thought of nothing else for weeks.
     rich: |
-      At {place3}, {hero} met a worn-out {companion.kind} named {companion}, who guarded the town vault.
+      At {place3}, {hero} met a worn-out {companion.kind} named {companion}.
+      {companion.they} guarded the town vault, and had bad news about it.
       “The {treasure} is gone, and the door is still locked,” said {companion}.
-      “I think about that thing all day long, and I took the only key to bed.
+      “I fret about it all day, and I take the only key to bed.
       Not that I slept well, with such a lump in my mattress.”
       + The vault had thick walls, no windows and one very empty shelf.
       [funny] {companion} had already questioned the door, which was refusing to talk.
@@ -33,7 +34,7 @@ pages:
     scene: { place: 3, pose: hold, mood: determined, companion: worried, prop: lantern }
     simple: |
       {companion} blamed a gang of very thin crooks.
-      {hero} tried to slide a card past the door.
+      {hero} tried a card under the door.
       [team] {partners} pushed too, but it would not fit.
       [else] Not even the card would fit.
       + “Thinner than I feared,” said {companion}.
@@ -44,7 +45,7 @@ pages:
       [team] {partners} tried the hinges, which were just as tight.
       [else]
       “So they are even thinner than I feared,” whispered {companion}.
-      + It seemed rude to ask how they had got the {treasure} out.
+      + It seemed rude to ask how they had gotten the {treasure} out.
       + {companion} was busy drawing a wanted poster, which showed one straight line.
   - length: long
     scene: { place: 1, pose: stand, mood: calm, companion: worried, prop: book }
@@ -55,7 +56,8 @@ pages:
       [else]
       + They seemed very sure of it.
     rich: |
-      The {crowd} at {place1} stayed up late and missed nothing, so {hero} went to see them.
+      The {crowd} at {place1} stayed up late and missed nothing.
+      {hero} went to see them with a fresh pencil.
       “Did you spot anyone strange near the vault last night?” asked {hero}.
       They talked it over and agreed that they had seen nobody strange at all.
       [team] {partners} asked each of them alone and got the same answer.
@@ -66,13 +68,13 @@ pages:
   - length: long
     scene: { place: 2, pose: sit, mood: frustrated, companion: sleepy, prop: basket }
     simple: |
-      {hero} set a trap with a pile of {food}.
+      {hero} set a trap with {food}.
       [team] {partners} kept watch for an hour.
       [else]
       It caught one guard, who had skipped lunch.
       + “Good trap,” said {companion}, still chewing.
     rich: |
-      A crook who came once might come twice, so {hero} built a trap at {place2}.
+      A crook who came once might come twice, so {hero} built a trap.
       It took {a rope}, {a cover} and a large heap of {food}.
       [team] {partners} hid close by and gave the signal when it sprang.
       [else]
@@ -84,21 +86,21 @@ pages:
     scene: { place: 3, pose: think, mood: frustrated, companion: worried, prop: lantern }
     simple: |
       [team] {hero} sent {partners} to find a tunnel.
-      [friend] {hero} called in {their} friend {friend} to find a tunnel.
+      [friend] {hero} called {their} friend {friend} to find a tunnel.
       [else] {hero} searched the vault for a tunnel.
-      [funny] There was just floor, and lots of it.
+      [funny] There was just a lot of floor.
       [else] There was no such thing.
       + @echo
       “{refrain},” {they} told {themself}.
     rich: |
-      If nobody had used the door, {hero} decided, then there had to be a tunnel.
+      If nobody had used the door, {hero} decided, there must be a tunnel.
       [team] {partners} tapped every inch of the floor and found only more floor.
-      [friend] {they} called in {their} friend {friend}, who tapped the whole floor and found only more floor.
+      [friend] {they} called in {their} friend {friend}, who tapped around and found only floor.
       [else] {they} tapped every inch of the floor and found only more floor.
       @echo
       “It’s a curse, or a plot, or a cursed plot!” wailed {companion}.
       + Each new guess was bigger than the last, and each one left less room to think.
-      “{refrain},” said {hero}, and crossed out all that was only a guess.
+      “{refrain},” said {hero}, and crossed out all the guesses.
   - length: medium
     scene: { place: 3, pose: sit, mood: calm, companion: sleepy, prop: book }
     simple: |
@@ -124,7 +126,8 @@ pages:
       “Just the guard, same as each night,” they said.
       + No one had thought to ask them that.
     rich: |
-      Something the {crowd} had said was nagging at {hero}, who went back to them alone.
+      Something the {crowd} had said was nagging at {hero}.
+      {they} went back to ask them one more thing.
       “You saw nobody strange, but did you see anybody at all?”
       “Just the guard, going by at two o’clock, the same as most nights,” they said.
       “We always say hello, and all we ever get back is a snore.”
@@ -133,17 +136,18 @@ pages:
   - length: short
     scene: { place: 3, pose: cheer, mood: happy, companion: happy, prop: blanket }
     simple: |
-      [interest] {hero} dreamed of {interest}, so guards must dream of guarding.
-      [else] Then {hero} thought hard about that lumpy bed.
-      “You moved it in your sleep, to keep it safe!”
-      The lump in the bed was the {treasure}.
+      [interest] {hero} thought of {interest} even while asleep.
+      [else] Then {hero} thought about that bed.
+      “You guard in your sleep, so you hid it!”
+      That lump was the {treasure}!
       + {companion} had been lying on the whole case.
     rich: |
       [interest] After a day of thinking about {interest}, {hero} often dreamed of it all night.
-      [else] {hero} knew that a busy mind does not always stop when the lights go out.
+      [else] {hero} knew that a busy mind does not stop at lights-out.
       So what would a guard do, fast asleep, with the only key in reach?
-      “You got up and moved it somewhere safer,” {they} said, “and then you locked the door.”
-      {companion} peeled back the mattress, and there was the lump: one {treasure}, slightly warm.
+      “You got up and moved it somewhere safer,” {they} said.
+      “And being a good guard, you locked the door behind you.”
+      {companion} peeled back the mattress and found one {treasure}, slightly warm.
       + For a while, the only sound was a very small {sound}.
       “A perfect crime,” said {companion}, trying not to look proud.
   - length: medium
@@ -152,11 +156,12 @@ pages:
       {companion} asked to be locked up at once.
       {hero} ruled that a night off would do.
       [team] {partners} hung the key on a far hook.
-      [else] The key went on a hook, far from the bed.
+      [else] The key went on a far hook.
       + The vault could guard itself.
     rich: |
       {companion} made the arrest in person and asked for a long, harsh sentence.
-      {hero} thought it over and handed down eight hours of rest, to be served each night.
+      {hero} thought it over and handed down eight hours of rest.
+      It was to be served every night, with no time off.
       “But who will worry about the vault?” asked {companion}.
       [team] “Nobody,” said {partners}, hanging the key on a hook far from the bed.
       [else] “Nobody, which is why it has a lock,” said {hero}.
@@ -181,10 +186,10 @@ pages:
       + Nothing at all happened next, and it went on happening for hours.
 return:
   simple: |
-    [favorite] With the case closed, {hero} went back, thinking of {favorite}.
-    [else] The case was closed, and it was time to go back.
+    [favorite] {hero} went back to thoughts of {favorite}.
+    [else] That closed the case, so {hero} went back.
   rich: |
     [favorite] With the case closed, {hero} had room in {their} head for {favorite} once more.
     [else] With the case closed, {hero} found that {their} head felt oddly roomy.
     + There was no fee, but there rarely is for the best cases.
-    Then {land} shrank to a sketch on a card, and the real world was back.
+    Then {land} shrank to a sketch, and the real world was back.

@@ -7,24 +7,25 @@ title: "{hero} and the Office of No"
 refrain: Cool head, next move
 departure:
   simple: |
-    [friend] {hero} and {their} friend {friend} were sent to {land} by mistake.
-    [else] Then a mix-up moved the whole room to {land}.
+    [friend] A mix-up sent {hero} and {their} friend {friend} far away.
+    [else] Then a mix-up moved the room to {land}.
   rich: |
-    Just then, in an office far away, somebody checked the wrong box on a form.
+    Just then, in a far-off office, somebody checked the wrong box.
     + It was a very small box, and it had been a long day.
     [team] As a result, the whole team was moved to {land}, starting at once.
-    [friend] As a result, {hero} and {their} friend {friend} were moved to {land}, starting at once.
+    [friend] As a result, {hero} and {their} friend {friend} were moved to {land}.
     [else] As a result, {hero} was moved to {land}, starting at once.
 pages:
   - length: short
     scene: { place: 1, pose: stand, mood: surprised, companion: happy, prop: letter }
     simple: |
-      To go home, {hero} had to see {companion}, the desk {companion.kind}.
-      “Rule One says you need nine forms.
+      {hero} met {companion}, the {companion.kind} in charge.
+      “Rule One says going home takes nine forms.
       And no page counts without my red stamp.”
       + Rule One hung on the wall, plain black and white.
     rich: |
-      The only way home was past a desk, and behind it sat {a companion.kind} named {companion}.
+      The only way home was past a very large desk.
+      Behind it sat {a companion.kind} named {companion}.
       “Rule One says that you need nine forms to do anything,” {companion.they} told {hero}.
       “And no piece of paper counts unless it has my red stamp.”
       Rule One hung on the wall in a frame, in spotless black and white.
@@ -35,7 +36,7 @@ pages:
     scene: { place: 2, pose: hold, mood: frustrated, companion: happy, prop: letter }
     simple: |
       {hero} asked for a pen.
-      There was a form for that, to be done in pen.
+      The form for that needed a pen.
       [team] {partners} found one on the floor.
       [else] In the end, {they} found one on the floor.
       + It was the high point of the day.
@@ -52,17 +53,17 @@ pages:
     scene: { place: 2, pose: sit, mood: calm, prop: cake }
     simple: |
       In line, {hero} met an old {local}.
-      She was there to ask if she could turn ten.
+      She needed a form to turn ten.
       [team] {partners} asked how long it had been.
-      [else]
-      + “I’m sixty now,” she said.
+      [else] “I’m sixty now,” she said.
     rich: |
-      The line ran past {place2}, where {hero} got talking to a very old {local}.
+      Out by {place2}, {hero} met a very old {local} in line.
       She had come to get a permit for her tenth birthday party.
       “I’m on form eight,” she said, “so it shouldn’t be long now.”
       [team] {partners} asked who had made Rule One, but she had no idea.
       [else] {they} asked who had made Rule One, but she had no idea.
-      “It was up there when I came, and I’ve been too cross to look at it since.”
+      “It was up there when I came,” she said.
+      “I’ve been too mad to look at it since.”
       + She still had the candles in her bag.
       + The cake, she admitted, was past its best.
   - length: long
@@ -75,7 +76,8 @@ pages:
       + “Who sent you here?” asked the hat.
     rich: |
       Form five had to go to Window Two, where {companion} sent {hero} to Window Six.
-      There was a {sound} behind the wall, and Window Six opened on {companion} in a hat.
+      There was {a sound} behind the wall.
+      Window Six slid open on {companion}, in a hat.
       “Who sent you here?” {companion.they} asked, shocked.
       “That clerk at Window Two is always doing this, and I shall have a word.”
       [team] {partners} tried Window Ten, which was the same face with a mustache.
@@ -85,35 +87,36 @@ pages:
   - length: short
     scene: { place: 1, pose: stand, mood: frustrated, companion: worried, prop: letter }
     simple: |
-      [team] {partners} helped with all nine, but one had a smudge.
-      [friend] {friend} helped with all nine, but one had a smudge.
-      [else] All nine got done, but one had a smudge.
+      [team] {partners} helped, but one form got smudged.
+      [friend] {friend} helped, but one form got smudged.
+      [else] The ninth form had a smudge.
       [funny] {hero} yelled, and was handed a Yelling Form.
       [else] {hero} yelled, and had to start again.
       + @echo
-      “{refrain},” {they} said, and breathed out slowly.
+      “{refrain},” {they} breathed.
     rich: |
       [team] With {partners} checking each line, {hero} finished all nine forms.
       [friend] With {friend} checking each line, {hero} finished all nine forms.
       [else] It took all day, but {hero} finished every one of the nine forms.
       “Oh dear, a smudge,” said {companion}, “so you’ll need to start again.”
       {hero} said what {they} thought of that, at the top of {their} voice.
-      It felt great for three seconds, and then {they} got nine more forms, for shouting.
+      It felt great, until {they} got nine more forms, for shouting.
       @echo
       + {their} face was so hot that the print seemed to swim.
-      “{refrain},” {they} muttered, and let out one long breath, and then another.
+      “{refrain},” {they} muttered, and breathed out slowly.
   - length: medium
     scene: { place: 3, pose: breathe, mood: calm, companion: worried }
     simple: |
       {hero} took a break at {place3}.
       {companion} came by, looking worn out.
-      “I’d like a day off, but it takes nine forms.”
+      “Even my day off takes nine forms.”
       + So the clerk was stuck here too.
     rich: |
       {hero} went out to {place3} and counted {things} until {their} ears cooled down.
       Somewhere around ninety, {companion} came by with a sad little lunch.
       “I’m sorry I yelled, since it’s the rule I’m mad at,” said {hero}.
-      “I asked for a day off once,” said {companion}, “but I had to turn myself down.”
+      “I asked for a day off once,” said {companion}.
+      “I had to turn myself down.”
       [team] {partners} asked why, and the answer was a smudge.
       [else]
       + So the clerk was stuck in the same line as everyone else, just facing the other way.
@@ -121,15 +124,15 @@ pages:
   - length: long
     scene: { place: 1, pose: think, mood: determined, companion: sleepy, prop: book }
     simple: |
-      Calm now, {hero} took a good look around.
-      Each sign had a red stamp, and so did the plant.
+      Calm now, {hero} looked around.
+      All the signs had red stamps.
       [team] {partners} found one on the soup.
       [else]
       + One thing in the room had no red at all.
     rich: |
       With a cooler head, {hero} went back in and simply looked at the place.
       The EXIT sign had a red stamp, and so did the lunch menu.
-      There was one on the calendar, one on the tissues, and one on each leaf of the plant.
+      So did the calendar, the tissues and each leaf of the plant.
       [team] {partners} even found a stamp on the label of the stamp.
       [else]
       The whole office looked as if it had a rash, apart from one clean patch.
@@ -138,17 +141,18 @@ pages:
   - length: short
     scene: { place: 1, pose: cheer, mood: happy, companion: happy, prop: letter }
     simple: |
-      [interest] {hero} checked Rule One, just like a fact on {interest}.
-      [else] Then {hero} took a close look at Rule One.
-      “It has no red stamp, so it does not count!”
-      {companion} gasped, and let them all go home.
+      [interest] {hero} always checked facts on {interest}, so why not rules?
+      [else] Then {hero} took a calm look.
+      “Rule One has no stamp, so it doesn’t count!”
+      {companion} gasped, and let everyone go.
       + Rules were rules, after all.
     rich: |
-      [interest] People often said wrong things about {interest}, so {hero} had learned to check the source.
+      [interest] People got {interest} wrong so often that {hero} always checked the source.
       [else] Once the heat had gone, {hero} could read again, so {they} read the wall.
-      “No paper counts without your red stamp,” {they} said, “so where is the stamp on Rule One?”
+      “No paper counts without your red stamp,” {they} said.
+      “So where is the stamp on Rule One?”
       {companion} checked the front, then the back, and went very still.
-      “I could stamp it now, but that would take nine forms, and I’d be sure to smudge one.”
+      “Then it has never counted at all,” whispered {companion}.
       + A strange look spread over {companion.their} face, and it turned out to be joy.
       “Everyone is free to go,” {companion.they} announced, “as the rules clearly state.”
   - length: medium
@@ -160,7 +164,8 @@ pages:
       [else] The old ones were folded into hats.
       + {companion} wrote, “A day off,” and said yes.
     rich: |
-      {companion} could not face life with no forms at all, so {hero} designed a new one.
+      {companion} could not face life with no forms at all.
+      So {hero} designed a new one, on the back of an old one.
       It had a single question, which was “What do you need?”
       [team] {partners} added a box at the bottom, just for smudges.
       [friend] {friend} added a box at the bottom, just for smudges.
@@ -177,7 +182,7 @@ pages:
       [else]
       + She said ten was worth the wait.
     rich: |
-      That evening, the very old {local} had her tenth birthday party at {place3}.
+      That evening, the very old {local} had her tenth birthday party.
       Everyone from the line came, and out of habit they arrived one behind the other.
       [team] {partners} ran the games, while {hero} cut a fresh cake.
       [else] {hero} cut a fresh cake, as the first one had bent the knife.
@@ -186,10 +191,10 @@ pages:
       + She was thinking of turning eleven on Friday.
 return:
   simple: |
-    [favorite] {hero} went back to a world with {favorite} in it.
+    [favorite] {hero} went back, thinking of {favorite}.
     [else] The trip back took no forms at all.
   rich: |
-    [favorite] Asked for a reason to travel, {hero} thought for a second and put down {favorite}.
-    [else] {companion} found the box that had been checked by mistake and rubbed it out.
+    [favorite] Asked for a reason to travel, {hero} put down {favorite}.
+    [else] {companion} found the box that had been checked by mistake and erased it.
     + It left a smudge, and nobody minded.
-    There was one last thud of the stamp, and everything was back in its proper place.
+    With one last thud of the stamp, everything was back in place.

@@ -7,16 +7,16 @@ title: "{hero} and the Great Put-It-Back Job"
 refrain: Keep it simple
 departure:
   simple: |
-    Then a voice hissed, “Psst,” and a hatch opened to {land}.
+    Then a hatch opened, and led to {land}.
   rich: |
-    “Psst,” said a hatch in the floor, which had not been there a moment ago.
+    “Psst,” said a hatch in the floor, which was new.
     + “Act natural,” it added, which is hard when a floor is talking to you.
     A long slide ran down from it and came out somewhere in {land}.
 pages:
   - length: short
     scene: { place: 1, pose: stand, mood: surprised, companion: worried, prop: map }
     simple: |
-      {companion} the {companion.kind} showed {hero} a {treasure}.
+      {companion} the {companion.kind} showed {hero} {a treasure}.
       “I took it from the museum by mistake.
       Help me sneak it back past the guard!”
       + “It’s like a heist, but the wrong way round.”
@@ -25,7 +25,8 @@ pages:
       “Last week I left the museum with their {treasure} stuck to my {companion.part}.
       It was a mistake, but now it’s been so long that it looks bad.”
       + {companion} had hardly slept since, and jumped whenever anyone said hello.
-      “So you want to break in, get past the guard, and leave something?” asked {hero}.
+      “So you want to break in, past the guard?” asked {hero}.
+      “And then you want to leave something?”
       [brave] It was the worst plan {they} had ever heard, and {they} {were} in.
       [else] {companion} nodded and unrolled a plan with forty-one steps.
   - length: medium
@@ -48,14 +49,15 @@ pages:
   - length: long
     scene: { place: 2, pose: think, mood: determined, companion: worried, prop: box }
     simple: |
-      {hero} spied on the guard, {a local} named Moss.
-      Moss had hidden the empty case under {a cover}.
+      {hero} spied on Moss, the guard.
+      Moss had covered up the empty case.
       [team] {partners} saw him gulp a lot.
       [else]
       + He did not look well.
     rich: |
       Every job starts with a stakeout, so {hero} watched the museum from {place2}.
-      The guard was {a local} named Moss, who had never missed a day of work.
+      The guard was {a local} named Moss.
+      He had never missed a day of work in his life.
       He had draped {a cover} over the empty case, with a sign saying RESTING.
       Whenever a visitor came near it, he began to talk loudly about the gift shop.
       [team] {partners} counted eleven gulps in a single minute.
@@ -74,8 +76,9 @@ pages:
       Step nineteen was to have {companion} delivered to the museum as a statue.
       {hero} did the gray paint, and the result was really quite good.
       [team] {partners} pushed the cart and said it was a gift from a duke.
-      [else] {they} brought it to the back gate and said it was a gift from a duke.
-      All went well until a passing expert called it a poor copy with a silly face.
+      [else] {they} told the back gate it was a gift from a duke.
+      All went well until an art expert came by.
+      She called it a poor copy with a silly face.
       “I beg your pardon,” said the statue, and they had to leave quickly.
       + The paint took an hour to scrub off.
       + {companion} sulked for two.
@@ -83,18 +86,18 @@ pages:
     scene: { place: 3, pose: hold, mood: frustrated, companion: worried, prop: rope }
     simple: |
       [team] {partners} helped {hero} lower it through the roof.
-      [friend] {hero} got {their} friend {friend} to lower it through the roof.
+      [friend] {hero} called {their} friend {friend} to try the roof.
       [else] {hero} tried to lower it through the roof.
-      [funny] It came back up, with the guard’s hat.
-      [else] The line was much too short.
+      [funny] The rope just caught the guard’s hat.
+      [else] The rope was much too short.
       + @echo
-      {companion} wanted a bigger plan, with ten more steps.
+      {companion} wanted a bigger plan.
     rich: |
-      The main event was to lower the {treasure} through the museum roof on {a rope}.
-      [team] {partners} held the end while {hero} steered it toward the empty case.
-      [friend] {hero} had sent for {their} friend {friend}, who held the end while {they} steered.
-      [else] {hero} let it down an inch at a time, right over the empty case.
-      It swung, it missed, and it came back up with the guard’s hat hooked on.
+      The main plan was to lower the {treasure} through the roof.
+      [team] {partners} held the rope while {hero} steered it toward the empty case.
+      [friend] {hero} had sent for {their} friend {friend}, who held the rope while {they} steered.
+      [else] {hero} let it down on {a rope}, right over the empty case.
+      It swung, missed, and came back up wearing the guard’s hat.
       “Now we have two things to put back,” whispered {companion}.
       @echo
       + Far below, the guard patted the top of his head and sighed.
@@ -102,11 +105,11 @@ pages:
   - length: medium
     scene: { place: 1, pose: sit, mood: calm, companion: worried, prop: map }
     simple: |
-      {hero} asked what all the steps were for.
-      “So I don’t have to see his face,” said {companion}.
+      {hero} asked why the plan was so long.
+      “I can’t face the guard,” said {companion}.
       [team] {partners} put down the map.
       [else]
-      + That was a lot of work for one face.
+      + That was a lot of work to skip one talk.
     rich: |
       Back at the hideout, {hero} read the new plan from end to end.
       “All of these steps go around the same spot,” {they} said.
@@ -135,19 +138,20 @@ pages:
   - length: short
     scene: { place: 3, pose: stand, mood: happy, companion: happy, prop: hat }
     simple: |
-      [interest] If {hero} lost {their} notes on {interest}, {they} would just want them back.
+      [interest] {hero} once lost notes on {interest}, and just wanted them back.
       [else] {hero} bet the guard just wanted it back.
-      “{refrain},” {they} said, and knocked on the front door.
+      So {they} said, “{refrain},” and knocked.
       {companion} owned up, and the guard cheered.
       + He had thought it was all his fault.
     rich: |
-      [interest] {hero} had once lost a book on {interest}, and had only wanted it back, never mind how.
+      [interest] {hero} had once lost a book on {interest}, and had only wanted it back.
       [else] {hero} tried thinking like the guard, who surely just wanted the thing back.
       “{refrain},” {they} said, and knocked on the museum’s front door.
-      “I took this by mistake, and then I got scared, and I’m sorry,” said {companion}.
+      “I took this by mistake, and I’m sorry,” said {companion}.
       + It took six seconds, and the worst part was over by the second one.
-      The guard stared at the {treasure}, and then he hugged it, and then them.
-      “I thought I’d lost it,” he said, “and I’ve been too scared to tell a soul.”
+      The guard stared at the {treasure}, and then he hugged it.
+      “I thought I’d lost it,” he said.
+      “I’ve been too scared to tell a soul.”
   - length: medium
     scene: { place: 3, pose: hold, mood: happy, companion: happy, prop: map }
     simple: |
@@ -182,10 +186,10 @@ pages:
       + It is still the fastest in the history of {land}.
 return:
   simple: |
-    [favorite] {hero} slid back, with a one-step plan: think about {favorite}.
+    [favorite] {hero} slid back, with {favorite} in mind.
     [else] The way back took just one step.
   rich: |
-    [favorite] {hero} turned down a share of the loot, as there was none, and thought of {favorite} instead.
+    [favorite] There was no loot, but {hero} would rather have had {favorite} anyway.
     [else] There was no loot to share out, which made the goodbyes nice and quick.
     + {companion} offered a secret route home, by way of three drains.
     The hatch was still open, and this time the slide ran back up.

@@ -7,22 +7,23 @@ title: "{hero} and the Very Odd Shopping List"
 refrain: First things first
 departure:
   simple: |
-    Then a stray stamp mailed the whole room to {land}.
+    Then the room got mailed to {land}.
   rich: |
     Then a stamp drifted down from nowhere and stuck itself to {hero}’s sleeve.
     + It was first class, which was flattering.
-    [team] There was a brief feeling of being sorted, and the whole team was delivered to {land}.
-    [else] There was a brief feeling of being sorted, and {they} {were} delivered to {land}.
+    [team] After some brisk sorting, the whole team was delivered to {land}.
+    [else] After some brisk sorting, {they} {were} delivered to {land}.
 pages:
   - length: short
     scene: { place: 1, pose: hold, mood: calm, companion: worried, prop: letter }
     simple: |
-      {hero} found {companion} the {companion.kind} feeling low.
-      “My pal Wren moved, and just sent this list.”
+      {hero} met {companion}, a gloomy {companion.kind}.
+      “My pal Wren moved and sent only this.”
       It said: Mops, Ink, Soap, Socks, Yarn, Oats, Umbrella.
       + “Not that I care,” said {companion}.
     rich: |
-      At {place1}, {hero} found {a companion.kind} named {companion}, who claimed to be fine.
+      At {place1}, {hero} found {a companion.kind} named {companion}.
+      {companion.they} claimed to be perfectly fine.
       “My best friend Wren moved away, and after six weeks I get one letter.”
       It said, in a neat column: Mops, Ink, Soap, Socks, Yarn, Oats, Umbrella.
       “Wren never could say a thing straight out, but a shopping list?”
@@ -41,7 +42,8 @@ pages:
       {hero} asked what Wren was like, and {companion} led the way to {place2}.
       “We did the word puzzle here each morning, and hardly spoke at all.
       Wren once hid a birthday card so well that I found it in March.”
-      There were two worn spots, side by side, and {companion} still kept to the left one.
+      There were two worn spots there, side by side.
+      {companion} still kept to the left one.
       [team] {partners} took care not to sit in the other.
       [else]
       + “It was very good not speaking,” {companion} added.
@@ -55,7 +57,8 @@ pages:
       A brown mark showed up, but it was jam.
       + “That is Wren’s jam,” sighed {companion}.
     rich: |
-      A puzzle fan might use secret ink, so {hero} held the page up to a lamp.
+      A puzzle fan might well use secret ink.
+      {hero} held the page up to a warm lamp.
       Slowly, in one corner, a faint brown shape began to show.
       [team] {partners} thought it might be an island, or perhaps a key.
       [else]
@@ -67,17 +70,18 @@ pages:
     scene: { place: 3, pose: hold, mood: sad, companion: worried, prop: basket }
     simple: |
       [team] {partners} helped {hero} buy it all.
-      [friend] {hero} sent for {their} friend {friend} and bought it all.
+      [friend] {hero} called {their} friend {friend} and bought it all.
       [else] {hero} went out and bought it all.
       [funny] Now {companion} was sad, with mops.
       [else] The pile did not help one bit.
       + @echo
-      “{refrain},” said {hero}, and looked once more.
+      “{refrain},” said {hero}, looking again.
     rich: |
-      Perhaps the things would add up to something, so {hero} went shopping at {place3}.
-      [team] {partners} hauled it all back and stacked it in every way it would stack.
-      [friend] {their} friend {friend}, who had come by the next mail, helped to stack it all up.
-      [else] {they} hauled it all back and stacked it in every way it would stack.
+      Perhaps the things would add up to something.
+      {hero} went to {place3} and bought all seven.
+      [team] {partners} stacked them up in every way they would stack.
+      [friend] {their} friend {friend}, who came by the next mail, helped stack them.
+      [else] {they} stacked them up in every way they would stack.
       It made a heap with socks on, and {companion} looked sadder than before.
       + “So that’s what I am now,” {companion.they} said, “someone who runs errands.”
       @echo
@@ -86,7 +90,7 @@ pages:
     scene: { place: 3, pose: sit, mood: calm, companion: worried }
     simple: |
       “I think Wren forgot me,” said {companion}.
-      {hero} had no fix for that, so {they} just stayed.
+      {hero} had no fix, so {they} just stayed.
       [team] {partners} stayed too.
       [else]
       + It helped more than the mops had.
@@ -110,14 +114,14 @@ pages:
       “The silly part is that Wren can’t stand oats,” said {companion}.
       “And who needs socks, when they have never worn so much as one?”
       {hero} frowned, because that meant the things had not been picked for what they were.
-      [team] {partners} spotted a smudge where “Oranges” had been tried and rubbed out.
-      [else] Under “Oats” was a smudge, where “Oranges” had been tried and rubbed out.
+      [team] {partners} spotted a smudge where “Oranges” had been tried and erased.
+      [else] Under “Oats” was a smudge, where “Oranges” had been tried and erased.
       + So oranges would have done the job, but bread or cheese would not.
       + What did oats and oranges have that the others lacked?
   - length: long
     scene: { place: 1, pose: think, mood: determined, companion: worried, prop: book }
     simple: |
-      {companion} tried to sort the list from A to Z.
+      {companion} wanted to sort the list.
       “Stop, the order might count!” said {hero}.
       [team] {partners} saved the page just in time.
       [else]
@@ -134,19 +138,20 @@ pages:
   - length: short
     scene: { place: 1, pose: hold, mood: happy, companion: happy, prop: letter }
     simple: |
-      [interest] {hero} used first letters to learn facts on {interest}.
-      [else] {hero} hid all but the first letters.
-      The list’s first letters spelled MISS YOU.
-      {companion} beamed and sent back Mud, Eggs, Tape, Oil, Oars.
+      [interest] {hero} used first letters to recall facts on {interest}.
+      [else] {hero} read just the first letters.
+      These ones spelled MISS YOU.
+      {companion} beamed and replied: Mud, Eggs, Tape, Oil, Oars.
       + You can work that one out.
     rich: |
       [interest] To keep facts about {interest} in order, {hero} sometimes learned just their first letters.
-      [else] {hero} had been reading across the page, and now {they} tried reading down.
-      {they} covered up the rest of each word, and the list said MISS YOU.
-      {companion} read it four times and had to go and look at {tall} for a bit.
+      [else] {hero} had been reading across the page, but what about down?
+      So {they} covered the rest of each word, and the list said MISS YOU.
+      {companion} read it four times, and got something in {companion.their} eye.
       + “Six weeks,” {companion.they} said thickly, “and that’s the mushiest thing Wren ever wrote.”
-      Wren was just as far away as before, but it felt like a shorter sort of far.
-      The reply went out that same day, and it said: Mud, Eggs, Tape, Oil, Oars.
+      Wren was just as far away as before.
+      But it felt like a shorter sort of far.
+      The reply went out that day: Mud, Eggs, Tape, Oil, Oars.
   - length: medium
     scene: { place: 2, pose: sit, mood: happy, companion: happy, prop: letter }
     simple: |
@@ -161,7 +166,7 @@ pages:
       [team] {partners} worked it out first, but let {companion} get there alone.
       [friend] {friend} worked it out first, but let {companion} get there alone.
       [else] {they} worked it out first, but let {companion} get there alone.
-      “Soon!” cried {companion}, with a {sound} that shook {things} off the shelves.
+      “Soon!” cried {companion}, with {a sound} that shook {things} off the shelves.
       + It did not say how soon, which was just like Wren.
       + Still, it was a good word to have around the place.
   - length: long
@@ -171,7 +176,7 @@ pages:
       So {hero} got a note: Pens, Apples, Lamps.
       + It was the best list {they} had ever had.
     rich: |
-      When it was time to go, {companion} turned out to be no better at speeches than Wren.
+      At goodbyes, {companion} turned out to be no better than Wren.
       There was some coughing, and then a scrap of paper was pushed at {hero}.
       It said Pens, Apples, Lamps, and it had been lined up with a ruler.
       [team] {partners} got the same list, and the umbrella as well.
@@ -181,10 +186,10 @@ pages:
       + Then they both did a little more not speaking.
 return:
   simple: |
-    [favorite] {hero} was mailed back, planning a code for {favorite}.
-    [else] The last mail of the day went straight back.
+    [favorite] {hero} went back to put {favorite} in code.
+    [else] The last mail went straight back.
   rich: |
-    [favorite] {hero} caught the last mail, and spent the trip turning {favorite} into a shopping list.
+    [favorite] {hero} caught the last mail, turning {favorite} into a shopping list on the way.
     [else] {hero} caught the last mail, marked THIS WAY UP and HANDLE WITH CARE.
     + The trip was smooth, apart from the slot.
     The stamp peeled off, and there was the room, back where it belonged.

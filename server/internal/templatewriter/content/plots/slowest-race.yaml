@@ -7,24 +7,25 @@ title: "{hero} and the Slowest Race in History"
 refrain: Try it another way
 departure:
   simple: |
-    [friend] A whistle called {hero} and {their} friend {friend} to {land}.
-    [else] Then a whistle blew, and there was {land}.
+    [friend] A whistle called {hero} and {their} friend {friend} away.
+    [else] Then a race began in {land}.
   rich: |
-    Then a whistle blew, and the floor grew a white line that ran off through the wall.
+    Then a whistle blew, and a white line ran across the floor.
     + It looked official, as white lines do.
-    [friend] It led to {land}, where {hero} found {their} friend {friend} following it from the other side.
-    [else] It led all the way to {land}, where someone was calling for a new referee.
+    [friend] It led to {land}, and {hero}’s friend {friend} had followed it too.
+    [else] It led to {land}, where someone was calling for a referee.
 pages:
   - length: short
     scene: { place: 1, pose: stand, mood: surprised, companion: sleepy, prop: trophy }
     simple: |
-      {hero} had to judge a race where the last cart won.
+      {hero} judged a race where the last cart won.
       {companion} the {companion.kind} would not move an inch.
       Nor would Dot, who had the other cart.
       + They had been there for three days.
     rich: |
       {hero} was handed a whistle and put in charge of a very odd race.
-      It had just one rule: the prize goes to the owner of the last cart over the line.
+      It had just one rule, and that was the trouble.
+      The prize went to the owner of the last cart to finish.
       {companion}, a proud {companion.kind} with a red cart, had not moved for three days.
       Nor had Dot, {a local} with a blue cart and a long book.
       + The last referee had gone to get a sandwich and never come back.
@@ -33,12 +34,13 @@ pages:
   - length: medium
     scene: { place: 1, pose: sit, mood: calm, companion: sleepy, prop: bell }
     simple: |
-      The fans told {hero} they could not leave.
+      The fans told {hero} they were stuck too.
       One of them still called the race out loud.
-      “And it’s neck and neck,” he said, once an hour.
+      “Still neck and neck,” he said each hour.
       + His soup had been on since Monday.
     rich: |
-      The {crowd} in the stands told {hero} that it was bad manners to leave before the end.
+      The {crowd} told {hero} it was rude to leave before the end.
+      So they had been living in the stands.
       Some had started a school, and one was growing beans.
       [team] {partners} went to cheer up the announcer, who had run out of things to say.
       [else] The announcer had run out of things to say on the first morning.
@@ -58,7 +60,8 @@ pages:
       [team] {partners} checked behind it, in case there was more.
       [else]
       “Oh, I don’t want it,” said {companion}, “but I’ve been here three days.
-      If I stop now, I’ll have wasted them, so I plan to stay for a fourth.”
+      If I stop now, I’ll have wasted them.
+      So I plan to stay for a fourth.”
       + {hero} could feel that there was a hole in this somewhere.
       + It was annoying how much it sounded like things {they} had said {themself}.
   - length: long
@@ -70,7 +73,8 @@ pages:
       Both racers drooled, but both stayed put.
       + The fans ate the snacks.
     rich: |
-      Bait seemed worth a try, so {hero} laid out a feast just past the finish line.
+      Bait seemed worth a try.
+      {hero} laid out a feast just past the finish line.
       [team] {partners} flapped {a cover} to send the smell up the track.
       [friend] {friend} flapped {a cover} to send the smell up the track.
       [else] {they} flapped {a cover} to send the smell up the track.
@@ -81,19 +85,20 @@ pages:
   - length: short
     scene: { place: 1, pose: stand, mood: frustrated, companion: sleepy, prop: bell }
     simple: |
-      [team] {hero} begged them to go, and {partners} begged louder.
-      [friend] {hero} begged them to go, and {friend} begged louder.
-      [else] {hero} begged them to go, then begged louder.
+      [team] {hero} yelled “Go,” then {partners} yelled louder.
+      [friend] {hero} yelled “Go,” and {friend} yelled louder.
+      [else] {hero} yelled “Go,” then yelled it louder.
       [funny] A snail went by, showing off.
       [else] Both carts stayed right where they were.
       + @echo
       “{refrain},” {hero} told {themself}.
     rich: |
-      {hero} blew the whistle and shouted “Go,” and when that failed, {they} did it louder.
+      {hero} shouted “Go,” and when that failed, {they} shouted it louder.
       [team] {partners} joined in for the third try, and the tenth, and the twentieth.
       [friend] {friend} joined in for the third try, and the tenth, and the twentieth.
       [else] {they} did it twenty times, in case the twentieth was the one.
-      “You keep doing the same thing and it keeps not working,” said Dot, “so you’ll fit right in.”
+      “You keep doing a thing that doesn’t work,” said Dot.
+      “You’ll fit right in here.”
       @echo
       + It was true, and it is never nice to be told so by someone in a parked cart.
       “{refrain},” {hero} said to {themself}, and put the whistle away.
@@ -108,7 +113,8 @@ pages:
     rich: |
       Instead of shouting, {hero} tried asking what they would rather be doing.
       “Going fast,” said {companion} at once, “with everything rattling.”
-      “We used to race to {place3} every morning,” said Dot, “and I used to win.”
+      “We used to race to {place3} every morning,” said Dot.
+      “And I used to win.”
       “You did not,” said {companion}, and for a moment they both looked happy.
       [team] {partners} caught {hero}’s eye, because this seemed important.
       [else]
@@ -133,19 +139,20 @@ pages:
   - length: short
     scene: { place: 3, pose: cheer, mood: happy, companion: happy, prop: trophy }
     simple: |
-      [interest] When stuck on {interest}, {hero} liked to switch things around.
+      [interest] When stuck on {interest}, {hero} switched things around.
       [else] Then {hero} thought of a switch.
-      “Swap carts, then win, so your own cart comes last!”
-      They shot off so fast that it was a tie.
-      + Three days of racing took nine seconds.
+      “Swap carts, and win so yours comes last!”
+      They shot off, and tied in nine seconds.
+      + Both of them claimed it was the plan.
     rich: |
-      [interest] Whenever {hero} got stuck with {interest}, it helped to change one thing and look again.
+      [interest] When {hero} got stuck with {interest}, it helped to change one thing.
       [else] {hero} could not change the rule or the racers, which left only one thing.
       “Swap carts,” {they} said, and waited for that to sink in.
-      If {companion} got Dot’s cart over the line first, then {companion.their} own would come last.
-      Dot worked it out at the same moment, and her book was still in the air when they left.
+      If {companion} won with Dot’s cart, then {companion.their} own would come last.
+      Dot worked it out at the same moment.
+      Her book was still in the air when they left.
       + The {sound} could be heard from the top of {tall}.
-      Nine seconds later it ended in a tie, and both of them were laughing too hard to argue.
+      Nine seconds later it was a tie, and both were laughing.
   - length: medium
     scene: { place: 3, pose: hold, mood: happy, companion: happy, prop: trophy }
     simple: |
@@ -155,7 +162,8 @@ pages:
       “Your cart is not bad,” {companion} told Dot.
       + From {companion}, that was a hug.
     rich: |
-      {hero} ruled that the prize would be split, and nobody asked to see it in writing.
+      {hero} ruled that the prize would be split.
+      Nobody asked to see that in writing.
       Most of the fans had missed the finish, having chosen that moment to blink.
       [team] {partners} acted it out for them, twice, in slow motion.
       [friend] {friend} acted it out for them, twice, in slow motion.
@@ -167,22 +175,22 @@ pages:
     scene: { place: 2, pose: wave, mood: calm, companion: sleepy, prop: trophy }
     simple: |
       {hero} asked who had made up such a race.
-      “I did,” said {companion}, “to have more time with Dot.”
-      “You could just ask me to lunch,” said Dot.
+      “I did, so the fun would last,” said {companion}.
+      “Just ask for a rematch,” said Dot.
       + That had not crossed {companion}’s mind.
     rich: |
       While the stands emptied, {hero} asked who had dreamed up such a race.
       “I did,” mumbled {companion}, “because our old ones were always over so soon.”
       Dot looked at her oldest rival for quite a long time.
-      “You could have just asked me to lunch,” she said.
+      “You could have just asked for a rematch,” she said.
       + {companion} had honestly not thought of that.
-      + They fixed it for noon the next day, and both planned to get there first.
+      + They set it for noon the next day, and both planned to get there first.
 return:
   simple: |
-    [favorite] {hero} raced back, with {favorite} in mind as the prize.
+    [favorite] {hero} raced back, thinking of {favorite}.
     [else] The trip back was quick, with no stops.
   rich: |
-    [favorite] {hero} hung up the whistle, thinking that {favorite} would have made a far better prize.
+    [favorite] {hero} retired, thinking that {favorite} would have made a better prize.
     [else] {hero} hung up the whistle and retired with a perfect record.
     + It is best to leave these jobs while people still like you.
     The white line rolled itself up like a tape measure, all the way back.

@@ -7,12 +7,12 @@ title: "{hero} and the Very Tight Spot"
 refrain: Ease off a little
 departure:
   simple: |
-    [friend] A rescue bell called {hero} and {their} friend {friend} to {land}.
-    [else] Then a rescue bell rang, far off in {land}.
+    [friend] A rescue bell called {hero} and {their} friend {friend}.
+    [else] Then a rescue bell rang in {land}.
   rich: |
-    Then a bell clanged, and a brass pole came down through the ceiling, marked RESCUE SQUAD.
+    Then a brass pole came down through the ceiling, marked RESCUE SQUAD.
     + It seemed that the usual squad was on vacation.
-    [friend] It ended in {land}, where {hero} landed just ahead of {their} friend {friend}, who had been called too.
+    [friend] It ended in {land}, where {hero}’s friend {friend} had been called out too.
     [else] One short slide later, the newest rescue squad in {land} was on duty.
 pages:
   - length: short
@@ -20,16 +20,17 @@ pages:
     simple: |
       {hero} found {companion} the {companion.kind} stuck in an arch.
       “I fit just fine this morning!” {companion.they} snapped.
-      {companion} puffed up with each cross word.
+      {companion} puffed up with each angry word.
       + “And I am NOT upset.”
     rich: |
       At {place2}, {hero} found {a companion.kind} named {companion} wedged in a stone arch.
       “I am not stuck, I am resting,” said {companion}, “and I am NOT upset.
-      I have been through this arch every day of my life, and it has always fit.”
+      I have been through this arch every day of my life.
+      It has always fit before.”
       With each word, {companion.they} seemed to puff up a little, and the stones creaked.
       + A crowd had formed on both sides, though one side had the better view.
-      [brave] {hero} had never rescued anyone, but this looked like a good size to start with.
-      [funny] {hero} asked how long the rest had been going on, and was told four hours.
+      [brave] {hero} had never rescued anyone, and liked to start big.
+      [funny] {hero} asked how long the rest had lasted, and was told four hours.
       [else] {hero} promised not to leave until the rest was over.
   - length: medium
     scene: { place: 2, pose: think, mood: calm, companion: worried, prop: rope }
@@ -84,7 +85,7 @@ pages:
   - length: short
     scene: { place: 2, pose: hold, mood: frustrated, companion: worried, prop: rope }
     simple: |
-      [team] {hero} pulled hard, and {partners} pushed.
+      [team] {hero} pulled hard, while {partners} pushed.
       [friend] {hero} pulled hard, and {friend} pushed.
       [else] {hero} tied on {a rope} and pulled hard.
       [funny] {companion} got mad and swelled like bread.
@@ -96,7 +97,7 @@ pages:
       [team] {partners} shoved from behind, on a count of three.
       [friend] {friend} shoved from behind, on a count of three.
       [else] Twenty {crowd} shoved from behind, on a count of three.
-      The harder they tried, the crosser {companion} got, and the tighter {companion.they} stuck.
+      The harder they tried, the madder {companion} got, and the tighter {companion.they} stuck.
       Soon {hero}’s own jaw was clenched, and {their} shoulders were up by {their} ears.
       @echo
       + If there had been a second arch, {they} would not have fit through it either.
@@ -105,7 +106,7 @@ pages:
     scene: { place: 2, pose: sit, mood: calm, companion: worried }
     simple: |
       {hero} asked what kind of day it had been.
-      “I tried out for the band, and did not get in.”
+      “I didn’t get into the band,” said {companion}.
       [team] {partners} said that was rough.
       [else] “That’s rough,” said {hero}.
       + {companion} sighed, and slid half an inch.
@@ -116,13 +117,13 @@ pages:
       [team] {partners} did not say that there was always next time.
       [friend] {friend} did not say that there was always next time.
       [else] {hero} did not say that there was always next time.
-      “That’s rotten,” said {hero}, and {companion} sighed and slipped half an inch.
+      “That’s rough,” said {hero}, and {companion} sighed and slipped half an inch.
       + It was the first breath {companion.they} had let out since the list was read.
   - length: long
     scene: { place: 2, pose: think, mood: calm, companion: worried, prop: blanket }
     simple: |
       “They’re all staring,” {companion} said in a small voice.
-      So {hero} hung up {a cover} as a screen.
+      So {hero} hung up a screen.
       [team] {partners} sent the crowd home.
       [else]
       + It is hard to be sad in front of fans.
@@ -137,18 +138,19 @@ pages:
   - length: short
     scene: { place: 2, pose: sit, mood: happy, companion: happy }
     simple: |
-      [interest] Talk of {interest} always calmed {hero}, so {they} sat and shared some.
-      [else] {hero} just sat down close and told bad jokes.
-      {companion} forgot to be mad, and breathed out.
+      [interest] Talk of {interest} calmed {hero}, so why not {companion}?
+      [else] {hero} just sat close and told bad jokes.
+      Soon {companion} was laughing, and breathing out.
       Then {companion.they} slid right out of the arch.
       + No one had pulled at all.
     rich: |
-      [interest] On bad days, getting lost in {interest} was what loosened {hero} up, so it was worth a try.
-      [else] If being cross had made {companion} bigger, thought {hero}, then the arch was not the problem.
+      [interest] On bad days, it was {interest} that loosened {hero} up.
+      [else] Being mad made {companion} bigger, so {hero} would work on that.
       “The rescue’s off, and I’m just keeping you company,” {they} said, settling down.
       [interest] {they} began with the best thing about {interest}, and went on to the second best.
       [else] {they} talked about nothing much, such as the claim that {fact}.
-      {companion} grunted, then asked a question, then laughed a long, leaky laugh.
+      {companion} grunted, and then asked a question.
+      After that came a long, leaky laugh.
       + Bit by bit, like a tent being taken down, {companion.they} went back to the usual size.
       “Go on,” said {companion}, leaning closer, and slid out of the arch without noticing.
   - length: medium
@@ -165,7 +167,7 @@ pages:
       [team] At {place3}, {partners} asked to hear the song from the tryout.
       [friend] At {place3}, {friend} asked to hear the song from the tryout.
       [else] At {place3}, {they} asked to hear the song from the tryout.
-      It had a {sound} in the middle that no band deserved.
+      It had {a sound} in the middle that no band deserved.
       + {companion} played it twice, the second time with feeling.
       + The applause was small, but none of it was for anyone else.
   - length: long
@@ -186,8 +188,8 @@ pages:
       + It still smells faintly of lemons.
 return:
   simple: |
-    [favorite] {hero} went back, as calm as when thinking of {favorite}.
-    [else] The job was done, and the way back was wide.
+    [favorite] {hero} slid back, thinking of {favorite}.
+    [else] The way back was nice and wide.
   rich: |
     [favorite] {hero} thought about {favorite} for a moment, and felt {their} own shoulders come down.
     [else] {hero} noticed that {their} own shoulders had come down at some point.

@@ -7,32 +7,33 @@ title: "{hero} and the Map That Was All Wrong"
 refrain: Look how far I’ve come
 departure:
   simple: |
-    Then a dotted line ran across the floor to {land}.
+    Then a trail led to {land}.
   rich: |
     Then a dotted line appeared on the floor, one dash at a time.
     + It went twice around a chair, apparently just for fun.
-    Nobody has ever been able to ignore a dotted line, and this one ended in {land}.
+    Nobody can ignore a dotted line, and this one ended in {land}.
 pages:
   - length: short
     scene: { place: 1, pose: hold, mood: determined, companion: worried, prop: map }
     simple: |
-      {companion}, a shy {companion.kind}, showed {hero} an old crayon map.
-      “It was under my bed, but I’m not brave.”
-      It said, “Go 100 steps, past Mount Huge, and dig.”
-      + The S in “steps” faced the wrong way.
+      {companion} the {companion.kind} showed {hero} a crayon treasure map.
+      “It was under my bed.”
+      It said, “Go 100 steps, over Mount Huge.”
+      + {companion} did not feel brave enough to go alone.
     rich: |
       There {hero} met {companion}, {a companion.kind} who had packed for every possible disaster.
-      “I found a treasure map under my bed, but I’m not the brave type and never will be.”
-      It said to go one hundred steps, cross Mount Huge, and dig at the X.
-      The whole thing was done in crayon, and some of the letters faced the wrong way.
+      “I found a treasure map under my bed,” {companion.they} said.
+      “But I’m not the brave type, and I never will be.”
+      It said to go one hundred steps, cross Mount Huge, and dig.
+      It was done in crayon, and some letters faced the wrong way.
       + Whoever made it had clearly been fearless, and also a bit sticky.
       [brave] {hero} liked the sound of Mount Huge and said they would start right now.
       [else] {hero} offered to come along, if only to help with the bags.
   - length: medium
     scene: { place: 1, pose: walk, mood: calm, companion: worried, prop: backpack }
     simple: |
-      {hero} asked what was in all the bags.
-      “Spare bags,” said {companion}, and tripped on a bump.
+      {hero} asked what {companion} had packed.
+      “Spare bags,” said {companion}, parking them on a bump.
       [team] {partners} took one each.
       [else]
       + It was not a great start.
@@ -41,15 +42,15 @@ pages:
       “Ropes, soup, a spare map case, and a speech in case I’m rescued,” said {companion}.
       [team] {partners} talked {companion.them} down from nine bags to four.
       [else]
-      They had gone only a few yards when {companion} tripped over a small bump.
-      “You see, I can’t even manage flat ground,” {companion.they} said.
+      Soon {companion} stopped to count them, using a small bump as a table.
+      “I’ve never climbed anything in my life,” {companion.they} said.
       + It was a round, worn little bump, with a faded flag the size of a stamp.
       + Nobody gave it a second look, as they were watching out for a mountain.
   - length: long
     scene: { place: 2, pose: think, mood: surprised, companion: worried, prop: map }
     simple: |
       The map warned of a Great Dark Cave.
-      All {hero} could find was {a container} on its side.
+      {hero} found just {a container} on its side.
       [team] {partners} could not fit a head in.
       [else]
       + “I used to hate small dark spots,” said {companion}.
@@ -58,42 +59,46 @@ pages:
       {hero} kept a sharp lookout, and {companion} kept both eyes shut.
       [team] {partners} scouted ahead, but found only an old {container} lying on its side.
       [else] They passed nothing but an old {container} lying on its side.
-      “I got stuck in one of those as a baby,” said {companion}, “and howled for an hour.”
+      “I got stuck in one of those as a baby,” said {companion}.
+      “I howled for an hour.”
       + There was no sign of a cave anywhere.
       + It is strangely tiring to be ready for something that keeps not turning up.
   - length: long
     scene: { place: 2, pose: stand, mood: calm, companion: happy, prop: map }
     simple: |
-      The map said a Big Scary Beast lived near.
-      {hero} met just one small, old {local}.
+      The map showed a Giant in a spotted hat.
+      {hero} met just an old {local} in one.
       “My, how you’ve grown,” she told {companion}.
-      + She had not seen a beast in her life.
+      + She had never seen a giant.
     rich: |
-      The last danger was the Giant, who was drawn with a great many teeth.
-      {hero} asked a tiny old {local} whether she had seen one around.
-      “No, dear, and I’ve lived on this path for years,” she said, with a toothy smile.
+      The last danger was the Giant, who was drawn in a spotted hat.
+      {hero} asked an old {local} whether she had seen one around.
+      “No, dear, and I’ve lived here for years,” she said.
+      She pushed back her spotted hat and peered upward.
       “Is that little {companion}, who used to hide whenever I waved?”
-      [team] {partners} looked from her teeth to the map, and back again.
+      [team] {partners} looked from her hat to the map, and back again.
       [else]
       + {companion} bent a long way down to say hello, and asked after her knees.
       + They went on, feeling lucky to have missed the Giant.
   - length: short
     scene: { place: 3, pose: sit, mood: frustrated, companion: worried, prop: map }
     simple: |
-      {hero} counted as {companion} took 100 big steps.
-      [team] {partners} dug, but found no prize and no peak.
-      [friend] {their} friend {friend} caught up and dug, but found nothing.
-      [else] They dug, but found no prize and no peak.
+      [favorite] {hero} counted 100 big steps, hoping for {favorite}.
+      [else] {hero} counted out 100 big steps.
+      [team] {partners} found no prize, and no peak.
+      [friend] {their} friend {friend} came, but saw no mountain.
+      [else] There was no prize, and no peak.
       + @echo
-      [funny] It was a very nice hole, at least.
-      [else] Who would draw a map so wrong?
+      [funny] “It moved,” guessed {companion}.
+      [else] Was the map wrong?
     rich: |
-      {hero} counted while {companion} measured out one hundred full-size steps.
-      That took them all the way to {place3}, without so much as a hill.
-      [team] {partners} dug until the hole was shoulder deep, and it was empty all the way down.
-      [friend] {their} friend {friend}, who had followed the dots too, helped dig a large and empty hole.
+      {hero} measured out one hundred good, long steps.
+      That took them to {place3}, without so much as a hill.
+      [team] {partners} dug a large hole, which was empty all the way down.
+      [friend] {their} friend {friend} had followed the dots too, and helped dig an empty hole.
       [else] They dug a large hole anyway, and it was empty all the way down.
-      “I can’t even find a mountain,” said {companion}, “so I really am getting nowhere.”
+      “I can’t even find a mountain,” said {companion}.
+      “I really am getting nowhere in life.”
       + {companion.they} began looking through the bags for the rescue speech.
       @echo
   - length: medium
@@ -102,33 +107,33 @@ pages:
       {hero} looked at how the map was drawn.
       It showed each thing from down low.
       [team] {partners} lay flat to check.
-      [else]
-      + The table had a bottom, but no top.
+      [else] The table had a bottom, but no top.
     rich: |
       {hero} stopped asking where the map led and started asking who had drawn it.
       There was a picnic table in one corner, but it was shown from underneath.
       The doors had no handles, or none that the artist had been able to see.
       [team] {partners} got down low to check, and from there it all looked right.
       [friend] {friend} got down low to check, and from there it all looked right.
-      [else] This was not a bad drawing, but a good one made from very near the ground.
+      [else] It was a good drawing, made from very near the ground.
       + “Perhaps the explorer was crawling, from thirst,” said {companion}.
       + {hero} said that was one way to look at it.
   - length: short
     scene: { place: 1, pose: cheer, mood: happy, companion: happy, prop: box }
     simple: |
-      [interest] {hero}’s first book on {interest} had once seemed huge, too.
+      [interest] {hero}’s first book on {interest} once seemed huge, too.
       [else] Then {hero} thought about the crayon.
-      “You drew this when you were small, so use baby steps!”
-      Just past a bump, they dug up {companion}’s old {treasure}.
-      + That bump was Mount Huge.
+      “You drew this as a baby, with baby steps!”
+      The prize was close, and Mount Huge was a bump!
+      + “I must have grown,” said {companion}.
     rich: |
-      [interest] {hero} thought of {their} first book on {interest}, which had once seemed huge and now looked tiny.
+      [interest] {hero}’s first book on {interest} had once seemed huge, and now looked tiny.
       [else] {hero} thought about who uses crayon, and who keeps things under that bed.
       “The map’s not wrong, {companion}, because you drew it when you were little.”
-      They began again with baby steps, and at sixty they came to a low bump.
-      “That’s Mount Huge?” said {companion}, who had crossed it that day without noticing.
+      They began again with baby steps, and soon met a low bump.
+      “That’s Mount Huge?” said {companion}, looking down at it.
       + “But it took me a whole summer to get up that.”
-      At one hundred they dug up {a treasure}, and a note: “For when I am big and brave.”
+      At one hundred, they dug up {a treasure} and a note.
+      It said, “For when I am big and brave.”
   - length: medium
     scene: { place: 1, pose: sit, mood: calm, companion: happy, prop: letter }
     simple: |
@@ -155,7 +160,8 @@ pages:
       + They hid it under the same bed.
     rich: |
       That afternoon, {hero} helped to draw a new map of everything that seemed huge now.
-      {companion} put in the Swamp of Talking to New People and the Cliffs of Next Year.
+      {companion} put in the Swamp of Talking to New People.
+      Next to it went the Cliffs of Next Year.
       [team] {partners} added a volcano, and would not say what it stood for.
       [else] {hero} added a small volcano of {their} own, and did not label it.
       They rolled it up and pushed it far under the bed.
@@ -164,13 +170,14 @@ pages:
   - length: long
     scene: { place: 1, pose: sit, mood: happy, companion: happy, prop: cake }
     simple: |
-      They had a picnic on top of Mount Huge.
-      {hero} said there was just room for the plate.
+      They had lunch on Mount Huge.
+      {hero} could just fit the plate on top.
       [team] {partners} gave a cheer for the view.
       [else]
       + You could see for inches.
     rich: |
-      A great climb calls for a feast, so they held one on top of Mount Huge.
+      A great climb calls for a feast.
+      They held one right on top of Mount Huge.
       There was only room up there for the plate, so everyone sat around it.
       {hero} raised a cup to the explorer who had first reached the peak.
       “Small, sticky and scared stiff,” said {companion}, “and went up anyway.”
@@ -180,8 +187,7 @@ pages:
       + So, with a few changes, did the speech.
 return:
   simple: |
-    [favorite] “{refrain},” thought {hero}, heading back to {favorite}.
-    [else] “{refrain},” thought {hero}, on the way back.
+    “{refrain},” thought {hero}, heading back.
   rich: |
     [favorite] {hero} thought back to the days before {they} had even heard of {favorite}.
     [else] {hero} thought of a few old mountains of {their} own, such as the alphabet.

@@ -7,23 +7,24 @@ title: "{hero} and the Market That Stood Still"
 refrain: I can go first
 departure:
   simple: |
-    Then a coin rolled by, and led the way to {land}.
+    Then a coin rolled to {land}.
   rich: |
-    Then an odd little coin rolled across the floor and turned a corner that wasn’t there.
+    Then an odd little coin rolled around a corner that wasn’t there.
     + It seemed to know just where it was going.
     Around that corner, as it turned out, was market day in {land}.
 pages:
   - length: short
     scene: { place: 1, pose: hold, mood: calm, companion: worried, prop: rope }
     simple: |
-      {companion}, a trader {companion.kind}, hired {hero} to get a drum.
-      “Swap this rope for it, but don’t pay first.
-      No one in this town pays first.”
+      {companion} the {companion.kind} hired {hero} to get a drum.
+      “Swap this rope, but don’t pay first.
+      No one here pays first.”
       + That was why no one had sold a thing.
     rich: |
-      Nothing had been sold there for a year, said {a companion.kind} named {companion}, who blamed everyone else.
+      Nothing had been sold there for a whole year.
+      {a companion.kind} named {companion} said it was everyone else’s fault.
       “I’m the best trader in town, and all I want is a drum.”
-      {companion} gave {hero} one good {rope} to swap for it, and some advice.
+      {companion} gave {hero} a coil of rope to swap for it, and some advice.
       “Never hand yours over first, because that’s how they get you.”
       + All around, traders sat with their goods held tight, watching each other.
       [funny] {companion} had never once been cheated, or had a customer.
@@ -34,8 +35,7 @@ pages:
       {companion} showed {hero} how to make a deal.
       “You sneer, and then you leave.”
       [team] {partners} tried out a sneer.
-      [else]
-      + No one had ever called {companion} back.
+      [else] No one had ever called {companion} back.
     rich: |
       First, {companion} insisted on showing {hero} how an expert does it.
       “You look at the thing you want as if it smells, and then you leave.”
@@ -49,36 +49,38 @@ pages:
     scene: { place: 2, pose: think, mood: surprised, prop: lantern }
     simple: |
       {hero} saw odd things all over town.
-      One stall had no light, and one had a lamp to spare.
+      One stall had no light, and the next had lamps.
       [team] {partners} found a cook with no pot.
       [else]
       + They were just a few feet apart.
     rich: |
-      On the way through {place2}, {hero} began to notice how people were getting by.
-      A barber was cutting hair in the dark, next door to a shop full of lamps.
+      At {place2}, {hero} began to notice how people were getting by.
+      A barber was cutting hair in the dark, next to a lamp shop.
       A cook was making soup in a boot, across from a stack of brand-new pots.
       [team] {partners} tried the soup, to be polite, and could taste the laces.
       [else]
-      Each of them gave the same proud nod, the nod of someone who is nobody’s fool.
+      Each of them gave the same proud nod.
+      It was the nod of someone who is nobody’s fool.
       + The barber’s customers were easy to spot.
       + There was plenty of everything in {land}, and all of it was in the wrong place.
   - length: short
     scene: { place: 2, pose: walk, mood: frustrated, prop: drum }
     simple: |
-      The drum’s owner wanted a lamp, not a rope.
-      [team] {partners} found a lamp, but its owner wanted rope first.
-      [friend] {hero}’s friend {friend}, out shopping, found a lamp that cost one rope.
-      [else] The lamp’s owner wanted rope, but wanted it first.
-      [funny] “You first,” said {hero}, and so did he, for an hour.
-      [else] “You first,” said {hero}, and got nowhere.
+      The drum’s owner would only take a lamp.
+      [team] {partners} found a lamp seller who liked rope.
+      [friend] {hero}’s friend {friend} came by and found a seller.
+      [else] A lamp seller would take the rope.
+      [funny] He and {hero} said “You first” for hours.
+      [else] But he and {hero} both said, “You first.”
       + @echo
     rich: |
-      The drum belonged to a baker, who had no use for {a rope} but longed for a lamp.
-      [team] {partners} found a tailor with a spare lamp, and all he wanted was {a rope}.
-      [friend] {hero}’s friend {friend}, who had followed the same coin, found a tailor who would swap one.
-      [else] {hero} found a tailor with a spare lamp, and all he wanted was {a rope}.
+      The drum belonged to a baker, who had no use for rope.
+      What she longed for was a lamp.
+      [team] {partners} found a tailor who would swap a lamp for the rope.
+      [friend] {hero}’s friend {friend} came by, and found a tailor who’d swap one for rope.
+      [else] {hero} found a tailor who would swap a lamp for the rope.
       “You first,” said {hero}, just as {they} had been taught.
-      “No, you first,” said the tailor, and an hour later they were both still saying it.
+      “No, you first,” said the tailor, and so it went for an hour.
       + It was a perfect deal, and it sat there between them like a cold dinner.
       @echo
   - length: medium
@@ -102,14 +104,15 @@ pages:
     scene: { place: 3, pose: sit, mood: calm, companion: worried, prop: basket }
     simple: |
       {hero} asked how all this had started.
-      “I gave out a snack once, and got no thanks,” said {companion}.
+      “I shared once, and got no thanks,” said {companion}.
       [team] {partners} waited, but that was it.
       [else]
       + It had spread from there.
     rich: |
-      Over a break at {place3}, {hero} asked how the town had got like this.
+      At {place3}, {hero} asked how the town had gotten like this.
       “I once gave someone a bag of {food}, and got nothing back,” said {companion}.
-      “I felt so silly that I made the next one pay first, and then he did the same.”
+      “I felt so silly that I made the next one pay first.
+      Then he did the same to someone else.”
       [team] {partners} waited for the rest of the story, but that was all of it.
       [else]
       It had spread through the market in a week, like a cold.
@@ -121,40 +124,42 @@ pages:
       {hero} drew who needed what, with arrows.
       [team] {partners} saw that the arrows made a ring.
       [else] The arrows made a ring.
-      A ring has no front, so no one was first.
+      A ring has no front, so no one started.
       + They could all wait like that for years.
     rich: |
       {hero} drew the whole mess on the ground, with an arrow for each want.
-      The rope pointed to the tailor, the lamp to the baker, and the drum to {companion}.
+      The rope pointed to the tailor, and the lamp to the baker.
+      The drum pointed all the way back to {companion}.
       [team] {partners} stepped back and pointed out that it made a perfect ring.
       [else] Seen from a little way off, it made a perfect ring.
-      Everyone in it was waiting politely for the one in front, and a ring has no front.
+      Everyone was waiting for the one in front.
+      The trouble is that a ring has no front.
       + Nobody was being greedy, exactly.
       + They were all just scared of being the only one who tried.
   - length: short
     scene: { place: 1, pose: cheer, mood: happy, companion: happy, prop: drum }
     simple: |
-      [interest] Someone had once shared {interest} with {hero}, for free.
-      [else] {hero} saw that someone had to take a chance.
-      “{refrain},” {they} said, and gave up the rope.
-      That won the lamp, which won {companion} the drum.
+      [interest] Someone once shared {interest} with {hero}, for free.
+      [else] {hero} saw that someone had to start.
+      “{refrain},” {they} said, and paid up.
+      The rope got the lamp, which got the drum!
       + Soon the whole town was trading.
     rich: |
       [interest] {hero} only knew about {interest} because someone had once shared it, asking for nothing.
-      [else] {hero} worked out the worst that could happen, and it was one lost {rope}.
-      “{refrain},” {they} said, and put the {rope} into the tailor’s hands.
+      [else] {hero} worked out the worst that could happen, and it was one lost rope.
+      “{refrain},” {they} said, and put the rope into the tailor’s hands.
       For five long seconds, {they} had nothing at all and felt like a fool.
-      Then the tailor blushed and held out the lamp, and the baker came running with the drum.
+      Then the tailor blushed and held out the lamp.
+      Two minutes later, the baker came running with the drum.
       + It was like pulling the one stick that has been holding up a whole river.
       “That’s the worst trading I ever saw,” said {companion}, drumming happily.
   - length: long
     scene: { place: 2, pose: stand, mood: happy, companion: happy, prop: basket }
     simple: |
       Swaps broke out all over the market.
-      One {local} took a gift from {hero} and ran off.
+      One {local} took {hero}’s gift and left.
       [team] {partners} just shrugged.
-      [else]
-      + Nine out of ten was still not bad.
+      [else] Nine out of ten was still not bad.
     rich: |
       By noon, swaps were breaking out all over {place2}.
       The barber got a lamp, took one look at his work, and offered refunds.
@@ -164,12 +169,12 @@ pages:
       [else]
       + “You see, they got you!” cried {companion}, waiting for the world to end.
       + It stung for about a minute, and the world kept going.
-  - length: medium
+  - length: long
     scene: { place: 3, pose: hold, mood: happy, companion: happy, prop: box }
     simple: |
       {companion} pushed a bag of {food} at {hero}.
       “What do you want for it?” asked {hero}.
-      “Not a thing,” said {companion}, “and it feels so odd.”
+      “Nothing, and it feels odd,” said {companion}.
       + {hero} made sure to say thanks.
     rich: |
       At closing time, {companion} sidled up and pushed a bag of {food} at {hero}.
@@ -181,8 +186,8 @@ pages:
       + “I drove a hard bargain there,” {companion.they} said, beaming.
 return:
   simple: |
-    [favorite] {hero} went back, with a plan to share {favorite}.
-    [else] The coin rolled back, and showed the way home.
+    [favorite] {hero} went back, dreaming of {favorite}.
+    [else] The coin led the way back.
   rich: |
     [favorite] {hero} would still not have swapped {favorite} for anything, but there are limits.
     [else] {hero} left with empty hands, and the feeling of having made a profit.

@@ -7,9 +7,9 @@ title: "{hero} and the What-If Machine"
 refrain: Maybe, maybe not
 departure:
   simple: |
-    Then a trail of paper slips led off to {land}.
+    Then a paper trail led to {land}.
   rich: |
-    Then a slip of paper fluttered down, asking, “What if you came to {land}?”
+    Then a slip of paper asked, “What if you came to {land}?”
     + A second one followed it, asking, “What if you already have?”
     By the time it had been read, the answer was all around.
 pages:
@@ -17,14 +17,15 @@ pages:
     scene: { place: 1, pose: stand, mood: surprised, companion: worried, prop: box }
     simple: |
       {companion} the {companion.kind} begged {hero} for help.
-      “I built a box to do my worrying for me.
+      “I built a box to worry for me.
       Now it prints what-ifs, and it won’t stop!”
       + It had no plug and no off switch.
     rich: |
-      {hero} was met by {companion}, {a companion.kind} and an inventor, up to the neck in paper.
-      “I built a machine to do my worrying for me, so that I could get some rest.
+      {hero} was met by {companion}, {a companion.kind} and an inventor.
+      {companion.they} was up to the neck in paper.
+      “I built a machine to do my worrying, so I could rest.
       It prints a what-if, I tell it the answer, and that should be that.”
-      The machine had no plug and no battery, but it had been running for six days.
+      The machine had no plug, but it had been running for days.
       + It was about the size of a toaster and had the same eager look.
       [funny] It pinged and asked, “What if your {companion.feet} are on backward?”
       [else] It pinged and asked, “What if tomorrow goes wrong?”
@@ -33,7 +34,7 @@ pages:
     simple: |
       {hero} asked what made the box run.
       “I forgot to put that part in,” said {companion}.
-      [team] {partners} found just a horn for it to hear with.
+      [team] {partners} found just a horn for hearing.
       [else] All it had was a horn to hear with.
       + So what was it living on?
     rich: |
@@ -41,7 +42,8 @@ pages:
       “That’s the clever part,” said {companion}, “because I forgot to put that in.”
       [team] {partners} looked it over and found a slot for talking and a funnel for listening.
       [else] There was a slot for talking, a funnel for listening, and nothing else.
-      {companion} had also made the silent doorbell and the self-hiding key, but this was the first big success.
+      {companion} had also made the silent doorbell and the self-hiding key.
+      This was the first one that had really taken off.
       + The funnel turned a little to follow whoever was speaking.
       + It reminded {hero} of a dog beside a dinner table.
   - length: long
@@ -69,9 +71,10 @@ pages:
       [else]
       + No one had time to have fun.
     rich: |
-      By now the slips had drifted all over {land}, and people had been reading them.
+      The slips had drifted all over {land}, and people were reading them.
       {hero} passed some {crowd} who were propping up {tall}, just in case.
-      Others had called off a picnic, because what if it was the best one and they never had another?
+      Others had called off a picnic.
+      What if it was so good that it spoiled all other picnics?
       [team] {partners} asked how many of the what-ifs had come true so far.
       [else] {they} asked how many of the what-ifs had come true so far.
       “One,” said {a local}, “and that was ‘What if there’s too much paper?’”
@@ -80,19 +83,19 @@ pages:
     scene: { place: 3, pose: sit, mood: frustrated, companion: worried, prop: letter }
     simple: |
       [team] {hero} answered each slip, and so did {partners}.
-      [friend] {hero} called {their} friend {friend} to help answer them all.
+      [friend] {hero} called {their} friend {friend} to help answer them.
       [else] {hero} tried to answer each slip.
       But for each answer, it printed two more.
       + @echo
-      [funny] One asked, “What if soup is mad at you?”
+      [funny] “What if soup has feelings?” it asked.
       [else] Soon the pile was chin deep.
     rich: |
       {hero} decided to answer every last what-if, until the thing ran out.
       [team] {partners} read them aloud, and each one got a calm, sensible reply.
       [friend] {they} sent a slip to fetch {their} friend {friend}, and they worked in shifts.
-      [else] When it asked, “What if the roof falls in?” {they} said that the roof was strong.
+      [else] “What if the roof falls in?” got a short talk on roofs.
       But each good answer only made the machine hum and print two more.
-      An hour later, one of them said, “What if {hero} can’t fix this?”
+      An hour later, one slip said, “What if {hero} can’t fix this?”
       + That one was harder to throw away than the rest.
       @echo
   - length: medium
@@ -123,7 +126,8 @@ pages:
       {hero} dug to the bottom of the heap and found the very first slip.
       It was soft with handling, and it said, “What if I’m not a real inventor?”
       “I’ve answered that one four hundred times,” said {companion} quietly.
-      “It feels better for a minute, and then I need to be just a bit more sure.”
+      “It feels better for a minute.
+      Then I need to be just a bit more sure.”
       [team] {partners} had a slip or two like that, and said so.
       [else]
       + There did not seem to be any amount of sure that would be enough.
@@ -131,17 +135,18 @@ pages:
   - length: short
     scene: { place: 3, pose: breathe, mood: calm, companion: sleepy, prop: box }
     simple: |
-      [interest] {hero} did not know all about {interest}, and that felt fine.
-      [else] {hero} saw that the box fed on answers.
-      So {they} gave no more answers, just “{refrain}.”
-      With nothing to run on, the box wound down.
+      [interest] Not knowing all about {interest} had never hurt {hero}.
+      [else] {hero} saw that answering was a trap.
+      So {they} just said, “{refrain}.”
+      With no answers to eat, the box stopped.
       + It was so quiet that {companion} yawned.
     rich: |
-      [interest] There were big questions about {interest} that {hero} couldn’t answer, and they did no harm at all.
-      [else] It struck {hero} that a question does not have to be answered, just because it was asked.
+      [interest] There were big questions about {interest} that {hero} couldn’t answer, and that was fine.
+      [else] It struck {hero} that a question does not have to be answered.
       “It runs on answers,” {they} whispered, “so let’s stop feeding it.”
-      When the next slip came, {they} read it, shrugged, and said, “{refrain}.”
-      The machine tried a bigger one, in red, and {companion} gulped and said the same.
+      When the next slip came, {they} shrugged and said, “{refrain}.”
+      The machine tried a bigger one, in red.
+      {companion} gulped, and then said the same.
       + It itched, leaving a question open like that, but the itch wore off.
       The pings came slower, and slower, until the little light went out.
   - length: medium
@@ -170,14 +175,15 @@ pages:
       + They kept the box as a doorstop.
     rich: |
       Much later, the machine stirred and pushed out one last, faint slip.
-      {companion} opened one eye, and said that it would most likely do that now and then.
+      {companion} opened one eye, but did not get up.
+      It would most likely do that now and then.
       {hero} picked it up and read, “What if it all turns out fine?”
       They thought about it, and then they left that one unanswered as well.
       + It lay on the floor between them, not bothering anyone.
       + All over {land}, people were slowly taking off their helmets.
 return:
   simple: |
-    [favorite] {hero} drifted back, thinking only of {favorite}.
+    [favorite] {hero} drifted back, thinking of {favorite}.
     [else] The way back was nice and quiet.
   rich: |
     [favorite] In the hush, {hero} found {their} thoughts wandering off to {favorite}, and let them.

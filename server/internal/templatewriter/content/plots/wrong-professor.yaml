@@ -7,25 +7,26 @@ title: "{hero} and the Wrong Professor"
 refrain: I can always ask
 departure:
   simple: |
-    Then a red carpet rolled in, all the way from {land}.
+    Then a red carpet rolled in from {land}.
   rich: |
-    Then a red carpet unrolled across the room and stopped politely in front of {hero}.
+    Then a red carpet unrolled and stopped politely in front of {hero}.
     + It had the air of a carpet that would not take no for an answer.
     [team] It scooped up the whole team and reeled them in to {land}.
-    [else] It scooped {them} up and reeled {them} in to {land}, where a band was playing.
+    [else] It scooped {them} up and reeled {them} in to {land}.
 pages:
   - length: short
     scene: { place: 1, pose: stand, mood: surprised, companion: happy, prop: hat }
     simple: |
-      Mayor {companion}, {a companion.kind}, took {hero} for a great expert.
-      “Our gate is stuck, and you know it all!”
-      Some {crowd} tried to speak, but were shushed.
+      Mayor {companion} the {companion.kind} mistook {hero} for an expert.
+      “Fix our stuck gate, Professor!”
+      Some {crowd} spoke up, but were shushed.
       + {hero} was too shy to say, “Wrong kid.”
     rich: |
-      “The Professor is here!” cried the mayor, {a companion.kind} named {companion}, who never let anyone finish.
-      “Actually, I’m,” began {hero}, and was given a sash and a round of applause.
-      The town gate had been stuck for a month, and only a genius could open it.
-      Three {crowd} put up their hands, but the mayor told them not to bother the expert.
+      “The Professor is here!” cried the mayor, {a companion.kind} named {companion}.
+      {companion.they} had never let anyone finish a sentence.
+      “Actually,” began {hero}, and was given a sash and a round of applause.
+      The town gate was stuck, and only a genius could open it.
+      Three {crowd} tried to speak, but were told not to bother the expert.
       + There is a right moment to say that you are someone else, and it went by very fast.
       [funny] By then there was a statue, so it seemed rude to bring it up.
       [else] Everyone looked so hopeful that {hero} just nodded.
@@ -49,13 +50,13 @@ pages:
   - length: long
     scene: { place: 2, pose: stand, mood: worried, companion: happy, prop: key }
     simple: |
-      A small {local} tugged at {hero}’s sleeve.
-      “I heard it go clunk, on the left,” she said.
+      A young {local} tugged at {hero}’s sleeve.
+      “I heard a clunk,” she said.
       “Hush, the expert knows that,” said {companion}.
       + The expert had not known that.
     rich: |
       On the tour of {place2}, a young {local} tugged at {hero}’s sash.
-      “I live next to the gate, and on the night it stuck I heard,” she began.
+      “On the night the gate stuck, I heard something,” she began.
       “The Professor knows what you heard,” said {companion}, steering her away.
       {hero} would have given a lot to hear the end of that sentence.
       [team] {partners} tried to follow her, but got swept into a parade.
@@ -81,18 +82,19 @@ pages:
   - length: short
     scene: { place: 3, pose: stand, mood: worried, companion: worried, prop: key }
     simple: |
-      {hero} faked it, and tapped the gate with {a stick}.
+      {hero} faked it, and tapped the gate.
       [team] {partners} said some long words.
-      [friend] {their} friend {friend}, sent for as a helper, said “Hmm.”
+      [friend] {their} friend {friend} came to help say “Hmm.”
       [else] {they} said “Hmm” in a smart way.
-      [funny] The handle fell off, and the crowd clapped.
+      [funny] The handle fell off.
       [else] The gate did not budge.
       + @echo
     rich: |
-      The whole town came to {place3} to watch, so {hero} did what an expert might do.
+      The whole town came to {place3} to watch.
+      {hero} did what an expert might do.
       {they} tapped the gate with {a stick}, said “Hmm,” and told everyone to {knack}.
       [team] {partners} backed this up with some long words, a few of them real.
-      [friend] {their} friend {friend}, fetched by the carpet to be an assistant, said “Hmm” as well.
+      [friend] The carpet had fetched {their} friend {friend}, who said “Hmm” as well.
       [else] It was good advice in general, and {they} had found it on a poster.
       The gate did not move, except for the handle, which fell off.
       + “Brilliant,” said {companion}, though with a bit less force than before.
@@ -100,16 +102,17 @@ pages:
   - length: medium
     scene: { place: 3, pose: sit, mood: sad, companion: worried }
     simple: |
-      “I don’t know how to be mayor,” {companion} told {hero}.
-      “I just talk a lot, so no one can tell.”
+      “I’m no good as mayor,” {companion} told {hero}.
+      “I just talk, so no one can tell.”
       [team] {partners} knew the feeling.
       [else]
       + So that made two fakes.
     rich: |
       {companion} called a short break and took {hero} to one side.
-      “It must be so nice to know things,” the mayor said, in a much smaller voice.
-      “I have no idea what I’m doing, so I just keep talking until people go home.”
-      For once there was a gap at the end, big enough for someone else to speak in.
+      “It must be nice to know things,” the mayor said quietly.
+      “I have no idea what I’m doing.
+      I just keep talking until people go home.”
+      For once there was a gap, big enough for someone else to speak in.
       [team] {partners} gave {hero} a long look.
       [friend] {friend} gave {hero} a long look.
       [else]
@@ -118,17 +121,18 @@ pages:
   - length: short
     scene: { place: 3, pose: cheer, mood: happy, companion: happy, prop: key }
     simple: |
-      [interest] {hero} had learned about {interest} by asking, not faking.
+      [interest] {hero} had learned about {interest} by asking.
       [else] {hero} was sick of faking it.
-      “I’m no expert, but {refrain}: what did you see?”
-      The {crowd} showed {them} a stuck {thing}, and the gate swung free.
+      “I don’t know gates, but {refrain}.”
+      The {crowd} told {them} the trick, and it opened!
       + They had known for a month.
     rich: |
       [interest] All that {hero} knew about {interest} had begun with not knowing and saying so.
-      [else] {hero} noticed that the same three hands were still up.
-      “I’m not the Professor, and I don’t know,” {they} said, “but {refrain}.”
-      One {local} had heard a clunk, one knew which hinge, and one had lost {a thing} that same night.
-      None of it had meant much until it was all said out loud, in a row.
+      [else] {hero} noticed that the same three {crowd} were still waiting to speak.
+      “I’m not the Professor, and I don’t know,” {they} said.
+      “But {refrain}, so what did you three notice?”
+      One had heard a clunk, one knew which hinge, and one had lost {a thing}.
+      None of it had meant much until it was said in a row.
       + {companion} opened {companion.their} mouth, thought about it, and closed it again.
       {hero} poked the {thing} out of the hinge, and the gate swung wide.
   - length: medium
@@ -158,7 +162,7 @@ pages:
     rich: |
       That evening, {companion} held a meeting and tried out a question for the first time.
       “Is there anything else that I should know?” {companion.they} asked, and then waited.
-      {hero} sat close by and coughed whenever the mayor looked like interrupting.
+      {hero} sat close by and coughed whenever the mayor was about to interrupt.
       [team] {partners} wrote down the answers, which ran to six pages.
       [else] The answers ran to six pages, and most came with a fix attached.
       + It turned out that the town had been full of experts all along.
@@ -185,7 +189,7 @@ return:
     [favorite] {hero} rode back, still an expert on {favorite}.
     [else] The red carpet rolled all the way back.
   rich: |
-    [favorite] On the ride home, {hero} gave the carpet a short talk on {favorite}, a subject {they} did know.
+    [favorite] {hero} gave the carpet a talk on {favorite}, a subject {they} did know.
     [else] {hero} had no idea how to steer a carpet, so {they} asked it.
     + It seemed pleased to be spoken to.
     It rolled all the way back, gave a small bow, and left.
