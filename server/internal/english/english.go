@@ -3,6 +3,7 @@ package english
 
 import (
 	"regexp"
+	"slices"
 	"strings"
 	"unicode"
 	"unicode/utf8"
@@ -37,4 +38,17 @@ func JoinList(items []string) string {
 	}
 	lastIndex := len(items) - 1
 	return strings.Join(items[:lastIndex], ", ") + ", and " + items[lastIndex]
+}
+
+var minorWords = []string{"a", "an", "and", "at", "for", "in", "of", "on", "the", "to"}
+
+// ToTitleCase capitalizes each word of phrase except articles and short prepositions.
+func ToTitleCase(phrase string) string {
+	words := strings.Split(phrase, " ")
+	for index, word := range words {
+		if !slices.Contains(minorWords, word) {
+			words[index] = Capitalize(word)
+		}
+	}
+	return strings.Join(words, " ")
 }

@@ -36,6 +36,8 @@ type Session struct {
 type History struct {
 	// StoryCount includes stories that are still generating and stories that were deleted.
 	StoryCount int `json:"storyCount"`
+	// PendingCount is the number of earlier stories that are still generating, and so are missing from PlotIDs.
+	PendingCount int `json:"pendingCount"`
 	// PlotIDs and Titles hold up to 24 entries, newest first. Titles are as generated, never as renamed.
 	PlotIDs []string `json:"plotIds"`
 	Titles  []string `json:"titles"`

@@ -1,0 +1,122 @@
+package templatewriter
+
+import (
+	"fmt"
+	"slices"
+	"strings"
+
+	"fablelamp/server/internal/templatewriter/library"
+	"fablelamp/server/internal/templatewriter/textblock"
+	"fablelamp/server/internal/writing"
+)
+
+// adventure is a plot at a location, framed by a situation.
+type adventure struct {
+	plot                  library.Plot
+	locationID            string
+	opening, echo, ending library.Part
+}
+
+func (writer *Writer) writeAdventure(request writing.Request) (writing.Draft, error) {
+	story := writer.newStory(request)
+	story.setCast()
+	match := writer.MatchSetting(request.Setting)
+
+	location, interest, err := writer.chooseLocation(story, match.LocationID)
+	if err != nil {
+		return writing.Draft{}, err
+	}
+	story.setLocation(location, interest)
+
+	situation, variants, err := writer.chooseSituation(story, match.SituationID)
+	if err != nil {
+		return writing.Draft{}, err
+	}
+	plots := writer.content.Plots
+	if usesGroupPlot(request) {
+		plots = writer.content.GroupPlots
+	}
+	plots = filter(plots, story.allowsPlot)
+	if len(plots) == 0 {
+		return writing.Draft{}, fmt.Errorf("%w: no plot", ErrNoContent)
+	}
+
+	chosen := adventure{plot: choosePlot(plots, situation.Need, request), locationID: location.ID}
+	chosen.opening, chosen.echo, chosen.ending = chooseVariants(variants, request)
+	return story.renderAdventure(chosen), nil
+}
+
+func (story *story) setCast() {
+	request, names := story.request, story.request.HeroNames()
+	switch {
+	case usesGroupPlot(request):
+		story.conditions = append(story.conditions, library.TeamCondition, library.GroupCondition)
+	case len(names) > 1:
+		story.setNames(library.PartnersSlot, names[1:]...)
+	default:
+		friends := filter(request.Friends, func(friend string) bool { return friend != "" && !containsName(names, friend) })
+		if len(friends) > 0 {
+			story.setNames(library.FriendSlot, pick(friends, request.History.StoryCount))
+		}
+	}
+}
+
+// chooseSituation sets the night condition and returns the allowed variants of the matched situation.
+// The default situation replaces one that is unmatched, or that cannot be told without an excluded topic.
+func (writer *Writer) chooseSituation(story *story, matchedID string) (library.Situation, map[library.PartKind][]library.Part, error) {
+	baseConditions := slices.Clip(story.conditions)
+	for _, id := range []string{matchedID, library.DefaultSituationID} {
+		situation, _ := writer.content.FindSituation(id)
+		story.conditions = baseConditions
+		if situation.IsNight {
+			story.conditions = append(baseConditions, library.NightCondition)
+		}
+		variants := library.GroupByKind(filter(situation.Parts(story.ageBand), func(part library.Part) bool { return story.allowsParts(part) }))
+		if len(variants[library.OpeningPart]) > 0 && len(variants[library.EchoPart]) > 0 && len(variants[library.EndingPart]) > 0 {
+			return situation, variants, nil
+		}
+	}
+	return library.Situation{}, nil, fmt.Errorf("%w: no situation", ErrNoContent)
+}
+
+func (story *story) allowsPlot(plot library.Plot) bool {
+	return plot.Ages.Includes(story.ageBand) &&
+		story.excluded.allows(strings.Join(plot.Topics, " "), plot.Refrain, plot.Title.LiteralText(), plot.JoinIn.LiteralText()) &&
+		story.allowsParts(plot.Parts()...)
+}
+
+func (story *story) renderAdventure(adventure adventure) writing.Draft {
+	request, plot := story.request, adventure.plot
+	parts := library.FilterParts(plot.Parts(), request.Length)
+	story.slots[library.RefrainSlot] = textblock.Value{Text: plot.Refrain}
+
+	resolveForCast := story.newResolver(newCastSubject(request))
+	resolveForLead := resolveForCast
+	if usesGroupPlot(request) {
+		story.teams = formTeams(request, countTeamSlots(story.selectLines(parts...)))
+	} else {
+		resolveForLead = story.newResolver(newHeroSubject(request.Heroes[0]))
+	}
+
+	pages := make([]page, len(parts))
+	for index, part := range parts {
+		var sentences []string
+		for _, line := range story.selectLines(part) {
+			if line.IsEcho() {
+				sentences = append(sentences, renderLines(story.selectLines(adventure.echo), resolveForCast))
+			} else {
+				sentences = append(sentences, line.Render(resolveForLead))
+			}
+		}
+		pages[index] = page{text: strings.Join(sentences, " "), spec: part.Scene}
+	}
+	first, last := &pages[0], &pages[len(pages)-1]
+	*first = page{text: renderLines(story.selectLines(adventure.opening), resolveForCast) + " " + first.text, spec: adventure.opening.Scene}
+	*last = page{text: last.text + " " + renderLines(story.selectLines(adventure.ending), resolveForCast), spec: adventure.ending.Scene}
+
+	draft := story.buildDraft(pages, adventure.locationID)
+	draft.Title = plot.Title.RenderTitle(resolveForCast)
+	draft.PlotID = plot.ID
+	draft.JoinInCue = plot.JoinIn.Render(resolveForCast)
+	return draft
+}

@@ -1,0 +1,100 @@
+package library
+
+import (
+	"fmt"
+
+	"fablelamp/server/internal/templatewriter/textblock"
+	"fablelamp/server/internal/writing"
+)
+
+// DefaultSituationID is the situation of a setting that matches none.
+const DefaultSituationID = "everyday"
+
+// Needs lists what a situation can ask of a plot.
+var Needs = []string{"settle", "courage", "switch", "together", "comfort", "cool_down", "celebrate"}
+
+// Plot is the adventure between a situation's opening and its ending.
+type Plot struct {
+	ID        string             `yaml:"-"`
+	Ages      AgeBand            `yaml:"ages"`
+	Structure string             `yaml:"structure"`
+	Tones     []writing.Tone     `yaml:"tones"`
+	Needs     []string           `yaml:"needs"`
+	Topics    []string           `yaml:"topics"`
+	Title     textblock.Template `yaml:"title"`
+	Refrain   string             `yaml:"refrain"`
+	// JoinIn is set for group plots only.
+	JoinIn    textblock.Template `yaml:"join_in"`
+	Departure Passage            `yaml:"departure"`
+	Pages     []PlotPage         `yaml:"pages"`
+	Return    Passage            `yaml:"return"`
+}
+
+// PlotPage is a page of a plot.
+type PlotPage struct {
+	Passage `yaml:",inline"`
+	Length  writing.Length `yaml:"length"`
+}
+
+// Parts returns the departure, the pages and the return, in story order.
+func (plot Plot) Parts() []Part {
+	parts := []Part{{Passage: plot.Departure, Name: "departure", Kind: TransitionPart}}
+	for index, page := range plot.Pages {
+		parts = append(parts, Part{Passage: page.Passage, Name: fmt.Sprintf("page %d", index+1), MinLength: page.Length})
+	}
+	return append(parts, Part{Passage: plot.Return, Name: "return", Kind: TransitionPart})
+}
+
+// Location fills a plot's slots.
+type Location struct {
+	ID       string   `yaml:"-"`
+	Label    string   `yaml:"label"`
+	Keywords []string `yaml:"keywords"`
+	// Interest is the location's subject as a noun phrase.
+	Interest       string            `yaml:"interest"`
+	AlternateNames []string          `yaml:"alternate_names"`
+	Slots          map[string]string `yaml:"slots"`
+}
+
+// Situation is the real-life frame around a plot.
+type Situation struct {
+	ID       string    `yaml:"-"`
+	Label    string    `yaml:"label"`
+	Need     string    `yaml:"need"`
+	IsNight  bool      `yaml:"night"`
+	Keywords []string  `yaml:"keywords"`
+	Openings []Variant `yaml:"openings"`
+	Echoes   []Variant `yaml:"echoes"`
+	Endings  []Variant `yaml:"endings"`
+}
+
+// Variant is one opening, echo or ending.
+type Variant struct {
+	Passage `yaml:",inline"`
+	Ages    AgeBand `yaml:"ages"`
+}
+
+// Parts returns the openings, echoes and endings for an age band, or all of them for AnyAge.
+func (situation Situation) Parts(band AgeBand) []Part {
+	var parts []Part
+	appendVariants := func(name string, kind PartKind, variants []Variant) {
+		for index, variant := range variants {
+			if band == AnyAge || variant.Ages.Includes(band) {
+				parts = append(parts, Part{Passage: variant.Passage, Name: fmt.Sprintf("%s %d", name, index+1), Kind: kind})
+			}
+		}
+	}
+	appendVariants("opening", OpeningPart, situation.Openings)
+	appendVariants("echo", EchoPart, situation.Echoes)
+	appendVariants("ending", EndingPart, situation.Endings)
+	return parts
+}
+
+// GroupByKind returns the parts of each kind, in their original order.
+func GroupByKind(parts []Part) map[PartKind][]Part {
+	groups := map[PartKind][]Part{}
+	for _, part := range parts {
+		groups[part.Kind] = append(groups[part.Kind], part)
+	}
+	return groups
+}

@@ -1,0 +1,88 @@
+package library
+
+import (
+	"maps"
+	"slices"
+)
+
+// The conditions that are not a tone, an age band or a location id.
+const (
+	TeamCondition     = "team"
+	GroupCondition    = "group"
+	FriendCondition   = "friend"
+	FavoriteCondition = "favorite"
+	InterestCondition = "interest"
+	NightCondition    = "night"
+)
+
+// The slots that code refers to by name.
+const (
+	HeroSlot      = "hero"
+	PartnersSlot  = "partners"
+	TeamSlot      = "team"
+	FriendSlot    = "friend"
+	FavoriteSlot  = "favorite"
+	InterestSlot  = "interest"
+	RefrainSlot   = "refrain"
+	CompanionSlot = "companion"
+	AdultSlot     = "adult"
+)
+
+// SlotGuards maps each slot that can be absent to the condition under which it has a value.
+var SlotGuards = map[string]string{
+	PartnersSlot: TeamCondition,
+	FriendSlot:   FriendCondition,
+	FavoriteSlot: FavoriteCondition,
+	InterestSlot: InterestCondition,
+}
+
+// The example maps define the slot names. The linter renders with their values, so it needs no other file.
+var (
+	heroExamples = map[string]string{
+		"hero": "Jo", "they": "she", "them": "her", "their": "her", "theirs": "hers", "themself": "herself",
+		"were": "was", "was": "was",
+	}
+	profileExamples  = map[string]string{"interest": "dinosaurs", "favorite": "her teddy"}
+	plotExamples     = map[string]string{"partners": "Max", "team": "Max", "friend": "Sam", "refrain": "Slow and low"}
+	scenarioExamples = map[string]string{
+		"adult": "Ms. Lee", "feeling": "worry", "trouble": "the class play",
+		"thought": "I will forget it all", "step": "say just the first line",
+	}
+	locationExamples = map[string]string{
+		"land": "Dinosaur Valley", "place1": "the fern meadow", "place2": "the warm lake", "place3": "the nest cave",
+		"companion": "Fern", "companion.kind": "dinosaur",
+		"companion.they": "she", "companion.them": "her", "companion.their": "her",
+		"companion.glimpse": "a long green neck", "companion.part": "tail", "companion.feet": "toes",
+		"companion.moved": "stomped", "sound": "thump", "crowd": "baby raptors", "local": "baby raptor",
+		"food": "sweet berries", "thing": "pebble", "things": "pebbles", "cover": "giant leaf", "rope": "vine",
+		"stick": "branch", "container": "eggshell", "boulder": "boulder", "tall": "the tallest palm",
+		"treasure": "speckled egg", "knack": "push low, like a triceratops", "fact": "big dinosaurs took small bites",
+	}
+)
+
+// The slots that each kind of text may use.
+var (
+	titleSlots     = listKeys(heroExamples, locationExamples)
+	groupPlotSlots = append(listKeys(heroExamples, locationExamples), InterestSlot, RefrainSlot, TeamSlot)
+	situationSlots = append(listKeys(heroExamples, locationExamples, profileExamples), RefrainSlot, FriendSlot)
+	plotSlots      = append(slices.Clone(situationSlots), PartnersSlot)
+	sessionSlots   = listKeys(heroExamples, scenarioExamples, profileExamples)
+	reportSlots    = listKeys(heroExamples, scenarioExamples)
+)
+
+// GetExampleSlots returns a typical value for every slot.
+func GetExampleSlots() map[string]string {
+	return mergeMaps(heroExamples, profileExamples, plotExamples, scenarioExamples, locationExamples)
+}
+
+func listKeys(sources ...map[string]string) []string {
+	return slices.Sorted(maps.Keys(mergeMaps(sources...)))
+}
+
+func mergeMaps(sources ...map[string]string) map[string]string {
+	merged := map[string]string{}
+	for _, source := range sources {
+		maps.Copy(merged, source)
+	}
+	return merged
+}
