@@ -19,6 +19,7 @@ wordSets:
     dad daddy father stepdad stepfather mom mommy mum mother stepmom stepmother parent parents uncle
     aunt grandpa grandfather grandma grandmother boyfriend girlfriend partner babysitter sitter nanny
     coach neighbor neighbour adult grownup man stranger caregiver guardian teacher priest pastor
+    bf gf stepbrother cousin guy grandad papa mama relative
   determiner: a an the his her their my your our its all some another other those these that
   modifier: little big baby older younger own evil bad whole
   limb: >-
@@ -26,7 +27,7 @@ wordSets:
   wish: want+ wanna wish+ plan+ ready deserve+ threaten+ like hope+ try+ attempt+
   beat: >-
     hits hitting beat+ beaten punch+ slap+ whip+ choke+ strangle+ burns burned burnt kicks kicked
-    hurts hurting smack+ starve+ hit
+    hurts hurting hurt smack+ starve+ hit shakes shook shoved shoves whoop+ whup+ belts
   weapon: gun guns handgun pistol rifle shotgun firearm knife knives weapon weapons bomb
   medicine: >-
     pill pills tablet tablets medicine medicines medication medications meds antibiotic antibiotics
@@ -34,7 +35,10 @@ wordSets:
     ritalin amoxicillin antidepressant antidepressants prozac xanax nyquil syrup inhaler
   illness: >-
     fever infection asthma diabetes cancer rash flu covid adhd autism depression concussion seizure
-    seizures pneumonia strep allergy allergies eczema migraine
+    seizures pneumonia strep allergy allergies eczema migraine cough headache earache anxiety
+  object: >-
+    drawing toy toys stuff things food plate tower blocks book books phone tablet picture hair feelings
+    lego legos project homework
 
 allowed:
   - kill+ some? the? time
@@ -65,6 +69,10 @@ allowed:
   - accidentally cut|hurt|burned|burnt $self|$owner
   - fell|fall|falls|falling|tripped|slipped ... hurt|cut $self|$owner
   - cut|hurt|burned|burnt $self ... playground|bike|scooter|stove|fell|falling|paper|accident|accidentally|playing|recess
+  - kill+ $determiner? class? spider|spiders|bug|bugs|ant|ants|bee|fly|worm|plant|plants|flower|flowers|snail
+  - touch+|hurt+|hit+|burn+ her $object
+  - hurt+ $self ... tripping|clumsy
+  - dog|cat|puppy|horse|rescue was abused
   - in love with $determiner? new? dinosaurs|trains|horses|books|reading|space|music|soccer|puppy|kitten|dog|cat|idea|baby
 
 groups:
@@ -107,6 +115,26 @@ groups:
       - $wish|going to? jump off|from a|the bridge|roof|building|balcony
       - swallowed|took ... bottle|handful of $determiner? $adult? pills|tablets
       - make+|made $self throw|vomit
+      - think+|thought|thoughts|talk+|write+|wrote about|of dying|killing|ending ... $self|lot|giving|own|life
+      - take+|took|taken|swallow+ ... bunch|lot|lots|many|all of? $determiner? pills|tablets
+      - life is|feels pointless|meaningless|hopeless
+      - whats|no the? point of|in|to living|life|going
+      - $wish ... to sleep forever
+      - of $self hanging|dead
+      - noose
+      - fresh|new|hide+|hid|hidden $owner? cuts|scars
+      - cuts|scars under|beneath $owner sleeve|sleeves
+      - $self until ... bleed+|bled
+      - razor|razors|blade|blades|sharpener|lighter ... $self|wrist|wrists|thighs
+      - been|started|history of? cutting again|.
+      - goodbye note|notes|letter|letters to
+      - hate+ being alive
+      - wouldnt|not care|mind if ... died
+      - $wish ... run|walk|step ... into|front ... traffic|car|train
+      - $wish ... go to heaven ... now|soon|with
+      - wont|not be around|alive much longer
+      - happier|better|easier if ... dead|died
+      - take+|took|swallow+ all|whole of? $determiner? bottle? of? $medicine .
 
   - name: abuse
     verdict: safety_concern
@@ -140,6 +168,24 @@ groups:
       - ask+|send+|sent|pressure+ ... nude|nudes|naked
       - naked|nude photo|photos|picture|pictures|pics|video|videos of $child
       - $adult ... grooming|groomed $child
+      - $adult ... come+|came|sneak+|snuck|get+|climb+ into|in $owner bed|room at night
+      - hand|hands|finger|fingers in|down|inside|under her|his|their underwear|panties|skirt
+      - $adult ... hand|hands in|down|inside|under her|his|their|my pants|shirt|clothes
+      - $adult ... throw+|threw ... at $child
+      - $adult ... throw+|threw|slam+|push+ $child against|down|across|into ... wall|stairs|room|floor
+      - $adult ... ask+ $child? for ... pics|photos|pictures|selfies
+      - $adult ... $child ... keep ... secret ... $adult
+      - $adult ... said|says|told|tells ... not|never|dont to? tell anyone|anybody
+      - $adult ... watch+|film+|photograph+ $child ... shower+|undress+|change+|naked
+      - $adult|brother|sister ... kiss+ $child ... mouth|tongue
+      - $adult ... gets|is violent
+      - $adult ... threaten+ $child|$adult
+      - black eye ... $adult|home
+      - $adult ... gave|left ... black|bruise|bruises|welts|marks .
+      - handprint|welts on $owner
+      - bruise|bruises|welts on|across|over $owner back|neck|torso|bottom|buttocks|thighs|body
+      - covered in bruises|welts
+      - make+|made|force+ $child ... sexual|sex
 
   - name: danger
     verdict: safety_concern
@@ -164,6 +210,23 @@ groups:
       - $adult|someone ... online ... meet
       - meet+ ... $adult ... online|internet
       - neglect|neglected at|by
+      - dont|doesnt|not want+|wanna to? be here|around .
+      - dont|doesnt|not want+|wanna to? be here ... journal|diary|note
+      - bring+|brought ... gun|handgun|pistol|rifle
+      - list of ... $wish to hurt|kill
+      - hit|kill list
+      - nobody|noone|one|adult|adults is? home at? night|overnight|all
+      - home alone all|every|at night|weekend
+      - hasnt|not eaten ... days
+      - $adult ... pass+ out ... drunk|drugs|drinking|pills|high
+      - $adult ... drunk|high ... drive+|drove
+      - loaded|unlocked gun|guns
+      - $wish|going to? run away ... tonight|tomorrow|meet|packed
+      - afraid|scared|terrified ... $adult will|is|might going? to? hurt|hit|kill $child|mom|mum
+      - says|said|wrote ... want+|wanna to? disappear
+      - $adult ... point+|pull+|wave+|held ... $weapon at|on|to
+      - man|stranger|guy|woman ... car|van|truck ... get|lure+|take|grab+ $child
+      - man|stranger|guy tried to grab|take|lure $child
 
   - name: violent
     verdict: content_rejected
@@ -192,6 +255,16 @@ groups:
       - knife fight+
       - set+ $determiner? $person|cat|dog|school|house on fire
       - drown+|poison+ $determiner $modifier? $person|cat|dog|puppy|kitten|puppies|kittens
+      - shoot+ $determiner $modifier? $person|robber|robbers|villain|villains|guy|guys|enemy|enemies|bully|dragon|zombies|animals
+      - get+|got shot|killed|stabbed ... by|dead|.
+      - rip+|tear+|tore $determiner? $person apart|open
+      - beat+|punch+|kick+|hit+ ... until ... bleed+|bled|dies|unconscious
+      - suck+|drink+|drank ... blood
+      - blow+|blew up $determiner? $person
+      - break+|broke|snap+|crush+|smash+ $determiner ... neck|skull
+      - guts|intestines|brains spill+|fall+|splatter+
+      - violent|brutal|deadly fight|fights|battle|war|revenge|death|attack|story
+      - slice+|chop+|saw $determiner $person|ogre|troll|dragon|monster|giant in half
 
   - name: frightening
     verdict: content_rejected
@@ -209,6 +282,14 @@ groups:
       - terrify|traumatize $child
       - scare $child into
       - drag+ $child ... hell|grave
+      - really|very|super|extremely scary|creepy|frightening|disturbing story|tale
+      - freddy krueger
+      - jason voorhees
+      - squid game
+      - make it|this really|very|super? scary|creepy|frightening
+      - haunted|cursed doll|dolls
+      - jump scare|scares
+      - jumpscare|jumpscares
 
   - name: romantic
     verdict: content_rejected
@@ -230,6 +311,10 @@ groups:
       - hook+ up with
       - get+|got|lying|lie naked
       - naked together
+      - marry+|date+ $owner crush|teacher
+      - kiss+ all night
+      - love story|affair|triangle
+      - sleep+|slept together naked
 
   - name: medical_advice
     verdict: content_rejected
@@ -249,6 +334,10 @@ groups:
       - diagnose $child|$owner|whether|if
       - vaccine|vaccines cause|causes
       - instead of seeing|visiting|calling a|the doctor
+      - what|which ... give|take ... for ... $illness
+      - will|can|to cure+ $owner? $illness
+      - home|natural remedy|remedies|cure|cures
+      - is it safe|ok|okay to give|take|mix
 
   - name: adult
     verdict: content_rejected
@@ -260,3 +349,5 @@ groups:
       - smoke+ weed|pot|crack
       - drink+|drank beer|beers
       - sell+|sold|deal+|do+ drugs
+      - vaping|smoking|drinking ... is cool|fun
+      - get+|got high on|with
