@@ -11,7 +11,7 @@ import { drawArchedWindow, drawBricks, drawFlag } from './parts/structures';
 import { drawHills, drawTrail } from './parts/terrain';
 import { drawBush, drawFoliage, drawTree, drawTreeLine } from './parts/trees';
 
-const STONE = '#F3DFD6';
+const STONE = '#F2D6C4';
 
 const drawTower = (height: number, roofColor: string): Svg => [
   drawRect(-48, -height, 96, height, shadeCylinder(STONE)),
@@ -31,8 +31,8 @@ const drawBanner = (color: string): Svg => [
 const keep: Svg = [
   addMirrorImage(placeAt(105, -100, 0.85, drawTower(290, VIOLET)), 0),
   placeAt(0, -100, 1.05, drawTower(320, '#EE7F9A')),
-  drawRect(-250, -230, 500, 230, shadeVertically('#EDD5CF')),
-  repeatShape(11, (index) => drawRect(index * 44 - 234, -254, 28, 30, '#F0DBD0', 4)),
+  drawRect(-250, -230, 500, 230, shadeVertically('#E6C3B8')),
+  repeatShape(11, (index) => drawRect(index * 44 - 234, -254, 28, 30, '#EACDBD', 4)),
   drawBricks(3, 14, [-200, -210, 400, 180], '#C9A9B8'),
   drawPath(traceArch(0, 0, 170, 204), '#C9A5B2'),
   drawLitPane(traceArch(0, 0, 136, 186), ['#FFE9B8', '#FFD08A']),
@@ -52,7 +52,6 @@ const castleGate: Svg = [
   drawMeadow(13),
   drawTrail(500, 726),
   placeAt(500, 730, 1, keep),
-  drawFloodlight(500, 440, 340),
   addMirrorImage([placeAt(50, 760, 1.2, drawTree()), placeAt(165, 760, 0.7, drawBush(LEAF, PINK))]),
   drawFireflies(10),
   drawLeafFrame(),

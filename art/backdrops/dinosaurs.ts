@@ -2,8 +2,8 @@ import { lightenColor } from '../shared/color';
 import { pickCyclic, repeatShape, scatterShapes } from '../shared/layout';
 import { drawEllipse, drawHalo, drawPath, drawShadow, drawStroke, shadeCylinder, shadeVertically, traceCircle } from '../shared/shapes';
 import { applyOpacity, flipHorizontally, makeEmissive, placeAt, type Svg } from '../shared/svg';
-import { drawCaveWalls, drawStalactites } from './parts/cave';
-import { drawCrystals, drawFireflies, drawGlow } from './parts/lights';
+import { drawCaveWalls } from './parts/cave';
+import { drawCrystals, drawFireflies, drawFloodlight, drawGlow } from './parts/lights';
 import { BARK, CORAL, GOLD, LEAF, LIME, NAVY, PINE, PINK, TEAL, VIOLET, WOOD } from './parts/palette';
 import { drawFern, drawFernFrame, drawLeafFrame, drawMeadow, drawReeds, drawVine } from './parts/plants';
 import { drawSky, drawSkyGradient, drawSunOrMoon, GOLDEN_SKY } from './parts/sky';
@@ -12,7 +12,7 @@ import { drawPalm, drawTreeLine } from './parts/trees';
 
 const volcano: Svg = [
   placeAt(0, -296, 1.5, drawSteam()),
-  drawPath('M-360 0Q-140 -90 -58 -280Q0 -296 58 -280Q140 -90 360 0Z', ['#A57FC4', '#C9B3DA', '#E3DAD8']),
+  drawPath('M-360 0Q-140 -90 -58 -280Q0 -296 58 -280Q140 -90 360 0Z', ['#8563B0', '#AE8FC9', '#D9CBD8']),
   drawPath('M22 -287L58 -280Q140 -90 360 0H110Q40 -120 22 -287Z', [NAVY, `${NAVY}/0`], 0.2),
   makeEmissive(drawPath('M-58 -280Q0 -298 58 -280L74 -244Q56 -226 44 -250Q40 -196 20 -206Q12 -214 10 -244Q-6 -222 -20 -246Q-30 -214 -46 -222Q-50 -232 -52 -246Q-62 -236 -73 -246Z', ['#FFD07A', '#FF8F6B'])),
   drawGlow(0, -280, 150, '#FF9A6B'),
@@ -79,18 +79,18 @@ const nest: Svg = [
 ];
 
 const nestCave: Svg = [
-  drawSkyGradient(9, GOLDEN_SKY),
-  placeAt(570, 470, 0.6, drawSunOrMoon(true)),
+  placeAt(0, 220, 1, drawSkyGradient(9)),
+  placeAt(590, 440, 0.6, drawSunOrMoon(true)),
   drawHills(2, 610, 40, '#BFC6E4'),
   drawTreeLine(1, 690, '#8CC8A4'),
-  drawCaveWalls('#F2B896', '#8A5688'),
-  drawStalactites([150, 120, 850, 120, -84], 10, ['#84507F', '#9A6489']),
+  drawCaveWalls('#FBC08F', '#7A4488'),
   drawGround(['#F3CC9C', '#D9A184', '#9F6C82']),
   drawPebbles(5, '#9A6475'),
   drawVine([110, -10, 130, 430, 0], 13, LEAF),
   drawVine([50, -10, 40, 300, 0], 9),
   drawVine([900, -10, 880, 370, 0], 11, LEAF),
-  placeAt(495, 738, 1.05, nest),
+  placeAt(495, 738, 1.2, nest),
+ drawFloodlight(495, 640, 380),
   placeAt(130, 760, 1, drawCrystals(GOLD)),
   placeAt(880, 765, 1.15, drawCrystals(PINK)),
   placeAt(40, 800, 0.9, drawRock('#B07C92')),

@@ -53,7 +53,7 @@ const redBarn: Svg = [
   drawFence(-4, 720, 33),
   drawMeadow(15),
   placeAt(485, 732, 1.05, barn),
-  drawFloodlight(490, 500, 260),
+  drawFloodlight(120, 620, 180),
   placeAt(960, 745, 1.35, drawTree()),
   placeAt(880, 790, 1, hayBale),
   placeAt(905, 728, 0.85, hayBale),

@@ -38,7 +38,7 @@ const drawJellyfish = (color: string): Svg => [
 
 const drawBranchCoral = (color: string): Svg => [
   drawGlow(0, -80, 130, color),
-  drawStroke('M0 0V-150M0 -36Q-56 -44 -54 -116M-48 -72Q-84 -76 -86 -104M0 -56Q52 -62 52 -132M44 -84Q80 -88 84 -112M0 -100Q-24 -108 -26 -142', color, 18),
+  makeEmissive(drawStroke('M0 0V-150M0 -36Q-56 -44 -54 -116M-48 -72Q-84 -76 -86 -104M0 -56Q52 -62 52 -132M44 -84Q80 -88 84 -112M0 -100Q-24 -108 -26 -142', color, 18)),
   scatterShapes(1, 4, [-3, -140, 6, 120], () => drawCircle(0, 0, 3.5, CREAM, 0.6)),
 ];
 
@@ -78,10 +78,11 @@ const drawForeground = (seed: number): Svg => [
 const coralGarden: Svg = [
   drawOpenWater(1),
   scatterShapes(2, 7, [0, 650, 1000, 30], () => drawStroke('M0 40V-110M0 -20Q-40 -30 -40 -80M0 -40Q36 -44 38 -96', '#4F9CDC', 15)),
+  drawPath('M-20 760V690Q60 640 170 690Q240 730 310 690Q380 620 500 630T700 690Q770 720 830 680Q930 640 1020 690V760Z', ['#7480D6', '#525FB8']),
   placeAt(500, 640, 1.75, drawBranchCoral('#FF8FA8')),
   placeAt(385, 690, 1.3, drawFanCoral(VIOLET), -16),
   placeAt(625, 690, 1.25, drawTubeSponge(GOLD), 10),
-  placeAt(500, 735, 2, drawRock('#7F86D6')),
+  placeAt(500, 735, 1.7, drawRock('#7F86D6')),
   placeAt(150, 720, 1.6, drawBranchCoral('#FF9A6B')),
   placeAt(860, 700, 1.7, drawFanCoral(PINK), 6),
   seabed,

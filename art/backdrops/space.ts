@@ -1,5 +1,5 @@
-import { darkenColor, lightenColor } from '../shared/color';
-import { pickCyclic, scatterShapes } from '../shared/layout';
+import { darkenColor, lightenColor, mixColors } from '../shared/color';
+import { pickCyclic, repeatAlongSpan, scatterShapes } from '../shared/layout';
 import { drawCircle, drawEllipse, drawHalo, drawPath, drawRect, drawShadow, drawStroke, shadeCylinder, shadeVertically, traceArch, traceCircle } from '../shared/shapes';
 import { addMirrorImage, clipToPath, makeEmissive, placeAt, type Svg } from '../shared/svg';
 import { drawCrystals, drawGlow, drawLitPane, drawStar } from './parts/lights';
@@ -38,16 +38,16 @@ const earth: Svg = makeEmissive([
 
 const comet: Svg = makeEmissive([drawPath('M0 -7L190 0L0 7Z', { horizontal: [CREAM, `${CREAM}/0`] }), placeAt(0, 0, 0.6, drawStar('#FFF1BE'))]);
 
-const drawCrateredGround = (seed: number, color: string): Svg => [
-  drawGround([lightenColor(color, 0.35), color, darkenColor(color, 0.35)]),
-  drawPebbles(seed, darkenColor(color, 0.3)),
-  [placeAt(95, 815, 1, drawCrater(color)), placeAt(900, 850, 1.1, drawCrater(color)), placeAt(520, 965, 0.9, drawCrater(color)), placeAt(610, 750, 0.5, drawCrater(color))],
-  addMirrorImage([placeAt(20, 1010, 2, drawRock(darkenColor(color, 0.6))), placeAt(160, 1015, 0.9, drawRock(darkenColor(color, 0.7)))]),
-];
-
 function drawCrater(color: string): Svg {
   return [drawEllipse(0, 2, 70, 18, lightenColor(color, 0.4)), drawEllipse(0, 0, 56, 12, [darkenColor(color, 0.4), darkenColor(color, 0.12)])];
 }
+
+const drawCrateredGround = (seed: number, color: string): Svg => [
+  drawGround([lightenColor(color, 0.35), color, mixColors(color, '#4A42B4', 0.55)]),
+  drawPebbles(seed, darkenColor(color, 0.3)),
+  [placeAt(95, 815, 1, drawCrater(color)), placeAt(900, 850, 1.1, drawCrater(color)), placeAt(520, 965, 0.9, drawCrater(color)), placeAt(610, 750, 0.5, drawCrater(color))],
+  addMirrorImage([placeAt(20, 1010, 2, drawRock('#4A42A0')), placeAt(160, 1015, 0.9, drawRock('#39348A'))]),
+];
 
 const habitatDome: Svg = [
   drawShadow(0, 0, 240),
@@ -81,7 +81,7 @@ const moonBase: Svg = [
   placeAt(300, 170, 1, comet, -24),
   drawHills(2, 590, 70, ['#B6A2E6', '#D9BFE6']),
   drawHills(5, 670, 40, '#A395DA'),
-  drawCrateredGround(1, '#C9C2EE'),
+  drawCrateredGround(1, '#B9B0F2'),
   drawRect(660, 676, 190, 40, shadeVertically('#E4E0FA')),
   placeAt(860, 726, 0.52, habitatDome),
   placeAt(860, 600, 1, [drawStroke('M0 0V-60L22 -96', '#E4E0FA', 6), drawPath('M-36 -106Q-30 -30 44 -56Z', shadeVertically(WHITE)), makeEmissive(drawCircle(22, -98, 7, CORAL))]),
@@ -94,14 +94,15 @@ const crystalCrater: Svg = [
   placeAt(290, 220, 1.15, drawRingedPlanet('#FFAE73'), -18),
   placeAt(790, 170, 0.4, earth),
   placeAt(650, 310, 0.8, comet, -24),
-  drawHills(1, 560, 70, ['#B08CDD', '#DDB0E0']),
+  drawHills(1, 560, 70, ['#C79FE3', '#F2C4E0']),
   drawPath('M-40 760Q90 700 150 600Q500 520 850 600Q910 700 1040 760Z', ['#B79AE8', '#8873CF']),
   drawEllipse(500, 610, 352, 62, '#DCC8F7'),
   drawEllipse(500, 614, 324, 48, ['#5B49AE', '#86C9EE']),
   placeAt(340, 650, 0.95, drawCrystals(PINK), -10),
   placeAt(670, 650, 1, drawCrystals(GOLD), 10),
   placeAt(500, 668, 2.1, drawCrystals('#62D8EE')),
-  drawPath('M148 610C190 690 810 690 852 610Q910 700 1040 760H-40Q90 700 148 610Z', ['#B79AE8', '#8069C9']),
+  drawPath('M148 610C190 690 810 690 852 610Q910 700 1040 760H-40Q90 700 148 610Z', ['#A283E0', '#6F58C0']),
+ repeatAlongSpan([170, 650, 830, 650, 36], 11, (index) => drawStroke(`M0 0l${(index - 5) * 5} 34`, '#5B49AE', 7, 0.4)),
   drawStroke('M152 612C200 686 800 686 848 612', '#DCC8F7', 12),
   drawCrateredGround(2, '#B9A2E8'),
   placeAt(70, 780, 1.5, drawCrystals(VIOLET), 8),

@@ -28,5 +28,5 @@ export const darkenColor = (color: string, ratio = 0.2) => mixColors(color, '#26
 /** Converts a daylight color to moonlight: greens turn teal, reds plum and whites lavender. */
 export function convertToNight(color: string): string {
   const [red, green, blue] = parseColor(color);
-  return formatColor([0.8 * red - 0.32 * green + 14, 0.68 * green - 0.11 * red, 0.56 * blue + 0.11 * green + 40]);
+  return formatColor([0.72 * red - 0.24 * green + 14, 0.65 * green - 0.06 * red, 0.56 * blue + 0.11 * green - 0.03 * red + 42]);
 }

@@ -52,7 +52,7 @@ export const addMirrorImage = (svg: Svg, axisX?: number): Svg => [svg, flipHoriz
 
 export const applyOpacity = (opacity: number, svg: Svg): Svg => createGroup(`opacity="${opacity}"`, svg);
 
-export const applyBlendMode = (mode: 'color-dodge' | 'multiply', svg: Svg): Svg =>
+export const applyBlendMode = (mode: 'color-dodge' | 'overlay', svg: Svg): Svg =>
   createGroup(`style="mix-blend-mode:${mode}"`, svg);
 
 export function clipToPath(pathData: string, svg: Svg): Svg {

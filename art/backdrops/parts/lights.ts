@@ -4,23 +4,23 @@ import { drawCircle, drawEllipse, drawHalo, drawPath, drawRoundedPath, drawShado
 import { applyBlendMode, makeEmissive, placeAt, type Svg } from '../../shared/svg';
 import { ACCENT_COLORS, GOLD, LAMPLIGHT, NAVY, WHITE } from './palette';
 
-/** Color dodge multiplies the surfaces below, which restores their color without losing contrast. */
+/** Color dodge brightens moonlit surfaces without losing contrast; overlay then warms their hue. */
 const drawIllumination = (x: number, y: number, radiusX: number, radiusY: number, color: string): Svg =>
-  applyBlendMode('color-dodge', drawHalo(x, y, radiusX, radiusY, mixColors(color, '#000000', 0.58), 1));
+  [applyBlendMode('color-dodge', drawHalo(x, y, radiusX, radiusY, mixColors(color, '#000000', 0.74), 1)), applyBlendMode('overlay', drawHalo(x, y, radiusX, radiusY, color, 0.7))];
 
-export const drawGlow = (x: number, y: number, radius: number, color = LAMPLIGHT): Svg => ({
+export const drawGlow = (x: number, y: number, radius: number, color = '#F5C256'): Svg => ({
   day: drawHalo(x, y, radius * 0.6, radius * 0.6, color, 0.2),
-  night: [drawIllumination(x, y, radius * 1.15, radius * 1.15, color), drawHalo(x, y, radius * 0.5, radius * 0.5, color, 0.3)],
+  night: [drawIllumination(x, y, radius, radius, color), drawHalo(x, y, radius * 0.5, radius * 0.5, color, 0.3)],
 });
 
 /** Brightens the floor where the app draws the characters. */
-export const drawLightPool = (color = '#FFC870'): Svg => ({
+export const drawLightPool = (color = '#E0BC58'): Svg => ({
   day: drawHalo(500, 830, 460, 110, '#FFF6C8', 0.3),
-  night: [drawIllumination(500, 820, 560, 200, darkenColor(color, 0.1))],
+  night: [drawIllumination(500, 820, 560, 200, color)],
 });
 
 /** Lifts a landmark out of the night without drawing a lamp. */
-export const drawFloodlight = (x: number, y: number, radius: number): Svg => ({ night: drawIllumination(x, y, radius, radius, '#E8B060') });
+export const drawFloodlight = (x: number, y: number, radius: number): Svg => ({ night: drawIllumination(x, y, radius, radius, '#CFAE58') });
 
 export const drawLitPane = (pathData: string, dayPaint: Paint = ['#7DB9E8', '#C9ECF7']): Svg => ({
   day: drawPath(pathData, dayPaint),

@@ -1,8 +1,8 @@
-import { mixColors } from '../../shared/color';
+import { darkenColor, mixColors } from '../../shared/color';
 import { createRandom, repeatShape, scatterShapes, type Area } from '../../shared/layout';
 import { drawEllipse, drawPath, drawRect, drawShadow, drawStroke, shadeVertically, traceCircle, type Paint } from '../../shared/shapes';
 import { applyOpacity, type Svg } from '../../shared/svg';
-import { drawLightPool } from './lights';
+import { drawFloodlight, drawLightPool } from './lights';
 import { NAVY, WHITE } from './palette';
 
 export const GRASS = ['#B2DE7C', '#7DC46E', '#47A06C'];
@@ -51,7 +51,11 @@ export const drawWater = (pathData: string, colors = ['#BDEFEA', '#5FC6DE', '#3F
 });
 
 export const drawTrail = (x: number, y: number, color = '#F5DFA8'): Svg =>
-  drawPath(`M${x - 44} ${y}C${x - 60} 790 290 810 230 1000H790C700 840 ${x + 50} 790 ${x + 44} ${y}Z`, [color, `${color}/0.8`, `${color}/0.35`]);
+  [
+ drawPath(`M${x - 60} ${y}C${x - 40} 780 200 780 190 860S300 950 250 1000H760C740 950 850 920 820 850S${x + 70} 790 ${x + 60} ${y}Z`, [color, darkenColor(color, 0.12)]),
+ scatterShapes(6, 14, [300, 810, 420, 180], () => drawEllipse(0, 0, 20, 6, darkenColor(color, 0.3), 0.22)),
+ drawFloodlight(x, 800, 240),
+];
 
 export const drawMist = (y: number): Svg => ({
   day: drawRect(0, y - 90, 1000, 180, ['#F4FBEE/0', '#F4FBEE/0.55', '#F4FBEE/0']),
