@@ -1,0 +1,83 @@
+import { mkdir } from 'node:fs/promises';
+import path from 'node:path';
+
+import sharp from 'sharp';
+
+import vocabulary from '../server/internal/scene/vocabulary.json';
+import { parseMood } from '../src/components/hero/draw-face';
+import { createFigureSvg, createPortraitSvg } from '../src/components/hero/draw-hero';
+import { getHeroLook } from '../src/components/hero/hero-look';
+import { parsePose } from '../src/components/hero/hero-poses';
+import { companionDocuments } from './companions';
+import { PROJECT_ROOT } from './image-output';
+import { propDocuments } from './props';
+import { hairStyleHeroes, sampleHeroes } from './sample-heroes';
+
+const OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, 'art/contact-sheets');
+const SHEET_WIDTH = 1800;
+
+async function writeSheet(
+  name: string,
+  columnCount: number,
+  documents: string[],
+  background = '#7C8FC9',
+) {
+  const cellSize = Math.floor(SHEET_WIDTH / columnCount);
+  const cells = documents.map(async (document, index) => ({
+    input: await sharp(
+      Buffer.from(
+        document.replace(
+          /width="[^"]+" height="[^"]+"/,
+          `width="${cellSize}" height="${cellSize}"`,
+        ),
+      ),
+    ).toBuffer(),
+    left: (index % columnCount) * cellSize,
+    top: Math.floor(index / columnCount) * cellSize,
+  }));
+  const height = Math.ceil(documents.length / columnCount) * cellSize;
+  await sharp({ create: { width: SHEET_WIDTH, height, channels: 3, background } })
+    .composite(await Promise.all(cells))
+    .toFile(path.join(OUTPUT_DIRECTORY, `${name}.png`));
+}
+
+async function writeHeroSheets() {
+  const animalLooks = [0, 1, 2, 3].map((index) => getHeroLook({ age: 5 }, index));
+  const moodLook = getHeroLook(sampleHeroes.coils);
+  await writeSheet('hero-portraits', 8, [
+    ...[...hairStyleHeroes.map((hero) => getHeroLook(hero)), ...animalLooks].map(createPortraitSvg),
+    ...vocabulary.moods.map((mood) =>
+      createFigureSvg({ look: moodLook, pose: 'sit', mood: parseMood(mood) }),
+    ),
+  ]);
+
+  const { puffs, hijab, wheelchair, glasses } = sampleHeroes;
+  const looks = [
+    puffs,
+    hijab,
+    wheelchair,
+    { ...wheelchair, age: 11 },
+    { ...glasses, age: 9 },
+    { age: 4 },
+  ];
+  const figures = looks.flatMap((hero, row) =>
+    vocabulary.poses.map((pose, column) =>
+      createFigureSvg({
+        look: getHeroLook(hero, column),
+        pose: parsePose(pose),
+        mood: parseMood(vocabulary.moods[(row + column) % vocabulary.moods.length]!),
+        hasHelmet: row === 4,
+      }),
+    ),
+  );
+  await writeSheet('hero-poses', vocabulary.poses.length, figures);
+}
+
+async function renderContactSheets() {
+  await mkdir(OUTPUT_DIRECTORY, { recursive: true });
+  await writeHeroSheets();
+  await writeSheet('companions', 6, Object.values(companionDocuments));
+  await writeSheet('props', 8, Object.values(propDocuments));
+}
+
+void renderContactSheets();
