@@ -82,20 +82,20 @@ endings:
   - ages: any
     scene: { room: living_room, pose: breathe, mood: calm }
     simple: |
-      “{refrain},” said {hero}, and blew out a long breath.
+      “{refrain},” said {hero}, breathing out.
       + The hot feeling went out with it.
       Then {they} went to make things right.
     rich: |
       The feeling was still there, but now it was a size {hero} could carry.
-      “{refrain},” {they} said, and let out a breath as long as a hallway.
+      “{refrain},” {they} said, and let out a long, long breath.
       + {their} shoulders came down from around {their} ears.
       Then {they} went to find the others and make things right.
   - ages: any
     scene: { room: living_room, pose: sit, mood: calm }
     simple: |
-      {hero} thought, “{refrain},” and found a grown-up.
-      + The grown-up made room, like always.
-      “I was so mad,” {they} said, and got a big hug.
+      “{refrain},” thought {hero}.
+      + {they} went to sit by a grown-up.
+      “I was mad,” {they} said, and got a hug.
     rich: |
       {hero} thought, “{refrain},” and went looking for a grown-up.
       “I got really mad, and I didn’t know how to stop,” {they} said.
@@ -106,7 +106,7 @@ endings:
     simple: |
       {hero} squeezed both hands, then let them go soft.
       + The storm had rained itself out.
-      “{refrain},” {they} said, in a calm, small voice.
+      “{refrain},” {they} said, calm again.
     rich: |
       {hero} squeezed {their} hands as hard as {they} could, then let them fall open.
       The storm had moved off, and everything felt rinsed.
@@ -115,7 +115,7 @@ endings:
   - ages: any
     scene: { room: living_room, pose: hold, mood: calm, prop: blocks }
     simple: |
-      {hero} took three slow breaths and said, “{refrain}.”
+      {hero} breathed slow and said, “{refrain}.”
       + Now there was room to think.
       {they} tried again, with gentle hands.
     rich: |

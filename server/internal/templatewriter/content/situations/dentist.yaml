@@ -13,9 +13,9 @@ openings:
   - ages: any
     scene: { room: clinic, pose: sit, mood: worried, prop: toothbrush }
     simple: |
-      It was dentist day, and {hero} kept {their} lips shut.
-      + Those teeth were private!
-      {they} sat and did not make a peep.
+      It was dentist day for {hero}.
+      + But those teeth were private!
+      {they} kept {their} lips shut tight.
     rich: |
       It was dentist day, and {hero} had decided not to open {their} {mouth/mouths}.
       {their} teeth were private, and they were happy in the dark.
@@ -92,7 +92,7 @@ endings:
   - ages: any
     scene: { room: clinic, pose: sit, mood: calm }
     simple: |
-      “Raise a hand if you need a break,” said the dentist.
+      “Wave for a break,” said the dentist.
       + That was a good deal.
       “{refrain},” said {hero}, and then, “Ahh.”
     rich: |
@@ -103,9 +103,9 @@ endings:
   - ages: any
     scene: { room: clinic, pose: cheer, mood: happy, prop: toothbrush }
     simple: |
-      {hero} thought, “{refrain},” while the dentist counted.
+      “{refrain},” thought {hero}.
       + The buzzy brush just tickled.
-      Then {they} showed off a big, bright smile.
+      {they} let the dentist count each tooth.
     rich: |
       {hero} thought, “{refrain},” once for every tooth the dentist checked.
       The things that buzzed and slurped were mostly just noisy.
@@ -116,7 +116,7 @@ endings:
     simple: |
       The dentist let {hero} hold the tiny mirror.
       + So that was all it was!
-      “{refrain},” {they} said, and let the dentist look.
+      “{refrain},” {they} said, and leaned back.
     rich: |
       The dentist let {hero} hold the tiny mirror and ask about every tool.
       Up close, they were smaller and duller than {they} had pictured.

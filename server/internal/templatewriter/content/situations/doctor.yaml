@@ -99,7 +99,7 @@ endings:
       When it was {their} turn, the doctor let {hero} listen to {their} own {heart/hearts}.
       It had been on quite a trip, and it was still going strong.
       + If you listened the right way, it almost had words.
-      “{refrain},” {they} said along with it, and took a big breath for the doctor.
+      “{refrain},” {they} said, and took a big breath for the doctor.
   - ages: any
     scene: { room: clinic, pose: sit, mood: calm }
     simple: |
@@ -116,7 +116,7 @@ endings:
     simple: |
       At last the nurse called for {hero}.
       + {their} grown-up came along too.
-      “{refrain},” {they} said, and went in to see the doctor.
+      “{refrain},” {they} said, and went in.
     rich: |
       At last a nurse leaned out with a clipboard and called for {hero}.
       The hall was short, compared with where {they} had just been.

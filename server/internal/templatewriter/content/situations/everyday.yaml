@@ -61,7 +61,7 @@ openings:
       + Every game felt old, and every show did too.
       {they} lay back and stared at the ceiling.
     rich: |
-      {hero} had waited all week for some free time, and now it was going to waste.
+      {hero} finally had some free time, and it was going to waste.
       Every game was too much trouble, and every show was one {they} had seen.
       + {they} had checked the fridge three times, in case there was news.
       {they} hung upside down off the couch and dared the day to get interesting.

@@ -97,7 +97,7 @@ endings:
       “{refrain},” said {hero}, and snuggled down to rest.
     rich: |
       A grown-up came in and laid a cool hand on {hero}’s {forehead/foreheads}.
-      {they} had done a lot of helping, and now it was {their} turn to be helped.
+      After such a long way, it was good to be looked after.
       + The blanket got straightened, and the pillow got plumped.
       “{refrain},” {they} said with a small smile, and settled down to rest.
   - ages: any

@@ -13,7 +13,7 @@ openings:
   - ages: any
     scene: { room: classroom, pose: hold, mood: worried, prop: backpack }
     simple: |
-      It was the first day, and {hero} knew no one.
+      It was {hero}’s very first day.
       + Even {their} shoes felt new and stiff.
       {they} stopped just outside the door.
     rich: |
@@ -37,8 +37,8 @@ openings:
     scene: { room: playground, pose: stand, mood: worried, prop: backpack }
     simple: |
       The new place was so big!
-      + It had more doors than {hero} could count.
-      On the first day, {hero} just looked up and up.
+      + It had too many doors to count.
+      It was {hero}’s first day there.
     rich: |
       The new place looked much bigger on the first day than it had before.
       Everyone but {hero} seemed to know exactly where to go.
@@ -47,8 +47,8 @@ openings:
   - ages: any
     scene: { room: kitchen, pose: sit, mood: worried }
     simple: |
-      It was the first day, and {hero} could not eat.
-      + {their} {tummy/tummies} had too many flutters.
+      {hero} had first-day flutters.
+      + They left no room for food.
       {they} sat and watched the toast go cold.
     rich: |
       On the morning of the first day, {hero} had no room for breakfast.
@@ -84,7 +84,7 @@ endings:
     simple: |
       Soon {hero} came to the new door.
       + {they} had been to stranger places than this.
-      “{refrain},” {they} said, and went right in.
+      “{refrain},” {they} said, going in.
     rich: |
       When the time came, {hero} faced the new door and took a breath.
       {they} had already been somewhere much stranger that day.
@@ -104,9 +104,9 @@ endings:
   - ages: any
     scene: { room: classroom, pose: wave, mood: happy }
     simple: |
-      At school, one more new kid hung back by the wall.
+      One more new kid hung back.
       + {hero} knew just how that felt.
-      “{refrain},” said {hero}, and they all went in.
+      “{refrain},” said {hero}, and in they went.
     rich: |
       Outside the new room, another kid was staring hard at the floor.
       It had not crossed {hero}’s {mind/minds} that it was everyone’s first day.
@@ -115,9 +115,9 @@ endings:
   - ages: any
     scene: { room: classroom, pose: stand, mood: determined, prop: backpack }
     simple: |
-      “{refrain},” thought {hero}, all the way there.
+      “{refrain},” thought {hero}.
       + The new teacher had a warm smile.
-      {they} said a big hello, and the first day began.
+      {they} said hello, and the first day began.
     rich: |
       {hero} carried the words “{refrain}” all the way to the new room.
       The teacher turned out to have a crooked name tag and a kind face.

@@ -39,7 +39,7 @@ openings:
       {they} sat and stared at one lost sock.
     rich: |
       {hero} wanted to be outside now, without all the getting ready.
-      [young] But first there were shoes, and sleeves, and a hat with a mind of its own.
+      [young] But first there were shoes, and sleeves, and a runaway hat.
       [else] But first there were shoes to dig out and a jacket to track down.
       + Dogs never had to go through any of this.
       {they} sat by the door with one shoe on and listened to the wind.

@@ -51,7 +51,7 @@ openings:
       + But what if it was a bad one?
       {they} kept it in, and the talk died down.
     rich: |
-      The chairs had been dragged into a circle, so there was no back row to hide in.
+      The chairs were in a circle, with no back row to hide in.
       {hero} had an idea that was either very good or very embarrassing.
       + The only way to find out was to say it in front of everyone.
       “Anyone else?” asked the teacher, and the room went silent.
@@ -95,7 +95,7 @@ endings:
     simple: |
       {hero} found a spot in the circle.
       + There was just enough room.
-      “{refrain},” {they} whispered, and listened to it all.
+      “{refrain},” {they} thought, and listened.
     rich: |
       The circle shuffled a little, and there was room for {hero}.
       “{refrain},” {they} whispered, and let {their} hands go still.
@@ -117,7 +117,7 @@ endings:
     simple: |
       {hero} raised a hand and waited.
       + At last it was {their} turn!
-      “{refrain},” {they} said, and the group said it back.
+      “{refrain},” {they} told the group.
     rich: |
       Back in the circle, {hero} listened until the last speaker was done.
       Then the teacher nodded and asked if {they} had something to share.
@@ -126,9 +126,9 @@ endings:
   - ages: any
     scene: { room: classroom, pose: sit, mood: happy, prop: drum }
     simple: |
-      {hero} started a clap that went, “{refrain}.”
-      + It spread all the way around the rug.
-      And {they} sat and clapped with the whole group.
+      “{refrain},” chanted {hero}, clapping.
+      + The clap spread around the rug.
+      Soon the whole circle clapped along.
     rich: |
       {hero} sat down with the group and tapped out a quiet beat.
       It went with the words “{refrain},” and it was very catching.
@@ -137,7 +137,7 @@ endings:
   - ages: any
     scene: { room: classroom, pose: sit, mood: calm }
     simple: |
-      “{refrain},” thought {hero}, and scooted in close.
+      “{refrain},” thought {hero}, scooting close.
       + Now the circle had no gaps.
       Group time began, and {they} joined right in.
     rich: |

@@ -41,7 +41,7 @@ openings:
     rich: |
       Nothing had gone right for {hero} since first thing that morning.
       [young] Things had spilled, things had torn, and things had not been fair.
-      [else] {they} had said the wrong thing, lost the right thing, and been late for the rest.
+      [else] {they} had said the wrong thing and lost the right one.
       + The whole day felt like a wet sock that could not be taken off.
       {they} stared out at a cloud that looked the way {they} felt.
   - ages: any
@@ -106,7 +106,7 @@ endings:
     simple: |
       {hero} drew the bad day as a big gray cloud.
       + Then {they} drew a bit of sun at the edge.
-      “{refrain},” {they} said, and turned to a fresh page.
+      “{refrain},” {they} said, turning the page.
     rich: |
       {hero} took a pencil and scribbled the day as one big gray cloud.
       To be fair, {they} added a bright edge for the adventure.
@@ -122,7 +122,7 @@ endings:
       {hero} put on a song that had never let {them} down and lay back.
       By the second verse, the day had started to sound like something from last week.
       + One or two parts of it might even be funny by Friday.
-      “{refrain},” {they} said, and went to see who was around to talk to.
+      “{refrain},” {they} said, and went to find some company.
   - ages: any
     scene: { room: living_room, pose: breathe, mood: calm }
     simple: |
@@ -131,6 +131,6 @@ endings:
       “{refrain},” said {hero}, and smiled at last.
     rich: |
       The hard day had still happened, but it had shrunk while {hero} {was} away.
-      It was about the size of a pebble in a shoe, and it could be shaken out.
+      Now it was a pebble that could be shaken from a shoe.
       + Tomorrow was already on its way, without a mark on it.
-      “{refrain},” {they} said, and stretched, and smiled for the first time in hours.
+      “{refrain},” {they} said, and smiled for the first time in hours.

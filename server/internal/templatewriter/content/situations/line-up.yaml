@@ -12,7 +12,7 @@ openings:
   - ages: any
     scene: { room: classroom, pose: stand, mood: frustrated }
     simple: |
-      It was time to line up, and {hero} wanted to be first.
+      {hero} wanted to be first in line.
       + But a line has just one front.
       {they} stopped and looked at the door.
     rich: |
@@ -81,9 +81,9 @@ endings:
   - ages: any
     scene: { room: classroom, pose: walk, mood: happy }
     simple: |
-      “{refrain},” said {hero}, and got in line.
-      + Front or back, it all went the same way.
-      Then off the line went, smooth as a train.
+      “{refrain},” said {hero}, lining up.
+      + Front or back, both would get there.
+      Off the line went, smooth as a train.
     rich: |
       “{refrain},” said {hero}, and slipped into line without a fuss.
       The back, {they} noticed, was going to the same place as the front.
@@ -92,20 +92,20 @@ endings:
   - ages: any
     scene: { room: classroom, pose: stand, mood: calm }
     simple: |
-      {hero} got in line and left some room.
+      {hero} got in line, leaving room.
       + There was not one bump.
-      “{refrain},” {they} whispered, all the way down the hall.
+      “{refrain},” {they} whispered, setting off.
     rich: |
       {hero} found a place in line and left a little room in front.
       The next person did the same, and the whole line came straight.
       + The teacher counted heads and looked pleasantly amazed.
-      All the way down the hall, {they} kept time to a silent “{refrain}.”
+      Down the hall {they} went, to a silent “{refrain}.”
   - ages: any
     scene: { room: classroom, pose: walk, mood: happy }
     simple: |
       {hero} sent a whisper down the line.
       + It went from ear to ear to ear.
-      “{refrain},” it said, and away they all went.
+      “{refrain},” it said, and off they went.
     rich: |
       {hero} joined the line and passed a whisper along it.
       “{refrain},” went the whisper, from one ear to the next.
@@ -114,7 +114,7 @@ endings:
   - ages: any
     scene: { room: playground, pose: walk, mood: determined }
     simple: |
-      {hero} thought, “{refrain},” and lined right up.
+      {hero} thought, “{refrain},” and lined up.
       + {they} played at being still as a post.
       When the teacher said go, {they} went.
     rich: |

@@ -82,9 +82,9 @@ endings:
   - ages: any
     scene: { room: playground, pose: wave, mood: happy, prop: ball }
     simple: |
-      “{refrain},” thought {hero}, and asked to play.
+      “{refrain},” thought {hero}, and asked to join.
       + It came out small, but it came out.
-      “Sure,” said a kid, and {they} joined the game.
+      “Sure,” said a kid, and they all played.
     rich: |
       {hero} had already made one friend today, so it could be done.
       {they} thought, “{refrain},” and asked if there was room in the game.
@@ -95,7 +95,7 @@ endings:
     simple: |
       {hero} saw a kid who was all alone.
       + Maybe that kid felt shy too.
-      “{refrain},” {they} thought, and said, “Hi, want to draw?”
+      “{refrain},” {they} thought, and said hi.
     rich: |
       {hero} noticed a kid at the next table, glancing over and glancing away.
       {they} knew that look, having worn it all week.
@@ -104,9 +104,9 @@ endings:
   - ages: any
     scene: { room: playground, pose: sit, mood: happy }
     simple: |
-      {hero} whispered, “{refrain},” and a kid looked up.
-      + “What does that mean?” the kid asked.
-      So {they} scooted over and told the whole tale.
+      “{refrain},” said {hero}, out loud.
+      + “What’s that about?” someone asked.
+      Soon {they} had a new pal to tell.
     rich: |
       {hero} said, “{refrain},” a little louder than {they} meant to.
       A kid nearby looked up and asked what that was all about.
@@ -115,9 +115,9 @@ endings:
   - ages: any
     scene: { room: playground, pose: wave, mood: happy }
     simple: |
-      “{refrain},” said {hero}, and gave a small wave.
+      “{refrain},” thought {hero}, and waved.
       + A small wave came right back!
-      {they} went over and asked the kid’s name.
+      “What’s your name?” {they} asked a new friend.
     rich: |
       With “{refrain}” still in {their} ears, {hero} tried a small wave.
       For one long second nothing happened, and then a small wave came back.

@@ -104,7 +104,7 @@ endings:
     simple: |
       All that work had made {hero} hungry.
       + The table was a good place to be.
-      “{refrain},” {they} said, and crunch went the first bite.
+      “{refrain},” {they} said, munching away.
     rich: |
       Adventures, it turned out, made {hero} very hungry indeed.
       {they} started with something {they} knew and worked up to the rest.

@@ -18,7 +18,7 @@ openings:
       + The missing felt like a hug with no one in it.
       {they} sat by the window, quiet as can be.
     rich: |
-      Someone {hero} loved was not there, and today it was hard to think of anything else.
+      Someone {hero} loved was not there, and today that felt extra hard.
       The missing felt like a hug with nobody inside it.
       + Some days it was small, and other days it filled the room.
       {they} sat by the window and watched the light change.
@@ -49,7 +49,7 @@ openings:
     simple: |
       {hero} heard a song and thought of someone dear.
       + Oh, how {they} wished that someone was here.
-      The song came to an end, and all was still.
+      The song ended, and all was still.
     rich: |
       {hero} had been fine all day, until a certain song came on.
       It belonged to someone {they} loved, who was not there to sing it.
@@ -82,20 +82,20 @@ endings:
   - ages: any
     scene: { room: bedroom, pose: hold, mood: calm, prop: letter }
     simple: |
-      {hero} made a card for the one {they} missed.
-      + The whole trip went in it, and lots of hearts.
-      At the end {they} put, “{refrain}, and I love you.”
+      “{refrain},” said {hero}, and made a card.
+      + The whole trip went in it, with hearts.
+      It said, “I miss you, and I love you.”
     rich: |
-      {hero} got out some paper and began a letter to the person {they} missed.
+      {hero} thought, “{refrain},” and began a letter to the person {they} missed.
       The whole adventure went in, with pictures down the side.
       + While {they} worked on it, that person did not feel so far.
-      At the bottom {they} put, “{refrain},” and then, much bigger, “I love you.”
+      At the bottom, in {their} biggest letters, {they} put, “I love you.”
   - ages: any
     scene: { room: living_room, pose: sit, mood: calm, prop: blanket }
     simple: |
-      “{refrain},” thought {hero}, and told a grown-up who {they} missed.
-      + “Me too,” the grown-up said.
-      They sat close and shared the best stories.
+      “{refrain},” thought {hero}, and sat by a grown-up.
+      + The grown-up missed that someone too.
+      They shared stories of the one they missed.
     rich: |
       {hero} thought, “{refrain},” and told a grown-up who {they} had been missing.
       “Me too,” said the grown-up, and lifted one side of the blanket.
@@ -104,9 +104,9 @@ endings:
   - ages: any
     scene: { room: living_room, pose: breathe, mood: calm, prop: star }
     simple: |
-      {hero} put a hand on {their} {heart/hearts}.
-      + The love was right there, safe and warm.
-      “{refrain},” {they} whispered, and sent some to the one {they} missed.
+      “{refrain},” whispered {hero}.
+      + The love was right there, safe inside.
+      {they} sent love to the one {they} missed.
     rich: |
       {hero} had been a long way off, and the love had reached the whole time.
       It did not seem to care about distance at all.
@@ -115,9 +115,9 @@ endings:
   - ages: any
     scene: { room: kitchen, pose: cheer, mood: happy }
     simple: |
-      {hero} still missed that someone a lot.
-      + But {they} knew that someone’s best song.
-      “{refrain},” {they} said, and sang it out loud.
+      “{refrain},” said {hero}.
+      + The missing was still there, but softer.
+      {they} sang that dear someone’s best song.
     rich: |
       {hero} still missed that someone and supposed {they} would go on missing.
       But {they} had that person’s favorite song, and nobody could take it away.

@@ -40,7 +40,7 @@ openings:
       {hero} did not know what came first, and froze.
     rich: |
       Everyone was in a hurry that morning, and hurrying made {hero} slower.
-      [young] There were teeth to brush, buttons to do, and shoes to get on the right way.
+      [young] There were teeth to brush, buttons to do, and shoes to find.
       [else] There were teeth to brush, a bag to pack, and a form that needed signing.
       + All the jobs were shouting at once that they should go first.
       {they} stopped in the middle of the kitchen and did none of them.
@@ -100,7 +100,7 @@ endings:
       {hero} lined the morning’s jobs up and made them take turns.
       Clothes went first, then breakfast, then teeth, then shoes.
       + Taken singly, not one of them put up much of a struggle.
-      “{refrain},” {they} said, and swung {their} {bag/bags} on with a minute to spare.
+      “{refrain},” {they} said, ready with a minute to spare.
   - ages: any
     scene: { room: bedroom, pose: stand, mood: happy }
     simple: |
@@ -117,7 +117,7 @@ endings:
     simple: |
       {hero} raced the clock to get ready.
       + Tick went the clock, and zip went the coat.
-      “{refrain},” {they} called, and beat it out the door.
+      “{refrain},” {they} called, out the door first.
     rich: |
       {hero} gave the clock a look and challenged it to a race.
       The clock was steady, but it had never had an adventure before breakfast.

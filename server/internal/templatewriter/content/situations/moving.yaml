@@ -32,7 +32,7 @@ openings:
       {hero} knew the old home by heart, down to which door squeaked.
       The new one did not know a thing about {them}.
       + It would not know {their} hiding spots or where the sun came in.
-      {they} leaned on a stack of boxes and wondered how long it took to learn a home.
+      Among the boxes, {they} wondered how long it took to learn a home.
   - ages: any
     scene: { room: living_room, pose: stand, mood: sad, prop: box }
     simple: |
@@ -40,7 +40,7 @@ openings:
       + You can’t pack a tree, or a street, or a pal.
       {they} stared at the roll of brown tape.
     rich: |
-      Nobody had asked {hero} to vote on moving, or it would have been a no.
+      Nobody had let {hero} vote on moving house.
       The best things could not be packed, like the corner and the people next door.
       + There was no box in the world that shape.
       {they} turned a roll of tape around and around, and then let it stop.
@@ -84,7 +84,7 @@ endings:
     simple: |
       In the new room, {hero} opened the first box.
       + Out came the smell of home!
-      “{refrain},” {they} said, and found each thing a place.
+      “{refrain},” {they} said, and unpacked.
     rich: |
       When the time came, {hero} opened the first box in the new room.
       It smelled just like home, which must have climbed in when no one was looking.
@@ -93,25 +93,25 @@ endings:
   - ages: any
     scene: { room: living_room, pose: walk, mood: happy, prop: key }
     simple: |
-      At the new home, {hero} got to turn the key.
+      At the new home, {hero} turned the key.
       + The door had a squeak of its very own.
-      “{refrain},” {they} called, and in {they} went.
+      “{refrain},” {they} called, heading in.
     rich: |
       At the new home, {hero} got to be the {one/ones} to turn the key.
       The door had a squeak, a little higher than the old one.
       + That was one thing {they} knew about the place already.
-      “{refrain},” {they} called into the hall, and went in to learn the rest.
+      “{refrain},” {they} called, and went in to learn the rest.
   - ages: any
     scene: { room: bedroom, pose: hold, mood: calm, prop: crayons }
     simple: |
-      {hero} drew the old home, with all its best parts.
+      “{refrain},” said {hero}, drawing the old home.
       + Now it could come along too.
-      “{refrain},” {they} said, and hung it in the new room.
+      {they} hung it in the new room.
     rich: |
       {hero} drew the old home, with everything that could not be packed.
       On paper it folded up small enough to carry anywhere.
       + {they} would go on missing it, and now {they} had somewhere to look.
-      In the new room {they} whispered, “{refrain},” and taped it to the wall.
+      “{refrain},” {they} whispered, and taped it to the new wall.
   - ages: any
     scene: { room: playground, pose: wave, mood: happy }
     simple: |

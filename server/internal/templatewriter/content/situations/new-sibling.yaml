@@ -88,7 +88,7 @@ endings:
       “There you are,” said a grown-up, “I was just missing you.”
       It turned out that {hero}’s place had not been given to anyone.
       + The baby would get a new place, made from scratch.
-      “{refrain},” {they} said, and squeezed in close, right where {they} had always fit.
+      “{refrain},” {they} said, and squeezed in where {they} had always fit.
   - ages: any
     scene: { room: bedroom, pose: hold, mood: happy, prop: baby }
     simple: |
@@ -99,7 +99,7 @@ endings:
       {hero} realized that the baby did not know one single thing yet.
       Someone would have to explain puddles, jokes, and where the snacks were kept.
       + It should be someone with experience, who had been places.
-      {they} leaned on the crib and practiced the first lesson, which was “{refrain}.”
+      By the crib, {they} practiced the first lesson: “{refrain}.”
   - ages: any
     scene: { room: living_room, pose: hold, mood: happy, prop: teddy }
     simple: |
@@ -114,11 +114,11 @@ endings:
   - ages: any
     scene: { room: living_room, pose: sit, mood: calm, prop: book }
     simple: |
-      “{refrain},” thought {hero}, and asked for a turn too.
+      “{refrain},” thought {hero}, and asked for a hug.
       + The baby things could wait a bit.
-      Then {they} got a long, long hug.
+      The hug was long, and all {theirs}.
     rich: |
-      {hero} thought, “{refrain},” and said out loud that {they} needed a turn too.
+      {hero} thought, “{refrain},” and asked for a turn too.
       The grown-up put down the tiny laundry right away.
       + There would be time for the baby, and there would be time like this.
       {they} told the whole adventure, and not one word of it was missed.

@@ -27,7 +27,7 @@ openings:
     simple: |
       {hero} had said goodbye to a dear pet.
       + It was the hardest goodbye of all.
-      {they} looked at the spot where it liked to be.
+      {they} looked at its best napping spot.
     rich: |
       {hero} had had to say goodbye to a pet, and it still hurt.
       {their} eyes kept going to its favorite spot, all on their own.
@@ -49,7 +49,7 @@ openings:
     simple: |
       {hero} had news to tell {their} pet.
       + That pet had always been good at secrets.
-      But the pet was not there, and the room was still.
+      But the pet was not there now.
     rich: |
       {hero} came home with news and went to tell {their} pet, like always.
       Halfway there, {they} remembered that there was no one to tell.
@@ -82,18 +82,18 @@ endings:
   - ages: any
     scene: { room: bedroom, pose: hold, mood: calm, prop: crayons }
     simple: |
-      {hero} drew {their} pet on its very best day.
-      + It made {them} cry a bit, and smile a bit.
-      “{refrain},” {they} whispered, and hung it by the bed.
+      “{refrain},” whispered {hero}.
+      + {they} cried a bit, and smiled a bit.
+      Then {they} drew {their} pet’s very best day.
     rich: |
       {hero} drew {their} pet on its best day, doing the thing it loved most.
       {they} cried a little and smiled a little, and both felt right.
       + It took a long time, because {they} remembered so much.
-      “{refrain},” {they} whispered, and hung it where {they} would see it each morning.
+      “{refrain},” {they} whispered, and hung it beside the bed.
   - ages: any
     scene: { room: living_room, pose: sit, mood: calm, prop: blanket }
     simple: |
-      “{refrain},” thought {hero}, and went to find a grown-up.
+      “{refrain},” thought {hero}, and found a grown-up.
       + The grown-up missed that pet too.
       They sat close and told the funny stories.
     rich: |
@@ -104,20 +104,20 @@ endings:
   - ages: any
     scene: { room: playground, pose: hold, mood: calm, prop: flower }
     simple: |
-      {hero} found a smooth stone and a flower.
-      + {they} set them in a sunny spot for {their} pet.
-      “{refrain},” {they} said, “and thank you.”
+      “{refrain},” said {hero}, picking a flower.
+      + {they} laid it in a sunny spot.
+      “Thank you, dear pet,” {they} said.
     rich: |
-      {hero} chose a smooth stone and carried it to a sunny spot.
-      It would be a place to come whenever {they} wanted to think of {their} pet.
+      {hero} thought, “{refrain},” and carried a smooth stone to a sunny spot.
+      It would be a place to come and think of {their} pet.
       + Nothing {they} did had made the goodbye happen, and all the love still counted.
-      “{refrain},” {they} said softly, and then {they} said thank you for everything.
+      {they} set it down gently and said thank you for everything.
   - ages: any
     scene: { room: living_room, pose: hold, mood: calm, prop: box }
     simple: |
-      {hero} made a box of things {their} pet had loved.
-      + {they} could open it any time.
-      “{refrain},” {they} said, and held it close.
+      “{refrain},” said {hero}, and got a box.
+      + It would be for keeping and for looking.
+      In went the things {their} pet had loved.
     rich: |
       {hero} found a box and filled it with things {their} pet had loved.
       The missing did not go away, but now it had somewhere to live.

@@ -13,7 +13,8 @@ openings:
   - ages: any
     scene: { room: living_room, pose: sit, mood: worried, prop: blocks }
     simple: |
-      {hero} felt a wiggle that meant it was time to go.
+      [young] {hero} felt the potty wiggle.
+      [else] {hero} needed the bathroom.
       + But {they} did not want to stop and do it.
       So {they} sat very, very still.
     rich: |
@@ -38,7 +39,7 @@ openings:
   - ages: any
     scene: { room: living_room, pose: sit, mood: sad }
     simple: |
-      {hero} did not always get to the toilet in time.
+      Sometimes {hero} got to the toilet late.
       + “That’s okay, you’re learning,” a grown-up said.
       {they} sat and hoped for next time.
     rich: |
@@ -84,7 +85,7 @@ endings:
   - ages: any
     scene: { room: living_room, pose: walk, mood: happy }
     simple: |
-      The wiggle came, and {hero} said, “{refrain}.”
+      “{refrain},” said {hero}.
       + The fun could wait right there.
       [young] Off {they} went, and sat on the potty.
       [else] Off {they} went to the bathroom, in good time.
@@ -97,9 +98,9 @@ endings:
   - ages: any
     scene: { room: living_room, pose: cheer, mood: happy }
     simple: |
-      “{refrain},” said {hero}, and sat and tried.
+      “{refrain},” said {hero}, and tried the toilet.
       + Trying was the whole job.
-      Then {they} washed {their} hands, proud as can be.
+      Then {they} washed {their} hands, so proud.
     rich: |
       “{refrain},” said {hero}, and went into the bathroom to try.
       Trying was the whole job, whether anything came of it or not.
@@ -113,7 +114,7 @@ endings:
       “{refrain},” {they} called, and whoosh it went!
     rich: |
       {hero} used the toilet, and then there was only the flush to go.
-      It was just water in a hurry, and it could not start until {they} said so.
+      It was only water, and it could not start until {they} said so.
       + That put {them} in charge, when you thought about it.
       “{refrain},” {they} said, and pushed the handle.
   - ages: any
@@ -121,7 +122,7 @@ endings:
     simple: |
       “Time to go!” said {hero}, before anyone asked.
       + A grown-up gave a big thumbs-up.
-      {they} hummed, “{refrain},” all the way to the toilet.
+      “{refrain},” {they} hummed, on the toilet.
     rich: |
       A little later, {hero} noticed the feeling before anyone had to ask.
       “Back in a minute,” {they} said, as if it were nothing much.

@@ -13,7 +13,7 @@ openings:
   - ages: any
     scene: { room: living_room, pose: hold, mood: frustrated, prop: crayons }
     simple: |
-      {hero} had the best crayons, and did not want to share.
+      {hero} did not want to share the crayons.
       + What if they came back broken?
       {they} held the box close and kept still.
     rich: |
@@ -27,7 +27,7 @@ openings:
     simple: |
       There was just one ball, and {hero} had it.
       + “Can I have a turn?” someone asked.
-      {they} hugged it tight and did not say a word.
+      {they} hugged it tight and kept still.
     rich: |
       There was only one good ball, and {hero} had gotten to it first.
       “Can I have a turn?” asked a kid who had been waiting a while.
@@ -38,7 +38,7 @@ openings:
     simple: |
       {hero} had kept all the blocks.
       + Now the other kids had gone off to play.
-      It was a big pile, and a very quiet one.
+      It was a big, quiet, lonely pile.
     rich: |
       {hero} had managed to keep every last piece for {their} own project.
       The others had given up asking and gone to do something else.
@@ -93,18 +93,18 @@ endings:
   - ages: any
     scene: { room: living_room, pose: hold, mood: happy, prop: crayons }
     simple: |
-      “{refrain},” said {hero}, and passed the crayons around.
+      “{refrain},” said {hero}, sharing the crayons.
       + One kid drew a sun on top.
       They all made one big picture.
     rich: |
-      “{refrain},” said {hero}, and put the best colors in the middle of the table.
+      “{refrain},” said {hero}, and put out the best colors for everyone.
       Another kid took the blue and drew something {they} never would have thought of.
       + The blue came back a bit more worn and perfectly fine.
       They traded back and forth until the whole page was full.
   - ages: any
     scene: { room: playground, pose: cheer, mood: happy, prop: ball }
     simple: |
-      {hero} tossed a ball and called, “{refrain}!”
+      “{refrain},” called {hero}, tossing a ball.
       + Off it went, and back it came.
       {they} made sure each kid got a turn.
     rich: |
@@ -115,7 +115,7 @@ endings:
   - ages: any
     scene: { room: classroom, pose: sit, mood: happy, prop: blocks }
     simple: |
-      “{refrain},” thought {hero}, and made two piles.
+      “{refrain},” thought {hero}, making two piles.
       + It was hard, but just for a bit.
       “These are for you,” {they} said.
     rich: |
@@ -128,9 +128,9 @@ endings:
     simple: |
       {hero} had a plan to make turns fair.
       + Each turn would be one song long.
-      “{refrain},” {they} sang, “and now it’s your turn!”
+      “{refrain},” {they} sang, and swapped.
     rich: |
       {hero} came up with a rule that each turn would last one song.
       Whoever was waiting got to pick it, so nobody was stuck doing nothing.
       + Nobody had ever looked forward to waiting before.
-      When the first song ended, {they} said, “{refrain},” and handed over the turn.
+      “{refrain},” {they} sang at the end, and handed over the turn.

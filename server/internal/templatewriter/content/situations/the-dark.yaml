@@ -14,8 +14,8 @@ openings:
   - ages: any
     scene: { room: bedroom, pose: sit, mood: worried, prop: blanket }
     simple: |
-      The light went off, and {hero} did not like it.
-      + The dark made the room look all wrong.
+      {hero} did not like the dark.
+      + It made the room look all wrong.
       {they} pulled the blanket up and listened.
     rich: |
       When the light went off, {hero}’s room seemed to turn into a different one.
@@ -30,7 +30,7 @@ openings:
       {they} kept still and peeked at it.
     rich: |
       There was a lumpy shape in the dark, and {hero} had an eye on it.
-      By day it was a coat, but at night it looked a bit like a monster.
+      By day it was a coat, but now it looked like a monster.
       + So far it had done nothing but hang there, as coats do.
       {they} lay very still and peeked at it over the covers.
   - ages: older
@@ -93,12 +93,12 @@ endings:
   - ages: any
     scene: { room: bedroom, pose: sleep, mood: calm, prop: blanket }
     simple: |
-      “{refrain},” said {hero}, and took a good look around.
+      “{refrain},” said {hero}, looking around.
       + The coat was a coat, and the chair was a chair.
       Safe in bed, {they} fell asleep.
     rich: |
       “{refrain},” said {hero}, and took a slow look around the room.
-      The coat was a coat, the chair was a chair, and the closet was full of socks.
+      The shapes were only coats, and the closet held nothing but socks.
       + It was all {their} own stuff, with the color turned down for the night.
       {they} wished it good night and fell asleep, safe in bed.
   - ages: any
@@ -106,7 +106,7 @@ endings:
     simple: |
       Now the dark felt soft to {hero}.
       + It was where the stars came out.
-      “{refrain},” {they} whispered, and went to sleep.
+      “{refrain},” {they} whispered, and slept.
     rich: |
       The dark was still there, but it seemed softer to {hero} now.
       It had been holding a whole window of stars the entire time.
@@ -117,7 +117,7 @@ endings:
     simple: |
       {hero} picked out a good dream to have.
       + It had a new friend in it.
-      “{refrain},” {they} yawned, and slept until the sun came up.
+      “{refrain},” {they} yawned, and fell asleep.
     rich: |
       {hero} got into bed with a good dream already picked out.
       It had a new friend in it, and {they} knew that it ended well.
@@ -126,9 +126,9 @@ endings:
   - ages: any
     scene: { room: bedroom, pose: sleep, mood: sleepy, prop: lantern }
     simple: |
-      The house gave a creak, and {hero} said, “{refrain}.”
-      + It was just the house, getting comfy.
-      {they} got comfy too, and fell asleep.
+      “{refrain},” {hero} told the dark.
+      + The creaks were just the house, getting comfy.
+      {they} curled up, safe, and fell asleep.
     rich: |
       The house gave one more creak, and {hero} answered, “{refrain}.”
       It was only cooling off and getting comfortable after a long day.

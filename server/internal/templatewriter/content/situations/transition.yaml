@@ -46,7 +46,7 @@ openings:
   - ages: any
     scene: { room: playground, pose: stand, mood: frustrated, prop: ball }
     simple: |
-      It was time to go, and {hero} wanted to stay.
+      {hero} did not want to leave.
       + “One more turn,” {they} said, three times.
       The ball rolled off and came to a stop.
     rich: |
@@ -57,8 +57,8 @@ openings:
   - ages: any
     scene: { room: classroom, pose: think, mood: worried }
     simple: |
-      One thing was over, and the next had not begun.
-      + {hero} did not like that in-between part.
+      It was time for the next thing.
+      + But the in-between part was no fun.
       So {hero} stayed put, as still as a stone.
     rich: |
       One part of the day was over, and the next had not yet begun.
@@ -92,8 +92,8 @@ endings:
   - ages: young
     scene: { room: classroom, pose: wave, mood: happy }
     simple: |
-      “{refrain},” said {hero}, and waved bye to the game.
-      + It would keep for next time.
+      “{refrain},” said {hero}, and stopped.
+      + The game would keep for next time.
       Then off {they} went to the next thing.
     rich: |
       {hero} took one good look, so {they} would know where {they} had left off.
@@ -107,14 +107,14 @@ endings:
       + It would all be there next time.
       “{refrain},” {they} said, and moved on.
     rich: |
-      {hero} found a decent stopping place and made a note of what to do next time.
+      {hero} found a decent stopping place and made a note of it.
       Once it was written down, {their} {mind/minds} agreed to let go of it.
       + Nobody even had to call twice, which caused some surprise.
-      “{refrain},” {they} said, and got on with the next part of the day.
+      “{refrain},” {they} said, and got on with the day.
   - ages: any
     scene: { room: living_room, pose: walk, mood: happy }
     simple: |
-      {hero} counted three, two, one, and said, “{refrain}.”
+      {hero} counted down and said, “{refrain}.”
       + Stopping was not so bad that way.
       “All done,” {they} called, and came along.
     rich: |
@@ -127,7 +127,7 @@ endings:
     simple: |
       “What comes next?” asked {hero}.
       + A grown-up told {them}, and it did not sound bad.
-      “{refrain},” {they} said, and led the way.
+      “{refrain},” {they} said, going first.
     rich: |
       {hero} found a grown-up and asked exactly what was coming next.
       It sounded much smaller once it had been said out loud.
@@ -136,9 +136,9 @@ endings:
   - ages: any
     scene: { room: playground, pose: walk, mood: happy }
     simple: |
-      {hero} took one last look and said, “{refrain}.”
-      + A bit of the fun came along inside.
-      Then {they} turned, and {they} {were} on {their} way.
+      “{refrain},” said {hero}.
+      + {they} took one last look around.
+      Then {they} {were} on {their} way.
     rich: |
       It was still time to go, but now {hero} felt ready for it.
       {they} picked the best moment of the day to carry along.

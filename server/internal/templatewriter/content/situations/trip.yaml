@@ -30,7 +30,7 @@ openings:
       {they} put a finger on it and kept still.
     rich: |
       On the map, the whole trip was no longer than {hero}’s hand.
-      In real life it would take hours, and {they} had never been to the other end.
+      In real life it would take hours and end somewhere strange.
       + The map did not say what it smelled like or what was for dinner.
       {they} rested a finger on the spot and tried to picture it.
   - ages: any
@@ -101,13 +101,13 @@ endings:
       {hero} took a last look around and told home to wait right there.
       Home was good at that and had never once wandered off.
       + It would be all the nicer for having been missed.
-      “{refrain},” {they} said, as the door clicked shut and the big trip began.
+      “{refrain},” {they} said, and the big trip began.
   - ages: any
     scene: { room: living_room, pose: hold, mood: happy, prop: map }
     simple: |
       Soon {hero} {was} in a seat, on {their} way.
       + The world slid by, all new.
-      “{refrain},” {they} hummed, and watched for what came next.
+      “{refrain},” {they} hummed, looking out.
     rich: |
       Before long, {hero} {was} settled in a seat with the world sliding by.
       The streets {they} knew ran out, and ones {they} did not know took over.

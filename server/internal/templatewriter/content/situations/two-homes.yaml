@@ -29,13 +29,13 @@ openings:
       {they} looked out at the road in between.
     rich: |
       Whichever home {hero} {was} in, {they} missed someone in the other.
-      It was like a blanket that could cover your head or your toes, but not both.
+      It was like a blanket too short to cover both ends.
       + {they} did not always say so, in case it made anyone sad.
       {they} looked out at the road that ran between the two.
   - ages: any
     scene: { room: kitchen, pose: think, mood: worried }
     simple: |
-      Once there was one home, and now there were two.
+      Now there were two homes to live in.
       + The cups and the rules were not the same.
       {hero} sat and tried to get used to it.
     rich: |
@@ -51,7 +51,7 @@ openings:
       The crayon stopped in the air.
     rich: |
       {hero} had set out to draw home and had run into a problem.
-      There were two of them now, and {they} did not want to put either one second.
+      There were two now, and neither one should have to go second.
       + Nobody had asked {them} to choose, but it felt that way sometimes.
       The pencil hung over the middle of the page and did not move.
 
@@ -81,9 +81,9 @@ endings:
   - ages: any
     scene: { room: bedroom, pose: hold, mood: happy, prop: backpack }
     simple: |
-      {hero} packed socks, a book, and the words “{refrain}.”
-      + The love did not need packing.
-      It was there when {they} got to the other door.
+      “{refrain},” said {hero}, packing up.
+      + The love did not need to be packed.
+      A hug was waiting at the other door.
     rich: |
       {hero} packed some socks, a book, and the words “{refrain}.”
       There was no need to pack being loved, since both homes kept plenty.
@@ -94,7 +94,7 @@ endings:
     simple: |
       “I miss my other home,” {hero} said.
       + “That’s okay, you can love both,” said {their} grown-up.
-      “{refrain},” {they} said, and called to say hi.
+      “{refrain},” {they} said, calling to say hi.
     rich: |
       {hero} thought, “{refrain},” and admitted to missing the other home.
       The grown-up said that was fine, and that loving both took nothing from either.
@@ -103,9 +103,9 @@ endings:
   - ages: any
     scene: { room: bedroom, pose: hold, mood: happy, prop: crayons }
     simple: |
-      {hero} drew two homes with a path in between.
-      + There was room on the page for both.
-      “{refrain},” {they} said, and drew a heart on each door.
+      “{refrain},” said {hero}, drawing both homes.
+      + There was room on the page for two.
+      Each door got a big red heart.
     rich: |
       {hero} turned a page sideways, and both homes fit with room to spare.
       {they} drew {themself} on the path between, with an arm out to each.
@@ -114,9 +114,9 @@ endings:
   - ages: any
     scene: { room: bedroom, pose: sit, mood: happy, prop: star }
     simple: |
-      {hero} picked two small stones, one for each home.
-      + Now each place had a bit of the trip.
-      “{refrain},” {they} said, and set one by the bed.
+      “{refrain},” said {hero}, picking two stones.
+      + They were both smooth, and both just right.
+      {they} kept one by each bed.
     rich: |
       {hero} chose two small stones that were almost, but not quite, alike.
       One would stay here, and one would live beside the other bed.

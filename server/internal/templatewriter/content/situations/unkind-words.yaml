@@ -36,7 +36,7 @@ openings:
   - ages: older
     scene: { room: bedroom, pose: sit, mood: sad }
     simple: |
-      {hero} had seen the mean words, and could not unsee them.
+      {hero} kept hearing the mean words.
       + It was just a joke, they said.
       {they} sat still, and did not laugh.
     rich: |
@@ -47,7 +47,7 @@ openings:
   - ages: any
     scene: { room: bedroom, pose: sit, mood: sad, prop: backpack }
     simple: |
-      Some kids had laughed, and not in a nice way.
+      Some kids had laughed in a mean way.
       + The laugh came all the way home.
       {hero} had not told anyone yet.
     rich: |
@@ -106,7 +106,7 @@ endings:
     simple: |
       {hero} told a grown-up the words that hurt.
       + The grown-up had true words to put in their place.
-      “{refrain},” {they} said, and kept the true ones.
+      “{refrain},” {they} said, feeling lighter.
     rich: |
       {hero} found a grown-up {they} trusted and said the hurtful words out loud.
       The grown-up promised to help, then listed some things that were really true.
@@ -115,18 +115,18 @@ endings:
   - ages: any
     scene: { room: playground, pose: stand, mood: determined }
     simple: |
-      A grown-up helped {hero} find what to say.
-      + {they} tried it soft, and then strong.
-      “{refrain},” {they} thought, and said, “Stop, that’s not kind.”
+      “{refrain},” thought {hero}, and got help.
+      + A grown-up knew just what to say.
+      Now {they} could say, “Stop, that’s not kind.”
     rich: |
       {hero} told a grown-up, who helped {them} work out what to say next time.
       They practiced until it came out level and clear.
       + The grown-up would be close by and would be checking, too.
-      “{refrain},” {they} thought, and then {they} said it: “Don’t talk to me like that.”
+      “{refrain},” {they} thought, and said, “Don’t talk to me like that.”
   - ages: any
     scene: { room: playground, pose: cheer, mood: happy, prop: ball }
     simple: |
-      {hero} told a grown-up, who said, “I’m glad you did.”
+      {hero} told a grown-up, who helped.
       + Then a kind kid waved {them} over.
       “{refrain},” {they} said, and went to play.
     rich: |

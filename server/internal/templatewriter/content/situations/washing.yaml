@@ -27,7 +27,7 @@ openings:
       + Some was paint, and some was jam.
       But {they} just stared at the soap.
     rich: |
-      {hero} had collected a fine layer of the day, and now it had to come off.
+      {hero} had collected a fine layer of the day, and it showed.
       [young] There was paint, there was jam, and there was something nobody could name.
       [else] There was ink, there was dust, and there was a trace of lunch.
       + It seemed a shame to lose it after all that work.
