@@ -7,21 +7,21 @@ title: "{hero} and the Backward Day"
 refrain: Try it a new way
 departure:
   simple: |
-    [team] Then {hero} and {partners} slid up a slide to {land}.
-    [friend] Then {hero} and {their} friend {friend} slid up a slide to {land}.
+    [team] {hero} and {partners} slid up to {land}.
+    [friend] {hero} and {their} friend {friend} slid up to {land}.
     [else] Then {hero} slid up a slide to {land}.
   rich: |
-    All at once there was a slide, with a sign that said DO NOT COME.
+    Just then a slide appeared, marked DO NOT COME.
     + Under that, in smaller letters, it said WE DO NOT NEED HELP.
     [team] {hero} and {partners} sat on the bottom and slid up to {land}.
-    [friend] {hero} and {their} friend {friend} sat on the bottom and slid up to {land}.
+    [friend] {hero} and {their} friend {friend} slid right up it to {land}.
     [else] {hero} sat on the bottom and slid all the way up to {land}.
 pages:
   - length: short
     scene: { place: 1, pose: wave, mood: surprised, companion: worried, prop: blocks }
     simple: |
       {hero} met {a companion.kind} named {companion}.
-      “It’s time to pack up the toys,” {companion.they} said.
+      “It’s time to pack up,” {companion.they} said.
       “But the {crowd} do it all backward!”
       + Some had socks on their heads.
     rich: |
@@ -29,7 +29,7 @@ pages:
       + They wore socks on their heads, and they were throwing toys all over {place1}.
       In the middle of the mess was a worn-out {companion.kind} named {companion}.
       “It’s time to pack up for our picnic, and they won’t,” {companion.they} said.
-      “They woke up at the wrong end of the bed, and now it’s all backward.”
+      “They woke up upside down, and now they do everything backward.”
       + “Leave it to me,” said {hero}, who thought it sounded easy.
   - length: medium
     scene: { place: 1, pose: stand, mood: surprised, companion: worried }
@@ -81,22 +81,22 @@ pages:
   - length: short
     scene: { place: 3, pose: think, mood: surprised, companion: worried, prop: box }
     simple: |
-      [funny] “Toys in!” said {hero}, and out they flew, boing!
+      [funny] “Toys in!” said {hero}, and out they went, boing!
       [calm] “Toys in, please,” said {hero}, but out they came.
       [else] “Toys in!” said {hero}, but out they flew.
       + @echo
-      [interest] “Then don’t come and hear about {interest},” {they} huffed.
-      [else] “Then don’t come and sit with me,” {they} huffed.
+      [interest] “Then don’t come hear about {interest},” {they} huffed.
+      [else] “Then don’t sit with me,” {they} huffed.
       Zip, they all came and sat!
     rich: |
-      [funny] At {place3}, {hero} said, “Toys in the box,” and the box was emptied on {companion}.
-      [calm] At {place3}, {hero} gently said, “Toys in the box,” and out came more toys.
+      [funny] At {place3}, {hero} said, “Toys in,” and they landed on {companion}.
+      [calm] At {place3}, {hero} gently said, “Toys in,” and out came more.
       [else] At {place3}, {hero} called, “Toys in the box,” and out flew more toys.
       + The louder {they} said it, the farther the toys flew.
       @echo
       [interest] “Fine,” {they} huffed, “then don’t come and hear what I know about {interest}.”
       [else] “Fine,” {they} huffed, “then don’t come and sit here next to me.”
-      There was a zip and a scuffle, and then there was no noise at all.
+      There was a zip, and a scuffle, and then a hush.
       All of the {crowd} were sitting in a row, ready to listen.
   - length: medium
     scene: { place: 3, pose: think, mood: happy, companion: happy }
@@ -116,14 +116,14 @@ pages:
   - length: short
     scene: { place: 3, pose: cheer, mood: happy, companion: happy, prop: box }
     simple: |
-      “{refrain},” thought {hero} with a grin.
-      [team] “Do NOT pick up those toys!” {they} and {partners} said.
-      [friend] “Do NOT pick up those toys!” {they} and {friend} said.
+      “{refrain},” thought {hero}.
+      [team] “Do NOT pick up!” said {hero} and {partners}.
+      [friend] “Do NOT pick up!” said {hero} and {friend}.
       [else] “Do NOT pick up those toys!” {they} said.
-      Plink, plonk, plunk, the toys went in the box.
       + “And do not be quick!”
+      Plink, plonk, in went the toys.
     rich: |
-      “{refrain},” said {hero} to {themself}, and {they} put on a stern face.
+      “{refrain},” thought {hero}, putting on a stern face.
       “You must never, ever pick up those toys and put them in the box.”
       [team] “And don’t you dare be quick about it,” added {partners}.
       [friend] “And don’t you dare be quick about it,” added {friend}.
@@ -168,7 +168,7 @@ pages:
       [team] {partners} cut the cake, which came first.
       [else] The cake came first, of course.
       + It was upside-down cake.
-      “We don’t like you one bit, {hero},” they said, hugging {them}.
+      “We don’t like you, {hero},” they said, with hugs.
     rich: |
       With the toys away, there was lots of time left for the picnic.
       [team] {partners} served the cake first, of course, and saved the soup for last.
@@ -179,13 +179,13 @@ pages:
       + It was one of the nicest things that {they} had ever been told.
 return:
   simple: |
-    [team favorite] {companion} said not to think of {favorite}, so they did, and slid back.
+    [team favorite] The children slid back, NOT thinking of {favorite}.
     [team] “Hello!” called {companion}, as the children slid back.
-    [favorite] {companion} said not to think of {favorite}, so {hero} did, and slid back.
+    [favorite] {hero} slid back, NOT thinking of {favorite}.
     [else] “Hello!” called {companion}, as {hero} slid back.
   rich: |
-    [favorite] They all waved hello, and told {hero} never to think of {favorite}, so {they} did.
+    [favorite] “Hello,” they called, and told {hero} never to think of {favorite}.
     [else] When it was time to go, everyone waved and called, “Hello, hello!”
     + “Don’t come again soon,” said {companion}, with a very large wink.
-    [team] The children sat on the top of the slide and whooshed all the way back.
+    [team] The children got on the slide and whooshed back.
     [else] {hero} sat on the top of the slide and whooshed all the way back.

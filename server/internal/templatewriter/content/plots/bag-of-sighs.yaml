@@ -7,23 +7,23 @@ title: "{hero} and the Bag of Sighs"
 refrain: Love comes with me
 departure:
   simple: |
-    [team] Then a soft sigh blew {hero} and {partners} to {land}.
-    [friend] Then a sigh blew {hero} and {their} friend {friend} to {land}.
+    [team] A sigh blew {hero} and {partners} to {land}.
+    [friend] A sigh blew {hero} and {their} friend {friend} to {land}.
     [else] Then a soft sigh blew {hero} to {land}.
   rich: |
-    Just then a long, soft sigh came drifting in, as if it were lost.
+    Just then a soft, lost sigh came drifting in.
     + It circled once around the room and tugged at a sleeve.
-    [team] {hero} and {partners} followed it home to {land}, to see whose it was.
-    [friend] {hero} and {their} friend {friend} followed it to {land}, to see whose it was.
+    [team] {hero} and {partners} followed it home to {land}.
+    [friend] {hero} and {their} friend {friend} followed it home to {land}.
     [else] {hero} followed it all the way to {land}, to see whose it was.
 pages:
   - length: short
     scene: { place: 1, pose: stand, mood: worried, companion: worried, prop: backpack }
     simple: |
-      {hero} met {a companion.kind} named {companion}, dragging a big bag.
-      “I miss my Gran, who is far away,” {companion.they} said.
-      + Plunk, went something in the bag.
-      “My bag is full of heavy sighs.”
+      {hero} met {a companion.kind} named {companion}.
+      {companion.they} dragged a bag of heavy sighs.
+      + Plunk, in fell one more.
+      “I miss my Gran,” {companion.they} said.
     rich: |
       At {place1}, {hero} met {a companion.kind} named {companion}, dragging a lumpy bag.
       “It’s full of sighs,” {companion.they} said, “one for each time I miss my Gran.”
@@ -59,7 +59,7 @@ pages:
     rich: |
       When they got to {place2}, {hero} had the idea of leaving it behind.
       [team] {partners} hid the bag under {a cover}, and they all hurried off.
-      [else] They hid the bag under {a cover} and hurried off, looking the other way.
+      [else] They hid the bag under {a cover} and hurried off.
       Before long, there came a soft bump, bump, bump from close behind them.
       The bag had followed like a puppy, and it leaned on {companion}’s {companion.feet}.
       + “It does that,” said {companion}, “even when I’m in the bath.”
@@ -81,25 +81,25 @@ pages:
   - length: short
     scene: { place: 2, pose: sit, mood: sad, companion: worried, prop: backpack }
     simple: |
-      [funny] {hero} made a silly face, but plunk, in fell a sigh.
-      [brave] {hero} gave a huge tug, but the bag stayed put.
-      [else] {hero} tipped the sighs out, but they rolled back in.
-      [favorite] {they} told about {favorite}, but that did not help.
-      [else] The bag was as heavy as ever.
+      [funny] {hero} made faces, but the bag stayed heavy.
+      [brave] {hero} tugged hard, but the bag stayed put.
+      [else] {hero} tipped them out, but they rolled back.
+      [favorite] Even talk of {favorite} did not help.
+      [else] Nothing seemed to help.
       + @echo
       [team] So {they} and {partners} just sat close.
       [friend] So {they} and {friend} just sat close.
       [else] So {they} just sat close.
     rich: |
-      [funny] {hero} made {their} silliest face, but it was just like one of Gran’s, so plunk!
-      [brave] {hero} heaved the bag up high, but it sank right back down with a thud.
+      [funny] {hero} made a silly face, but it looked like Gran’s, so plunk!
+      [brave] {hero} heaved the bag up high, but down it sank.
       [else] {hero} tipped the sighs out on the ground, but they all rolled back in.
       [favorite] {they} tried talking about {favorite}, but {companion} just nodded and drooped.
       [else] {they} tried a riddle and a game, but {companion} just nodded and drooped.
       @echo
       + There did not seem to be any way to fix it at all.
-      [team] So {hero} and {partners} stopped trying, and sat down close to {companion}.
-      [friend] So {hero} and {friend} stopped trying, and sat down close to {companion}.
+      [team] So {hero} and {partners} just sat down close.
+      [friend] So {hero} and {friend} just sat down close.
       [else] So {hero} stopped trying, and just sat down close to {companion}.
       + For a long while, nobody said a word, and nobody had to.
   - length: medium
@@ -121,19 +121,19 @@ pages:
   - length: short
     scene: { place: 2, pose: sit, mood: happy, companion: happy, prop: star }
     simple: |
-      [interest] Talking of {interest} made {hero} feel light, so {they} said, “Tell me about Gran.”
+      [interest] {hero} loved telling about {interest}, so {they} said, “Tell about Gran.”
       [else] Then {hero} said, “Tell me about Gran.”
-      “She calls me Dumpling,” said {companion}, and the sighs floated up, glowing!
-      + They bobbed along behind {companion.them}.
-      “Look, they are full of love,” said {hero}.
+      “She calls me Dumpling,” said {companion}.
+      Up floated the sighs, glowing with love!
+      + They bobbed along like small lamps.
     rich: |
       [interest] {hero} loved {interest}, and telling someone about it all made {them} feel light.
       [else] {hero} knew how light it feels to tell about something you love.
-      “Will you tell me about your Gran?” {they} asked, and {companion} thought for a moment.
+      “Will you tell me about your Gran?” {they} asked.
       “She calls me Dumpling,” {companion.they} said, “and she snores like a tuba.”
       Up from the bag floated one sigh, and then another, glowing like little lamps.
       + They did not fly away, but bobbed along just over {companion.their} head.
-      “They’re made of love,” said {hero}, “so now you can say, ‘{refrain}.’”
+      “Look what they’re made of,” said {hero}, and {companion} whispered, “{refrain}.”
   - length: medium
     scene: { place: 3, pose: walk, mood: happy, companion: happy, prop: star }
     simple: |
@@ -144,10 +144,10 @@ pages:
       [else] Soon the bag was as light as a sock.
     rich: |
       “Tell me more,” said {hero}, and they set off toward {place3}.
-      “She always burns the toast,” said {companion}, “and she says it’s meant to be black.”
+      “She always burns the toast,” said {companion}, “and calls it extra brown.”
       “She knows all of my hiding places, and she still looks somewhere else first.”
       + Some of the things made {companion.them} laugh, and some made {companion.their} eyes wet.
-      Up went a light for each one, until the bag flapped like an empty sock.
+      Up went more lights, until the bag flapped like a sock.
       + They were at the top of the hill before they knew it was there.
   - length: long
     scene: { place: 3, pose: hold, mood: calm, companion: sleepy, prop: backpack }
@@ -159,8 +159,8 @@ pages:
     rich: |
       One last sigh stayed at the bottom of the bag, small and gray.
       “That one is just because I wish she were here,” said {companion}.
-      “I don’t think it’s going to float, and I don’t think I want it to.”
-      {hero} weighed it in {their} hand, and it was no more than {a thing}.
+      “It isn’t going to float, and I don’t want it to.”
+      {hero} picked it up, and it weighed about as much as a plum.
       “That’s a good size for carrying,” {they} said, and tucked it back in.
       + The bag curled up around it and gave a contented flap.
   - length: long
@@ -173,16 +173,16 @@ pages:
       One of the lights had Gran’s snore!
     rich: |
       Home was a snug corner of {place3}, and the lights all crowded in.
-      [team] {hero} and {partners} hung them over the bed, from the big ones to the small.
-      [else] {hero} helped to hang them over the bed, from the big ones to the small.
+      [team] {hero} and {partners} hung them in a row over the bed.
+      [else] {hero} helped to hang them in a row over the bed.
       + The whole place turned the color of honey, and smelled a bit like toast.
       Then, from the roundest light of all, came a low, slow oom-pah, oom-pah.
       “That’s her snore,” whispered {companion}, “oh, I always sleep so well to that.”
       + It was a dreadful noise, and they both thought it was lovely.
 return:
   simple: |
-    [team] “{refrain},” said {companion}, and one light led the children back.
-    [else] “{refrain},” said {companion}, and one light led {hero} back.
+    [team] “{refrain},” said {companion}, waving the children back.
+    [else] “{refrain},” said {companion}, waving {hero} back.
   rich: |
     {companion} gave one more sigh, a happy one, and it came out already shining.
     + “That one is about you,” {companion.they} said, “so you had better take it.”

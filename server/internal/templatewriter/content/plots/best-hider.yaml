@@ -7,9 +7,9 @@ title: "{hero} and the Giggling Hill"
 refrain: Ready, here I come
 departure:
   simple: |
-    [team] {hero} and {partners} counted to ten and were in {land}.
-    [friend] {hero} and {their} friend {friend} counted to ten and were in {land}.
-    [else] {hero} counted to ten and was in {land}.
+    [team] Blink, {hero} and {partners} were in {land}!
+    [friend] Blink, {hero} and {their} friend {friend} were in {land}!
+    [else] {hero} blinked, and there was {land}!
   rich: |
     {hero} shut {their} eyes for a moment and counted slowly to ten.
     + Somewhere around seven, the air began to smell of {food}.
@@ -22,8 +22,8 @@ pages:
     simple: |
       {hero} played with a giggly {companion.kind} named {companion}.
       + Any joke at all set {companion.them} off.
-      Then ding, it was time to stop and eat.
-      “Not if you can’t find me!” said {companion}, and hid.
+      Ding, it was time for supper.
+      “No, more play!” said {companion}, and hid.
     rich: |
       At {place1}, {hero} played tag with a giggly {companion.kind} named {companion}.
       {companion} laughed at every joke, and the sillier it was, the louder {companion.they} laughed.
@@ -85,10 +85,10 @@ pages:
       [team] {hero} looked high, and {partners} looked low.
       [friend] {hero} looked high, and {friend} looked low.
       [else] {hero} looked high and low.
-      [favorite] {they} called out about {favorite}, but no one came.
+      [favorite] Even talk of {favorite} did no good.
       [brave] {they} even looked in the darkest spots.
       [else] {they} called and called.
-      [funny] There was just one big, lumpy, bumpy hill.
+      [funny] There was just a lumpy, bumpy hill.
       [else] There was just a big, quiet hill.
       + @echo
     rich: |
@@ -136,11 +136,11 @@ pages:
   - length: short
     scene: { place: 3, pose: cheer, mood: happy, companion: happy }
     simple: |
-      [interest] So {hero} sang, “Tick, tock, I keep {interest} in my sock!”
-      [else] So {hero} sang, “Tick, tock, I keep jelly in my sock!”
-      “Hee, hee, {sound}!” went the hill, for it was {companion}!
+      [interest] So {hero} sang, “I keep {interest} in my sock!”
+      [else] So {hero} sang, “I keep jelly in my sock!”
+      The hill giggled, and it was {companion}!
       + “But I don’t want the fun to end.”
-      “Now go seek your supper,” {they} said, “and shout, ‘{refrain}!’”
+      {hero} helped {companion.them} seek supper, calling, “{refrain}!”
     rich: |
       [interest] {hero} knew {interest} so well that {they} could get it all wrong on purpose.
       [else] {hero} knew one thing that {companion} could never hide, and that was a giggle.
@@ -173,7 +173,7 @@ pages:
       + The food had not hidden well at all.
       “Now I am hiding them, {hero}, in my tummy!”
     rich: |
-      There at {place1} was a heap of {food}, in plain sight on a plate.
+      There at {place1}, in plain sight, was a plate of {food}.
       “Found you!” cried {companion}, who thought they were not very good at hiding.
       + So {companion.they} showed them a much better place, one bite at a time.
       [team] There was plenty for {hero} and {partners}, and a joke with every bite.
@@ -182,10 +182,10 @@ pages:
       + {companion.they} was already looking forward to finding {companion.their} bath.
 return:
   simple: |
-    [team] Soon {companion} was full, and the children went back.
-    [else] Soon {companion} was full, and {hero} went back.
+    [team] {companion} ate it all, and the children went back.
+    [else] {companion} ate it all, and {hero} went back.
   rich: |
-    When the last bite was gone, {companion} said that supper was a very good game.
+    Supper, said {companion} at last, was a very good game.
     + “Noodle,” whispered {hero}, by way of saying goodbye.
     [team] Then the children counted down from ten, and at one they were back.
     [else] Then {hero} counted down from ten, and at one {they} {were} back.

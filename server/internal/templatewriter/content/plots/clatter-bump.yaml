@@ -7,9 +7,9 @@ title: "{hero} and the Clatter-Bump"
 refrain: I can take a peek
 departure:
   simple: |
-    [team] Just then, an odd noise led {hero} and {partners} to {land}.
-    [friend] An odd noise led {hero} and {their} friend {friend} to {land}.
-    [else] Just then, an odd noise led {hero} to {land}.
+    [team] A noise led {hero} and {partners} to {land}.
+    [friend] A noise led {hero} and {their} friend {friend} to {land}.
+    [else] Then an odd noise led {hero} to {land}.
   rich: |
     Just then something went clatter-bump, behind a door that was not there before.
     + The door was small and round, and it stood open a crack.
@@ -21,9 +21,9 @@ pages:
     scene: { place: 1, pose: stand, mood: surprised, companion: worried }
     simple: |
       {a companion.kind} named {companion} rushed up to {hero}.
-      Clatter-bump, clatter-bump, went something close behind.
+      Clatter-bump, went something close behind.
       + It stayed just out of sight.
-      “It’s after me, and I’m too scared to look!” said {companion}.
+      “It’s after me, and I can’t look!” cried {companion}.
     rich: |
       {a companion.kind} named {companion} came rushing past {place1} and nearly bumped into {hero}.
       Clatter-bump, clatter-bump, went something a long way behind, just out of sight.
@@ -56,7 +56,8 @@ pages:
       Clat-ter-bump, it crept slowly too.
     rich: |
       “Let’s sneak away while it isn’t looking,” said {hero} in a whisper.
-      They crept past {place2} as slowly as cold honey off a spoon.
+      [team] {partners} led the way past {place2}, as slowly as cold honey.
+      [else] They crept past {place2} as slowly as cold honey off a spoon.
       + {companion} held {companion.their} breath until {companion.their} eyes began to cross.
       Clat, went the thing behind them, and then ter, and at last, bump.
       It was sneaking too, and it was every bit as good at it.
@@ -82,10 +83,10 @@ pages:
     scene: { place: 3, pose: think, mood: worried, companion: worried }
     simple: |
       [brave] “Shoo!” roared {hero}, but still it came.
-      [funny] “No one’s home!” called {hero}, but still it came.
-      [else] {hero} and {companion} sped off, but it sped up.
+      [funny] “No one’s home!” called {hero}, but on it came.
+      [else] {hero} led {companion} off, but it came too.
       + @echo
-      [interest] Then {they} spoke of {interest}, and {companion} stopped to hear.
+      [interest] Then {companion} stopped to hear about {interest}.
       [else] Then {companion} stopped to rest.
       [team] “The noise stopped too!” said {partners}.
       [friend] “The noise stopped too!” said {friend}.
@@ -136,7 +137,7 @@ pages:
     scene: { place: 3, pose: hold, mood: happy, companion: happy, prop: rope }
     simple: |
       [favorite] {hero} thought of {favorite} and said, “{refrain}.”
-      [else] {hero} took a breath and said, “{refrain}.”
+      [else] “{refrain},” said {hero}.
       It was just {a container} on a string.
       It was stuck to {companion}’s own {companion.part}!
       + “I ran away from me?” said {companion}.

@@ -7,9 +7,9 @@ title: "{hero} and the Great Big Grumble"
 refrain: Soft makes it small
 departure:
   simple: |
-    [team] Then a ball of fuzz rolled {hero} and {partners} to {land}.
-    [friend] Then {hero} and {their} friend {friend} chased some fuzz to {land}.
-    [else] Then {hero} chased a bit of fuzz to {land}.
+    [team] {hero} and {partners} chased some fuzz to {land}.
+    [friend] {hero} and {their} friend {friend} chased some fuzz to {land}.
+    [else] Then {hero} chased some fuzz to {land}.
   rich: |
     Just then a bit of purple fuzz rolled by, muttering to itself.
     + Fuzz does not mutter as a rule, so this was worth a look.
@@ -20,12 +20,12 @@ pages:
   - length: short
     scene: { place: 1, pose: stand, mood: surprised, companion: worried }
     simple: |
-      {a companion.kind} named {companion} had dropped {companion.their} {food}.
-      “No fair!” {companion.they} yelled, and the fuzz went FOOF.
+      {a companion.kind} named {companion} dropped {companion.their} snack.
+      “No fair!” {companion.they} yelled, and the fuzz grew.
       + It had two cross little eyes.
-      It was a Grumble, and it grew as big as {hero}.
+      It was a Grumble, as big as {hero}!
     rich: |
-      At {place1}, {a companion.kind} named {companion} had just dropped all of {companion.their} {food}.
+      {a companion.kind} named {companion} had just dropped all of {companion.their} {food}.
       + {companion.they} had been saving them all day, and now they were all gritty.
       “It’s not FAIR!” {companion.they} yelled, and the bit of fuzz went FOOF.
       All at once it was as big as {hero}, with two cross little eyes.
@@ -85,11 +85,11 @@ pages:
       [brave] “Stop right there!” yelled {hero}.
       [funny] “Buzz off, fuzz!” yelled {hero}.
       [else] “Go away!” yelled {hero}.
-      [team] {partners} yelled too, and FOOF, it was house-sized.
-      [friend] {friend} yelled too, and FOOF, it was house-sized.
+      [team] {partners} yelled too, and FOOF, it grew huge.
+      [friend] {friend} yelled too, and FOOF, it grew huge.
       [else] FOOF, it grew as big as a house.
       + @echo
-      “Oh,” {they} said, very softly, and it shrank a bit.
+      “Oh,” said {hero} softly, and it shrank.
     rich: |
       [brave] The Grumble rolled to {place3}, where {hero} faced it and yelled, “Stop!”
       [funny] The Grumble rolled to {place3}, where {hero} yelled, “Buzz off, you big fuzz!”
@@ -119,11 +119,12 @@ pages:
     scene: { place: 3, pose: breathe, mood: calm, companion: sleepy }
     simple: |
       “{refrain},” said {hero}.
-      [interest] So {they} hummed a soft song, all about {interest}.
-      [else] So {they} hummed a soft, slow song.
+      [interest favorite] {they} sang softly of {interest} and {favorite}.
+      [interest] {they} sang a soft song about {interest}.
+      [favorite] {they} sang a soft song about {favorite}.
+      [else] {they} sang a soft, slow song.
       + {companion} let out a long breath.
-      [favorite] {they} hummed of {favorite}, and pip, it shrank to a pea.
-      [else] Pip, pip, pip, it shrank as small as a pea.
+      Pip, pip, pip, it was pea-sized!
     rich: |
       “{refrain},” whispered {hero}, “so I need something nice to say softly.”
       [interest] {they} could never stay cross while thinking of {interest}, so {they} whispered about that.
@@ -132,7 +133,7 @@ pages:
       [else] {companion} listened, and let out a breath that went on and on.
       + The hot, tight feeling in {companion.their} middle began to come undone.
       Pip, the Grumble was a pony, and pip, it was a pillow.
-      Pip, pip, pip, it was no bigger than a pea, and it had started to purr.
+      Pip, pip, pip, it was a pea, and it was purring.
   - length: long
     scene: { place: 3, pose: hold, mood: calm, companion: worried }
     simple: |

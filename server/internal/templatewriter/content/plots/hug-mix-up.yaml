@@ -3,12 +3,12 @@ structure: cumulative mix-up
 tones: [funny, calm]
 needs: [comfort, together]
 topics: [hugs, bugs, bad days]
-title: "{hero} and the Rug, the Mug, and the Bug"
+title: "{hero} and the Rug, the Bug, and the Hug"
 refrain: I can ask for help
 departure:
   simple: |
-    [team] Then a sniffle led {hero} and {partners} to {land}.
-    [friend] Then a sniffle led {hero} and {their} friend {friend} to {land}.
+    [team] A sniffle led {hero} and {partners} to {land}.
+    [friend] A sniffle led {hero} and {their} friend {friend} to {land}.
     [else] Then a big sniffle led {hero} to {land}.
   rich: |
     Just then a tin-can phone began to ring, and someone in it sniffled.
@@ -20,16 +20,16 @@ pages:
   - length: short
     scene: { place: 1, pose: stand, mood: worried, companion: worried }
     simple: |
-      A big {companion.kind} named {companion} was having a bad day.
-      “I need a hug that goes all the way around.”
+      A big {companion.kind} named {companion} felt sad.
+      “I need a hug, all the way around.”
       + {hero} tried with all {their} might.
       But {hero}’s arms were too short.
     rich: |
       There at {place1} sat a big, round, droopy {companion.kind} named {companion}.
-      “I bumped my {companion.part}, I lost my {treasure}, and my lunch was bendy,” {companion.they} said.
+      “I bumped my {companion.part}, and my lunch was bendy,” {companion.they} said.
       “What I need is a hug, the kind that goes all the way around.”
       [team] {hero} and {partners} stretched as wide as they could, but it was not enough.
-      [else] {hero} stretched {their} arms as wide as they would go, but it was not enough.
+      [else] {hero} stretched {their} arms wide, but it was not enough.
       + “That’s very nice for the front of me,” said {companion}, with a sniff.
       + “But the back of me has had a bad day too.”
   - length: medium
@@ -41,7 +41,7 @@ pages:
       + Off they went, as fast as they could.
       Back they came with a jug.
     rich: |
-      Far off, {hero} could see a long line of {crowd}, all busy with their work.
+      Far off, {hero} could see a long line of busy {crowd}.
       [team] “Pass it on,” called {partners}, “{companion} needs a great big hug!”
       [else] “Pass it on,” {they} called, “{companion} needs a great big hug!”
       Psst, psst, psst, went the message, from one small ear to the next.
@@ -58,7 +58,7 @@ pages:
     rich: |
       “Not a jug,” said {hero}, as clearly as {they} could, “a HUG.”
       Psst, psst, psst, went the message, all the way to {place2}.
-      There was a pop, a long glug-glug-glug, and a shout from someone in a bath.
+      There was a pop, a glug-glug-glug, and a shout from someone’s bath.
       Back came the {crowd}, dripping wet, and proudly holding up a plug.
       + So now there was a jug and a plug, but there still was no hug.
       + {companion} put the plug in the jug, just to be polite.
@@ -72,32 +72,30 @@ pages:
       Now they had a jug, a plug, and a slug.
     rich: |
       This time {hero} wrote it down, so that there could be no mistake.
-      [team] {partners} took it over, but the {crowd} were so wet that the ink ran.
-      [else] But the {crowd} were still so wet that the ink ran down the page.
+      [team] {partners} took it over, but wet splashes made the ink run.
+      [else] But the {crowd} were so wet that the ink ran.
       They were gone for ages, because what they were bringing could not be rushed.
-      “I hear that someone needs a slug,” said the slug, “and I came at once.”
+      “I hear that someone needs a slug,” said the slug.
       + So now there was a jug and a plug and a slug, but no hug.
       + The slug said it would have helped, if only it had some arms.
   - length: short
     scene: { place: 3, pose: stand, mood: frustrated, companion: worried, prop: blanket }
     simple: |
-      [team] “We need a hug!” {hero} and {partners} told the {crowd}.
-      [friend] “We need a hug!” {hero} and {friend} told the {crowd}.
-      [else] “We need a hug!” {hero} told the {crowd}.
-      [calm] But they gently brought a rug, a mug, and a bug.
-      [else] But they brought a rug, a mug, and a bug.
-      [funny favorite] {hero} asked for {favorite}, but got just a shrug.
-      [funny] “Don’t look at me,” said the bug, with a shrug.
+      [team] {hero} and {partners} called, “Bring a hug!”
+      [friend] {hero} and {friend} called, “Bring a hug!”
+      [else] {hero} called out, “Bring a hug!”
+      [funny] The {crowd} lugged a rug and a bug.
+      [else] The {crowd} brought a rug and a bug.
       [favorite] {hero} sighed, and wished for {favorite}.
-      [else] They just kept hearing it wrong.
+      [else] Oh dear, they had heard it wrong!
       + @echo
     rich: |
       [team] “Hug, hug, HUG!” called {hero} and {partners} to the {crowd} at {place3}.
       [friend] “Hug, hug, HUG!” called {hero} and {friend} to the {crowd} at {place3}.
       [else] “Hug, hug, HUG!” called {hero} to the {crowd} over at {place3}.
-      They were very kind, but their ears were small, and they were in a hurry.
+      They were very kind, but their ears were very small.
       Back they came with a rug, and a mug, and a rather surprised bug.
-      [funny] “Don’t look at me,” said the bug with a shrug, “I was on my way to lunch.”
+      [funny] “Don’t look at me,” said the bug, with a shrug.
       [else] {companion} looked at the heap, and {companion.their} {companion.part} drooped lower than ever.
       @echo
       + It is lonely to say a thing and say it, and not be understood.
@@ -111,19 +109,19 @@ pages:
       They were too far to hear, but they could see!
     rich: |
       “Never mind,” said {companion}, “I’m sorry I asked,” and {hero} gave a big shrug.
-      Far down the line, every one of the {crowd} gave a big shrug too.
+      Far down the line, all of the {crowd} shrugged too.
       {hero} scratched {their} head, and they all scratched theirs, right to the end.
       + {they} stuck out {their} tongue, just to be sure, and back came forty tongues.
-      Words got bent on the way, but a thing they could see went through straight.
+      Words got bent on the way, but actions came through straight.
       + “Don’t be sorry,” said {hero}, “because I’m not done asking yet.”
   - length: short
     scene: { place: 3, pose: cheer, mood: happy, companion: happy, prop: blanket }
     simple: |
-      [interest] {hero} could act out {interest}, so why not a hug?
+      [interest] {hero} could act out {interest}, so why not this?
       [else] Then {hero} thought of acting it out.
-      “{refrain},” {they} said, and gave {themself} a squeeze.
+      “{refrain},” {they} said, hugging {themself}.
       + “Oh, a HUG!” they all cried.
-      The {crowd} got it, and hugged {companion} all the way around!
+      Then everyone hugged {companion}, all the way around!
     rich: |
       [interest] {hero} often acted out {interest} with no words at all, so why not this?
       [else] {hero} was good at acting things out, so why not this?
@@ -131,7 +129,7 @@ pages:
       {they} wrapped both arms around {themself}, gave a big squeeze, and pointed at {companion}.
       “Oh, a HUG!” cried the {crowd}, “why didn’t you say so?”
       + They joined on, one after another, around the side and around the back.
-      [favorite] The hug went all the way around, and to {hero} it felt as good as {favorite}.
+      [favorite] The hug went all the way around, as good as {favorite}.
       [else] The hug went all the way around, and it met itself coming back.
   - length: long
     scene: { place: 3, pose: hold, mood: happy, companion: happy }
@@ -151,8 +149,8 @@ pages:
     scene: { place: 3, pose: sit, mood: calm, companion: sleepy, prop: blanket }
     simple: |
       Then {hero} rolled out the rug.
-      [team] {partners} poured milk from the jug to the mug.
-      [else] They poured warm milk from the jug to the mug.
+      [team] {partners} poured warm milk from the jug.
+      [else] They poured warm milk from the jug.
       + Glug, glug, glug, it went.
       And they all sat as snug as the bug.
     rich: |
@@ -161,7 +159,7 @@ pages:
       [team] {partners} tipped up the jug, and warm cocoa went glug into the mug.
       [friend] {friend} tipped up the jug, and warm cocoa went glug into the mug.
       [else] Then {they} tipped up the jug, and warm cocoa went glug into the mug.
-      So they sat on the rug with the jug and the mug, as snug as the bug.
+      There they sat with the mug, as snug as the bug.
       + “It’s funny,” said {companion}, “but this is just what I needed next.”
       + The bad day was still there, but it seemed to have moved a long way off.
   - length: long
@@ -170,10 +168,10 @@ pages:
       “Now I need a nap,” said {companion}.
       Psst, psst, psst, went the {crowd}.
       + “Oh no,” said {hero}, with a grin.
-      Back they came to {hero} with a cap and a map!
+      They brought {hero} a cap and a map!
     rich: |
       {companion} stretched and said, “Do you know, I think I’d like a little nap.”
-      “Wait!” cried {hero}, but it was too late, for the message was on its way.
+      “Wait!” cried {hero}, but the message was on its way.
       Psst, psst, psst, it went, and there was a scurry of small, helpful feet.
       Back they came with a cap, and a map, and a ginger snap.
       + {companion} pulled the cap down over {companion.their} eyes and used the map as a blanket.
@@ -183,7 +181,7 @@ return:
     [team] Snug at last, {companion} waved the children back.
     [else] Snug at last, {companion} waved {hero} back.
   rich: |
-    {companion} said that the back of {companion.them} felt much better, and so did the front.
+    {companion} felt much better now, both front and back.
     + “If you ever need one, just ring,” {companion.they} said, “but speak very clearly.”
     [team] Still warm from the hug, the children followed the string all the way back.
     [else] Still warm from the hug, {hero} followed the string all the way back.

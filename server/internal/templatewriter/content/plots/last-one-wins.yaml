@@ -7,25 +7,25 @@ title: "{hero} and the Snail Cup"
 refrain: Slow is still going
 departure:
   simple: |
-    [team] Then {hero} and {partners} rode a snail to {land}.
-    [friend] Then {hero} and {their} friend {friend} rode a snail to {land}.
+    [team] {hero} and {partners} rode a snail to {land}.
+    [friend] {hero} and {their} friend {friend} rode a snail to {land}.
     [else] Then {hero} rode a big snail to {land}.
   rich: |
     Just then a very large snail pulled up, wearing a bus driver’s cap.
     + “All aboard,” it said, which took about a minute.
     [team] {hero} and {partners} got on, and by and by they came to {land}.
-    [friend] {hero} and {their} friend {friend} got on, and by and by they came to {land}.
+    [friend] {hero} and {their} friend {friend} rode it slowly to {land}.
     [else] {hero} got on, and by and by and by, {they} came to {land}.
 pages:
   - length: short
     scene: { place: 1, pose: stand, mood: happy, companion: worried, prop: trophy }
     simple: |
-      It was the day of the Slow Race, where last place wins.
-      Zoom, up came {a companion.kind} named {companion}.
+      In the Slow Race, last place wins.
+      Zoom came {a companion.kind} named {companion}.
       + {companion.they} could not keep still.
-      “Help me, {hero}, I always come first!”
+      “Help, {hero}, I always come first!”
     rich: |
-      It was the day of the Great Slow Race, in which the last one home wins.
+      It was the day of the Snail Cup, where last place wins.
       + The only rule was that you had to keep going.
       {hero} had just reached {place1} when {a companion.kind} named {companion} zoomed up.
       “Every year I try to come last, and every year I’m first,” {companion.they} said.
@@ -40,7 +40,7 @@ pages:
       + The dust flew up.
       “Was that slow?” asked {companion}, who was back.
     rich: |
-      “Let’s have a practice,” said {hero}, “so get ready, get set, and—”
+      “Let’s practice,” said {hero}, “so get ready, and get set.”
       [team] Zip, zap, zoom, went {companion}, and left {partners} in a cloud of dust.
       [else] Zip, zap, zoom, there was nothing left but a cloud of dust.
       {hero} had just opened {their} mouth to say “go” when someone tapped {them}.
@@ -71,7 +71,7 @@ pages:
       + Zip, zap, bump, bump, bump!
       It was the best ride that {boulder} ever had.
     rich: |
-      [team] At {place2}, {partners} found {a rope}, and {hero} tied {companion} to {a boulder}.
+      [team] {partners} found {a rope}, and {hero} tied {companion} to {a boulder}.
       [else] At {place2}, {hero} found {a rope} and tied {companion} to {a boulder}.
       It had sat in one spot for a hundred years, so it knew about slow.
       {companion} gave one small fidget, and zip, zap, bumpety-bump, off they both went.
@@ -81,23 +81,23 @@ pages:
   - length: short
     scene: { place: 2, pose: walk, mood: worried, companion: worried }
     simple: |
-      [team] The race began, and {hero} and {partners} held on tight.
-      [friend] The race began, and {hero} and {friend} held on tight.
+      [team] The race began, and {hero} and {partners} held on.
+      [friend] The race began, and {hero} and {friend} held on.
       [else] The race began, and {hero} held {companion} tight.
-      [funny] “Think like a pudding!” {they} cried, but zip, zap, zoom!
-      [calm] “Easy now,” {they} said, but zip, zap, zoom!
-      [else] “Slow down!” {they} cried, but zip, zap, zoom!
-      Oh no, they were almost at the end!
+      [funny] “Think like pudding!” {they} cried.
+      [calm] “Easy now,” {they} said.
+      [else] “Slow down!” {they} cried.
+      But zip, zap, zoom went {companion}!
       + @echo
     rich: |
-      The flag came down, and the snail and the {crowd} began to creep along.
+      The flag came down, and the racers began to creep.
       [team] {hero} and {partners} held on to {companion} and leaned back hard.
       [friend] {hero} and {friend} held on to {companion} and leaned back hard.
       [else] {hero} held on to {companion} and leaned back as hard as {they} could.
       [funny] “Think like a pudding!” {they} cried, but {companion} thought like a very fast pudding.
       [calm] “Easy does it,” {they} said, but the harder {companion} tried, the more {companion.they} fizzed.
       [else] “Slow down!” {they} cried, but the harder {companion} tried, the more {companion.they} fizzed.
-      Zip, zap, zoom, they shot past {place2}, and there was the finish line already!
+      Zip, zap, zoom, and there was the finish line already!
       + It was only as far off as the length of a rug.
       @echo
   - length: medium
@@ -118,20 +118,21 @@ pages:
   - length: short
     scene: { place: 3, pose: walk, mood: calm, companion: happy }
     simple: |
+      [interest favorite] {hero} pointed out shapes like {interest} and {favorite}.
       [interest] “Let’s spot things that look like {interest},” said {hero}.
+      [favorite] Then {hero} pointed out a shape like {favorite}.
       [else] “Let’s spot all the small things,” said {hero}.
-      [favorite] As {companion} slowed to look, {hero} saw a shape like {favorite}.
-      [else] {companion} slowed down to look, and look, and look.
+      {companion} slowed to look, and look, and look.
       + One by one, the rest crept past.
-      “{refrain},” said {hero}, and they came in last!
+      “{refrain},” said {hero}, and they came last!
     rich: |
-      [interest] {hero} could find {interest} in anything, if {they} looked long enough, so {they} made it a game.
+      [interest] {hero} could spot {interest} in anything, and that gave {them} a plan.
       [else] {hero} could find a picture in anything, so {they} made it into a game.
       [interest] “What can you see here that looks like {interest}?” {they} asked.
       [else] “What can you see here that looks like something else?” {they} asked.
       [favorite] {companion} found one shape, then two, and {hero} found one just like {favorite}.
       [else] {companion} found one shape, then two, then a shadow just like a teapot.
-      “{refrain},” murmured {hero}, as they inched from one find to the next.
+      “{refrain},” said {hero}, as they inched along.
       + The fizz had gone out of {companion}, like soda left in a cup.
       One by one the others crept by, and last of all came {companion}.
   - length: long
@@ -180,8 +181,8 @@ pages:
       + {companion} smiled, and it took a lovely long time to reach both ends.
 return:
   simple: |
-    [team] {companion} had won, and the snail took the children back.
-    [else] {companion} had won, and the snail took {hero} back.
+    [team] {companion} won, and the children rode back.
+    [else] {companion} won, and {hero} rode back.
   rich: |
     “Last at last!” said {companion}, and waved goodbye as slowly as a cloud.
     + For all anyone knows, {companion.they} may be finishing that wave right now.

@@ -7,28 +7,27 @@ title: "{hero} and the Long Way Down"
 refrain: Brave can be wobbly
 departure:
   simple: |
-    [team] Then a small “help” brought {hero} and {partners} to {land}.
-    [friend] A small “help” brought {hero} and {their} friend {friend} to {land}.
-    [else] Then a small “help” brought {hero} to {land}.
+    [team] A squeak led {hero} and {partners} to {land}.
+    [friend] A squeak led {hero} and {their} friend {friend} to {land}.
+    [else] Then a small squeak led {hero} to {land}.
   rich: |
     Just then a paper plane landed nearby, with one shaky word on it: “Stuck.”
     + It had clearly been folded by someone who was not looking.
-    [team] {hero} and {partners} grabbed some crayons to write back, but it flew them to {land}.
-    [friend] {hero} and {their} friend {friend} got crayons to write back, but it flew them to {land}.
+    [team] {hero} and {partners} grabbed crayons and followed it to {land}.
+    [friend] {hero} and {their} friend {friend} took crayons along to {land}.
     [else] {hero} grabbed {their} crayons to write back, but it flew {them} to {land}.
 pages:
   - length: short
     scene: { place: 1, pose: wave, mood: surprised, companion: worried }
     simple: |
-      {a companion.kind} named {companion} was stuck on top of a long ramp.
-      “Up was fun, but down is too far!” {companion.they} told {hero}.
+      {a companion.kind} named {companion} was stuck up a ramp.
+      “Down is too far!” {companion.they} told {hero}.
       + {companion.they} held on tight.
-      [music] {companion.their} wings were much too wobbly to fly.
-      [castle] {companion.their} wings were much too wobbly to fly.
-      [ocean] {companion.their} fins were much too wobbly to swim.
+      [music] {companion.their} wings wobbled too much.
+      [castle] {companion.their} wings wobbled too much.
       [else] Wibble, wobble, went {companion.their} {companion.feet}.
     rich: |
-      High above {place1}, at the top of a long, curly ramp, sat {a companion.kind}.
+      High on a long, curly ramp sat {a companion.kind}.
       “My name is {companion},” {companion.they} called, “and I live here now.”
       + “I only came up for the view, and there is far too much of it.”
       [music] {hero} asked why {companion.they} did not just flap {companion.their} wings and fly down.
@@ -48,7 +47,7 @@ pages:
     rich: |
       [team] {hero} and {partners} stretched out {a cover} and held it by the corners.
       [friend] {hero} and {friend} stretched out {a cover} and held it by the corners.
-      [else] {hero} and some {crowd} stretched out {a cover} and held it by the corners.
+      [else] {hero} and some {crowd} held {a cover} by the corners.
       “You could drop into this,” {they} called, “it’s quite soft in the middle!”
       {companion} opened one eye, and from up there it looked like a postage stamp.
       “No, thank you,” {companion.they} said, “but please could you send up my pillow?”
@@ -67,7 +66,7 @@ pages:
       [team] {partners} set it at the foot of the ramp and fanned the smell upward.
       [else] {they} set it at the foot of the ramp and fanned the smell upward.
       There was a long sniff from above, and then a busy sort of silence.
-      Down came {a rope} with a hook on it, and up went the basket.
+      Down came a hook on a string, and up went the basket.
       + “That was kind,” called {companion}, “and I like lunch at about noon.”
       + {hero} could see that {they} would have to think of something else.
   - length: long
@@ -79,9 +78,9 @@ pages:
       + The {crowd} looked like dots.
       Now {they} had the wobbles too.
     rich: |
-      There was nothing for it but to go up, so up went {hero}, round and round.
-      [team] {partners} came too, and it was easy, with just the next bit to look at.
-      [else] It was easy, because all {they} had to look at was the next bit of ramp.
+      So up the ramp went {hero}, round and round and round.
+      [team] {partners} came too, and going up was easy.
+      [else] It was easy, with only the next bit to look at.
       Then {they} got to the top, turned around, and saw the whole way down.
       + The {crowd} were dots, and {place2} was the size of a plate.
       “Oh,” said {hero}, as a wobble began in {their} middle and spread.
@@ -89,19 +88,19 @@ pages:
   - length: short
     scene: { place: 1, pose: sit, mood: worried, companion: worried }
     simple: |
-      [brave] Up at the top, {hero} said, “Just don’t be scared!”
-      [funny] Up at the top, {hero} said, “Go home, wobbles!”
-      [else] Up at the top, {hero} said, “Just don’t look down.”
-      But {companion} looked down and shook like jelly.
+      [brave] At the top, {hero} said, “Be bold!”
+      [funny] At the top, {hero} said, “Shoo, wobbles!”
+      [else] At the top, {hero} said, “Don’t look.”
+      But {companion} just shook like jelly.
       [favorite] {hero} shook too, and wished for {favorite}.
-      [else] It made {hero} shake like jelly too.
+      [else] It made {hero} shake too.
       + @echo
     rich: |
-      [brave] Up at the top, {hero} said in a big voice, “There’s no need to be scared.”
+      [brave] Up at the top, {hero} boomed, “There’s no need to be scared.”
       [funny] Up at the top, {hero} said sternly, “Now, wobbles, it’s time you went home.”
-      [else] Up at the top, {hero} said, “It’s easy, as long as you don’t look down.”
-      So of course they both looked down, and they shook like two bowls of jelly.
-      “I’ll go as soon as the wobbles stop,” said {companion}, but they did not stop.
+      [else] Up at the top, {hero} said, “Just don’t look down.”
+      Then they looked down, and shook like bowls of jelly.
+      “I’ll go when the wobbles stop,” said {companion}, but they didn’t.
       [favorite] {hero} held on to the rail and wished very hard for {favorite}.
       [else] {hero} held on to the rail and wished very hard for the ground.
       @echo
@@ -123,17 +122,17 @@ pages:
   - length: short
     scene: { place: 1, pose: hold, mood: determined, companion: happy, prop: crayons }
     simple: |
-      [interest] Then {hero} drew {interest} all down the ramp, bit by bit.
-      [else] Then {hero} drew cats all down the ramp, bit by bit.
-      [team] “Come and see the next one!” called {partners}.
-      [friend] “Come and see the next one!” called {friend}.
-      [else] {companion} just had to see the next one, and the next.
-      + Wibble, wobble, down they went.
-      “{refrain},” said {hero}, and bump, there was the ground!
+      [interest] Then {hero} drew {interest} all down the ramp.
+      [else] Then {hero} drew cats all down the ramp.
+      [team] {companion} crept after {partners} to see each one.
+      [friend] {companion} crept after {friend} to see each one.
+      [else] {companion} crept down to see each one.
+      + Wibble, wobble, round they went.
+      “{refrain},” said {hero}, and they were down!
     rich: |
       “{refrain},” said {hero}, “so let’s just take the wobbles with us.”
-      [interest] {they} could draw {interest} even with a shaky hand, so {they} drew a bit on the ramp.
-      [else] {they} could draw cats even with a shaky hand, so {they} drew one on the ramp.
+      [interest] {they} could draw {interest} even with the shakes, right there on the ramp.
+      [else] {they} could draw cats even with the shakes, right there on the ramp.
       [team] {partners} drew the next picture a little lower, and {companion} crept down to look.
       [friend] {friend} drew the next picture a little lower, and {companion} crept down to look.
       [else] The next picture was a little lower, and {companion} crept down to look.
@@ -149,9 +148,9 @@ pages:
       [team] {partners} led a wibble-wobble dance.
       [else] They did a wibble-wobble dance.
     rich: |
-      {companion} patted the ground all over and told it how much {companion.they} had missed it.
+      {companion} patted the ground and said how much {companion.they} had missed it.
       “But how can I be down,” {companion.they} asked, “when I never stopped being scared?”
-      “I didn’t stop either,” said {hero}, and held out a hand to show the shake.
+      “I didn’t stop either,” said {hero}, holding out a shaky hand.
       [team] {partners} had so much wobble left over that it turned into a dance.
       [else] They had so much wobble left over that they made it into a dance.
       + It went wibble to the left, wobble to the right, and {sound} in the middle.
@@ -180,16 +179,16 @@ pages:
     rich: |
       Then {companion} felt the top of {companion.their} head and said, “Oh, dear.”
       Far, far up, at the very tip of the ramp, sat one small hat.
-      {hero} took a deep breath and got ready to go all the way up again.
+      {hero} took a deep breath and got ready to go up again.
       “No, I’ll get it,” said {companion}, “I want to see the pictures anyway.”
       + Up {companion.they} went, wibble, and down {companion.they} came, wobble, hat and all.
       + {companion.they} only shut {companion.their} eyes once, and that was for a sneeze.
 return:
   simple: |
-    [team] {companion} cheered, and the children drew a door to go back.
-    [else] {companion} cheered, and {hero} drew a door to go back.
+    [team] The children drew a door and went back.
+    [else] {hero} drew a door and went back.
   rich: |
-    There was just one stub of crayon left, and {hero} knew what it was for.
+    {hero} had just one stub of crayon left.
     + {companion} held the paper plane steady, so that it would not miss the goodbye.
     [team] {they} drew a wobbly door, and all of the children went back through it.
     [else] {they} drew a wobbly door, waved to {companion}, and went back through it.

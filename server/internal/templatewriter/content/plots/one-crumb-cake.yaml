@@ -7,9 +7,9 @@ title: "{hero} and the One-Crumb Cake"
 refrain: A little is a lot
 departure:
   simple: |
-    [team] Then the smell of cake led {hero} and {partners} to {land}.
-    [friend] The smell of cake led {hero} and {their} friend {friend} to {land}.
-    [else] Then the smell of cake led {hero} to {land}.
+    [team] A sweet smell led {hero} and {partners} to {land}.
+    [friend] A smell led {hero} and {their} friend {friend} to {land}.
+    [else] Then a sweet smell led {hero} to {land}.
   rich: |
     Just then a card slid across the floor, smelling strongly of cake.
     + It said, “Come to a party, but SHH,” and one corner had been nibbled.
@@ -20,16 +20,16 @@ pages:
   - length: short
     scene: { place: 1, pose: stand, mood: happy, companion: happy, prop: cake }
     simple: |
-      {a companion.kind} named {companion} showed {hero} a huge cake.
-      “It’s a surprise for Dot, my wee bug friend.”
+      {a companion.kind} named {companion} showed {hero} a cake.
       + It was as big as a bed.
-      “I will just take one small taste.”
+      “It’s a surprise for Dot the bug.”
+      “I’ll just take one taste.”
     rich: |
-      At {place1}, {a companion.kind} named {companion} was icing a cake as big as a bed.
+      {a companion.kind} named {companion} was icing a bed-sized cake.
       “Shh, it’s a surprise for my friend Dot,” {companion.they} told {hero}.
       “She’s a very small bug, and she has never had a party before.”
       + “She came to mine once, but she got lost behind a sprinkle.”
-      Then {companion.they} frowned at the cake and said, “I had better just check one corner.”
+      “Now,” said {companion}, “I had better just taste one corner.”
       + {hero} said that it looked fine, but the corner had been checked already.
   - length: medium
     scene: { place: 1, pose: stand, mood: surprised, companion: happy, prop: cake }
@@ -80,20 +80,20 @@ pages:
   - length: short
     scene: { place: 3, pose: hold, mood: worried, companion: worried }
     simple: |
-      [team] {hero} and {partners} hid the cake, but {companion} found it.
-      [friend] {hero} and {friend} hid the cake, but {companion} found it.
+      [team] {hero} and {partners} hid it, but not well.
+      [friend] {hero} and {friend} hid it, but not well.
       [else] {hero} hid the cake, but {companion} found it.
-      Nibble, nibble, and just one crumb was left!
-      [funny] “It shrank,” said {companion}, with a sticky face.
-      [else] “Oh no, I spoiled the party,” said {companion}.
+      Nibble, nibble, just one crumb was left!
+      [funny] “It shrank,” said a sticky {companion}.
+      [else] “I spoiled it,” said {companion}.
       + @echo
     rich: |
       [team] At {place3}, {hero} and {partners} hid the cake under {a cover}.
       [friend] At {place3}, {hero} and {friend} hid the cake under {a cover}.
-      [else] At {place3}, {hero} hid the cake under {a cover} to keep it safe.
+      [else] At {place3}, {hero} hid the cake under {a cover}.
       But {companion} kept looking in to see if it was lonely.
       When {hero} lifted the edge, there was nothing on the plate but one crumb.
-      [funny] “It must have shrunk in the wash,” said {companion}, who had icing on {companion.their} {companion.part}.
+      [funny] “It must have shrunk in the wash,” said a very sticky {companion}.
       [else] “Oh, I’ve eaten Dot’s whole party,” said {companion}, and {companion.their} {companion.part} drooped.
       @echo
       + There was no time to bake another, and no flour left in {land}.
@@ -114,17 +114,17 @@ pages:
   - length: short
     scene: { place: 3, pose: cheer, mood: happy, companion: happy, prop: cake }
     simple: |
-      [interest] {hero} loved the small bits of {interest} best, and Dot was small.
+      [interest] But {interest} had taught {hero} that small things count.
       [else] But {hero} thought of how small Dot was.
-      “{refrain},” {they} said, and gave Dot the crumb.
+      “{refrain},” {they} said, serving the crumb.
       + “Surprise!” they all whispered.
-      “At last, a cake just my size!” cried Dot.
+      “A cake just my size!” cried Dot.
     rich: |
       [interest] What {hero} loved most about {interest} was the tiny things that others missed.
       [else] But {hero} was good at seeing the tiny things that others missed.
       “{refrain},” {they} said, “if you happen to be a bug.”
-      {they} set the crumb on a button, with one speck of glitter for a candle.
-      When Dot came in, they all whispered, “Surprise,” so as not to blow her over.
+      {they} set the crumb on a button, with a sprinkle on top.
+      When Dot came in, they all whispered, “Surprise!”
       + She went all the way around it twice, with her feelers trembling.
       “A whole cake, just my size!” she cried, “and I can see the top!”
   - length: medium
@@ -156,7 +156,7 @@ pages:
       “Dot, I have to tell you something,” {companion.they} said, “and I’m very sorry.”
       “That cake used to be as big as a bed, and I ate it.”
       + Dot looked at the crumb, and then up and up at {companion}.
-      “You ate all that, just to get it to the right size for me?” she said.
+      “You ate all that, just to make it my size?” she said.
       + {companion} said that it had been no trouble, which was true.
   - length: long
     scene: { place: 3, pose: sit, mood: happy, companion: sleepy, prop: cake }
@@ -176,12 +176,12 @@ pages:
       + A moment later, {companion.they} asked if the corner needed checking.
 return:
   simple: |
-    [team favorite] They all went back, and Dot’s wee hug felt as good as {favorite}.
-    [team] The children got a wee hug each and went back.
-    [favorite] {hero} went back with a bug hug, as nice as {favorite}.
+    [team favorite] They went back with bug hugs, nice as {favorite}.
+    [team] The children got wee bug hugs and went back.
+    [favorite] {hero} took back a hug, as nice as {favorite}.
     [else] {hero} got a wee bug hug and went back.
   rich: |
-    [favorite] Dot hugged one of {hero}’s fingers, and it made {them} as glad as {favorite} did.
+    [favorite] Dot hugged {hero}’s finger, and it felt as good as {favorite}.
     [else] Dot said thank you with a hug that went almost around one finger.
     + It was the smallest hug ever given, and it stayed warm for hours.
     [team] Then the party card folded up again, and the children were back.

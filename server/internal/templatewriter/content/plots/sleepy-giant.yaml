@@ -7,9 +7,9 @@ title: "{hero} and the Sleepy {companion.kind}"
 refrain: One bit at a time
 departure:
   simple: |
-    [team] Then {hero} followed a yawn to {land}, with {partners}.
-    [friend] Then {hero} and {their} friend {friend} followed a yawn to {land}.
-    [else] Then {hero} followed a big yawn to {land}.
+    [team] A yawn led {hero} and {partners} to {land}.
+    [friend] A yawn led {hero} and {their} friend {friend} to {land}.
+    [else] Then {hero} followed a yawn to {land}.
   rich: |
     Just then, from somewhere far away, something very big went {sound}.
     + It was the most worn-out noise that {hero} had ever heard.
@@ -20,10 +20,10 @@ pages:
   - length: short
     scene: { place: 1, pose: hold, mood: surprised, companion: worried, prop: lantern }
     simple: |
-      {hero} held up a lantern and saw {companion.glimpse}.
+      {hero}’s lantern lit up {companion.glimpse}.
       It was a giant {companion.kind} named {companion}.
       + Wiggle, jiggle, went the giant.
-      “I’m so tired, but I can’t sleep,” {companion.they} said.
+      “I can’t sleep,” {companion.they} said.
     rich: |
       At {place1}, {hero} lifted the lantern and saw {companion.glimpse}.
       + Up went the light, and up, and up some more.
@@ -81,20 +81,21 @@ pages:
   - length: short
     scene: { place: 3, pose: hold, mood: worried, companion: worried, prop: blanket }
     simple: |
-      [funny] {hero} tried a song, but {companion} honked along.
-      [calm] {hero} hummed a song, but {companion} hummed louder.
-      [else] {hero} tried a song, but {companion} sang along.
-      [team] {partners} tried a blanket, but it was too small.
-      [friend] {friend} tried a blanket, but it was too small.
+      [funny] {hero} sang, but {companion} honked along.
+      [calm] {hero} hummed, but {companion} hummed louder.
+      [else] {hero} sang, but {companion} sang along.
+      [team] {partners} tried a blanket, much too small.
+      [friend] {friend} tried a blanket, much too small.
       [else] A blanket hid just one of {companion.their} {companion.feet}.
-      [favorite] Even a chat about {favorite} did not help.
-      [else] There was just too much giant to tuck in.
+      [favorite] {hero} spoke of {favorite}, but no luck.
+      [else] There was too much giant to tuck in!
       + @echo
     rich: |
       [funny] At {place3}, {hero} tried a lullaby, but {companion} honked along.
       [calm] At {place3}, {hero} hummed a lullaby, but {companion} hummed it louder.
       [else] At {place3}, {hero} tried a lullaby, but {companion} sang along.
       + {companion.they} did not know the words, so {companion.they} made up for it with noise.
+      + Three {crowd} fell out of bed, a whole mile away.
       [team] {partners} tried a blanket, and it covered just one of {companion.their} {companion.feet}.
       [friend] {friend} tried a blanket, and it covered just one of {companion.their} {companion.feet}.
       [else] Next came a blanket, which covered just one of {companion.their} {companion.feet}.
@@ -135,10 +136,10 @@ pages:
   - length: short
     scene: { place: 3, pose: sit, mood: calm, companion: sleepy, prop: lantern }
     simple: |
-      [interest] {hero} learned about {interest} bit by bit, so why not sleep that way?
+      [interest] {hero} had learned about {interest} in small bits.
       [else] Then {hero} thought of starting small.
       “{refrain},” {they} said.
-      “Good night, {companion.feet}, good night, {companion.part}, good night, eyes.”
+      “Good night, {companion.feet}, and {companion.part}, and eyes.”
       + Each bit grew soft and still.
     rich: |
       [interest] {hero} knew a lot about {interest}, but {they} had not learned it all at once.
@@ -181,7 +182,7 @@ pages:
       + The words were so slow and heavy that they barely made it out.
 return:
   simple: |
-    [team] One giant, sleepy yawn blew them all softly back.
+    [team] One giant, sleepy yawn blew them all back.
     [else] One giant, sleepy yawn blew {hero} softly back.
   rich: |
     Then, sound asleep at last, {companion} gave one enormous yawn.

@@ -7,29 +7,29 @@ title: "{hero} and the Swap Shop"
 refrain: I have what I need
 departure:
   simple: |
-    [team] Then a shop bell rang {hero} and {partners} off to {land}.
-    [friend] Then a bell rang {hero} and {their} friend {friend} off to {land}.
-    [else] Then a shop bell rang {hero} off to {land}.
+    [team] A bell called {hero} and {partners} to {land}.
+    [friend] A bell called {hero} and {their} friend {friend} to {land}.
+    [else] Then a shop bell called {hero} to {land}.
   rich: |
     Just then a shop bell jingled, and a voice called, “Swip, swap, who’ll stop?”
     + There had never been a shop there before, not even a small one.
     [team] {hero} and {partners} ducked under its striped awning and came out in {land}.
-    [friend] {hero} and {their} friend {friend} ducked under its awning and came out in {land}.
+    [friend] {hero} and {their} friend {friend} followed the voice to {land}.
     [else] {hero} ducked under its striped awning and came out in {land}.
 pages:
   - length: short
     scene: { place: 1, pose: stand, mood: worried, companion: worried, prop: teddy }
     simple: |
-      {a companion.kind} named {companion} had swapped {companion.their} teddy by mistake.
-      Now a grumpy {local} had it in a shop.
+      {a companion.kind} named {companion} wanted {companion.their} teddy back.
+      {a local} had it in a shop.
       + “Swip, swap,” it sniffed.
-      It told {hero}, “Swap me a thing we can both keep.”
+      “Swap me something we both can keep, {hero}.”
     rich: |
-      At {place1}, {hero} found {a companion.kind} named {companion} gazing at a shop shelf.
+      {hero} found {a companion.kind} named {companion} gazing at a shelf.
       “That’s my teddy,” {companion.they} said, “and I swapped him for a sandwich by mistake.”
       + “I would swap back, but something has happened to the sandwich.”
-      The shop was run by a grumpy {local}, who sat all alone among its things.
-      “Swip, swap,” it said, “bring me something that you can give me and still keep.”
+      The shop belonged to a grumpy {local}, who sat there all alone.
+      “Bring me something you can give and still keep,” it said.
       + Then it sat back, for no one had ever solved that one.
   - length: medium
     scene: { place: 1, pose: hold, mood: worried, companion: worried }
@@ -81,20 +81,20 @@ pages:
   - length: short
     scene: { place: 1, pose: hold, mood: worried, companion: worried, prop: cookie }
     simple: |
-      [team] {hero} and {partners} tried a cookie, but crunch, it was gone.
-      [friend] {hero} and {friend} tried a cookie, but crunch, it was gone.
-      [else] {hero} tried a cookie, but crunch, it was gone.
-      [funny] “You can keep the crumbs,” burped the {local}.
-      [else] “You can’t keep that,” said the {local}.
-      [favorite] {hero} thought of {favorite}, but no, not that!
-      [else] Now {hero} had nothing left to swap.
+      [team] {hero} and {partners} tried a cookie.
+      [friend] {hero} and {friend} tried a cookie.
+      [else] {hero} tried a cookie.
+      [funny] Crunch, burp, no one could keep that!
+      [else] Crunch, no one could keep that!
+      [favorite] And {hero} would never swap {favorite}.
+      [else] Now {hero} had nothing left.
       + @echo
     rich: |
-      [team] {hero} and {partners} tried a cookie, which they could at least hold by the edge.
-      [friend] {hero} and {friend} tried a cookie, which they could at least hold by the edge.
+      [team] {hero} and {partners} tried a cookie, and kept hold of the edge.
+      [friend] {hero} and {friend} tried a cookie, and kept hold of the edge.
       [else] {hero} tried a cookie, and kept a tight hold on the edge of it.
-      [funny] Crunch, went the {local}, and it burped, “You don’t seem to have kept much.”
-      [else] Crunch, went the {local}, and it said, “You don’t seem to have kept much.”
+      [funny] Crunch, burp, went the {local}, and nobody kept that.
+      [else] Crunch, went the {local}, and nobody kept that.
       [favorite] {hero} thought of {favorite}, but some things are not for swapping.
       [else] {hero} turned out {their} pockets, and there was not so much as a button.
       + Up on the shelf, the teddy had slumped over to one side.
@@ -109,7 +109,7 @@ pages:
       + “I gave you that,” said {companion}.
       {companion} had passed it on and still had more!
     rich: |
-      They went off to {place3} to think, and {companion} gave a great big yawn.
+      They went off to think, and {companion} gave a great big yawn.
       [team] A moment later, {hero} and {partners} could not help yawning too.
       [else] A moment later, {hero} found that {they} {were} yawning too.
       “Sorry, I gave you that,” said {companion}, who was still not done with it.
@@ -119,15 +119,15 @@ pages:
   - length: short
     scene: { place: 1, pose: cheer, mood: happy, companion: happy, prop: teddy }
     simple: |
-      Then {hero} tapped {their} head and said, “{refrain}.”
-      [interest] {they} told the {local} a tale all about {interest}.
-      [else] {they} told the {local} a tale of {their} own.
-      + It quite forgot to be grumpy.
+      “{refrain}!” said {hero}.
+      [interest] {they} told a story about {interest}.
+      [else] {they} told {their} very best story.
+      + The {local} clapped and clapped.
       “Now you have it, and so do I!”
     rich: |
-      “{refrain},” said {hero} all at once, “and I had it the whole time!”
-      [interest] {they} leaned on the counter and told the {local} the best story {they} knew about {interest}.
-      [else] {they} leaned on the counter and told the {local} the best story {they} knew.
+      “{refrain},” said {hero}, “and I had it all along!”
+      [interest] {they} told the {local} {their} very best story about {interest}.
+      [else] {they} told the {local} the very best story {they} knew.
       It gasped at the middle, and at the end it fell off its stool.
       + No one had ever stayed at the shop long enough to get to an end.
       “Now you have that story,” said {hero}, “and look, I still have it too.”
@@ -142,9 +142,9 @@ pages:
     rich: |
       The {local} fiddled with a bit of string and cleared its throat.
       “I have one of those too,” it said, “but it has never been used.”
-      It was about a sock that went to sea, and it was really quite good.
+      It was about a sock at sea, and it was quite good.
       + There was a storm in it, and a part with a very rude gull.
-      {hero} clapped, and the {local} checked to see if it still had the story.
+      {hero} clapped, and the {local} checked that it still had the story.
       + It did, and in fact the story seemed to have grown a little.
   - length: medium
     scene: { place: 1, pose: cheer, mood: happy, companion: happy, prop: bell }
@@ -155,7 +155,7 @@ pages:
       + Swip, swap, don’t stop!
       {hero} gave lots away and still had it all.
     rich: |
-      Word got around, and soon there was a line of {crowd} at the door.
+      Soon there was a line of {crowd} at the door.
       They swapped jokes for songs, and songs for dances, and dances for bird calls.
       [team] {hero} and {partners} gave away the same riddle nine times.
       [else] {hero} gave away the same riddle nine times, and it never wore out.

@@ -7,34 +7,34 @@ title: "{hero} and the Tumble-Down Tower"
 refrain: Stop, breathe, look again
 departure:
   simple: |
-    [team] Then a big crash called {hero} and {partners} to {land}.
-    [friend] Then a crash called {hero} and {their} friend {friend} to {land}.
-    [else] Then a big crash called {hero} to {land}.
+    [team] A shout called {hero} and {partners} to {land}.
+    [friend] A shout called {hero} and {their} friend {friend} to {land}.
+    [else] Then a shout called {hero} to {land}.
   rich: |
     Just then a block came bouncing in, with HELP written on one side.
     + On the other side, in wobbly letters, it said PLEASE.
     [team] {hero} and {partners} picked it up, and it tugged them off to {land}.
-    [friend] {hero} and {their} friend {friend} picked it up, and it tugged them to {land}.
+    [friend] {hero} and {their} friend {friend} rolled it home to {land}.
     [else] {hero} picked it up, and it tugged {them} all the way to {land}.
 pages:
   - length: short
     scene: { place: 1, pose: stand, mood: determined, companion: worried, prop: kite }
     simple: |
       {a companion.kind} named {companion} had lost {companion.their} kite.
-      [music] It was up on {tall}, too high for small wings.
-      [castle] It was up on {tall}, too high for small wings.
-      [else] It was stuck way up on {tall}.
+      [music] It was stuck too high for small wings.
+      [castle] It was stuck too high for small wings.
+      [else] It was stuck on {tall}.
       + Its tail went flip, flap.
-      “Let’s stack blocks and get it,” said {hero}.
+      “Let’s stack blocks!” said {hero}.
     rich: |
       {a companion.kind} named {companion} was staring up at {tall}.
       At the very top, flip-flap, hung {companion.their} brand-new red kite.
-      [music] “My wings can’t go that high, and I only had it a minute,” {companion.they} said.
-      [castle] “My wings can’t go that high, and I only had it a minute,” {companion.they} said.
+      [music] “My wings can’t go that high,” {companion.they} said.
+      [castle] “My wings can’t go that high,” {companion.they} said.
       [ocean] “It’s too tangled for fins, and I only had it a minute,” {companion.they} said.
       [else] “I only got to fly it for one minute,” {companion.they} said.
       + “And for half of that minute, it was on the ground.”
-      {hero} saw a heap of big blocks at {place1} and said, “Let’s build a tower.”
+      {hero} spotted some big blocks and said, “Let’s build a tower.”
       + It would only have to be about a hundred blocks high.
   - length: medium
     scene: { place: 1, pose: hold, mood: surprised, companion: worried, prop: blocks }
@@ -57,7 +57,7 @@ pages:
     simple: |
       {hero} went to {place2} for more stuff.
       [team] {partners} found {a stick} and {a boulder}.
-      [else] They took {a stick}, {a cover}, and {a boulder}.
+      [else] They took {a stick} and {a boulder}.
       + It was hard to move it all.
       “We will {knack},” {they} said.
     rich: |
@@ -85,14 +85,14 @@ pages:
   - length: short
     scene: { place: 1, pose: stand, mood: frustrated, companion: worried, prop: blocks }
     simple: |
-      [team] {hero} and {partners} built it high, but CRASH!
-      [friend] {hero} and {friend} built it high, but CRASH!
-      [else] {hero} built it high, high, high, but CRASH!
-      [funny] {companion} was so mad that steam came out.
-      [calm] {companion} flopped down with a hot, cross huff.
+      [team] {hero} and {partners} built high, but CRASH!
+      [friend] {hero} and {friend} built high, but CRASH!
+      [else] {hero} built high, high, high, but CRASH!
+      [funny] {companion} steamed like a teapot.
+      [calm] {companion} flopped down with a huff.
       [else] “It’s all spoiled!” roared {companion}.
-      [favorite] {hero} felt too hot and cross to think of {favorite}.
-      [else] {hero} felt hot and cross too.
+      [favorite] {hero} felt too mad to think of {favorite}.
+      [else] {hero} felt hot and mad too.
       + @echo
     rich: |
       [team] {hero} and {partners} built a tower so high that it tickled the kite’s tail.
@@ -138,11 +138,11 @@ pages:
   - length: short
     scene: { place: 1, pose: think, mood: happy, companion: happy, prop: blocks }
     simple: |
-      [interest] But {interest} had taught {hero} what to do with an oops.
-      [else] But {hero} knew what to do with an oops.
-      “{refrain},” {they} said, and took a long, slow look.
+      [interest] But {interest} had taught {hero} about mistakes.
+      [else] But {hero} knew about mistakes.
+      “{refrain},” {they} said.
       + The blocks lay in heaps, low to high.
-      With one push, the mess made a ramp to the kite!
+      The mess made a ramp, right to the kite!
     rich: |
       [interest] {hero} had made lots of mistakes while learning about {interest}, and some were useful.
       [else] {hero} had made lots of mistakes before, and some had turned out useful.
@@ -151,7 +151,7 @@ pages:
       + With {their} head tipped to one side, it hardly looked like a mess at all.
       “That’s not a broken tower,” {they} said, “that’s most of a ramp!”
       [team] {partners} added a plank or two, and it ran right up to the kite.
-      [else] A push here and a plank there, and it ran right up to the kite.
+      [else] One good push, and it ran right up to the kite.
   - length: medium
     scene: { place: 1, pose: cheer, mood: happy, companion: happy, prop: kite }
     simple: |
@@ -185,8 +185,8 @@ pages:
       + “The roaring was my part,” said {companion}, looking proud.
 return:
   simple: |
-    [team] {companion} got {companion.their} kite, and it flew the children back.
-    [else] {companion} got {companion.their} kite, and it flew {hero} back.
+    [team] {companion}’s kite flew the children back.
+    [else] {companion} cheered, and the kite flew {hero} back.
   rich: |
     Soon {companion} had the kite in the air, well away from anything tall.
     + It looped the loop twice, just to show that it could.
