@@ -19,9 +19,9 @@ pages:
     scene: { place: 1, pose: stand, mood: surprised, companion: happy, prop: balloon }
     simple: |
       {companion} the {companion.kind} showed {hero} the big fair.
-      That night, the whole day started over!
+      That night, the day started over!
       The crowd forgot, but {companion} said, “Welcome back.”
-      + It did that eight times in a row.
+      + This went on for eight Saturdays.
     rich: |
       It was Saturday, the day of the big fair.
       {a companion.kind} named {companion} was in charge, and enjoying every minute.
@@ -44,14 +44,14 @@ pages:
       [team] {partners} learned which cup hid the prize and won it every time.
       [friend] {friend} learned which cup hid the prize and won it every time.
       [else] {they} learned which cup hid the prize and won it every time.
-      By the fourth, {they} could mouth each joke along with the clown.
+      By the fourth, {hero} could mouth each joke along with the clown.
       By the fifth, the {food} had begun to taste like homework.
       + It is hard to enjoy a surprise party that you could draw from memory.
       + Only {companion} still clapped at everything, a little louder each time.
   - length: long
     scene: { place: 2, pose: hold, mood: determined, prop: cake }
     simple: |
-      What if the day just had to go right?
+      Did the day need to go right?
       {hero} fixed each spill and saved the cake.
       [team] {partners} helped, but the day still came back.
       [else] It was perfect, but it still came back.
@@ -71,7 +71,7 @@ pages:
       {hero} found a box marked “Sunday.”
       [team] {partners} tried to peek in.
       [else]
-      “That’s just junk,” said {companion}, and sat on it.
+      “Just junk,” said {companion}, sitting on it.
       + Next time round, the box was gone.
     rich: |
       Behind the stalls at {place2}, {hero} came across a crate marked FOR SUNDAY.
@@ -90,7 +90,7 @@ pages:
       [funny] Saturday came back like a rash.
       [else] The day came back all the same.
       + @echo
-      But wait, why had {companion} said “back”?
+      But why had {companion} said “back”?
     rich: |
       By the eighth Saturday, {hero} had had enough.
       The trouble seemed to start with the clock at {place3}.
@@ -106,8 +106,8 @@ pages:
     scene: { place: 1, pose: stand, mood: determined, companion: sleepy, prop: hat }
     simple: |
       {hero} set a small test for the host.
-      “I can’t wait to see who wins the race.”
-      “The one in green,” yawned {companion}, hours too soon.
+      “Who will win the race?” {they} asked.
+      “Green,” yawned {companion}, hours too soon.
       + Then the one in green won.
     rich: |
       A hunch is not proof, so {hero} set a small trap over breakfast.
@@ -123,7 +123,7 @@ pages:
       That night, {hero} hid by the clock.
       [team] {partners} kept very still.
       [else]
-      A sad shape crept up, with a soft {sound}.
+      A sad shape crept up to it.
       + It did not look like it was having fun.
     rich: |
       That night, {hero} skipped the last dance and hid behind the clock.
@@ -140,8 +140,8 @@ pages:
       “I keep rewinding my best day,” said {companion}.
       [interest] “I found {interest} after my best day,” said {hero}.
       [else] “The next one might beat it,” said {hero}.
-      “{refrain},” said {companion}, and let time go on.
-      + It was odd, and new, and not bad.
+      “{refrain},” said {companion}, letting time run.
+      + Sunday felt odd, and new, and not bad.
     rich: |
       “You remember it all because you’re the one winding it back,” said {hero}.
       “It’s the best day I ever had,” said {companion}.

@@ -91,7 +91,7 @@ pages:
       [funny] There was just a lot of floor.
       [else] There was no such thing.
       + @echo
-      “{refrain},” {they} told {themself}.
+      “{refrain},” muttered {hero}.
     rich: |
       If nobody had used the door, {hero} decided, there must be a tunnel.
       [team] {partners} tapped every inch of the floor and found only more floor.
@@ -122,8 +122,8 @@ pages:
     scene: { place: 1, pose: think, mood: surprised, prop: book }
     simple: |
       {hero} went back to the {crowd}.
-      “Did you see anyone who was not a stranger?”
-      “Just the guard, same as each night,” they said.
+      “Did you see anyone you knew?”
+      “Just the guard, as always,” they said.
       + No one had thought to ask them that.
     rich: |
       Something the {crowd} had said was nagging at {hero}.
@@ -142,7 +142,7 @@ pages:
       That lump was the {treasure}!
       + {companion} had been lying on the whole case.
     rich: |
-      [interest] After a day of thinking about {interest}, {hero} often dreamed of it all night.
+      [interest] After a day of thinking about {interest}, {hero} often carried on in {their} dreams.
       [else] {hero} knew that a busy mind does not stop at lights-out.
       So what would a guard do, fast asleep, with the only key in reach?
       “You got up and moved it somewhere safer,” {they} said.

@@ -21,7 +21,7 @@ pages:
     simple: |
       {hero} had to defend {companion}, a loud {companion.kind}.
       The judge frowned under her tall wig.
-      “{companion} took my cake as I napped!”
+      “{companion} snuck off with my cake!”
       + {companion} turned to look, with a huge {sound}.
     rich: |
       {hero}’s client was {a companion.kind} named {companion}, who went {sound} with every move.
@@ -106,7 +106,7 @@ pages:
   - length: medium
     scene: { place: 3, pose: sit, mood: sad, companion: worried }
     simple: |
-      “I could just say I did it,” said {companion}.
+      “I could just confess,” said {companion}.
       “Then you would not have to talk.”
       {hero} was scared, but shook {their} head.
       + It was kind, and it was not true.
@@ -117,12 +117,12 @@ pages:
       For one second, {hero} badly wanted to say yes to that.
       But {companion} had never lied before, and was not going to start as a favor.
       + “No, thanks,” said {hero}, whose voice wobbled on both words.
-      + Oddly enough, they still meant no.
+      + Oddly enough, the words still meant no.
   - length: long
     scene: { place: 3, pose: think, mood: determined, companion: worried, prop: bell }
     simple: |
-      The judge dozed, and a cherry fell past her ear.
-      {hero} dropped a pen, and she woke at once.
+      The judge dozed, and her wig dripped.
+      {hero} dropped a pin, and she woke.
       [team] {partners} saw it too.
       [else]
       + So that part was true.
@@ -138,25 +138,25 @@ pages:
   - length: short
     scene: { place: 3, pose: cheer, mood: happy, companion: happy, prop: cake }
     simple: |
-      [interest] As with {interest}, it was best to show people.
+      [interest] With {interest}, {hero} showed people instead of telling.
       [else] Maybe it was best to show them.
-      {hero} had {companion} sneak, and it woke the whole town.
-      “Not guilty,” said the judge, finding her cake under her wig.
-      + She had set the wig down on it.
+      “Sneak, {companion},” said {hero}, and the walls shook.
+      “Not guilty,” said the judge, finding the cake in her wig.
+      + She had set her wig down on the plate.
     rich: |
       [interest] When people didn’t get {interest}, {hero} never made speeches; {they} just showed them.
       [else] {hero} gave up on speeches, since five shaky words would do the job.
       “{companion}, please sneak past us,” {they} said, in a voice like jelly.
       {companion} did {companion.their} very best, and the {sound} knocked a picture off the wall.
-      “So nobody came near you, Your Honor.
-      When you lay down, where did you put your wig?”
+      “You’d have heard that, Your Honor.
+      So when you lay down, where did you put your wig?”
       + There was a silence, of the kind that {companion} had never been near before.
-      The judge lifted it, found one whole cake, and whispered, “Not guilty.”
+      The judge lifted the wig, found one whole cake, and whispered, “Not guilty.”
   - length: medium
     scene: { place: 1, pose: hold, mood: happy, companion: happy, prop: cake }
     simple: |
       The judge said sorry, in a shaky voice.
-      She baked a new cake for {companion} and {hero}.
+      She baked {companion} and {hero} a cake.
       [team] {partners} cut it, far from her wig.
       [else]
       + You could hear it being eaten for miles.

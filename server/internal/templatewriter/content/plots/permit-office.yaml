@@ -8,7 +8,7 @@ refrain: Cool head, next move
 departure:
   simple: |
     [friend] A mix-up sent {hero} and {their} friend {friend} far away.
-    [else] Then a mix-up moved the room to {land}.
+    [else] Then a mix-up led to {land}.
   rich: |
     Just then, in a far-off office, somebody checked the wrong box.
     + It was a very small box, and it had been a long day.
@@ -38,7 +38,7 @@ pages:
       {hero} asked for a pen.
       The form for that needed a pen.
       [team] {partners} found one on the floor.
-      [else] In the end, {they} found one on the floor.
+      [else] Luckily, one lay on the floor.
       + It was the high point of the day.
     rich: |
       The first form looked easy enough, so {hero} asked to borrow a pen.
@@ -71,7 +71,7 @@ pages:
     simple: |
       Window Two sent {hero} to Window Six.
       Window Six was {companion} in a hat.
-      [team] {partners} tried Window Ten, and got a new hat.
+      [team] {partners} tried Window Ten: new hat.
       [else]
       + “Who sent you here?” asked the hat.
     rich: |
@@ -93,7 +93,7 @@ pages:
       [funny] {hero} yelled, and was handed a Yelling Form.
       [else] {hero} yelled, and had to start again.
       + @echo
-      “{refrain},” {they} breathed.
+      “{refrain},” thought {hero}.
     rich: |
       [team] With {partners} checking each line, {hero} finished all nine forms.
       [friend] With {friend} checking each line, {hero} finished all nine forms.
@@ -103,7 +103,7 @@ pages:
       It felt great, until {they} got nine more forms, for shouting.
       @echo
       + {their} face was so hot that the print seemed to swim.
-      “{refrain},” {they} muttered, and breathed out slowly.
+      “{refrain},” muttered {hero}, and breathed out slowly.
   - length: medium
     scene: { place: 3, pose: breathe, mood: calm, companion: worried }
     simple: |
@@ -158,7 +158,7 @@ pages:
   - length: medium
     scene: { place: 2, pose: stand, mood: happy, companion: happy, prop: kite }
     simple: |
-      {hero} helped make a new form, with one line.
+      {hero} helped make a new, short form.
       It said, “What do you need?”
       [team] {partners} folded the old ones into hats.
       [else] The old ones were folded into hats.

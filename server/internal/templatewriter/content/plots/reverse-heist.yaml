@@ -7,7 +7,7 @@ title: "{hero} and the Great Put-It-Back Job"
 refrain: Keep it simple
 departure:
   simple: |
-    Then a hatch opened, and led to {land}.
+    Then a hatch opened to {land}.
   rich: |
     “Psst,” said a hatch in the floor, which was new.
     + “Act natural,” it added, which is hard when a floor is talking to you.
@@ -33,7 +33,7 @@ pages:
     scene: { place: 1, pose: think, mood: calm, companion: happy, prop: map }
     simple: |
       {companion} gave out code names.
-      {hero} was Night Hawk, and {companion} was Big Spoon.
+      {hero} got to be Night Hawk.
       [team] {partners} had to share Toast.
       [else]
       + No one could keep them straight.
@@ -116,7 +116,7 @@ pages:
       [team] {partners} traced the routes, and each one swerved to miss the front desk.
       [friend] {friend} traced the routes, and each one swerved to miss the front desk.
       [else] There were arrows over, under and behind the front desk, but none to it.
-      “That’s where I’d have to see his face,” said {companion} in a low voice.
+      “That’s where I’d have to see the guard’s face,” said {companion} in a low voice.
       + “I’ve pictured it all week, and it gets more disappointed every time.”
       + The dark glasses had slipped, and the eyes behind them were very tired.
   - length: long
@@ -155,8 +155,8 @@ pages:
   - length: medium
     scene: { place: 3, pose: hold, mood: happy, companion: happy, prop: map }
     simple: |
-      The guard showed {hero} a plan of his own.
-      It was to make a fake out of soap.
+      The guard showed {hero} his own plan.
+      He was carving a fake from soap.
       It had fifty steps.
       + {companion} thought it was a work of art.
     rich: |

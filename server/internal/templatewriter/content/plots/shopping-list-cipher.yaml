@@ -54,7 +54,7 @@ pages:
       {hero} checked the page for secret ink.
       [team] {partners} held it up to a lamp.
       [else]
-      A brown mark showed up, but it was jam.
+      All that showed up was jam.
       + “That is Wren’s jam,” sighed {companion}.
     rich: |
       A puzzle fan might well use secret ink.
@@ -141,7 +141,7 @@ pages:
       [interest] {hero} used first letters to recall facts on {interest}.
       [else] {hero} read just the first letters.
       These ones spelled MISS YOU.
-      {companion} beamed and replied: Mud, Eggs, Tape, Oil, Oars.
+      {companion} wrote back: Mud, Eggs, Tape, Oil, Oars.
       + You can work that one out.
     rich: |
       [interest] To keep facts about {interest} in order, {hero} sometimes learned just their first letters.

@@ -19,8 +19,8 @@ pages:
     scene: { place: 1, pose: stand, mood: surprised, companion: sleepy, prop: trophy }
     simple: |
       {hero} judged a race where the last cart won.
-      {companion} the {companion.kind} would not move an inch.
-      Nor would Dot, who had the other cart.
+      {companion} the {companion.kind} would not move.
+      Nor would Dot, in the other cart.
       + They had been there for three days.
     rich: |
       {hero} was handed a whistle and put in charge of a very odd race.
@@ -35,7 +35,7 @@ pages:
     scene: { place: 1, pose: sit, mood: calm, companion: sleepy, prop: bell }
     simple: |
       The fans told {hero} they were stuck too.
-      One of them still called the race out loud.
+      One fan still called the race.
       “Still neck and neck,” he said each hour.
       + His soup had been on since Monday.
     rich: |
@@ -67,10 +67,10 @@ pages:
   - length: long
     scene: { place: 2, pose: hold, mood: determined, companion: worried, prop: basket }
     simple: |
-      {hero} set out hot snacks past the finish line.
+      {hero} put snacks past the finish line.
       [team] {partners} fanned the smell down the track.
       [else]
-      Both racers drooled, but both stayed put.
+      The racers just drooled.
       + The fans ate the snacks.
     rich: |
       Bait seemed worth a try.
@@ -89,7 +89,7 @@ pages:
       [friend] {hero} yelled “Go,” and {friend} yelled louder.
       [else] {hero} yelled “Go,” then yelled it louder.
       [funny] A snail went by, showing off.
-      [else] Both carts stayed right where they were.
+      [else] Both carts stayed put.
       + @echo
       “{refrain},” {hero} told {themself}.
     rich: |
@@ -106,7 +106,7 @@ pages:
     scene: { place: 2, pose: sit, mood: calm, companion: worried }
     simple: |
       “I used to be fast,” {companion} told {hero}.
-      “So did I,” said Dot, “and I miss it.”
+      “Me too, and I miss it,” said Dot.
       [team] {partners} saw them both eye the track.
       [else]
       + They just could not be the first to quit.
@@ -123,7 +123,7 @@ pages:
   - length: long
     scene: { place: 2, pose: think, mood: determined, prop: book }
     simple: |
-      {hero} read the rule one word at a time.
+      {hero} read the rule very slowly.
       It said a lot about carts.
       [team] {partners} saw that it said nothing about drivers.
       [else] It did not say a thing about drivers.
@@ -142,7 +142,7 @@ pages:
       [interest] When stuck on {interest}, {hero} switched things around.
       [else] Then {hero} thought of a switch.
       “Swap carts, and win so yours comes last!”
-      They shot off, and tied in nine seconds.
+      They zoomed off, and tied.
       + Both of them claimed it was the plan.
     rich: |
       [interest] When {hero} got stuck with {interest}, it helped to change one thing.
@@ -158,7 +158,7 @@ pages:
     simple: |
       {hero} split the prize in two.
       [team] {partners} woke the fans to tell them.
-      [else] Most of the fans had blinked and missed it.
+      [else] Most fans had blinked and missed it.
       “Your cart is not bad,” {companion} told Dot.
       + From {companion}, that was a hug.
     rich: |
@@ -174,8 +174,8 @@ pages:
   - length: long
     scene: { place: 2, pose: wave, mood: calm, companion: sleepy, prop: trophy }
     simple: |
-      {hero} asked who had made up such a race.
-      “I did, so the fun would last,” said {companion}.
+      {hero} asked who made up this race.
+      “Me, so it would last,” said {companion}.
       “Just ask for a rematch,” said Dot.
       + That had not crossed {companion}’s mind.
     rich: |
@@ -188,7 +188,7 @@ pages:
 return:
   simple: |
     [favorite] {hero} raced back, thinking of {favorite}.
-    [else] The trip back was quick, with no stops.
+    [else] The trip back had no stops.
   rich: |
     [favorite] {hero} retired, thinking that {favorite} would have made a better prize.
     [else] {hero} hung up the whistle and retired with a perfect record.

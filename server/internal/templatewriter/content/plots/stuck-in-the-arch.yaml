@@ -19,7 +19,7 @@ pages:
     scene: { place: 2, pose: stand, mood: surprised, companion: worried, prop: bell }
     simple: |
       {hero} found {companion} the {companion.kind} stuck in an arch.
-      “I fit just fine this morning!” {companion.they} snapped.
+      “I fit this morning!” {companion.they} snapped.
       {companion} puffed up with each angry word.
       + “And I am NOT upset.”
     rich: |
@@ -36,7 +36,7 @@ pages:
     scene: { place: 2, pose: think, mood: calm, companion: worried, prop: rope }
     simple: |
       {hero} checked, and the arch had not shrunk.
-      [team] {partners} found that {companion} was a foot too wide.
+      [team] {partners} measured {companion}, who was too wide.
       [else] But {companion} was a foot too wide.
       “How rude,” said {companion}, and grew an inch.
       + That seemed worth writing down.
@@ -89,7 +89,7 @@ pages:
       [friend] {hero} pulled hard, and {friend} pushed.
       [else] {hero} tied on {a rope} and pulled hard.
       [funny] {companion} got mad and swelled like bread.
-      [else] {companion} got mad, and stuck twice as tight.
+      [else] {companion} got mad, and stuck tighter.
       + @echo
       “{refrain},” {hero} said, and let go.
     rich: |
@@ -101,11 +101,11 @@ pages:
       Soon {hero}’s own jaw was clenched, and {their} shoulders were up by {their} ears.
       @echo
       + If there had been a second arch, {they} would not have fit through it either.
-      “{refrain},” {they} said, mostly to {themself}, and dropped the {rope}.
+      “{refrain},” said {hero}, mostly to {themself}, and dropped the {rope}.
   - length: medium
     scene: { place: 2, pose: sit, mood: calm, companion: worried }
     simple: |
-      {hero} asked what kind of day it had been.
+      {hero} asked how the day had been.
       “I didn’t get into the band,” said {companion}.
       [team] {partners} said that was rough.
       [else] “That’s rough,” said {hero}.
@@ -122,7 +122,7 @@ pages:
   - length: long
     scene: { place: 2, pose: think, mood: calm, companion: worried, prop: blanket }
     simple: |
-      “They’re all staring,” {companion} said in a small voice.
+      “They’re all staring,” whispered {companion}.
       So {hero} hung up a screen.
       [team] {partners} sent the crowd home.
       [else]
@@ -141,7 +141,7 @@ pages:
       [interest] Talk of {interest} calmed {hero}, so why not {companion}?
       [else] {hero} just sat close and told bad jokes.
       Soon {companion} was laughing, and breathing out.
-      Then {companion.they} slid right out of the arch.
+      Then {companion.they} slid right out.
       + No one had pulled at all.
     rich: |
       [interest] On bad days, it was {interest} that loosened {hero} up.

@@ -16,9 +16,9 @@ pages:
   - length: short
     scene: { place: 1, pose: hold, mood: determined, companion: worried, prop: map }
     simple: |
-      {companion} the {companion.kind} showed {hero} a crayon treasure map.
-      “It was under my bed.”
-      It said, “Go 100 steps, over Mount Huge.”
+      {companion} the {companion.kind} showed {hero} a treasure map.
+      “It was with my old crayons.”
+      It said, “100 steps, over Mount Huge.”
       + {companion} did not feel brave enough to go alone.
     rich: |
       There {hero} met {companion}, {a companion.kind} who had packed for every possible disaster.
@@ -33,7 +33,7 @@ pages:
     scene: { place: 1, pose: walk, mood: calm, companion: worried, prop: backpack }
     simple: |
       {hero} asked what {companion} had packed.
-      “Spare bags,” said {companion}, parking them on a bump.
+      “Mostly spare bags,” said {companion}.
       [team] {partners} took one each.
       [else]
       + It was not a great start.
@@ -42,14 +42,14 @@ pages:
       “Ropes, soup, a spare map case, and a speech in case I’m rescued,” said {companion}.
       [team] {partners} talked {companion.them} down from nine bags to four.
       [else]
-      Soon {companion} stopped to count them, using a small bump as a table.
+      Soon {companion} stopped to count the bags, using a small bump as a table.
       “I’ve never climbed anything in my life,” {companion.they} said.
       + It was a round, worn little bump, with a faded flag the size of a stamp.
       + Nobody gave it a second look, as they were watching out for a mountain.
   - length: long
     scene: { place: 2, pose: think, mood: surprised, companion: worried, prop: map }
     simple: |
-      The map warned of a Great Dark Cave.
+      The map warned of a cave.
       {hero} found just {a container} on its side.
       [team] {partners} could not fit a head in.
       [else]
@@ -66,7 +66,7 @@ pages:
   - length: long
     scene: { place: 2, pose: stand, mood: calm, companion: happy, prop: map }
     simple: |
-      The map showed a Giant in a spotted hat.
+      The map showed a Giant in a hat.
       {hero} met just an old {local} in one.
       “My, how you’ve grown,” she told {companion}.
       + She had never seen a giant.
@@ -86,7 +86,7 @@ pages:
       [favorite] {hero} counted 100 big steps, hoping for {favorite}.
       [else] {hero} counted out 100 big steps.
       [team] {partners} found no prize, and no peak.
-      [friend] {their} friend {friend} came, but saw no mountain.
+      [friend] {their} friend {friend} came, and saw nothing.
       [else] There was no prize, and no peak.
       + @echo
       [funny] “It moved,” guessed {companion}.
@@ -104,8 +104,8 @@ pages:
   - length: medium
     scene: { place: 3, pose: think, mood: determined, companion: worried, prop: map }
     simple: |
-      {hero} looked at how the map was drawn.
-      It showed each thing from down low.
+      {hero} studied the drawings.
+      They showed things from down low.
       [team] {partners} lay flat to check.
       [else] The table had a bottom, but no top.
     rich: |
@@ -120,10 +120,10 @@ pages:
   - length: short
     scene: { place: 1, pose: cheer, mood: happy, companion: happy, prop: box }
     simple: |
-      [interest] {hero}’s first book on {interest} once seemed huge, too.
-      [else] Then {hero} thought about the crayon.
-      “You drew this as a baby, with baby steps!”
-      The prize was close, and Mount Huge was a bump!
+      [interest] {hero}’s first book on {interest} once seemed huge.
+      [else] Then {hero} thought about those crayons.
+      “You drew this map when you were tiny!”
+      Mount Huge was a bump, hiding the prize!
       + “I must have grown,” said {companion}.
     rich: |
       [interest] {hero}’s first book on {interest} had once seemed huge, and now looked tiny.
@@ -154,7 +154,7 @@ pages:
     scene: { place: 2, pose: hold, mood: happy, companion: happy, prop: crayons }
     simple: |
       {hero} helped {companion} draw a new map.
-      It showed all the things that felt huge now.
+      It showed what felt huge now.
       [team] {partners} each added one.
       [else]
       + They hid it under the same bed.
@@ -191,5 +191,5 @@ return:
   rich: |
     [favorite] {hero} thought back to the days before {they} had even heard of {favorite}.
     [else] {hero} thought of a few old mountains of {their} own, such as the alphabet.
-    + It was odd how flat they had all become.
+    + It all seemed a very long way down from here.
     “{refrain},” {they} said, and followed the dotted line back.

@@ -4,7 +4,7 @@ tones: [curious, funny]
 needs: [together, courage]
 topics: [markets, trading, sharing]
 title: "{hero} and the Market That Stood Still"
-refrain: I can go first
+refrain: It can start with me
 departure:
   simple: |
     Then a coin rolled to {land}.
@@ -17,7 +17,7 @@ pages:
     scene: { place: 1, pose: hold, mood: calm, companion: worried, prop: rope }
     simple: |
       {companion} the {companion.kind} hired {hero} to get a drum.
-      “Swap this rope, but don’t pay first.
+      “Swap this rope, but never pay first.
       No one here pays first.”
       + That was why no one had sold a thing.
     rich: |
@@ -49,7 +49,7 @@ pages:
     scene: { place: 2, pose: think, mood: surprised, prop: lantern }
     simple: |
       {hero} saw odd things all over town.
-      One stall had no light, and the next had lamps.
+      A lamp shop sat by a dark stall.
       [team] {partners} found a cook with no pot.
       [else]
       + They were just a few feet apart.
@@ -66,7 +66,7 @@ pages:
   - length: short
     scene: { place: 2, pose: walk, mood: frustrated, prop: drum }
     simple: |
-      The drum’s owner would only take a lamp.
+      The drum’s owner only wanted a lamp.
       [team] {partners} found a lamp seller who liked rope.
       [friend] {hero}’s friend {friend} came by and found a seller.
       [else] A lamp seller would take the rope.
@@ -104,7 +104,7 @@ pages:
     scene: { place: 3, pose: sit, mood: calm, companion: worried, prop: basket }
     simple: |
       {hero} asked how all this had started.
-      “I shared once, and got no thanks,” said {companion}.
+      “I shared and got nothing,” said {companion}.
       [team] {partners} waited, but that was it.
       [else]
       + It had spread from there.
@@ -124,7 +124,7 @@ pages:
       {hero} drew who needed what, with arrows.
       [team] {partners} saw that the arrows made a ring.
       [else] The arrows made a ring.
-      A ring has no front, so no one started.
+      And a ring has no front.
       + They could all wait like that for years.
     rich: |
       {hero} drew the whole mess on the ground, with an arrow for each want.
@@ -141,11 +141,11 @@ pages:
     simple: |
       [interest] Someone once shared {interest} with {hero}, for free.
       [else] {hero} saw that someone had to start.
-      “{refrain},” {they} said, and paid up.
+      “{refrain},” {they} said, and paid.
       The rope got the lamp, which got the drum!
       + Soon the whole town was trading.
     rich: |
-      [interest] {hero} only knew about {interest} because someone had once shared it, asking for nothing.
+      [interest] {hero} only knew about {interest} because someone had once shared, asking for nothing.
       [else] {hero} worked out the worst that could happen, and it was one lost rope.
       “{refrain},” {they} said, and put the rope into the tailor’s hands.
       For five long seconds, {they} had nothing at all and felt like a fool.
@@ -172,7 +172,7 @@ pages:
   - length: long
     scene: { place: 3, pose: hold, mood: happy, companion: happy, prop: box }
     simple: |
-      {companion} pushed a bag of {food} at {hero}.
+      {companion} handed {hero} some {food}.
       “What do you want for it?” asked {hero}.
       “Nothing, and it feels odd,” said {companion}.
       + {hero} made sure to say thanks.

@@ -22,7 +22,7 @@ pages:
       + It had no plug and no off switch.
     rich: |
       {hero} was met by {companion}, {a companion.kind} and an inventor.
-      {companion.they} was up to the neck in paper.
+      {companion} was up to the neck in paper.
       “I built a machine to do my worrying, so I could rest.
       It prints a what-if, I tell it the answer, and that should be that.”
       The machine had no plug, but it had been running for days.
@@ -33,9 +33,9 @@ pages:
     scene: { place: 1, pose: think, mood: calm, companion: worried, prop: box }
     simple: |
       {hero} asked what made the box run.
-      “I forgot to put that part in,” said {companion}.
+      “I forgot that part,” said {companion}.
       [team] {partners} found just a horn for hearing.
-      [else] All it had was a horn to hear with.
+      [else] It just had a horn for hearing.
       + So what was it living on?
     rich: |
       {hero} asked what it ran on, since everything runs on something.
@@ -101,7 +101,7 @@ pages:
   - length: medium
     scene: { place: 3, pose: think, mood: surprised, companion: sleepy, prop: box }
     simple: |
-      {companion} was too tired to talk, and just yawned.
+      {companion} stopped answering to yawn.
       The box slowed down for a bit.
       [team] {partners} saw it too, and poked {hero}.
       [else] {hero} took note of that.
@@ -169,7 +169,7 @@ pages:
   - length: long
     scene: { place: 1, pose: sit, mood: sleepy, companion: sleepy, prop: box }
     simple: |
-      Late that day, the box gave one small ping.
+      Later, the box gave one small ping.
       {hero} read, “What if it all goes fine?”
       {companion} smiled and let that one be, too.
       + They kept the box as a doorstop.

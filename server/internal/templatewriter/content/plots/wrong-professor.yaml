@@ -7,7 +7,7 @@ title: "{hero} and the Wrong Professor"
 refrain: I can always ask
 departure:
   simple: |
-    Then a red carpet rolled in from {land}.
+    Then a red carpet led to {land}.
   rich: |
     Then a red carpet unrolled and stopped politely in front of {hero}.
     + It had the air of a carpet that would not take no for an answer.
@@ -84,7 +84,7 @@ pages:
     simple: |
       {hero} faked it, and tapped the gate.
       [team] {partners} said some long words.
-      [friend] {their} friend {friend} came to help say “Hmm.”
+      [friend] {their} friend {friend} came and said “Hmm.”
       [else] {they} said “Hmm” in a smart way.
       [funny] The handle fell off.
       [else] The gate did not budge.
@@ -121,10 +121,10 @@ pages:
   - length: short
     scene: { place: 3, pose: cheer, mood: happy, companion: happy, prop: key }
     simple: |
-      [interest] {hero} had learned about {interest} by asking.
+      [interest] {hero} had learned all {they} knew of {interest} by asking.
       [else] {hero} was sick of faking it.
       “I don’t know gates, but {refrain}.”
-      The {crowd} told {them} the trick, and it opened!
+      The {crowd} knew the trick, and it opened!
       + They had known for a month.
     rich: |
       [interest] All that {hero} knew about {interest} had begun with not knowing and saying so.
@@ -139,8 +139,8 @@ pages:
     scene: { place: 3, pose: wave, mood: surprised, companion: happy, prop: backpack }
     simple: |
       The real expert was on the other side.
-      {hero} asked how she would have fixed it.
-      “No idea, so I’d have asked around,” she said.
+      {hero} asked how she fixed things.
+      “By asking around,” she said.
       + She had been knocking for weeks.
     rich: |
       On the other side sat a small old lady with a suitcase, eating a sandwich.
@@ -155,7 +155,7 @@ pages:
     scene: { place: 1, pose: sit, mood: calm, companion: happy, prop: bell }
     simple: |
       {companion} asked the town what else was wrong.
-      {hero} helped the mayor stay quiet and hear it.
+      {hero} helped the mayor listen.
       [team] {partners} kept the list.
       [else]
       + Half of it was fixed by dinner.
@@ -186,8 +186,8 @@ pages:
       + It is thought to be the highest honor in {land}.
 return:
   simple: |
-    [favorite] {hero} rode back, still an expert on {favorite}.
-    [else] The red carpet rolled all the way back.
+    [favorite] {hero} rode back, thinking of {favorite}.
+    [else] The red carpet rolled back.
   rich: |
     [favorite] {hero} gave the carpet a talk on {favorite}, a subject {they} did know.
     [else] {hero} had no idea how to steer a carpet, so {they} asked it.
