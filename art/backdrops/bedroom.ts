@@ -1,8 +1,26 @@
 import { pickCyclic, repeatShape } from '../shared/layout';
 import { drawPath, drawShadow, shadeCylinder } from '../shared/shapes';
 import { placeAt, type Svg } from '../shared/svg';
-import { drawBlocks, drawBooks, drawCushion, drawDrawers, drawHangingStar, drawPottedPlant, drawRainbowPicture, drawShelf } from './parts/furniture';
-import { drawCurtains, drawLamp, drawPlankFloor, drawRug, drawWainscot, drawWall, drawWallpaper, drawWindow } from './parts/interior';
+import {
+  drawBlocks,
+  drawBooks,
+  drawCushion,
+  drawDrawers,
+  drawHangingStar,
+  drawPottedPlant,
+  drawRainbowPicture,
+  drawShelf,
+} from './parts/furniture';
+import {
+  drawCurtains,
+  drawLamp,
+  drawPlankFloor,
+  drawRug,
+  drawWainscot,
+  drawWall,
+  drawWallpaper,
+  drawWindow,
+} from './parts/interior';
 import { drawGlow, drawLightPool, drawLitPane, drawStar, drawStringLights } from './parts/lights';
 import { CORAL, CREAM, GOLD, TEAL } from './parts/palette';
 import { drawBall, drawClock, drawFlag } from './parts/structures';
@@ -15,7 +33,9 @@ const playTent: Svg = [
   placeAt(0, -292, 0.7, drawFlag(GOLD)),
   drawPath('M0 -300Q40 -220 110 -186H-110Q-40 -220 0 -300Z', shadeCylinder(CORAL)),
   drawPath('M0 -300Q12 -220 36 -186H-36Q-12 -220 0 -300Z', CREAM),
-  repeatShape(6, (index) => drawPath(`M${index * 36 - 108} -187h36a18 20 0 0 1 -36 0Z`, pickCyclic([GOLD, TEAL], index))),
+  repeatShape(6, (index) =>
+    drawPath(`M${index * 36 - 108} -187h36a18 20 0 0 1 -36 0Z`, pickCyclic([GOLD, TEAL], index)),
+  ),
   drawGlow(0, -70, 200),
 ];
 

@@ -1,10 +1,47 @@
 import { darkenColor, lightenColor } from '../shared/color';
-import { pickCyclic, repeatAlongSpan, repeatGrid, repeatRadially, repeatShape, scatterShapes } from '../shared/layout';
-import { drawCircle, drawHalo, drawPath, drawRect, drawRoundedPath, drawStroke, shadeCylinder, shadeVertically, traceArch } from '../shared/shapes';
+import {
+  pickCyclic,
+  repeatAlongSpan,
+  repeatGrid,
+  repeatRadially,
+  repeatShape,
+  scatterShapes,
+} from '../shared/layout';
+import {
+  drawCircle,
+  drawHalo,
+  drawPath,
+  drawRect,
+  drawRoundedPath,
+  drawStroke,
+  shadeCylinder,
+  shadeVertically,
+  traceArch,
+} from '../shared/shapes';
 import { addMirrorImage, clipToPath, makeEmissive, placeAt, type Svg } from '../shared/svg';
 import { drawCurtains, drawRoomFrame, drawTileFloor, drawWall, drawWindow } from './parts/interior';
-import { drawFireflies, drawFloodlight, drawGlow, drawHangingLantern, drawLampPost, drawLitPane, drawStar } from './parts/lights';
-import { ACCENT_COLORS, BLUE, CREAM, GOLD, LAMPLIGHT, LEAF, NAVY, PINE, PINK, VIOLET, WHITE } from './parts/palette';
+import {
+  drawFireflies,
+  drawFloodlight,
+  drawGlow,
+  drawHangingLantern,
+  drawLampPost,
+  drawLitPane,
+  drawStar,
+} from './parts/lights';
+import {
+  ACCENT_COLORS,
+  BLUE,
+  CREAM,
+  GOLD,
+  LAMPLIGHT,
+  LEAF,
+  NAVY,
+  PINE,
+  PINK,
+  VIOLET,
+  WHITE,
+} from './parts/palette';
 import { drawButterfly, drawLeafFrame, drawMeadow, drawVine } from './parts/plants';
 import { drawSky, GOLDEN_SKY } from './parts/sky';
 import { drawArchedWindow, drawBricks, drawFlag } from './parts/structures';
@@ -18,7 +55,10 @@ const drawTower = (height: number, roofColor: string): Svg => [
   drawBricks(height, 5, [-24, 110 - height, 42, height - 140], '#C9A9B8'),
   drawRect(-56, -height - 4, 112, 22, shadeCylinder('#E6C8C6'), 6),
   placeAt(0, -height - 124, 0.75, drawFlag(GOLD)),
-  drawPath(`M-66 ${-height}Q-24 ${-height - 50} 0 ${-height - 134}Q24 ${-height - 50} 66 ${-height}Z`, shadeCylinder(roofColor)),
+  drawPath(
+    `M-66 ${-height}Q-24 ${-height - 50} 0 ${-height - 134}Q24 ${-height - 50} 66 ${-height}Z`,
+    shadeCylinder(roofColor),
+  ),
   placeAt(0, 92 - height, 0.72, drawArchedWindow()),
 ];
 
@@ -36,12 +76,15 @@ const keep: Svg = [
   drawBricks(3, 14, [-200, -210, 400, 180], '#C9A9B8'),
   drawPath(traceArch(0, 0, 170, 204), '#C9A5B2'),
   drawLitPane(traceArch(0, 0, 136, 186), ['#FFE9B8', '#FFD08A']),
-  addMirrorImage([
-    drawPath('M-68 0V-118A68 68 0 0 1 -14 -185V0Z', shadeVertically('#B5744C')),
-    drawStroke('M-66 -110H-18M-66 -44H-18', NAVY, 6, 0.6),
-    placeAt(-140, -200, 0.8, drawBanner(BLUE)),
-    placeAt(-245, 0, 1.05, drawTower(290, '#6C8BE8')),
-  ], 0),
+  addMirrorImage(
+    [
+      drawPath('M-68 0V-118A68 68 0 0 1 -14 -185V0Z', shadeVertically('#B5744C')),
+      drawStroke('M-66 -110H-18M-66 -44H-18', NAVY, 6, 0.6),
+      placeAt(-140, -200, 0.8, drawBanner(BLUE)),
+      placeAt(-245, 0, 1.05, drawTower(290, '#6C8BE8')),
+    ],
+    0,
+  ),
   drawGlow(0, -90, 240),
 ];
 
@@ -64,20 +107,42 @@ const drawRose = (color: string): Svg =>
     drawStroke('M0 0a3 3 0 0 1 5 2a6 6 0 0 1 -11 0a8 8 0 0 1 9 -9', darkenColor(color, 0.2), 2),
   ]);
 
-const drawNthRose = (index: number) => drawRose(pickCyclic(['#F0607E', '#FFA3BD', '#FFD9C9'], index));
+const drawNthRose = (index: number) =>
+  drawRose(pickCyclic(['#F0607E', '#FFA3BD', '#FFD9C9'], index));
 
 const roseBush: Svg = [drawBush(PINE), scatterShapes(3, 6, [-70, -74, 140, 52], drawNthRose)];
 
 const roseArch: Svg = [
   drawStroke('M-170 0V-220a170 170 0 0 1 340 0V0M-140 0V-220a140 140 0 0 1 280 0V0', CREAM, 8),
-  repeatShape(11, (index) => placeAt(0, -220, 1, placeAt(0, -156, 0.36, drawFoliage(index, LEAF)), index * 18 - 90)),
-  addMirrorImage([drawVine([-156, 0, -156, -220, 0], 10, LEAF), repeatAlongSpan([-146, -10, -164, -200, 0], 4, drawNthRose)], 0),
-  repeatShape(13, (index) => placeAt(0, -220, 1, placeAt(0, -146 - (index % 2) * 22, 1, drawNthRose(index)), index * 15 - 90)),
+  repeatShape(11, (index) =>
+    placeAt(0, -220, 1, placeAt(0, -156, 0.36, drawFoliage(index, LEAF)), index * 18 - 90),
+  ),
+  addMirrorImage(
+    [
+      drawVine([-156, 0, -156, -220, 0], 10, LEAF),
+      repeatAlongSpan([-146, -10, -164, -200, 0], 4, drawNthRose),
+    ],
+    0,
+  ),
+  repeatShape(13, (index) =>
+    placeAt(
+      0,
+      -220,
+      1,
+      placeAt(0, -146 - (index % 2) * 22, 1, drawNthRose(index)),
+      index * 15 - 90,
+    ),
+  ),
   drawHangingLantern(0, -350, 26),
 ];
 
 const fountain: Svg = [
-  makeEmissive(addMirrorImage(drawStroke('M0 -130C0 -220 50 -200 54 -124M56 -116Q84 -104 86 -44', '#BDEBFA', 6, 0.9), 0)),
+  makeEmissive(
+    addMirrorImage(
+      drawStroke('M0 -130C0 -220 50 -200 54 -124M56 -116Q84 -104 86 -44', '#BDEBFA', 6, 0.9),
+      0,
+    ),
+  ),
   drawPath('M-22 -40L-9 -110V-150H9V-110L22 -40Z', shadeCylinder(STONE)),
   drawPath('M-64 -122H64Q54 -90 0 -90T-64 -122Z', shadeCylinder(STONE)),
   drawPath('M-112 -42H112L100 0H-100Z', shadeCylinder(STONE)),
@@ -89,7 +154,10 @@ const roseGarden: Svg = [
   drawHills(3, 560, 50, ['#B9D3CC', '#DCEBD0']),
   placeAt(800, 560, 0.46, keep),
   drawTreeLine(5, 610, '#9AD0A6'),
-  addMirrorImage([drawRect(-20, 622, 350, 120, shadeVertically('#4FA677'), 36), scatterShapes(2, 8, [10, 640, 300, 60], drawNthRose)]),
+  addMirrorImage([
+    drawRect(-20, 622, 350, 120, shadeVertically('#4FA677'), 36),
+    scatterShapes(2, 8, [10, 640, 300, 60], drawNthRose),
+  ]),
   drawMeadow(14, [PINK, WHITE]),
   drawTrail(500, 718, '#FBE3CB'),
   placeAt(500, 730, 0.95, fountain),
@@ -105,7 +173,10 @@ const roseGarden: Svg = [
 
 const candle: Svg = [
   drawRect(-6, -40, 12, 40, CREAM, 3),
-  makeEmissive([drawHalo(0, -52, 40, 40, LAMPLIGHT, 0.6), drawPath('M0 -68Q16 -44 0 -41Q-16 -44 0 -68Z', ['#FFC04F', '#FFF8D6'])]),
+  makeEmissive([
+    drawHalo(0, -52, 40, 40, LAMPLIGHT, 0.6),
+    drawPath('M0 -68Q16 -44 0 -41Q-16 -44 0 -68Z', ['#FFC04F', '#FFF8D6']),
+  ]),
   drawRect(-13, -3, 26, 7, GOLD, 3),
 ];
 
@@ -115,7 +186,10 @@ const throne: Svg = [
   drawRoundedPath('M-26 -244L-32 -278L-14 -262L0 -286L14 -262L32 -278L26 -244Z', GOLD, 3),
   drawRect(-70, -62, 140, 62, shadeVertically('#F0B044'), 6),
   drawRect(-60, -82, 120, 30, '#EE7088', 13),
-  addMirrorImage([drawRect(-84, -112, 24, 112, shadeCylinder(GOLD), 8), drawCircle(-72, -116, 16, GOLD)], 0),
+  addMirrorImage(
+    [drawRect(-84, -112, 24, 112, shadeCylinder(GOLD), 8), drawCircle(-72, -116, 16, GOLD)],
+    0,
+  ),
 ];
 
 const greatHall: Svg = [
@@ -125,8 +199,22 @@ const greatHall: Svg = [
   addMirrorImage(drawPath(traceArch(165, 590, 200, 420), '#C4A2CB')),
   drawWindow(165, 130, 340),
   drawPath(traceArch(835, 556, 162, 362), CREAM),
-  clipToPath(traceArch(835, 550, 130, 340), makeEmissive(repeatGrid(5, 12, (column, row) =>
-    placeAt(750 + column * 44 + (row % 2) * 22, 210 + row * 32, 1, drawPath('M0 -29L20 0L0 29L-20 0Z', lightenColor(pickCyclic(ACCENT_COLORS, column + row * 2), 0.2)))))),
+  clipToPath(
+    traceArch(835, 550, 130, 340),
+    makeEmissive(
+      repeatGrid(5, 12, (column, row) =>
+        placeAt(
+          750 + column * 44 + (row % 2) * 22,
+          210 + row * 32,
+          1,
+          drawPath(
+            'M0 -29L20 0L0 29L-20 0Z',
+            lightenColor(pickCyclic(ACCENT_COLORS, column + row * 2), 0.2),
+          ),
+        ),
+      ),
+    ),
+  ),
   drawRect(740, 546, 190, 18, CREAM, 8),
   drawPath(traceArch(500, 710, 290, 440), shadeVertically('#8E72CF')),
   drawCurtains(500, 140, 330, '#DD5470'),
@@ -139,7 +227,9 @@ const greatHall: Svg = [
     placeAt(90, 780, 1, [
       drawGlow(0, -220, 220),
       drawStroke('M0 0V-190M-40 -170C-40 -110 40 -110 40 -170M-28 0H28', '#E5A640', 8),
-      placeAt(0, -190, 1, candle), placeAt(-40, -170, 1, candle), placeAt(40, -170, 1, candle),
+      placeAt(0, -190, 1, candle),
+      placeAt(-40, -170, 1, candle),
+      placeAt(40, -170, 1, candle),
     ]),
   ]),
   drawPath('M410 720H590L900 1000H100Z', GOLD),
@@ -148,7 +238,11 @@ const greatHall: Svg = [
   placeAt(500, 708, 0.95, throne),
   drawFloodlight(500, 520, 300),
   drawGlow(500, 190, 260),
-  drawStroke('M500 0V230M400 200C420 270 580 270 600 200M450 200C456 256 544 256 550 200', '#E5A640', 7),
+  drawStroke(
+    'M500 0V230M400 200C420 270 580 270 600 200M450 200C456 256 544 256 550 200',
+    '#E5A640',
+    7,
+  ),
   [400, 450, 550, 600].map((x) => placeAt(x, 200, 1, candle)),
   drawRoomFrame(),
 ];

@@ -1,10 +1,47 @@
 import { darkenColor, lightenColor } from '../shared/color';
 import { pickCyclic, repeatRadially, repeatShape } from '../shared/layout';
-import { drawCircle, drawPath, drawRect, drawShadow, drawStroke, shadeVertically, traceCircle } from '../shared/shapes';
+import {
+  drawCircle,
+  drawPath,
+  drawRect,
+  drawShadow,
+  drawStroke,
+  shadeVertically,
+  traceCircle,
+} from '../shared/shapes';
 import { applyOpacity, placeAt, type Svg } from '../shared/svg';
-import { drawBlocks, drawBooks, drawFlowerPicture, drawPottedPlant, drawRainbowPicture, drawShelf, drawTable } from './parts/furniture';
-import { drawPendantLamp, drawPlankFloor, drawRoomFrame, drawRug, drawWainscot, drawWall, drawWallpaper, drawWindow } from './parts/interior';
-import { ACCENT_COLORS, BARK, BLUE, CORAL, CREAM, GOLD, LIME, PINK, VIOLET, WHITE, WOOD } from './parts/palette';
+import {
+  drawBlocks,
+  drawBooks,
+  drawFlowerPicture,
+  drawPottedPlant,
+  drawRainbowPicture,
+  drawShelf,
+  drawTable,
+} from './parts/furniture';
+import {
+  drawPendantLamp,
+  drawPlankFloor,
+  drawRoomFrame,
+  drawRug,
+  drawWainscot,
+  drawWall,
+  drawWallpaper,
+  drawWindow,
+} from './parts/interior';
+import {
+  ACCENT_COLORS,
+  BARK,
+  BLUE,
+  CORAL,
+  CREAM,
+  GOLD,
+  LIME,
+  PINK,
+  VIOLET,
+  WHITE,
+  WOOD,
+} from './parts/palette';
 import { drawBlossom } from './parts/plants';
 import { drawBunting, drawClock } from './parts/structures';
 
@@ -12,7 +49,10 @@ const chalkboard: Svg = [
   drawRect(-220, -135, 440, 270, shadeVertically(WOOD), 14),
   drawRect(-205, -120, 410, 240, ['#2F7D72', '#3E9482'], 6),
   applyOpacity(0.9, [
-    placeAt(-130, -56, 1, [drawStroke(traceCircle(0, 0, 20), GOLD, 4), repeatRadially(9, drawStroke('M0 -30v-12', GOLD, 4))]),
+    placeAt(-130, -56, 1, [
+      drawStroke(traceCircle(0, 0, 20), GOLD, 4),
+      repeatRadially(9, drawStroke('M0 -30v-12', GOLD, 4)),
+    ]),
     drawStroke('M-44 86V10H52V86M-58 14L4 -48L66 14M-8 86V44H18V86M-180 88Q0 80 180 90', CREAM, 4),
     drawStroke('M130 86V36M130 70q-22 -2 -24 -20M-130 86V56', '#BDEBA4', 4),
     placeAt(130, 20, 1.6, drawBlossom(PINK)),
@@ -27,17 +67,22 @@ const chalkboard: Svg = [
 const cubbies: Svg = [
   drawShadow(0, 0, 250),
   drawRect(-205, -112, 410, 112, shadeVertically('#E8B67E'), 8),
-  repeatShape(5, (index) => placeAt(index * 80 - 195, -100, 1, [
-    drawRect(0, 0, 70, 88, '#B98257', 5),
-    drawRect(5, 34, 60, 54, shadeVertically(pickCyclic(ACCENT_COLORS, index)), 7),
-    drawRect(23, 46, 24, 8, CREAM, 4),
-  ])),
+  repeatShape(5, (index) =>
+    placeAt(index * 80 - 195, -100, 1, [
+      drawRect(0, 0, 70, 88, '#B98257', 5),
+      drawRect(5, 34, 60, 54, shadeVertically(pickCyclic(ACCENT_COLORS, index)), 7),
+      drawRect(23, 46, 24, 8, CREAM, 4),
+    ]),
+  ),
 ];
 
 const globe: Svg = [
   drawStroke('M0 -22V-4M-22 -3H22M-30 -30A44 44 0 0 0 32 -92', BARK, 6),
   drawCircle(0, -62, 36, shadeVertically('#62B6EE')),
-  drawPath('M-24 -86Q-4 -94 -2 -78Q-16 -68 -8 -56Q-8 -40 -20 -42Q-36 -66 -24 -86ZM12 -76Q30 -82 32 -60Q26 -38 14 -46Q18 -60 8 -64Z', LIME),
+  drawPath(
+    'M-24 -86Q-4 -94 -2 -78Q-16 -68 -8 -56Q-8 -40 -20 -42Q-36 -66 -24 -86ZM12 -76Q30 -82 32 -60Q26 -38 14 -46Q18 -60 8 -64Z',
+    LIME,
+  ),
 ];
 
 const drawBackpack = (color: string): Svg => [
@@ -60,7 +105,9 @@ export const classroom: Svg[] = [
     placeAt(815, 330, 0.85, drawRainbowPicture(WHITE), -6),
     placeAt(925, 350, 0.85, drawFlowerPicture(WHITE), 5),
     drawShelf(756, 450, 230),
-    [CORAL, BLUE, VIOLET].map((color, index) => placeAt(796 + index * 74, 462, 1, drawBackpack(color))),
+    [CORAL, BLUE, VIOLET].map((color, index) =>
+      placeAt(796 + index * 74, 462, 1, drawBackpack(color)),
+    ),
     placeAt(500, 738, 1, cubbies),
     drawBooks(440, 626, 6),
     placeAt(130, 760, 1, drawTable(220, 112)),

@@ -2,9 +2,37 @@ import { darkenColor } from '../shared/color';
 import { pickCyclic, repeatGrid, repeatShape } from '../shared/layout';
 import { drawCircle, drawPath, drawRect, drawStroke, shadeVertically } from '../shared/shapes';
 import { placeAt, type Svg } from '../shared/svg';
-import { drawDrawers, drawJar, drawPicture, drawPottedPlant, drawRainbowPicture, drawTable } from './parts/furniture';
-import { drawPendantLamp, drawRoomFrame, drawRug, drawTileFloor, drawWainscot, drawWall, drawWallpaper, drawWindow } from './parts/interior';
-import { ACCENT_COLORS, BLUE, CORAL, CREAM, GOLD, LEAF, NAVY, PINK, TEAL, WHITE, WOOD } from './parts/palette';
+import {
+  drawDrawers,
+  drawJar,
+  drawPicture,
+  drawPottedPlant,
+  drawRainbowPicture,
+  drawTable,
+} from './parts/furniture';
+import {
+  drawPendantLamp,
+  drawRoomFrame,
+  drawRug,
+  drawTileFloor,
+  drawWainscot,
+  drawWall,
+  drawWallpaper,
+  drawWindow,
+} from './parts/interior';
+import {
+  ACCENT_COLORS,
+  BLUE,
+  CORAL,
+  CREAM,
+  GOLD,
+  LEAF,
+  NAVY,
+  PINK,
+  TEAL,
+  WHITE,
+  WOOD,
+} from './parts/palette';
 import { drawBlossom, drawVine } from './parts/plants';
 import { drawCloud } from './parts/sky';
 import { drawAwning, drawClock } from './parts/structures';
@@ -21,7 +49,14 @@ const examinationTable: Svg = [
 const medicineCabinet: Svg = [
   drawRect(-95, -110, 190, 220, shadeVertically(WHITE), 14),
   drawRect(-82, -97, 164, 194, '#CDE7F2', 7),
-  repeatGrid(3, 2, (column, row) => placeAt(column * 50 - 50, row * 94 - 6, 1.05, drawJar(pickCyclic(ACCENT_COLORS, column + row * 3)))),
+  repeatGrid(3, 2, (column, row) =>
+    placeAt(
+      column * 50 - 50,
+      row * 94 - 6,
+      1.05,
+      drawJar(pickCyclic(ACCENT_COLORS, column + row * 3)),
+    ),
+  ),
   drawRect(-82, -6, 164, 8, WHITE),
   drawPath('M-82 20L20 -97H56L-82 62Z', WHITE, 0.3),
   drawCircle(0, -124, 36, WHITE),
@@ -30,7 +65,9 @@ const medicineCabinet: Svg = [
 
 const heightChart: Svg = [
   drawRect(-36, -400, 72, 400, CREAM, 14),
-  repeatShape(15, (index) => drawStroke(`M-34 ${-24 - index * 25}h${index % 2 === 0 ? 20 : 10}`, CORAL, 3)),
+  repeatShape(15, (index) =>
+    drawStroke(`M-34 ${-24 - index * 25}h${index % 2 === 0 ? 20 : 10}`, CORAL, 3),
+  ),
   drawVine([10, -10, 10, -370, 0], 9, LEAF),
   placeAt(6, -394, 3, drawBlossom(GOLD)),
 ];

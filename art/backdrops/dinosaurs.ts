@@ -1,25 +1,77 @@
 import { lightenColor } from '../shared/color';
 import { pickCyclic, repeatShape, scatterShapes } from '../shared/layout';
-import { drawEllipse, drawHalo, drawPath, drawShadow, drawStroke, shadeCylinder, shadeVertically, traceCircle } from '../shared/shapes';
+import {
+  drawEllipse,
+  drawHalo,
+  drawPath,
+  drawShadow,
+  drawStroke,
+  shadeCylinder,
+  shadeVertically,
+  traceCircle,
+} from '../shared/shapes';
 import { applyOpacity, flipHorizontally, makeEmissive, placeAt, type Svg } from '../shared/svg';
 import { drawCaveWalls } from './parts/cave';
 import { drawCrystals, drawFireflies, drawFloodlight, drawGlow } from './parts/lights';
-import { BARK, CORAL, GOLD, LEAF, LIME, NAVY, PINE, PINK, TEAL, VIOLET, WOOD } from './parts/palette';
-import { drawFern, drawFernFrame, drawLeafFrame, drawMeadow, drawReeds, drawVine } from './parts/plants';
+import {
+  BARK,
+  CORAL,
+  GOLD,
+  LEAF,
+  LIME,
+  NAVY,
+  PINE,
+  PINK,
+  TEAL,
+  VIOLET,
+  WOOD,
+} from './parts/palette';
+import {
+  drawFern,
+  drawFernFrame,
+  drawLeafFrame,
+  drawMeadow,
+  drawReeds,
+  drawVine,
+} from './parts/plants';
 import { drawSky, drawSkyGradient, drawSunOrMoon, GOLDEN_SKY } from './parts/sky';
-import { drawGround, drawHills, drawMountain, drawPebbles, drawRipples, drawRock, drawSteam, drawWater } from './parts/terrain';
+import {
+  drawGround,
+  drawHills,
+  drawMountain,
+  drawPebbles,
+  drawRipples,
+  drawRock,
+  drawSteam,
+  drawWater,
+} from './parts/terrain';
 import { drawPalm, drawTreeLine } from './parts/trees';
 
 const volcano: Svg = [
   placeAt(0, -296, 1.5, drawSteam()),
-  drawPath('M-360 0Q-140 -90 -58 -280Q0 -296 58 -280Q140 -90 360 0Z', ['#8563B0', '#AE8FC9', '#D9CBD8']),
+  drawPath('M-360 0Q-140 -90 -58 -280Q0 -296 58 -280Q140 -90 360 0Z', [
+    '#8563B0',
+    '#AE8FC9',
+    '#D9CBD8',
+  ]),
   drawPath('M22 -287L58 -280Q140 -90 360 0H110Q40 -120 22 -287Z', [NAVY, `${NAVY}/0`], 0.2),
-  makeEmissive(drawPath('M-58 -280Q0 -298 58 -280L74 -244Q56 -226 44 -250Q40 -196 20 -206Q12 -214 10 -244Q-6 -222 -20 -246Q-30 -214 -46 -222Q-50 -232 -52 -246Q-62 -236 -73 -246Z', ['#FFD07A', '#FF8F6B'])),
+  makeEmissive(
+    drawPath(
+      'M-58 -280Q0 -298 58 -280L74 -244Q56 -226 44 -250Q40 -196 20 -206Q12 -214 10 -244Q-6 -222 -20 -246Q-30 -214 -46 -222Q-50 -232 -52 -246Q-62 -236 -73 -246Z',
+      ['#FFD07A', '#FF8F6B'],
+    ),
+  ),
   drawGlow(0, -280, 150, '#FF9A6B'),
 ];
 
 const footprints: Svg = repeatShape(5, (index) =>
-  placeAt(290 + index * 100, 950 + (index % 2) * 24, 1, drawPath('M-16 0Q-16 -9 0 -8L22 -12L12 -3L30 0L12 3L22 12L0 8Q-16 9 -16 0Z', PINE, 0.4)));
+  placeAt(
+    290 + index * 100,
+    950 + (index % 2) * 24,
+    1,
+    drawPath('M-16 0Q-16 -9 0 -8L22 -12L12 -3L30 0L12 3L22 12L0 8Q-16 9 -16 0Z', PINE, 0.4),
+  ),
+);
 
 const fernMeadow: Svg = [
   drawSky(7, 240, 210, GOLDEN_SKY),
@@ -53,7 +105,10 @@ const warmLake: Svg = [
   drawGround(['#F7E2AC', '#E9C48C', '#C99B7B']),
   drawPebbles(3, '#B98C6C'),
   placeAt(30, 790, 1.3, drawPalm()),
-  flipHorizontally([placeAt(110, 740, 0.85, drawPalm(LIME)), placeAt(10, 790, 1.45, drawPalm(PINE))]),
+  flipHorizontally([
+    placeAt(110, 740, 0.85, drawPalm(LIME)),
+    placeAt(10, 790, 1.45, drawPalm(PINE)),
+  ]),
   placeAt(140, 745, 1, drawReeds()),
   placeAt(60, 810, 1.1, drawRock('#B9A0B8')),
   placeAt(940, 810, 0.75, drawFern()),
@@ -64,7 +119,13 @@ const warmLake: Svg = [
 const drawEgg = (color: string): Svg =>
   makeEmissive([
     drawPath('M0 -116C48 -116 70 0 0 0S-48 -116 0 -116Z', shadeCylinder(lightenColor(color, 0.7))),
-    drawPath(traceCircle(-12, -84, 8) + traceCircle(18, -62, 10) + traceCircle(-20, -46, 7) + traceCircle(12, -96, 4), color),
+    drawPath(
+      traceCircle(-12, -84, 8) +
+        traceCircle(18, -62, 10) +
+        traceCircle(-20, -46, 7) +
+        traceCircle(12, -96, 4),
+      color,
+    ),
   ]);
 
 const nest: Svg = [
@@ -75,22 +136,36 @@ const nest: Svg = [
   placeAt(58, -30, 0.9, drawEgg(VIOLET), 16),
   placeAt(0, -30, 1.1, drawEgg(CORAL)),
   drawPath('M-136 -62Q0 -26 136 -62Q130 4 0 4T-136 -62Z', shadeVertically(WOOD)),
-  scatterShapes(2, 24, [-104, -44, 208, 32], (index) => placeAt(0, 0, 1, drawStroke('M-30 0Q0 10 30 0', pickCyclic([GOLD, BARK, '#EBC48F'], index), 4), (index % 5) * 9 - 18)),
+  scatterShapes(2, 24, [-104, -44, 208, 32], (index) =>
+    placeAt(
+      0,
+      0,
+      1,
+      drawStroke('M-30 0Q0 10 30 0', pickCyclic([GOLD, BARK, '#EBC48F'], index), 4),
+      (index % 5) * 9 - 18,
+    ),
+  ),
 ];
+
+const drawCeilingRock = (index: number, wallColor: string): Svg =>
+  drawEllipse(0, 6, pickCyclic([46, 30, 38], index), pickCyclic([30, 22, 34, 20], index), [
+    wallColor,
+    lightenColor(wallColor, 0.14),
+  ]);
 
 const nestCave: Svg = [
   placeAt(0, 220, 1, drawSkyGradient(9)),
   placeAt(590, 440, 0.6, drawSunOrMoon(true)),
   drawHills(2, 610, 40, '#BFC6E4'),
   drawTreeLine(1, 690, '#8CC8A4'),
-  drawCaveWalls('#FBC08F', '#7A4488'),
+  drawCaveWalls('#FBC08F', '#7A4488', drawCeilingRock),
   drawGround(['#F3CC9C', '#D9A184', '#9F6C82']),
   drawPebbles(5, '#9A6475'),
   drawVine([110, -10, 130, 430, 0], 13, LEAF),
   drawVine([50, -10, 40, 300, 0], 9),
   drawVine([900, -10, 880, 370, 0], 11, LEAF),
   placeAt(495, 738, 1.2, nest),
- drawFloodlight(495, 640, 380),
+  drawFloodlight(495, 640, 380),
   placeAt(130, 760, 1, drawCrystals(GOLD)),
   placeAt(880, 765, 1.15, drawCrystals(PINK)),
   placeAt(40, 800, 0.9, drawRock('#B07C92')),

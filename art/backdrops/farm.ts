@@ -1,10 +1,52 @@
 import { darkenColor } from '../shared/color';
 import { repeatRadially, repeatShape, scatterShapes } from '../shared/layout';
-import { drawCircle, drawEllipse, drawPath, drawRect, drawShadow, drawStroke, shadeCylinder, shadeVertically } from '../shared/shapes';
-import { addMirrorImage, applyOpacity, flipHorizontally, makeEmissive, placeAt, type Svg } from '../shared/svg';
-import { drawFireflies, drawFloodlight, drawGlow, drawLampPost, drawLitPane, drawStringLights } from './parts/lights';
-import { BARK, CORAL, CREAM, GOLD, LEAF, LIME, NAVY, PINK, TEAL, WHITE, WOOD } from './parts/palette';
-import { drawBlossom, drawFernFrame, drawLeafFrame, drawMeadow, drawReeds, drawVine } from './parts/plants';
+import {
+  drawCircle,
+  drawEllipse,
+  drawPath,
+  drawRect,
+  drawShadow,
+  drawStroke,
+  shadeCylinder,
+  shadeVertically,
+} from '../shared/shapes';
+import {
+  addMirrorImage,
+  applyOpacity,
+  flipHorizontally,
+  makeEmissive,
+  placeAt,
+  type Svg,
+} from '../shared/svg';
+import {
+  drawFireflies,
+  drawFloodlight,
+  drawGlow,
+  drawLampPost,
+  drawLitPane,
+  drawStringLights,
+} from './parts/lights';
+import {
+  BARK,
+  CORAL,
+  CREAM,
+  GOLD,
+  LEAF,
+  LIME,
+  NAVY,
+  PINK,
+  TEAL,
+  WHITE,
+  WOOD,
+} from './parts/palette';
+import {
+  drawBlossom,
+  drawFernFrame,
+  drawLeafFrame,
+  drawMeadow,
+  drawReeds,
+  drawVine,
+} from './parts/plants';
 import { drawSky, GOLDEN_SKY } from './parts/sky';
 import { drawArchedWindow, drawCrate, drawFence } from './parts/structures';
 import { drawHills, drawRipples, drawWater } from './parts/terrain';
@@ -17,11 +59,24 @@ const barn: Svg = [
   drawPath('M144 -308a58 58 0 0 1 116 0Z', shadeCylinder(TEAL)),
   drawStroke('M0 -340V-410M-26 -392H28l-10 -8m10 8l-10 8', NAVY, 4),
   drawPath('M-176 0V-180L-124 -284L0 -342L124 -284L176 -180V0Z', ['#F2685A', '#D2484F']),
-  repeatShape(11, (index) => drawStroke(`M${index * 30 - 150} -2V${Math.abs(index - 5) ** 2 * 4 - 322}`, '#A93848', 2.5, 0.3)),
+  repeatShape(11, (index) =>
+    drawStroke(
+      `M${index * 30 - 150} -2V${Math.abs(index - 5) ** 2 * 4 - 322}`,
+      '#A93848',
+      2.5,
+      0.3,
+    ),
+  ),
   drawStroke('M-190 -166L-128 -288L0 -348L128 -288L190 -166', '#6B4F7A', 22),
   drawStroke('M-178 -162L-119 -278L0 -334L119 -278L178 -162', CREAM, 8),
   drawLitPane('M-40 -150H40V0H-40Z', ['#6B405A', '#A8645A']),
-  addMirrorImage([drawRect(-118, -150, 82, 150, '#C23F4B'), drawStroke('M-118 -150H-36V-4H-118ZM-118 -150L-36 -4M-36 -150L-118 -4M-40 -150H0', CREAM, 8)], 0),
+  addMirrorImage(
+    [
+      drawRect(-118, -150, 82, 150, '#C23F4B'),
+      drawStroke('M-118 -150H-36V-4H-118ZM-118 -150L-36 -4M-36 -150L-118 -4M-40 -150H0', CREAM, 8),
+    ],
+    0,
+  ),
   placeAt(0, -206, 1, drawArchedWindow()),
   drawGlow(0, -70, 230),
 ];
@@ -35,13 +90,21 @@ const hayBale: Svg = [
 
 const drawSunflower = (height: number): Svg => [
   drawVine([0, 0, 0, -height, 0], 4),
-  placeAt(0, -height, 1, [repeatRadially(12, drawEllipse(0, -25, 7, 14, GOLD)), drawCircle(0, 0, 17, shadeVertically(BARK))]),
+  placeAt(0, -height, 1, [
+    repeatRadially(12, drawEllipse(0, -25, 7, 14, GOLD)),
+    drawCircle(0, 0, 17, shadeVertically(BARK)),
+  ]),
 ];
 
 const drawFields = (seed: number): Svg => [
   drawHills(seed, 520, 50, ['#B5D6D2', '#DCEBD0']),
   drawPath('M0 560Q240 500 620 640V780H0Z', ['#F5DF8E', '#E0CE7A']),
-  drawStroke('M0 584Q200 530 480 630M0 610Q180 566 400 650M0 638Q160 600 320 668', '#D9B85F', 5, 0.6),
+  drawStroke(
+    'M0 584Q200 530 480 630M0 610Q180 566 400 650M0 638Q160 600 320 668',
+    '#D9B85F',
+    5,
+    0.6,
+  ),
   drawPath('M300 660Q700 520 1000 560V780H300Z', ['#B5DE94', '#86C67F']),
   drawStroke('M520 640Q760 556 1000 586M600 660Q800 592 1000 614', '#74B874', 5, 0.6),
   drawHills(seed + 1, 680, 16, '#8FCB7C'),
@@ -67,7 +130,16 @@ const windmill: Svg = [
   drawPath('M-56 0L-34 -190H34L56 0Z', shadeCylinder(CREAM)),
   drawPath('M-42 -188Q0 -270 42 -188Z', shadeCylinder(CORAL)),
   placeAt(0, -16, 0.75, drawArchedWindow(WOOD)),
-  placeAt(0, -190, 1, repeatRadially(4, [drawRect(2, -136, 32, 104, '#FFFBEF', 3), drawStroke('M0 0V-138M0 -110h32M0 -84h32M0 -58h32', WOOD, 4)]), 30),
+  placeAt(
+    0,
+    -190,
+    1,
+    repeatRadially(4, [
+      drawRect(2, -136, 32, 104, '#FFFBEF', 3),
+      drawStroke('M0 0V-138M0 -110h32M0 -84h32M0 -58h32', WOOD, 4),
+    ]),
+    30,
+  ),
   drawCircle(0, -190, 9, BARK),
 ];
 
@@ -80,7 +152,10 @@ const drawDuck = (color: string): Svg => [
   drawStroke('M-20 -16Q-6 -4 8 -14', darkenColor(color, 0.15), 3),
 ];
 
-const lilyPad: Svg = [drawPath('M0 0L30 -5A34 10 0 1 0 32 4Z', LEAF), placeAt(-6, -7, 0.8, drawBlossom(PINK))];
+const lilyPad: Svg = [
+  drawPath('M0 0L30 -5A34 10 0 1 0 32 4Z', LEAF),
+  placeAt(-6, -7, 0.8, drawBlossom(PINK)),
+];
 
 const duckPond: Svg = [
   drawSky(13, 740, 210, GOLDEN_SKY),
@@ -105,7 +180,11 @@ const duckPond: Svg = [
   drawFernFrame(),
 ];
 
-const apple: Svg = makeEmissive([drawCircle(0, 0, 11, shadeVertically('#F0524F')), drawCircle(-4, -4, 2.6, CREAM, 0.7), drawStroke('M0 -10l2 -6', BARK, 2.5)]);
+const apple: Svg = makeEmissive([
+  drawCircle(0, 0, 11, shadeVertically('#F0524F')),
+  drawCircle(-4, -4, 2.6, CREAM, 0.7),
+  drawStroke('M0 -10l2 -6', BARK, 2.5),
+]);
 
 const appleTree: Svg = [
   drawTree(),
@@ -126,7 +205,16 @@ const orchard: Svg = [
   repeatShape(8, (index) => placeAt(40 + index * 132, 684, 0.45, applyOpacity(0.7, appleTree))),
   drawMeadow(17),
   placeAt(490, 732, 1.25, appleTree),
-  placeAt(556, 738, 1, [drawStroke('M-20 0V-220M20 0V-220', '#EBB87C', 7), repeatShape(6, (index) => drawStroke(`M-20 ${-24 - index * 35}h40`, '#EBB87C', 6))], -9),
+  placeAt(
+    556,
+    738,
+    1,
+    [
+      drawStroke('M-20 0V-220M20 0V-220', '#EBB87C', 7),
+      repeatShape(6, (index) => drawStroke(`M-20 ${-24 - index * 35}h40`, '#EBB87C', 6)),
+    ],
+    -9,
+  ),
   placeAt(60, 780, 1.75, appleTree),
   flipHorizontally(placeAt(50, 780, 1.7, appleTree)),
   drawStringLights([150, 480, 380, 500, 34], 5),

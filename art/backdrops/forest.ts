@@ -1,14 +1,52 @@
 import { darkenColor } from '../shared/color';
 import { repeatAlongSpan, scatterShapes, traceSpan, type Span } from '../shared/layout';
-import { drawCircle, drawEllipse, drawPath, drawRect, drawShadow, drawStroke, shadeCylinder, shadeVertically, traceArch, traceCircle } from '../shared/shapes';
+import {
+  drawCircle,
+  drawEllipse,
+  drawPath,
+  drawRect,
+  drawShadow,
+  drawStroke,
+  shadeCylinder,
+  shadeVertically,
+  traceArch,
+  traceCircle,
+} from '../shared/shapes';
 import { addMirrorImage, placeAt, scaleAxes, type Svg } from '../shared/svg';
-import { drawFireflies, drawHangingLantern, drawLantern, drawLitPane, drawSunbeams } from './parts/lights';
+import {
+  drawFireflies,
+  drawHangingLantern,
+  drawLantern,
+  drawLitPane,
+  drawSunbeams,
+} from './parts/lights';
 import { BARK, GOLD, LEAF, LIME, PINE, PINK, TEAL, WHITE, WOOD } from './parts/palette';
-import { drawButterfly, drawFernFrame, drawLeafFrame, drawMeadow, drawMushroom, drawReeds } from './parts/plants';
+import {
+  drawButterfly,
+  drawFernFrame,
+  drawLeafFrame,
+  drawMeadow,
+  drawMushroom,
+  drawReeds,
+} from './parts/plants';
 import { drawSky, GOLDEN_SKY } from './parts/sky';
 import { drawArchedWindow } from './parts/structures';
-import { drawHills, drawMist, drawMountain, drawRipples, drawRock, drawWater } from './parts/terrain';
-import { drawBush, drawFoliage, drawPine, drawPineLine, drawTree, drawTreeLine } from './parts/trees';
+import {
+  drawHills,
+  drawMist,
+  drawMountain,
+  drawRipples,
+  drawRock,
+  drawWater,
+} from './parts/terrain';
+import {
+  drawBush,
+  drawFoliage,
+  drawPine,
+  drawPineLine,
+  drawTree,
+  drawTreeLine,
+} from './parts/trees';
 
 const clearing: Svg = [
   drawSky(1, 640, 200),
@@ -44,7 +82,10 @@ const footbridge: Svg = [
   drawStroke(traceSpan(BRIDGE_RAIL), '#E0A468', 12),
   drawPath('M226 654Q500 462 774 654V690H716Q500 510 284 690H226Z', shadeVertically('#A96C47')),
   drawStroke('M226 652Q500 462 774 652', '#EBB87C', 14),
-  addMirrorImage([drawRect(232, 540, 22, 150, shadeCylinder(WOOD), 7), placeAt(243, 486, 1, drawLantern())]),
+  addMirrorImage([
+    drawRect(232, 540, 22, 150, shadeCylinder(WOOD), 7),
+    placeAt(243, 486, 1, drawLantern()),
+  ]),
 ];
 
 const creekBridge: Svg = [
@@ -53,7 +94,9 @@ const creekBridge: Svg = [
   drawPineLine(3, 560, '#A5D3C2'),
   drawTreeLine(4, 610, '#7CC295'),
   drawHills(4, 630, 14, ['#A9D98A', '#6DB872']),
-  drawWater('M480 604C430 630 400 640 330 680S120 700 0 700V780H1000V700C860 700 690 700 620 660S540 630 530 604Z'),
+  drawWater(
+    'M480 604C430 630 400 640 330 680S120 700 0 700V780H1000V700C860 700 690 700 620 660S540 630 530 604Z',
+  ),
   drawRipples(1, 7, [380, 650, 250, 56]),
   footbridge,
   placeAt(200, 708, 0.75, drawRock()),
@@ -70,9 +113,21 @@ const creekBridge: Svg = [
 
 const oakTrunk: Svg = [
   drawShadow(500, 742, 300),
-  drawStroke('M470 470Q380 400 230 370Q170 356 130 300M530 450Q640 400 770 376Q830 360 860 300M480 400L400 250M530 400L620 240', BARK, 42),
-  drawPath('M310 744Q410 710 412 590Q416 470 380 400L500 330L620 400Q584 470 590 590Q594 710 696 744Q620 752 580 736Q500 756 420 736Q380 752 310 744Z', shadeCylinder('#96634A')),
-  drawStroke('M440 450q14 70 0 150M556 440q-10 60 2 110M566 600q0 60 26 104M432 640q-4 40 -26 66', darkenColor(BARK), 5, 0.4),
+  drawStroke(
+    'M470 470Q380 400 230 370Q170 356 130 300M530 450Q640 400 770 376Q830 360 860 300M480 400L400 250M530 400L620 240',
+    BARK,
+    42,
+  ),
+  drawPath(
+    'M310 744Q410 710 412 590Q416 470 380 400L500 330L620 400Q584 470 590 590Q594 710 696 744Q620 752 580 736Q500 756 420 736Q380 752 310 744Z',
+    shadeCylinder('#96634A'),
+  ),
+  drawStroke(
+    'M440 450q14 70 0 150M556 440q-10 60 2 110M566 600q0 60 26 104M432 640q-4 40 -26 66',
+    darkenColor(BARK),
+    5,
+    0.4,
+  ),
   drawPath(traceArch(500, 740, 104, 140), darkenColor(BARK)),
   drawPath(traceArch(500, 740, 84, 129), shadeVertically(TEAL)),
   drawLitPane(traceCircle(500, 654, 16)),
@@ -82,11 +137,16 @@ const oakTrunk: Svg = [
 
 const oldOak: Svg = [
   drawSky(3, 860, 90, GOLDEN_SKY),
+  drawHills(2, 580, 30, '#C9E0CC'),
   drawTreeLine(6, 610, '#B4D9BC'),
   drawMist(640),
   drawTreeLine(7, 690, '#7CBF92'),
   drawMeadow(8),
-  scatterShapes(2, 5, [130, 250, 740, 50], (index) => scaleAxes(1.7, 1.5, drawFoliage(index, PINE))),
+  scatterShapes(2, 5, [130, 250, 740, 50], (index) =>
+    scaleAxes(1.7, 1.5, drawFoliage(index, PINE)),
+  ),
+  drawStroke('M150 300V660M222 300V660', '#E8CC98', 4),
+  drawRect(134, 654, 104, 14, shadeVertically(WOOD), 6),
   oakTrunk,
   placeAt(370, 150, 1.6, drawFoliage(1, LIME)),
   placeAt(620, 160, 1.55, drawFoliage(2, '#74BE62')),
@@ -95,10 +155,8 @@ const oldOak: Svg = [
   placeAt(500, 275, 1.5, drawFoliage(5, '#63B765')),
   drawHangingLantern(310, 400, 30),
   drawHangingLantern(700, 400, 46),
-  drawStroke('M150 350V660M222 380V660', '#E8CC98', 4),
-  drawRect(134, 654, 104, 14, shadeVertically(WOOD), 6),
   placeAt(385, 750, 0.6, drawMushroom()),
-  placeAt(880, 800, 1, drawMushroom()),
+  placeAt(835, 775, 0.9, drawMushroom()),
   placeAt(970, 780, 1, drawBush(LEAF, WHITE)),
   placeAt(20, 790, 0.9, drawBush()),
   drawFireflies(3),

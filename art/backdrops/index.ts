@@ -1,4 +1,3 @@
-import type { Svg } from '../shared/svg';
 import { bedroom } from './bedroom';
 import { castle } from './castle';
 import { classroom } from './classroom';
@@ -17,6 +16,7 @@ import { snow } from './snow';
 import { space } from './space';
 import { sports } from './sports';
 import { trains } from './trains';
+import type { Svg } from '../shared/svg';
 
 /** Keys and list order match server/internal/scene/vocabulary.json. */
 export const backdropsByLocation: Record<string, Svg[]> = {

@@ -1,18 +1,45 @@
 import { darkenColor } from '../shared/color';
-import { pickCyclic, repeatAlongSpan, repeatRadially, repeatShape, scatterShapes, traceSpan, type Span } from '../shared/layout';
-import { drawCircle, drawEllipse, drawHalo, drawPath, drawRect, drawStroke, shadeCylinder, shadeVertically, traceArch } from '../shared/shapes';
-import { addMirrorImage, applyOpacity, makeEmissive, placeAt, type Svg } from '../shared/svg';
-import { drawFireflies, drawFloodlight, drawGlow, drawHangingLantern, drawLantern, drawLitPane } from './parts/lights';
-import { BARK, CORAL, GOLD, LEAF, LIME, PINE, WHITE, WOOD } from './parts/palette';
+import {
+  pickCyclic,
+  repeatAlongSpan,
+  repeatRadially,
+  repeatShape,
+  scatterShapes,
+  traceSpan,
+  type Span,
+} from '../shared/layout';
+import {
+  drawCircle,
+  drawEllipse,
+  drawHalo,
+  drawPath,
+  drawRect,
+  drawStroke,
+  shadeCylinder,
+  shadeVertically,
+  traceArch,
+} from '../shared/shapes';
+import { addMirrorImage, makeEmissive, placeAt, type Svg } from '../shared/svg';
+import {
+  drawFireflies,
+  drawFloodlight,
+  drawGlow,
+  drawHangingLantern,
+  drawLantern,
+  drawLitPane,
+} from './parts/lights';
+import { BARK, CORAL, GOLD, LEAF, LIME, PINE, PINK, WHITE, WOOD } from './parts/palette';
 import { drawFern, drawLeafFan, drawLeafFrame, drawMeadow, drawVine } from './parts/plants';
-import { drawRainbow, drawSky } from './parts/sky';
+import { drawSky } from './parts/sky';
 import { drawHills, drawMist, drawRipples, drawRock, drawWater } from './parts/terrain';
 import { drawBush, drawFoliage, drawPalm, drawTreeLine } from './parts/trees';
 
 const drawJungleDistance = (seed: number, sunX: number): Svg => [
-  drawSky(seed, sunX, 230, ['#7FD0DE', '#B8EBDD', '#F2F7C9', '#FFF0BE']),
+  drawSky(seed, sunX, 205, ['#7FD0DE', '#B8EBDD', '#F2F7C9', '#FFF0BE']),
   drawHills(seed, 470, 90, ['#A3D6C4', '#D2EDD0']),
-  scatterShapes(seed, 6, [0, 600, 1000, 30], () => placeAt(0, 0, 0.6, drawPalm('#8CCBAE', '#9CCBB0'))),
+  scatterShapes(seed, 6, [0, 600, 1000, 30], () =>
+    placeAt(0, 0, 0.6, drawPalm('#8CCBAE', '#9CCBB0')),
+  ),
   drawTreeLine(seed, 620, '#7CC49C'),
   drawMist(660),
 ];
@@ -40,15 +67,27 @@ const drawJungleFrame = (seed: number): Svg => [
 ];
 
 const waterfall: Svg = [
-  drawJungleDistance(18, 730),
+  drawJungleDistance(18, 545),
+  drawPath(
+    'M0 700V430Q120 380 240 400Q270 320 380 312Q500 340 620 306Q720 310 750 380Q880 350 1000 420V700Z',
+    ['#A9A2CC', '#7F84B8'],
+  ),
+  drawPath(
+    'M0 436Q120 376 240 396Q270 314 380 306Q500 334 620 300Q724 304 754 376Q880 344 1000 414V450Q940 440 900 410Q850 430 810 406Q760 430 726 396Q700 350 660 362Q620 340 580 356H420Q380 340 350 368Q290 360 270 424Q220 450 180 426Q130 460 90 446Q40 476 0 470Z',
+    shadeVertically(LIME),
+  ),
   addMirrorImage([
-    drawPath('M440 700V330Q380 296 310 326L280 420L220 450L190 560L130 600L100 700Z', ['#A896B8', '#7F7FA8']),
-    drawPath('M440 700V420L370 450L350 560L290 600L270 700Z', '#6A6C9C', 0.5),
-    drawStroke('M318 390h50M250 490h60M210 610h44', '#C9B9D1', 7, 0.6),
-    placeAt(350, 335, 0.75, drawBush()),
-    placeAt(245, 462, 0.6, drawBush(LIME)),
-    placeAt(160, 606, 0.6, drawBush()),
+    placeAt(372, 500, 1.3, drawRock('#9B98C9')),
+    placeAt(250, 590, 1.5, drawRock('#A9A2CC')),
+    placeAt(366, 672, 1.75, drawRock('#8C8CC0')),
+    placeAt(190, 676, 1.3, drawRock('#9B98C9')),
   ]),
+  placeAt(330, 322, 0.7, drawBush()),
+  placeAt(690, 336, 0.8, drawLeafFan(PINE)),
+  placeAt(300, 600, 0.7, drawLeafFan(LEAF), -10),
+  placeAt(700, 520, 0.62, drawBush(LEAF, PINK)),
+  drawVine([300, 380, 296, 500, 0], 5, LEAF),
+  drawFloodlight(500, 520, 380),
   drawWater('M0 660H1000V780H0Z'),
   {
     day: drawPath('M428 326Q500 306 572 326L592 676H408Z', ['#6FCFE8', '#A9E9F5', '#EDFCFF']),
@@ -59,7 +98,6 @@ const waterfall: Svg = [
     drawHalo(500, 660, 240, 90, '#E3F6FF', 0.6),
     scatterShapes(3, 13, [390, 662, 220, 16], () => drawCircle(0, 0, 27, [WHITE, '#D6F0FC'])),
   ]),
-  { day: applyOpacity(0.35, placeAt(500, 640, 1.5, drawRainbow())) },
   drawRipples(2, 8, [200, 690, 600, 18]),
   drawMeadow(20, [CORAL, GOLD]),
   placeAt(320, 730, 0.6, drawRock()),
@@ -76,13 +114,27 @@ const ropeBridge: Svg = [
   addMirrorImage([
     drawPath('M0 480H190L214 550L184 600L240 670L250 760H0Z', ['#C49478', '#8F7284']),
     drawStroke('M90 560h70M120 650h70', '#E3B896', 7, 0.6),
-    drawPath('M0 466H180Q214 470 200 500Q170 520 150 502Q120 528 96 504Q50 530 0 506Z', shadeVertically(LIME)),
+    drawPath(
+      'M0 466H180Q214 470 200 500Q170 520 150 502Q120 528 96 504Q50 530 0 506Z',
+      shadeVertically(LIME),
+    ),
   ]),
   repeatAlongSpan(BRIDGE_DECK, 11, () => drawStroke('M0 0V-92', '#B98A55', 4)),
   drawStroke(traceSpan([170, 388, 830, 388, 76]), '#B9824C', 9),
   drawStroke(traceSpan([170, 490, 830, 490, 76]), BARK, 7),
-  repeatAlongSpan(BRIDGE_DECK, 19, (index, degrees) => placeAt(0, 0, 1, drawRect(-15, -12, 30, 24, shadeVertically(pickCyclic([WOOD, '#E0A468'], index)), 5), degrees)),
-  addMirrorImage([drawRect(160, 366, 22, 122, shadeCylinder(BARK), 7), placeAt(171, 314, 0.95, drawLantern())]),
+  repeatAlongSpan(BRIDGE_DECK, 19, (index, degrees) =>
+    placeAt(
+      0,
+      0,
+      1,
+      drawRect(-15, -12, 30, 24, shadeVertically(pickCyclic([WOOD, '#E0A468'], index)), 5),
+      degrees,
+    ),
+  ),
+  addMirrorImage([
+    drawRect(160, 366, 22, 122, shadeCylinder(BARK), 7),
+    placeAt(171, 314, 0.95, drawLantern()),
+  ]),
   drawHangingLantern(500, 566, 14),
   drawFloodlight(500, 500, 340),
   drawMeadow(21, [CORAL, GOLD]),
@@ -92,11 +144,20 @@ const ropeBridge: Svg = [
 const TEMPLE_STONE = '#D9C49C';
 
 const temple: Svg = [
-  repeatShape(4, (index) => placeAt(0, -index * 62, 1, [
-    drawRect(index * 52 - 300, -62, 600 - index * 104, 62, [darkenColor(TEMPLE_STONE, 0.26), darkenColor(TEMPLE_STONE, 0.08)], 4),
-    drawRect(index * 52 - 306, -66, 612 - index * 104, 13, TEMPLE_STONE, 5),
-    addMirrorImage(drawStroke(`M${index * 52 - 274} -12v-28h30v18h-16v-6`, '#F2E3BE', 4, 0.7), 0),
-  ])),
+  repeatShape(4, (index) =>
+    placeAt(0, -index * 62, 1, [
+      drawRect(
+        index * 52 - 300,
+        -62,
+        600 - index * 104,
+        62,
+        [darkenColor(TEMPLE_STONE, 0.26), darkenColor(TEMPLE_STONE, 0.08)],
+        4,
+      ),
+      drawRect(index * 52 - 306, -66, 612 - index * 104, 13, TEMPLE_STONE, 5),
+      addMirrorImage(drawStroke(`M${index * 52 - 274} -12v-28h30v18h-16v-6`, '#F2E3BE', 4, 0.7), 0),
+    ]),
+  ),
   drawRect(-92, -366, 184, 116, shadeCylinder(TEMPLE_STONE)),
   drawRect(-110, -386, 220, 28, shadeVertically('#C4AC88'), 6),
   drawRect(-66, -412, 132, 28, shadeVertically(TEMPLE_STONE), 6),

@@ -1,11 +1,43 @@
 import { darkenColor } from '../shared/color';
 import { pickCyclic, repeatGrid, repeatShape } from '../shared/layout';
-import { drawCircle, drawPath, drawRect, drawShadow, drawStroke, shadeCylinder, shadeVertically } from '../shared/shapes';
+import {
+  drawCircle,
+  drawPath,
+  drawRect,
+  drawShadow,
+  drawStroke,
+  shadeCylinder,
+  shadeVertically,
+} from '../shared/shapes';
 import { placeAt, scaleAxes, type Svg } from '../shared/svg';
-import { drawDrawers, drawJar, drawPottedPlant, drawRainbowPicture, drawShelf } from './parts/furniture';
-import { drawPendantLamp, drawRoomFrame, drawTileFloor, drawWall, drawWallpaper, drawWindow } from './parts/interior';
+import {
+  drawDrawers,
+  drawJar,
+  drawPottedPlant,
+  drawRainbowPicture,
+  drawShelf,
+} from './parts/furniture';
+import {
+  drawPendantLamp,
+  drawRoomFrame,
+  drawTileFloor,
+  drawWall,
+  drawWallpaper,
+  drawWindow,
+} from './parts/interior';
 import { drawGlow, drawLitPane, drawStar } from './parts/lights';
-import { ACCENT_COLORS, BARK, BLUE, CORAL, CREAM, GOLD, LIME, NAVY, TEAL, WHITE } from './parts/palette';
+import {
+  ACCENT_COLORS,
+  BARK,
+  BLUE,
+  CORAL,
+  CREAM,
+  GOLD,
+  LIME,
+  NAVY,
+  TEAL,
+  WHITE,
+} from './parts/palette';
 import { drawBlossom } from './parts/plants';
 import { drawAwning, drawClock } from './parts/structures';
 import { drawSteam } from './parts/terrain';
@@ -35,14 +67,20 @@ const stove: Svg = [
   placeAt(-62, -228, 0.45, scaleAxes(-1, 1, drawSteam())),
 ];
 
-const fryingPan: Svg = [drawStroke('M0 0V50', BARK, 8), drawCircle(0, 74, 30, '#D98352'), drawCircle(0, 74, 22, '#F0AC76')];
+const fryingPan: Svg = [
+  drawStroke('M0 0V50', BARK, 8),
+  drawCircle(0, 74, 30, '#D98352'),
+  drawCircle(0, 74, 22, '#F0AC76'),
+];
 
 export const kitchen: Svg[] = [
   [
     drawWall('#FFE4A3'),
     drawWallpaper(drawBlossom(WHITE)),
     drawRect(0, 450, 1000, 270, '#BFE3DE'),
-    repeatGrid(21, 4, (column, row) => drawRect(column * 50 - (row % 2) * 25, 453 + row * 34, 47, 31, '#EEFAF4', 5)),
+    repeatGrid(21, 4, (column, row) =>
+      drawRect(column * 50 - (row % 2) * 25, 453 + row * 34, 47, 31, '#EEFAF4', 5),
+    ),
     drawTileFloor('#FFF1DA', '#EFCBAA'),
     drawWindow(500, 230, 300),
     drawAwning(360, 226, 7, CORAL),
@@ -53,10 +91,21 @@ export const kitchen: Svg[] = [
     placeAt(945, 738, 1.08, drawDrawers(2, 2, '#6DBFB4')),
     placeAt(745, 740, 1, stove),
     placeAt(115, 748, 1.05, refrigerator),
-    [drawCircle(272, 552, 16, CORAL), drawCircle(316, 552, 16, LIME), drawCircle(294, 542, 16, GOLD)],
+    [
+      drawCircle(272, 552, 16, CORAL),
+      drawCircle(316, 552, 16, LIME),
+      drawCircle(294, 542, 16, GOLD),
+    ],
     drawPath('M246 556H342Q332 588 294 588T246 556Z', shadeVertically(BLUE)),
     drawShelf(690, 330, 280),
-    repeatShape(5, (index) => placeAt(726 + index * 52, 330, 1 + (index % 2) * 0.2, drawJar(pickCyclic(ACCENT_COLORS, index)))),
+    repeatShape(5, (index) =>
+      placeAt(
+        726 + index * 52,
+        330,
+        1 + (index % 2) * 0.2,
+        drawJar(pickCyclic(ACCENT_COLORS, index)),
+      ),
+    ),
     placeAt(850, 344, 1, fryingPan),
     placeAt(925, 344, 0.8, fryingPan),
     placeAt(110, 150, 1, drawClock(TEAL)),

@@ -1,9 +1,32 @@
 import { darkenColor } from '../shared/color';
 import { repeatShape } from '../shared/layout';
-import { drawPath, drawRect, drawShadow, drawStroke, shadeVertically, traceArch } from '../shared/shapes';
+import {
+  drawPath,
+  drawRect,
+  drawShadow,
+  drawStroke,
+  shadeVertically,
+  traceArch,
+} from '../shared/shapes';
 import { addMirrorImage, makeEmissive, placeAt, type Svg } from '../shared/svg';
-import { drawCushion, drawFlowerPicture, drawPicture, drawPottedPlant, drawRainbowPicture, drawShelf } from './parts/furniture';
-import { drawCurtains, drawLamp, drawPendantLamp, drawPlankFloor, drawRoomFrame, drawRug, drawWall, drawWindow } from './parts/interior';
+import {
+  drawCushion,
+  drawFlowerPicture,
+  drawPicture,
+  drawPottedPlant,
+  drawRainbowPicture,
+  drawShelf,
+} from './parts/furniture';
+import {
+  drawCurtains,
+  drawLamp,
+  drawPendantLamp,
+  drawPlankFloor,
+  drawRoomFrame,
+  drawRug,
+  drawWall,
+  drawWindow,
+} from './parts/interior';
 import { drawGlow, drawStar } from './parts/lights';
 import { BARK, BLUE, CORAL, CREAM, GOLD, PINK, TEAL, WOOD } from './parts/palette';
 import { drawBricks, drawClock } from './parts/structures';
@@ -13,7 +36,13 @@ const sofa: Svg = [
   drawStroke('M-190 0v-24M190 0v-24', BARK, 15),
   addMirrorImage(drawRect(-196, -216, 196, 150, shadeVertically('#3BA6A6'), 38), 0),
   drawRect(-210, -70, 420, 52, darkenColor(TEAL, 0.28), 16),
-  addMirrorImage([drawRect(-184, -106, 183, 50, shadeVertically('#55C2B9'), 20), drawRect(-238, -146, 62, 128, shadeVertically('#36A0A2'), 28)], 0),
+  addMirrorImage(
+    [
+      drawRect(-184, -106, 183, 50, shadeVertically('#55C2B9'), 20),
+      drawRect(-238, -146, 62, 128, shadeVertically('#36A0A2'), 28),
+    ],
+    0,
+  ),
   placeAt(-128, -140, 1.05, drawCushion(GOLD), -12),
   placeAt(128, -140, 1.05, drawCushion(CORAL), 12),
   drawPath('M-30 -218H50V-122H-30Z', shadeVertically(CREAM)),
@@ -26,7 +55,10 @@ const fireplace: Svg = [
   drawRect(-120, -210, 240, 210, shadeVertically(CREAM), 4),
   drawPath(traceArch(0, 0, 150, 160), '#5C3F63'),
   makeEmissive([
-    drawPath('M-38 -16Q-58 -56 -24 -88Q-22 -66 -12 -66Q-14 -104 12 -126Q14 -90 36 -70Q56 -44 36 -16Z', ['#FF8A4C', '#FFC04F']),
+    drawPath(
+      'M-38 -16Q-58 -56 -24 -88Q-22 -66 -12 -66Q-14 -104 12 -126Q14 -90 36 -70Q56 -44 36 -16Z',
+      ['#FF8A4C', '#FFC04F'],
+    ),
     drawPath('M-18 -16Q-28 -44 2 -72Q30 -40 18 -16Z', '#FFF2B8'),
   ]),
   drawStroke('M-46 -8L44 -18M-44 -18L46 -8', BARK, 14),

@@ -1,11 +1,67 @@
 import { darkenColor } from '../shared/color';
-import { pickCyclic, repeatRadially, repeatShape, scatterShapes, traceSpan, type Area } from '../shared/layout';
-import { drawCircle, drawEllipse, drawPath, drawRect, drawRoundedPath, drawShadow, drawStroke, shadeCylinder, shadeVertically, traceCircle, traceStar } from '../shared/shapes';
+import {
+  pickCyclic,
+  repeatRadially,
+  repeatShape,
+  scatterShapes,
+  traceSpan,
+  type Area,
+} from '../shared/layout';
+import {
+  drawCircle,
+  drawEllipse,
+  drawPath,
+  drawRect,
+  drawRoundedPath,
+  drawShadow,
+  drawStroke,
+  shadeCylinder,
+  shadeVertically,
+  traceCircle,
+  traceStar,
+} from '../shared/shapes';
 import { addMirrorImage, makeEmissive, placeAt, type Svg } from '../shared/svg';
-import { drawFlowerPicture, drawHangingStar, drawPicture, drawRainbowPicture, drawShelf, drawTable } from './parts/furniture';
-import { drawPendantLamp, drawPlankFloor, drawRoomFrame, drawWainscot, drawWall, drawWallpaper, drawWindow } from './parts/interior';
-import { drawBeam, drawFireflies, drawFloodlight, drawGlow, drawLightPool, drawStar, drawStringLights } from './parts/lights';
-import { ACCENT_COLORS, BARK, BLUE, CORAL, CREAM, GOLD, LEAF, LIME, NAVY, TEAL, VIOLET, WHITE, WOOD } from './parts/palette';
+import {
+  drawFlowerPicture,
+  drawHangingStar,
+  drawPicture,
+  drawRainbowPicture,
+  drawShelf,
+  drawTable,
+} from './parts/furniture';
+import {
+  drawPendantLamp,
+  drawPlankFloor,
+  drawRoomFrame,
+  drawWainscot,
+  drawWall,
+  drawWallpaper,
+  drawWindow,
+} from './parts/interior';
+import {
+  drawBeam,
+  drawFireflies,
+  drawFloodlight,
+  drawGlow,
+  drawLightPool,
+  drawStar,
+  drawStringLights,
+} from './parts/lights';
+import {
+  ACCENT_COLORS,
+  BARK,
+  BLUE,
+  CORAL,
+  CREAM,
+  GOLD,
+  LEAF,
+  LIME,
+  NAVY,
+  TEAL,
+  VIOLET,
+  WHITE,
+  WOOD,
+} from './parts/palette';
 import { drawLeafFrame, drawMeadow } from './parts/plants';
 import { drawRainbow, drawSky, GOLDEN_SKY } from './parts/sky';
 import { drawAwning, drawBunting, drawFence, drawFlag } from './parts/structures';
@@ -15,8 +71,15 @@ import { drawBush, drawTree, drawTreeLine } from './parts/trees';
 const drawNotes = (seed: number, count: number, area: Area): Svg =>
   scatterShapes(seed, count, area, (index) => {
     const color = pickCyclic(ACCENT_COLORS, index);
-    const single = [drawEllipse(0, 0, 13, 10, color), drawStroke('M10 -2V-46Q14 -32 28 -28', color, 6)];
-    const beamed = [drawEllipse(0, 0, 13, 10, color), drawEllipse(36, -8, 13, 10, color), drawStroke('M10 -2V-44L46 -52V-10', color, 6)];
+    const single = [
+      drawEllipse(0, 0, 13, 10, color),
+      drawStroke('M10 -2V-46Q14 -32 28 -28', color, 6),
+    ];
+    const beamed = [
+      drawEllipse(0, 0, 13, 10, color),
+      drawEllipse(36, -8, 13, 10, color),
+      drawStroke('M10 -2V-44L46 -52V-10', color, 6),
+    ];
     return placeAt(0, 0, 1, makeEmissive(index % 2 === 0 ? single : beamed), (index % 3) * 12 - 12);
   });
 
@@ -39,20 +102,27 @@ const guitar: Svg = [
 
 const pavilion: Svg = [
   drawShadow(0, 0, 300),
-  drawPath('M-200 -290H200V-50H-200Z', ['#FFD9A0/0.75', '#FFE9C2/0.35']),
-  addMirrorImage([
-    drawFence(-204, -46, 4),
-    [-210, -104].map((x) => drawRect(x - 9, -290, 18, 240, shadeCylinder(WHITE))),
-  ], 0),
+  drawPath('M-200 -290H200V-50H-200Z', ['#E8906B', '#FFCF8F']),
+  addMirrorImage(
+    [
+      drawFence(-204, -46, 4),
+      [-210, -104].map((x) => drawRect(x - 9, -290, 18, 240, shadeCylinder(WHITE))),
+    ],
+    0,
+  ),
   placeAt(-34, -56, 0.9, drawDrum(CORAL)),
   placeAt(52, -56, 0.66, guitar, 8),
   drawRect(-232, -56, 464, 56, shadeVertically('#E8B9A0'), 6),
   drawRect(-240, -62, 480, 14, CREAM, 6),
-  repeatShape(3, (index) => drawRect(-70 - index * 14, index * 17 - 48, 140 + index * 28, 17, [CREAM, '#E3CDB8'], 4)),
+  repeatShape(3, (index) =>
+    drawRect(-70 - index * 14, index * 17 - 48, 140 + index * 28, 17, [CREAM, '#E3CDB8'], 4),
+  ),
   placeAt(0, -420, 0.8, drawFlag(CORAL)),
   drawPath('M-250 -290Q-80 -330 0 -430Q80 -330 250 -290Z', shadeCylinder(TEAL)),
   addMirrorImage(drawPath('M-150 -290Q-50 -340 0 -430Q-14 -340 -50 -290Z', CREAM), 0),
-  repeatShape(10, (index) => drawPath(`M${index * 50 - 250} -291h50a25 26 0 0 1 -50 0Z`, pickCyclic([CORAL, GOLD], index))),
+  repeatShape(10, (index) =>
+    drawPath(`M${index * 50 - 250} -291h50a25 26 0 0 1 -50 0Z`, pickCyclic([CORAL, GOLD], index)),
+  ),
   drawStringLights([-200, -262, 200, -262, 24], 7),
   drawGlow(0, -170, 320),
 ];
@@ -65,7 +135,10 @@ const bandstand: Svg = [
   drawBunting([0, 380, 270, 440, 34], 6),
   drawBunting([730, 440, 1000, 380, 34], 6),
   placeAt(500, 734, 1, pavilion),
-  addMirrorImage([placeAt(0, 760, 1.55, drawTree('#F29AB5')), placeAt(160, 750, 0.7, drawBush(LEAF, WHITE))]),
+  addMirrorImage([
+    placeAt(0, 760, 1.55, drawTree('#F29AB5')),
+    placeAt(160, 750, 0.7, drawBush(LEAF, WHITE)),
+  ]),
   drawNotes(1, 5, [580, 220, 280, 140]),
   drawFireflies(26),
   drawLeafFrame(),
@@ -78,7 +151,15 @@ const drawPaintCan = (color: string): Svg => [
 ];
 
 const brushJar: Svg = [
-  [CORAL, BLUE, GOLD].map((color, index) => placeAt(0, -8, 1, [drawStroke('M0 0V-84', BARK, 6), drawPath('M0 -120Q18 -88 0 -84Q-18 -88 0 -120Z', color)], index * 16 - 16)),
+  [CORAL, BLUE, GOLD].map((color, index) =>
+    placeAt(
+      0,
+      -8,
+      1,
+      [drawStroke('M0 0V-84', BARK, 6), drawPath('M0 -120Q18 -88 0 -84Q-18 -88 0 -120Z', color)],
+      index * 16 - 16,
+    ),
+  ),
   drawRect(-24, -54, 48, 54, shadeCylinder(TEAL), 9),
 ];
 
@@ -95,8 +176,13 @@ const easel: Svg = [
 ];
 
 const palette: Svg = [
-  drawPath('M-70 0C-70 -70 76 -70 74 -4C72 20 36 4 34 28C30 66 -70 60 -70 0Z', shadeVertically('#F0C48F')),
-  ACCENT_COLORS.map((color, index) => placeAt(-4, 0, 1, drawCircle(-44, 0, 11, color), index * 42 - 64)),
+  drawPath(
+    'M-70 0C-70 -70 76 -70 74 -4C72 20 36 4 34 28C30 66 -70 60 -70 0Z',
+    shadeVertically('#F0C48F'),
+  ),
+  ACCENT_COLORS.map((color, index) =>
+    placeAt(-4, 0, 1, drawCircle(-44, 0, 11, color), index * 42 - 64),
+  ),
 ];
 
 const paintShop: Svg = [
@@ -104,12 +190,20 @@ const paintShop: Svg = [
   drawWallpaper(drawCircle(0, 0, 7, WHITE)),
   drawWainscot('#B9A5E8'),
   drawPlankFloor('#EBC490'),
-  scatterShapes(3, 9, [40, 770, 920, 210], (index) => drawPath('M-30 0q4 -12 24 -8q20 -8 30 2q20 6 0 12q-20 10 -34 2q-20 2 -20 -8ZM40 8a6 3 0 1 0 1 0Z', pickCyclic(ACCENT_COLORS, index), 0.55)),
+  scatterShapes(3, 9, [40, 770, 920, 210], (index) =>
+    drawPath(
+      'M-30 0q4 -12 24 -8q20 -8 30 2q20 6 0 12q-20 10 -34 2q-20 2 -20 -8ZM40 8a6 3 0 1 0 1 0Z',
+      pickCyclic(ACCENT_COLORS, index),
+      0.55,
+    ),
+  ),
   drawWindow(830, 220, 300),
   drawAwning(690, 226, 7, VIOLET),
   [330, 440, 550].map((y, row) => [
     drawShelf(30, y, 290),
-    repeatShape(4, (column) => placeAt(76 + column * 66, y, 1.05, drawPaintCan(pickCyclic(ACCENT_COLORS, column + row * 2)))),
+    repeatShape(4, (column) =>
+      placeAt(76 + column * 66, y, 1.05, drawPaintCan(pickCyclic(ACCENT_COLORS, column + row * 2))),
+    ),
   ]),
   drawStroke(traceSpan([-10, 70, 1010, 60, 40]), BARK, 3),
   placeAt(130, 136, 0.9, drawFlowerPicture(WHITE), 6),
@@ -122,12 +216,21 @@ const paintShop: Svg = [
   placeAt(812, 602, 0.8, palette, -10),
   placeAt(95, 790, 1.5, drawPaintCan(BLUE)),
   placeAt(172, 765, 1.1, drawPaintCan(CORAL)),
+  drawFloodlight(180, 460, 300),
+  drawFloodlight(850, 620, 200),
   drawPendantLamp(495, 230, TEAL),
   drawRoomFrame(),
 ];
 
 const drumKit: Svg = [
-  addMirrorImage([drawStroke('M-112 0V-160M-132 0l20 -30l20 30', '#C9D2F0', 4), placeAt(-112, -162, 1, drawEllipse(0, 0, 44, 7, shadeVertically(GOLD)), 10), placeAt(-40, -112, 0.68, drawDrum(TEAL), -8)], 0),
+  addMirrorImage(
+    [
+      drawStroke('M-112 0V-160M-132 0l20 -30l20 30', '#C9D2F0', 4),
+      placeAt(-112, -162, 1, drawEllipse(0, 0, 44, 7, shadeVertically(GOLD)), 10),
+      placeAt(-40, -112, 0.68, drawDrum(TEAL), -8),
+    ],
+    0,
+  ),
   drawCircle(0, -62, 64, TEAL),
   drawCircle(0, -62, 53, shadeVertically(CREAM)),
   placeAt(0, -60, 1.4, drawStar(CORAL)),
@@ -135,15 +238,35 @@ const drumKit: Svg = [
 
 const loudspeaker: Svg = [
   drawRect(-46, -150, 92, 150, shadeVertically('#4A4590'), 10),
-  [drawCircle(0, -48, 32, '#8F88D6'), drawCircle(0, -48, 13, NAVY), drawCircle(0, -114, 18, '#8F88D6'), drawCircle(0, -114, 7, NAVY)],
+  [
+    drawCircle(0, -48, 32, '#8F88D6'),
+    drawCircle(0, -48, 13, NAVY),
+    drawCircle(0, -114, 18, '#8F88D6'),
+    drawCircle(0, -114, 7, NAVY),
+  ],
 ];
 
 const bigStage: Svg = [
-  { day: drawRect(0, 0, 1000, 730, ['#7C6FDB', '#C48FE0', '#FFC9B8']), night: drawRect(0, 0, 1000, 730, ['#1F1D6E', '#4A359E', '#A85CAE']) },
+  {
+    day: drawRect(0, 0, 1000, 730, ['#7C6FDB', '#C48FE0', '#FFC9B8']),
+    night: drawRect(0, 0, 1000, 730, ['#1F1D6E', '#4A359E', '#A85CAE']),
+  },
   placeAt(500, 640, 1, repeatRadially(16, drawPath('M0 0L-70 -720H70Z', WHITE, 0.1))),
   drawPlankFloor('#EBAE6E'),
   drawGlow(500, 410, 260),
-  placeAt(500, 410, 1, makeEmissive([drawRoundedPath(traceStar(5, 96, 50), '#FFC04F', 12), repeatRadially(5, [drawCircle(0, -82, 7, '#FFFBE3'), drawCircle(0, -52, 6, '#FFFBE3'), drawCircle(0, 44, 6, '#FFFBE3')])])),
+  placeAt(
+    500,
+    410,
+    1,
+    makeEmissive([
+      drawRoundedPath(traceStar(5, 96, 50), '#FFC04F', 12),
+      repeatRadially(5, [
+        drawCircle(0, -82, 7, '#FFFBE3'),
+        drawCircle(0, -52, 6, '#FFFBE3'),
+        drawCircle(0, 44, 6, '#FFFBE3'),
+      ]),
+    ]),
+  ),
   drawRect(340, 706, 320, 30, shadeVertically(VIOLET), 6),
   placeAt(500, 706, 1, drumKit),
   drawNotes(2, 3, [210, 330, 150, 150]),
@@ -153,15 +276,30 @@ const bigStage: Svg = [
     placeAt(250, 120, 1, drawBeam(800, 380, '#FFF0C2', 0.34), -14),
     placeAt(215, 738, 0.9, loudspeaker),
     drawPath('M0 0H250Q230 360 90 520Q140 640 150 776Q70 796 0 780Z', shadeCylinder('#E04F6A')),
-    drawStroke('M70 40Q70 340 30 510M150 40Q140 340 56 512M40 550Q46 680 40 770M70 550Q96 660 100 772', '#A32F5A', 8, 0.45),
+    drawStroke(
+      'M70 40Q70 340 30 510M150 40Q140 340 56 512M40 550Q46 680 40 770M70 550Q96 660 100 772',
+      '#A32F5A',
+      8,
+      0.45,
+    ),
     drawRect(-10, 512, 112, 20, GOLD, 10),
   ]),
-  repeatShape(5, (index) => placeAt(index * 200, 0, 1, [drawPath('M-10 0H210V84Q100 180 -10 84Z', ['#B53660', '#EE6478']), drawStroke('M0 92Q100 172 200 92', GOLD, 8)])),
+  repeatShape(5, (index) =>
+    placeAt(index * 200, 0, 1, [
+      drawPath('M-10 0H210V84Q100 180 -10 84Z', ['#B53660', '#EE6478']),
+      drawStroke('M0 92Q100 172 200 92', GOLD, 8),
+    ]),
+  ),
   placeAt(880, 800, 0.95, guitar, 10),
   drawFloodlight(500, 620, 300),
   drawLightPool(),
   drawRect(0, 962, 1000, 38, ['#6B3F72', '#452F66']),
-  repeatShape(9, (index) => placeAt(60 + index * 110, 966, 1, [drawGlow(0, -8, 70), makeEmissive(drawPath('M-16 0a16 16 0 0 1 32 0Z', '#FFF1BE'))])),
+  repeatShape(9, (index) =>
+    placeAt(60 + index * 110, 966, 1, [
+      drawGlow(0, -8, 70),
+      makeEmissive(drawPath('M-16 0a16 16 0 0 1 32 0Z', '#FFF1BE')),
+    ]),
+  ),
 ];
 
 export const music = [bandstand, paintShop, bigStage];

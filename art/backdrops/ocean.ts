@@ -1,7 +1,26 @@
 import { darkenColor, lightenColor } from '../shared/color';
 import { pickCyclic, repeatShape, scatterShapes } from '../shared/layout';
-import { drawCircle, drawEllipse, drawHalo, drawPath, drawRect, drawShadow, drawStroke, shadeCylinder, shadeVertically, traceCircle } from '../shared/shapes';
-import { addMirrorImage, applyOpacity, clipToPath, makeEmissive, placeAt, scaleAxes, type Svg } from '../shared/svg';
+import {
+  drawCircle,
+  drawEllipse,
+  drawHalo,
+  drawPath,
+  drawRect,
+  drawShadow,
+  drawStroke,
+  shadeCylinder,
+  shadeVertically,
+  traceCircle,
+} from '../shared/shapes';
+import {
+  addMirrorImage,
+  applyOpacity,
+  clipToPath,
+  makeEmissive,
+  placeAt,
+  scaleAxes,
+  type Svg,
+} from '../shared/svg';
 import { drawFloodlight, drawGlow, drawLitPane, drawStar, drawSunbeams } from './parts/lights';
 import { BARK, CORAL, CREAM, GOLD, NAVY, PINK, VIOLET, WHITE, WOOD } from './parts/palette';
 import { drawVine } from './parts/plants';
@@ -31,37 +50,92 @@ const drawFish = (color: string): Svg =>
 const drawJellyfish = (color: string): Svg => [
   drawGlow(0, 0, 130, color),
   makeEmissive([
-    [-18, 0, 18].map((x) => drawStroke(`M${x} 6q-10 18 0 34t0 34`, lightenColor(color, 0.5), 4, 0.7)),
-    drawPath('M-36 6C-40 -50 40 -50 36 6q-9 10 -18 0q-9 10 -18 0q-9 10 -18 0q-9 10 -18 0Z', [CREAM, color], 0.92),
+    [-18, 0, 18].map((x) =>
+      drawStroke(`M${x} 6q-10 18 0 34t0 34`, lightenColor(color, 0.5), 4, 0.7),
+    ),
+    drawPath(
+      'M-36 6C-40 -50 40 -50 36 6q-9 10 -18 0q-9 10 -18 0q-9 10 -18 0q-9 10 -18 0Z',
+      [CREAM, color],
+      0.92,
+    ),
   ]),
 ];
 
 const drawBranchCoral = (color: string): Svg => [
   drawGlow(0, -80, 130, color),
-  makeEmissive(drawStroke('M0 0V-150M0 -36Q-56 -44 -54 -116M-48 -72Q-84 -76 -86 -104M0 -56Q52 -62 52 -132M44 -84Q80 -88 84 -112M0 -100Q-24 -108 -26 -142', color, 18)),
+  makeEmissive(
+    drawStroke(
+      'M0 0V-150M0 -36Q-56 -44 -54 -116M-48 -72Q-84 -76 -86 -104M0 -56Q52 -62 52 -132M44 -84Q80 -88 84 -112M0 -100Q-24 -108 -26 -142',
+      color,
+      18,
+    ),
+  ),
   scatterShapes(1, 4, [-3, -140, 6, 120], () => drawCircle(0, 0, 3.5, CREAM, 0.6)),
 ];
 
 const drawFanCoral = (color: string): Svg =>
-  repeatShape(7, (index) => placeAt(0, 0, 1, [
-    drawPath('M0 0L-19 -104a19 20 0 0 1 38 0Z', [lightenColor(color, 0.3), darkenColor(color, 0.15)]),
-    drawStroke('M0 -30V-104', CREAM, 2, 0.5),
-  ], index * 19 - 57));
+  repeatShape(7, (index) =>
+    placeAt(
+      0,
+      0,
+      1,
+      [
+        drawPath('M0 0L-19 -104a19 20 0 0 1 38 0Z', [
+          lightenColor(color, 0.3),
+          darkenColor(color, 0.15),
+        ]),
+        drawStroke('M0 -30V-104', CREAM, 2, 0.5),
+      ],
+      index * 19 - 57,
+    ),
+  );
 
 const drawTubeSponge = (color: string): Svg =>
-  [78, 118, 60].map((height, index) => placeAt(index * 24 - 24, 0, 1, [
-    drawPath(`M-9 0L-17 ${-height}H17L9 0Z`, shadeCylinder(color)),
-    drawEllipse(0, -height, 17, 8, lightenColor(color, 0.45)),
-    drawEllipse(0, -height, 11, 4, darkenColor(color, 0.35)),
-  ], index * 11 - 11));
+  [78, 118, 60].map((height, index) =>
+    placeAt(
+      index * 24 - 24,
+      0,
+      1,
+      [
+        drawPath(`M-9 0L-17 ${-height}H17L9 0Z`, shadeCylinder(color)),
+        drawEllipse(0, -height, 17, 8, lightenColor(color, 0.45)),
+        drawEllipse(0, -height, 11, 4, darkenColor(color, 0.35)),
+      ],
+      index * 11 - 11,
+    ),
+  );
 
 const drawKelp = (segmentCount: number, color: string): Svg =>
-  repeatShape(segmentCount, (index) => placeAt(0, -index * 110, 1, scaleAxes(index % 2 === 0 ? 1 : -1, 1, [
-    drawStroke('M0 0Q26 -55 0 -110', color, 7),
-    placeAt(11, -36, 1, drawPath('M0 0C40 0 34 -52 68 -78C14 -76 14 -34 0 0Z', [lightenColor(color, 0.25), color])),
-    placeAt(6, -92, 1, drawPath('M0 0C40 0 30 -42 58 -68C10 -62 12 -34 0 0Z', [lightenColor(color, 0.25), color]), -24),
-    drawCircle(15, -40, 6, lightenColor(color, 0.35)),
-  ])));
+  repeatShape(segmentCount, (index) =>
+    placeAt(
+      0,
+      -index * 110,
+      1,
+      scaleAxes(index % 2 === 0 ? 1 : -1, 1, [
+        drawStroke('M0 0Q26 -55 0 -110', color, 7),
+        placeAt(
+          11,
+          -36,
+          1,
+          drawPath('M0 0C40 0 34 -52 68 -78C14 -76 14 -34 0 0Z', [
+            lightenColor(color, 0.25),
+            color,
+          ]),
+        ),
+        placeAt(
+          6,
+          -92,
+          1,
+          drawPath('M0 0C40 0 30 -42 58 -68C10 -62 12 -34 0 0Z', [
+            lightenColor(color, 0.25),
+            color,
+          ]),
+          -24,
+        ),
+        drawCircle(15, -40, 6, lightenColor(color, 0.35)),
+      ]),
+    ),
+  );
 
 const seabed: Svg = [
   drawGround(['#F9E5B0', '#E9C69C', '#B496A6']),
@@ -71,14 +145,27 @@ const seabed: Svg = [
 ];
 
 const drawForeground = (seed: number): Svg => [
-  scatterShapes(seed, 22, [20, 60, 960, 560], (index) => makeEmissive([drawCircle(0, 0, 6 + (index % 3) * 4, WHITE, 0.2), drawCircle(-2, -3, 2.4, WHITE, 0.8)])),
-  addMirrorImage([placeAt(14, 1040, 0.9, drawKelp(3, '#14687A'), -2), placeAt(84, 1050, 0.75, drawKelp(2, '#11556F'), 8)]),
+  scatterShapes(seed, 22, [20, 60, 960, 560], (index) =>
+    makeEmissive([
+      drawCircle(0, 0, 6 + (index % 3) * 4, WHITE, 0.2),
+      drawCircle(-2, -3, 2.4, WHITE, 0.8),
+    ]),
+  ),
+  addMirrorImage([
+    placeAt(14, 1040, 0.9, drawKelp(3, '#14687A'), -2),
+    placeAt(84, 1050, 0.75, drawKelp(2, '#11556F'), 8),
+  ]),
 ];
 
 const coralGarden: Svg = [
   drawOpenWater(1),
-  scatterShapes(2, 7, [0, 650, 1000, 30], () => drawStroke('M0 40V-110M0 -20Q-40 -30 -40 -80M0 -40Q36 -44 38 -96', '#4F9CDC', 15)),
-  drawPath('M-20 760V690Q60 640 170 690Q240 730 310 690Q380 620 500 630T700 690Q770 720 830 680Q930 640 1020 690V760Z', ['#7480D6', '#525FB8']),
+  scatterShapes(2, 7, [0, 650, 1000, 30], () =>
+    drawStroke('M0 40V-110M0 -20Q-40 -30 -40 -80M0 -40Q36 -44 38 -96', '#4F9CDC', 15),
+  ),
+  drawPath(
+    'M-20 760V690Q60 640 170 690Q240 730 310 690Q380 620 500 630T700 690Q770 720 830 680Q930 640 1020 690V760Z',
+    ['#7480D6', '#525FB8'],
+  ),
   placeAt(500, 640, 1.75, drawBranchCoral('#FF8FA8')),
   placeAt(385, 690, 1.3, drawFanCoral(VIOLET), -16),
   placeAt(625, 690, 1.25, drawTubeSponge(GOLD), 10),
@@ -99,10 +186,16 @@ const coralGarden: Svg = [
 
 const kelpForest: Svg = [
   drawOpenWater(2),
-  applyOpacity(0.45, scatterShapes(1, 11, [0, 730, 1000, 10], () => drawKelp(5, '#56C7C4'))),
+  applyOpacity(
+    0.45,
+    scatterShapes(1, 11, [0, 730, 1000, 10], () => drawKelp(5, '#56C7C4')),
+  ),
   scatterShapes(5, 6, [120, 740, 760, 10], (index) => drawKelp(4 + (index % 2), '#36AE9A')),
   seabed,
-  addMirrorImage([placeAt(160, 750, 1.1, drawKelp(6, '#6FBF6A'), -2), placeAt(50, 790, 1.35, drawKelp(6, '#248F78'), 1)]),
+  addMirrorImage([
+    placeAt(160, 750, 1.1, drawKelp(6, '#6FBF6A'), -2),
+    placeAt(50, 790, 1.35, drawKelp(6, '#248F78'), 1),
+  ]),
   placeAt(130, 790, 0.9, drawRock('#7F86D6')),
   placeAt(880, 785, 0.8, drawTubeSponge(CORAL)),
   placeAt(495, 738, 1, [
@@ -123,13 +216,30 @@ const HULL_PATH = 'M-290 -210H-150V-160H170L190 -196H300Q270 -20 150 30H-220Q-29
 const ship: Svg = [
   drawStroke('M0 -160V-500M-110 -440H110M-190 -210V-340M280 -190L370 -240', BARK, 15),
   drawStroke('M0 -490L360 -236M0 -490L-190 -336', CREAM, 2, 0.5),
-  drawPath('M-104 -434H104Q132 -340 104 -250L70 -272L48 -240L14 -268L-26 -236L-50 -270L-96 -246Q-74 -340 -104 -434Z', shadeCylinder('#F7EEDD')),
+  drawPath(
+    'M-104 -434H104Q132 -340 104 -250L70 -272L48 -240L14 -268L-26 -236L-50 -270L-96 -246Q-74 -340 -104 -434Z',
+    shadeCylinder('#F7EEDD'),
+  ),
   placeAt(10, -354, 1.6, drawStar(CORAL)),
   placeAt(0, -490, 1, drawFlag(GOLD)),
   drawPath(HULL_PATH, ['#C98A5E', '#7E566A']),
-  clipToPath(HULL_PATH, repeatShape(6, (index) => drawStroke(`M-300 ${index * 32 - 160}Q0 ${index * 32 - 120} 300 ${index * 32 - 170}`, '#6B465E', 3, 0.45))),
+  clipToPath(
+    HULL_PATH,
+    repeatShape(6, (index) =>
+      drawStroke(
+        `M-300 ${index * 32 - 160}Q0 ${index * 32 - 120} 300 ${index * 32 - 170}`,
+        '#6B465E',
+        3,
+        0.45,
+      ),
+    ),
+  ),
   drawStroke('M-294 -210H-150V-160H170L190 -196H302', '#EBB87C', 14),
-  [-190, -80, 30, 140].map((x) => [drawCircle(x, -96, 27, GOLD), drawLitPane(traceCircle(x, -96, 19)), drawGlow(x, -96, 100)]),
+  [-190, -80, 30, 140].map((x) => [
+    drawCircle(x, -96, 27, GOLD),
+    drawLitPane(traceCircle(x, -96, 19)),
+    drawGlow(x, -96, 100),
+  ]),
   drawVine([-280, -206, -150, -160, 44], 7, '#4FBF94'),
 ];
 
@@ -137,7 +247,11 @@ const treasureChest: Svg = [
   drawShadow(0, 0, 90),
   drawPath('M-56 -56V-100Q0 -132 56 -100V-56Z', darkenColor(BARK)),
   drawGlow(0, -64, 170),
-  makeEmissive(scatterShapes(1, 14, [-46, -74, 92, 16], (index) => drawCircle(0, 0, 12, pickCyclic([GOLD, '#FFE9A0'], index)))),
+  makeEmissive(
+    scatterShapes(1, 14, [-46, -74, 92, 16], (index) =>
+      drawCircle(0, 0, 12, pickCyclic([GOLD, '#FFE9A0'], index)),
+    ),
+  ),
   drawRect(-60, -58, 120, 58, shadeVertically(WOOD), 6),
   drawStroke('M-38 -54V-4M38 -54V-4M-56 -56H56M0 -54v18', GOLD, 9),
 ];

@@ -1,5 +1,13 @@
 import { pickCyclic, repeatShape } from '../shared/layout';
-import { drawEllipse, drawPath, drawRect, drawRoundedPath, drawShadow, drawStroke, shadeVertically } from '../shared/shapes';
+import {
+  drawEllipse,
+  drawPath,
+  drawRect,
+  drawRoundedPath,
+  drawShadow,
+  drawStroke,
+  shadeVertically,
+} from '../shared/shapes';
 import { addMirrorImage, placeAt, type Svg } from '../shared/svg';
 import { drawFireflies, drawFloodlight, drawHangingLantern, drawLampPost } from './parts/lights';
 import { ACCENT_COLORS, BARK, BLUE, CORAL, GOLD, LIME, NAVY, TEAL, WOOD } from './parts/palette';
@@ -14,7 +22,9 @@ const slideTower: Svg = [
   drawStroke('M-62 0V-320M62 0V-320', WOOD, 15),
   repeatShape(4, (index) => drawStroke(`M-28 ${-26 - index * 36}h56`, GOLD, 8)),
   drawStroke('M-28 0V-170M28 0V-170', BLUE, 8),
-  repeatShape(5, (index) => drawRect(index * 22 - 52, -236, 16, 66, pickCyclic(ACCENT_COLORS, index), 6)),
+  repeatShape(5, (index) =>
+    drawRect(index * 22 - 52, -236, 16, 66, pickCyclic(ACCENT_COLORS, index), 6),
+  ),
   drawRect(-78, -178, 156, 16, shadeVertically(BARK), 6),
   drawHangingLantern(0, -320, 16),
   drawRoundedPath('M-88 -318L0 -396L88 -318Z', CORAL, 7),
@@ -26,7 +36,10 @@ const slideTower: Svg = [
 
 const swingSet: Svg = [
   drawShadow(0, 0, 170),
-  [-44, 44].map((x) => [drawStroke(`M${x - 22} -260V-66M${x + 22} -260V-66`, NAVY, 3), drawRect(x - 31, -70, 62, 13, CORAL, 6)]),
+  [-44, 44].map((x) => [
+    drawStroke(`M${x - 22} -260V-66M${x + 22} -260V-66`, NAVY, 3),
+    drawRect(x - 31, -70, 62, 13, CORAL, 6),
+  ]),
   addMirrorImage(drawStroke('M-136 0L-104 -262L-84 -8', TEAL, 13), 0),
   drawStroke('M-118 -262H118', GOLD, 16),
 ];
@@ -39,7 +52,7 @@ export const playground: Svg[] = [
     drawFence(0, 722, 33),
     drawMeadow(4),
     drawEllipse(500, 842, 470, 112, ['#FBE5B4', '#EDC78E']),
-      placeAt(975, 730, 1.7, drawTree(LIME)),
+    placeAt(975, 730, 1.7, drawTree(LIME)),
     placeAt(15, 720, 1.55, drawTree()),
     placeAt(195, 740, 1.1, swingSet),
     placeAt(490, 740, 1, slideTower),

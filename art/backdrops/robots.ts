@@ -1,19 +1,60 @@
 import { darkenColor, lightenColor } from '../shared/color';
 import { pickCyclic, repeatGrid, repeatShape } from '../shared/layout';
-import { drawCircle, drawPath, drawRect, drawShadow, drawStroke, shadeCylinder, shadeVertically, traceArch, traceCircle } from '../shared/shapes';
+import {
+  drawCircle,
+  drawPath,
+  drawRect,
+  drawShadow,
+  drawStroke,
+  shadeCylinder,
+  shadeVertically,
+  traceArch,
+  traceCircle,
+} from '../shared/shapes';
 import { addMirrorImage, makeEmissive, placeAt, scaleAxes, type Svg } from '../shared/svg';
 import { drawDrawers, drawJar } from './parts/furniture';
 import { drawPendantLamp, drawTileFloor, drawWall, drawWindow } from './parts/interior';
-import { drawFloodlight, drawGlow, drawLampPost, drawLightPool, drawLitPane, drawStar, drawStringLights } from './parts/lights';
-import { ACCENT_COLORS, BARK, BLUE, CORAL, CREAM, GOLD, LEAF, LIME, NAVY, TEAL, VIOLET } from './parts/palette';
+import {
+  drawFloodlight,
+  drawGlow,
+  drawLampPost,
+  drawLightPool,
+  drawLitPane,
+  drawStar,
+  drawStringLights,
+} from './parts/lights';
+import {
+  ACCENT_COLORS,
+  BARK,
+  BLUE,
+  CORAL,
+  CREAM,
+  GOLD,
+  LEAF,
+  LIME,
+  NAVY,
+  TEAL,
+  VIOLET,
+} from './parts/palette';
 import { drawSky, GOLDEN_SKY } from './parts/sky';
-import { drawArchedWindow, drawBarrel, drawBricks, drawClock, drawCrate, drawGear, drawSkyline, drawTrafficCone } from './parts/structures';
+import {
+  drawArchedWindow,
+  drawBarrel,
+  drawBricks,
+  drawClock,
+  drawCrate,
+  drawGear,
+  drawSkyline,
+  drawTrafficCone,
+} from './parts/structures';
 import { drawGround, drawMist, drawPebbles, drawSteam } from './parts/terrain';
 
-const STEEL = '#9AA8D6';
 const COPPER = '#EE9A62';
 
-const drawPipe = (pathData: string, color: string): Svg => [drawStroke(pathData, darkenColor(color, 0.14), 26), drawStroke(pathData, lightenColor(color, 0.14), 13)];
+const drawPipe = (pathData: string, color: string): Svg => [
+  drawStroke(pathData, darkenColor(color, 0.14), 26),
+  drawStroke(pathData, lightenColor(color, 0.14), 13),
+];
 
 const gauge: Svg = [
   drawCircle(0, 0, 34, GOLD),
@@ -22,10 +63,17 @@ const gauge: Svg = [
   drawStroke('M0 6L10 -12', CORAL, 4),
 ];
 
-const gearFrame: Svg = addMirrorImage([placeAt(10, 970, 1.7, drawGear('#46509C'), 10), placeAt(152, 1012, 0.95, drawGear('#5A62B0'))]);
+const gearFrame: Svg = addMirrorImage([
+  placeAt(10, 970, 1.7, drawGear('#46509C'), 10),
+  placeAt(152, 1012, 0.95, drawGear('#5A62B0')),
+]);
 
 const drawButtons = (x: number, y: number, count: number): Svg =>
-  makeEmissive(repeatShape(count, (index) => drawCircle(x + index * 28, y, 9, pickCyclic(ACCENT_COLORS, index))));
+  makeEmissive(
+    repeatShape(count, (index) =>
+      drawCircle(x + index * 28, y, 9, pickCyclic(ACCENT_COLORS, index)),
+    ),
+  );
 
 const pegboard: Svg = [
   drawRect(-190, -110, 380, 220, shadeVertically('#EBBE88'), 14),
@@ -69,7 +117,7 @@ const workshop: Svg = [
     drawShadow(0, 0, 130),
     drawRect(-95, -300, 190, 300, shadeCylinder(VIOLET), 26),
     drawRect(-72, -270, 144, 104, NAVY, 14),
-    makeEmissive(drawStroke('M-56 -216h22l12 -30l18 56l16 -42l10 16h34', '#8CF5D0', 5)),
+    makeEmissive(drawStroke('M-54 -218q9 -44 18 0t18 0t18 0t18 0t18 0t18 0', '#8CF5D0', 5)),
     drawGlow(0, -218, 170, '#8CF5D0'),
     drawButtons(-56, -138, 5),
     placeAt(-34, -70, 0.9, gauge),
@@ -92,15 +140,32 @@ const crane: Svg = [
   drawRect(-34, -466, 92, 64, shadeVertically(CORAL), 12),
   drawLitPane('M6 -456H48V-424H6Z'),
   drawGlow(26, -440, 130),
-  placeAt(330, -336, 1, [drawRect(-90, -12, 180, 24, shadeVertically(TEAL), 4), repeatShape(6, (index) => drawCircle(index * 30 - 75, 0, 4, CREAM))], -3),
+  placeAt(
+    330,
+    -336,
+    1,
+    [
+      drawRect(-90, -12, 180, 24, shadeVertically(TEAL), 4),
+      repeatShape(6, (index) => drawCircle(index * 30 - 75, 0, 4, CREAM)),
+    ],
+    -3,
+  ),
 ];
 
 const unfinishedBuilding: Svg = [
   drawPath('M-180 0V-200H-60V-170H0V-136H60V-100H180V0Z', shadeVertically('#F5B48C')),
   drawBricks(2, 10, [-150, -90, 300, 64], '#D97F68'),
-  [placeAt(-120, -116, 0.8, drawArchedWindow()), placeAt(-120, -18, 0.8, drawArchedWindow()), placeAt(120, -18, 0.8, drawArchedWindow())],
+  [
+    placeAt(-120, -116, 0.8, drawArchedWindow()),
+    placeAt(-120, -18, 0.8, drawArchedWindow()),
+    placeAt(120, -18, 0.8, drawArchedWindow()),
+  ],
   drawLitPane(traceArch(0, 0, 60, 84)),
-  drawStroke('M-180 0V-280M-60 0V-280M60 0V-230M180 0V-230M-196 -100H196M-196 -200H196M-196 -270H-44', '#E5605A', 12),
+  drawStroke(
+    'M-180 0V-280M-60 0V-280M60 0V-230M180 0V-230M-196 -100H196M-196 -200H196M-196 -270H-44',
+    '#E5605A',
+    12,
+  ),
   drawStroke('M60 -200L180 -100M180 -200L60 -100', '#E5605A', 5),
   drawStringLights([-60, -268, 180, -228, 16], 5),
 ];
@@ -136,7 +201,10 @@ const tower: Svg = [
   drawPipe('M100 -70H220Q250 -70 250 -100V-170M-100 -60H-210Q-240 -60 -240 -30V0', COPPER),
   placeAt(250, -200, 0.8, drawSteam()),
   drawPath('M-130 0L-92 -440H92L130 0Z', shadeCylinder('#5FBFC4')),
-  [-444, -140].map((y, index) => [drawRect(-108 - index * 18, y, 216 + index * 36, 20, shadeCylinder(COPPER), 8), repeatShape(7, (column) => drawCircle(column * 30 - 90, y + 10, 3.5, CREAM))]),
+  [-444, -140].map((y, index) => [
+    drawRect(-108 - index * 18, y, 216 + index * 36, 20, shadeCylinder(COPPER), 8),
+    repeatShape(7, (column) => drawCircle(column * 30 - 90, y + 10, 3.5, CREAM)),
+  ]),
   drawStroke('M0 -530V-590', NAVY, 5),
   drawGlow(0, -594, 110),
   makeEmissive(drawCircle(0, -594, 12, GOLD)),
@@ -156,13 +224,17 @@ const gearTower: Svg = [
   placeAt(150, 640, 2.4, drawGear('#CFCBEA'), 10),
   drawMist(620),
   placeAt(0, 250, 1, scaleAxes(1, 0.66, drawSkyline(6, 710, '#A9B9E6'))),
-  drawGround([lightenColor(STEEL, 0.6), lightenColor(STEEL, 0.3), '#7F88C9']),
-  drawBricks(4, 18, [0, 760, 1000, 220], STEEL),
+  drawGround(['#F7DDBF', '#DDB9C0', '#9484C9']),
+  drawBricks(4, 18, [0, 760, 1000, 220], '#B596C0'),
   drawShadow(500, 734, 260),
   placeAt(500, 734, 1, tower),
   addMirrorImage([
     placeAt(140, 756, 1, drawLampPost()),
-    placeAt(50, 790, 1, [drawStroke('M0 0V-150', BARK, 12), placeAt(0, -190, 1, drawGear(LEAF)), placeAt(44, -116, 0.5, drawGear(LIME))]),
+    placeAt(50, 790, 1, [
+      drawStroke('M0 0V-150', BARK, 12),
+      placeAt(0, -190, 1, drawGear(LEAF)),
+      placeAt(44, -116, 0.5, drawGear(LIME)),
+    ]),
   ]),
   gearFrame,
 ];

@@ -1,17 +1,52 @@
 import { repeatShape } from '../shared/layout';
-import { drawCircle, drawPath, drawRect, drawShadow, drawStroke, shadeCylinder, shadeVertically, traceArch, traceCircle } from '../shared/shapes';
+import {
+  drawCircle,
+  drawPath,
+  drawRect,
+  drawShadow,
+  drawStroke,
+  shadeCylinder,
+  shadeVertically,
+  traceArch,
+  traceCircle,
+} from '../shared/shapes';
 import { addMirrorImage, clipToPath, makeEmissive, placeAt, type Svg } from '../shared/svg';
-import { drawFireflies, drawFloodlight, drawGlow, drawLampPost, drawLantern, drawLitPane } from './parts/lights';
+import {
+  drawFireflies,
+  drawFloodlight,
+  drawGlow,
+  drawLampPost,
+  drawLantern,
+  drawLitPane,
+} from './parts/lights';
 import { BARK, BLUE, CORAL, CREAM, GOLD, LEAF, LIME, NAVY, TEAL, WOOD } from './parts/palette';
 import { drawFernFrame, drawLeafFrame, drawMeadow } from './parts/plants';
 import { drawSky, GOLDEN_SKY } from './parts/sky';
-import { drawArchedWindow, drawAwning, drawBarrel, drawBricks, drawClock, drawCrate, drawFlag } from './parts/structures';
-import { drawGround, drawHills, drawMountain, drawRipples, drawRock, drawSteam, drawWater } from './parts/terrain';
+import {
+  drawArchedWindow,
+  drawAwning,
+  drawBarrel,
+  drawBricks,
+  drawClock,
+  drawCrate,
+  drawFlag,
+} from './parts/structures';
+import {
+  drawGround,
+  drawHills,
+  drawMountain,
+  drawRipples,
+  drawRock,
+  drawSteam,
+  drawWater,
+} from './parts/terrain';
 import { drawBush, drawPine, drawPineLine, drawTree, drawTreeLine } from './parts/trees';
 
 const track: Svg = [
   drawRect(0, 716, 1000, 42, ['#CDBDB8', '#B5A5AE']),
-  repeatShape(23, (index) => drawPath(`M${index * 46 - 6} 720h20l${(index - 11) * 1.5} 34h-22Z`, BARK)),
+  repeatShape(23, (index) =>
+    drawPath(`M${index * 46 - 6} 720h20l${(index - 11) * 1.5} 34h-22Z`, BARK),
+  ),
   drawStroke('M0 726H1000M0 746H1000', '#6A6E9E', 7),
   drawStroke('M0 724H1000M0 744H1000', '#DDE2F5', 2.5),
 ];
@@ -43,7 +78,10 @@ const stationHouse: Svg = [
   drawPath(traceArch(0, 0, 104, 140), TEAL),
   drawLitPane(traceArch(0, 0, 82, 128)),
   drawStroke('M0 0V-128M-41 -84H41', TEAL, 6),
-  addMirrorImage([placeAt(140, -40, 1, drawArchedWindow()), placeAt(232, -40, 1, drawArchedWindow())], 0),
+  addMirrorImage(
+    [placeAt(140, -40, 1, drawArchedWindow()), placeAt(232, -40, 1, drawArchedWindow())],
+    0,
+  ),
   drawAwning(-300, -200, 15, TEAL),
 ];
 
@@ -72,7 +110,9 @@ const VIADUCT_PATH = `M0 410V760H1000V410Z${[100, 300, 500, 700, 900].map((x) =>
 const viaduct: Svg = [
   drawPath(VIADUCT_PATH, ['#EE9C7C', '#CC7C7C']),
   clipToPath(VIADUCT_PATH, drawBricks(1, 70, [0, 430, 1000, 280], '#FFD1AE')),
-  repeatShape(5, (index) => drawStroke(`M${index * 200 + 23} 544a77 77 0 0 1 154 0`, '#FFDDB8', 11)),
+  repeatShape(5, (index) =>
+    drawStroke(`M${index * 200 + 23} 544a77 77 0 0 1 154 0`, '#FFDDB8', 11),
+  ),
   repeatShape(6, (index) => drawRect(index * 200 - 33, 542, 66, 13, '#FFDDB8', 4)),
   repeatShape(41, (index) => drawStroke(`M${index * 25} 404v-28`, NAVY, 3)),
   drawStroke('M0 376H1000', NAVY, 5),
@@ -108,21 +148,33 @@ const shed: Svg = [
   drawLitPane(traceCircle(0, -306, 28)),
   drawStroke('M-28 -306H28M0 -334v56', CREAM, 4),
   drawPath(traceArch(0, 0, 236, 250), CREAM),
-  { day: drawPath(traceArch(0, 0, 208, 236), ['#5C4470', '#B9807A']), night: drawPath(traceArch(0, 0, 208, 236), ['#C9704F', '#FFC978']) },
+  {
+    day: drawPath(traceArch(0, 0, 208, 236), ['#5C4470', '#B9807A']),
+    night: drawPath(traceArch(0, 0, 208, 236), ['#C9704F', '#FFC978']),
+  },
   drawLitPane(traceArch(0, -56, 70, 90)),
   drawPath('M-104 0L-44 -52H44L104 0Z', '#E8BE98'),
-  repeatShape(4, (index) => drawStroke(`M${-24 - index * 13} ${index * 14 - 46}H${24 + index * 13}`, BARK, 5)),
-  addMirrorImage([
-    drawStroke('M-14 -50L-54 6L-62 30', '#6A6E9E', 6),
-    drawPath('M-112 0V-160Q-130 -226 -190 -236V14Z', shadeCylinder(TEAL)),
-    drawStroke('M-120 -140L-182 -160L-120 -18L-182 -10', CREAM, 5),
-    placeAt(-230, -170, 0.9, drawLantern()),
-  ], 0),
+  repeatShape(4, (index) =>
+    drawStroke(`M${-24 - index * 13} ${index * 14 - 46}H${24 + index * 13}`, BARK, 5),
+  ),
+  addMirrorImage(
+    [
+      drawStroke('M-14 -50L-54 6L-62 30', '#6A6E9E', 6),
+      drawPath('M-112 0V-160Q-130 -226 -190 -236V14Z', shadeCylinder(TEAL)),
+      drawStroke('M-120 -140L-182 -160L-120 -18L-182 -10', CREAM, 5),
+      placeAt(-230, -170, 0.9, drawLantern()),
+    ],
+    0,
+  ),
   drawGlow(0, -100, 200),
 ];
 
 const waterTower: Svg = [
-  drawStroke('M-52 0L-40 -220M52 0L40 -220M-50 -20L44 -120L-42 -210M50 -20L-44 -120L42 -210', BARK, 9),
+  drawStroke(
+    'M-52 0L-40 -220M52 0L40 -220M-50 -20L44 -120L-42 -210M50 -20L-44 -120L42 -210',
+    BARK,
+    9,
+  ),
   drawRect(-62, -330, 124, 114, shadeCylinder(WOOD), 8),
   drawStroke('M-61 -302H61M-61 -244H61', NAVY, 5, 0.6),
   drawPath('M-74 -328L0 -376L74 -328Z', shadeCylinder(TEAL)),

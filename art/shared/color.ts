@@ -16,7 +16,11 @@ function formatColor(channels: Channels): string {
 export function mixColors(from: string, to: string, ratio: number): string {
   const [red, green, blue] = parseColor(from);
   const [toRed, toGreen, toBlue] = parseColor(to);
-  return formatColor([red + (toRed - red) * ratio, green + (toGreen - green) * ratio, blue + (toBlue - blue) * ratio]);
+  return formatColor([
+    red + (toRed - red) * ratio,
+    green + (toGreen - green) * ratio,
+    blue + (toBlue - blue) * ratio,
+  ]);
 }
 
 /** Highlights shift toward warm cream, because pure white looks chalky. */
@@ -28,5 +32,11 @@ export const darkenColor = (color: string, ratio = 0.2) => mixColors(color, '#26
 /** Converts a daylight color to moonlight: greens turn teal, reds plum and whites lavender. */
 export function convertToNight(color: string): string {
   const [red, green, blue] = parseColor(color);
-  return formatColor([0.72 * red - 0.24 * green + 14, 0.65 * green - 0.06 * red, 0.56 * blue + 0.11 * green - 0.03 * red + 42]);
+  // Pale colors get an extra lift, so that snow, stone and paper stay luminous instead of gray.
+  const lift = 34 * ((red + green + blue) / 765) ** 5;
+  return formatColor([
+    0.72 * red - 0.24 * green + 14 + lift,
+    0.65 * green - 0.06 * red + lift * 0.8,
+    0.56 * blue + 0.11 * green - 0.03 * red + 42 + lift,
+  ]);
 }

@@ -21,15 +21,26 @@ export function pickCyclic<Item>(items: readonly Item[], index: number): Item {
   return item;
 }
 
-export const repeatShape = (count: number, drawShape: (index: number) => Svg): Svg[] => Array.from({ length: count }, (_, index) => drawShape(index));
+export const repeatShape = (count: number, drawShape: (index: number) => Svg): Svg[] =>
+  Array.from({ length: count }, (_, index) => drawShape(index));
 
-export const repeatRadially = (count: number, shape: Svg): Svg => repeatShape(count, (index) => placeAt(0, 0, 1, shape, (index * 360) / count));
+export const repeatRadially = (count: number, shape: Svg): Svg =>
+  repeatShape(count, (index) => placeAt(0, 0, 1, shape, (index * 360) / count));
 
-export const repeatGrid = (columnCount: number, rowCount: number, drawCell: (column: number, row: number) => Svg): Svg =>
+export const repeatGrid = (
+  columnCount: number,
+  rowCount: number,
+  drawCell: (column: number, row: number) => Svg,
+): Svg =>
   repeatShape(rowCount, (row) => repeatShape(columnCount, (column) => drawCell(column, row)));
 
 /** Places shapes at random positions and scales, one per vertical strip of `area` to avoid clumps. */
-export function scatterShapes(seed: number, count: number, area: Area, drawShape: (index: number) => Svg): Svg {
+export function scatterShapes(
+  seed: number,
+  count: number,
+  area: Area,
+  drawShape: (index: number) => Svg,
+): Svg {
   const random = createRandom(seed);
   const [left, top, width, height] = area;
   const placements = Array.from({ length: count }, (_, index) => ({
@@ -38,7 +49,9 @@ export function scatterShapes(seed: number, count: number, area: Area, drawShape
     y: top + random() * height,
     scale: 0.6 + random() * 0.5,
   }));
-  return placements.sort((first, second) => first.y - second.y).map(({ index, x, y, scale }) => placeAt(x, y, scale, drawShape(index)));
+  return placements
+    .sort((first, second) => first.y - second.y)
+    .map(({ index, x, y, scale }) => placeAt(x, y, scale, drawShape(index)));
 }
 
 /** A parabola between two points that hangs `sag` below their midpoint, or arches if negative. */
@@ -48,12 +61,21 @@ export const traceSpan = ([startX, startY, endX, endY, sag]: Span): string =>
   `M${startX} ${startY}Q${(startX + endX) / 2} ${(startY + endY) / 2 + sag * 2} ${endX} ${endY}`;
 
 /** Places shapes evenly along `span`. `drawShape` also receives the tangent angle in degrees. */
-export function repeatAlongSpan(span: Span, count: number, drawShape: (index: number, degrees: number) => Svg): Svg {
+export function repeatAlongSpan(
+  span: Span,
+  count: number,
+  drawShape: (index: number, degrees: number) => Svg,
+): Svg {
   const [startX, startY, endX, endY, sag] = span;
   return repeatShape(count, (index) => {
     const ratio = (index + 0.5) / count;
     const y = startY + (endY - startY) * ratio + 4 * sag * ratio * (1 - ratio);
     const radians = Math.atan2(endY - startY + 4 * sag * (1 - 2 * ratio), endX - startX);
-    return placeAt(startX + (endX - startX) * ratio, y, 1, drawShape(index, (radians * 180) / Math.PI));
+    return placeAt(
+      startX + (endX - startX) * ratio,
+      y,
+      1,
+      drawShape(index, (radians * 180) / Math.PI),
+    );
   });
 }

@@ -48,14 +48,21 @@ export const scaleAxes = (scaleX: number, scaleY: number, svg: Svg): Svg =>
 export const flipHorizontally = (svg: Svg, axisX = CANVAS_SIZE / 2): Svg =>
   createGroup(`transform="translate(${axisX * 2} 0) scale(-1 1)"`, svg);
 
-export const addMirrorImage = (svg: Svg, axisX?: number): Svg => [svg, flipHorizontally(svg, axisX)];
+export const addMirrorImage = (svg: Svg, axisX?: number): Svg => [
+  svg,
+  flipHorizontally(svg, axisX),
+];
 
-export const applyOpacity = (opacity: number, svg: Svg): Svg => createGroup(`opacity="${opacity}"`, svg);
+export const applyOpacity = (opacity: number, svg: Svg): Svg =>
+  createGroup(`opacity="${opacity}"`, svg);
 
 export const applyBlendMode = (mode: 'color-dodge' | 'overlay', svg: Svg): Svg =>
   createGroup(`style="mix-blend-mode:${mode}"`, svg);
 
 export function clipToPath(pathData: string, svg: Svg): Svg {
   const id = createElementId();
-  return [`<clipPath id="${id}"><path d="${pathData}"/></clipPath>`, createGroup(`clip-path="url(#${id})"`, svg)];
+  return [
+    `<clipPath id="${id}"><path d="${pathData}"/></clipPath>`,
+    createGroup(`clip-path="url(#${id})"`, svg),
+  ];
 }

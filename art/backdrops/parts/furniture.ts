@@ -1,11 +1,32 @@
-import { darkenColor, lightenColor } from '../../shared/color';
-import { pickCyclic, repeatGrid, repeatShape } from '../../shared/layout';
-import { drawCircle, drawPath, drawRect, drawRoundedPath, drawShadow, drawStroke, shadeCylinder, shadeVertically } from '../../shared/shapes';
-import { addMirrorImage, makeEmissive, placeAt, type Svg } from '../../shared/svg';
 import { drawGlow, drawStar } from './lights';
-import { ACCENT_COLORS, BARK, BLUE, CORAL, CREAM, GOLD, LEAF, NAVY, TEAL, VIOLET, WOOD } from './palette';
+import {
+  ACCENT_COLORS,
+  BARK,
+  BLUE,
+  CORAL,
+  CREAM,
+  GOLD,
+  LEAF,
+  NAVY,
+  TEAL,
+  VIOLET,
+  WOOD,
+} from './palette';
 import { drawFlower, drawLeafFan } from './plants';
 import { drawRainbow } from './sky';
+import { darkenColor, lightenColor } from '../../shared/color';
+import { pickCyclic, repeatGrid, repeatShape } from '../../shared/layout';
+import {
+  drawCircle,
+  drawPath,
+  drawRect,
+  drawRoundedPath,
+  drawShadow,
+  drawStroke,
+  shadeCylinder,
+  shadeVertically,
+} from '../../shared/shapes';
+import { addMirrorImage, makeEmissive, placeAt, type Svg } from '../../shared/svg';
 
 export const drawShelf = (x: number, y: number, width: number, color = WOOD): Svg => [
   drawRect(x + 4, y + 10, width - 8, 18, [`${NAVY}/0.22`, `${NAVY}/0`]),
@@ -16,7 +37,14 @@ export const drawBooks = (x: number, baseY: number, count: number): Svg =>
   repeatShape(count, (index) => {
     const height = pickCyclic([58, 48, 64, 52, 44], index + count);
     return [
-      drawRect(x + index * 19, baseY - height, 17, height, pickCyclic(ACCENT_COLORS, index + count), 3),
+      drawRect(
+        x + index * 19,
+        baseY - height,
+        17,
+        height,
+        pickCyclic(ACCENT_COLORS, index + count),
+        3,
+      ),
       drawRect(x + index * 19 + 3, baseY - height + 9, 11, 4, CREAM, 2),
     ];
   });
@@ -34,10 +62,14 @@ export const drawPicture = (frameColor: string, content: Svg): Svg => [
   content,
 ];
 
-export const drawRainbowPicture = (frameColor: string): Svg => drawPicture(frameColor, placeAt(0, 17, 0.34, drawRainbow()));
+export const drawRainbowPicture = (frameColor: string): Svg =>
+  drawPicture(frameColor, placeAt(0, 17, 0.34, drawRainbow()));
 
 export const drawFlowerPicture = (frameColor: string): Svg =>
-  drawPicture(frameColor, [placeAt(-17, 30, 1.3, drawFlower(CORAL)), placeAt(19, 30, 1, drawFlower(VIOLET))]);
+  drawPicture(frameColor, [
+    placeAt(-17, 30, 1.3, drawFlower(CORAL)),
+    placeAt(19, 30, 1, drawFlower(VIOLET)),
+  ]);
 
 export const drawDrawers = (columnCount: number, rowCount: number, color: string): Svg => {
   const width = columnCount * 100;
@@ -47,7 +79,11 @@ export const drawDrawers = (columnCount: number, rowCount: number, color: string
     drawStroke(`M${16 - width / 2} 0v-20M${width / 2 - 16} 0v-20`, BARK, 10),
     drawRect(-width / 2, -height, width, height - 14, darkenColor(color, 0.12), 6),
     repeatGrid(columnCount, rowCount, (column, row) =>
-      placeAt(column * 100 - width / 2, row * 52 - height, 1, [drawRect(7, 8, 86, 45, shadeVertically(color), 6), drawRect(37, 26, 26, 7, CREAM, 4)])),
+      placeAt(column * 100 - width / 2, row * 52 - height, 1, [
+        drawRect(7, 8, 86, 45, shadeVertically(color), 6),
+        drawRect(37, 26, 26, 7, CREAM, 4),
+      ]),
+    ),
     drawRect(-width / 2 - 8, -height - 12, width + 16, 14, shadeVertically(WOOD), 6),
   ];
 };
@@ -75,7 +111,10 @@ export const drawCushion = (color: string): Svg => [
 
 export const drawTable = (width: number, height: number, color = WOOD): Svg => [
   drawShadow(0, 0, width * 0.7),
-  addMirrorImage(drawStroke(`M${width / 2 - 24} ${10 - height}L${width / 2 - 14} 0`, darkenColor(color), 13), 0),
+  addMirrorImage(
+    drawStroke(`M${width / 2 - 24} ${10 - height}L${width / 2 - 14} 0`, darkenColor(color), 13),
+    0,
+  ),
   drawRect(-width / 2, -height, width, 20, shadeVertically(color), 8),
 ];
 

@@ -1,20 +1,44 @@
-import { darkenColor, lightenColor } from '../../shared/color';
-import { repeatGrid, repeatShape } from '../../shared/layout';
-import { drawCircle, drawEllipse, drawHalo, drawPath, drawRect, drawStroke, shadeCylinder, shadeVertically, traceArch } from '../../shared/shapes';
-import { addMirrorImage, applyOpacity, clipToPath, makeEmissive, placeAt, scaleAxes, type Svg } from '../../shared/svg';
 import { drawBeam, drawFloodlight, drawGlow, drawLightPool, drawLitPane } from './lights';
 import { BARK, CREAM, GOLD, NAVY } from './palette';
 import { drawLeafFan } from './plants';
 import { drawCloud, drawSkyGradient, drawSunOrMoon } from './sky';
 import { drawHills } from './terrain';
 import { drawTreeLine } from './trees';
+import { darkenColor, lightenColor } from '../../shared/color';
+import { repeatGrid, repeatShape } from '../../shared/layout';
+import {
+  drawCircle,
+  drawEllipse,
+  drawHalo,
+  drawPath,
+  drawRect,
+  drawStroke,
+  shadeCylinder,
+  shadeVertically,
+  traceArch,
+} from '../../shared/shapes';
+import {
+  addMirrorImage,
+  applyOpacity,
+  clipToPath,
+  makeEmissive,
+  placeAt,
+  scaleAxes,
+  type Svg,
+} from '../../shared/svg';
 
 export const drawWall = (color: string): Svg => [
- drawRect(0, 0, 1000, 730, [darkenColor(color, 0.06), color, lightenColor(color, 0.2)]),
- { night: drawRect(0, 0, 1000, 730, ['#24227A/0.7', '#3A2F96/0.4', '#3A2F96/0.2']) }];
+  drawRect(0, 0, 1000, 730, [darkenColor(color, 0.06), color, lightenColor(color, 0.2)]),
+  { night: drawRect(0, 0, 1000, 730, ['#24227A/0.7', '#3A2F96/0.4', '#3A2F96/0.2']) },
+];
 
 export const drawWallpaper = (motif: Svg): Svg =>
-  applyOpacity(0.35, repeatGrid(11, 7, (column, row) => placeAt(column * 100 + (row % 2) * 50, 36 + row * 84, 1, motif)));
+  applyOpacity(
+    0.35,
+    repeatGrid(11, 7, (column, row) =>
+      placeAt(column * 100 + (row % 2) * 50, 36 + row * 84, 1, motif),
+    ),
+  );
 
 export const drawWainscot = (color: string): Svg => [
   drawRect(0, 590, 1000, 140, shadeVertically(color)),
@@ -30,7 +54,14 @@ const drawFloorEdges = (): Svg => [
 
 export const drawPlankFloor = (color = '#E2AA72'): Svg => [
   drawRect(0, 720, 1000, 280, [lightenColor(color, 0.2), darkenColor(color, 0.08)]),
-  repeatShape(15, (index) => drawStroke(`M${500 + (index - 7) * 76} 720L${500 + (index - 7) * 150} 1000`, darkenColor(color, 0.3), 2.5, 0.3)),
+  repeatShape(15, (index) =>
+    drawStroke(
+      `M${500 + (index - 7) * 76} 720L${500 + (index - 7) * 150} 1000`,
+      darkenColor(color, 0.3),
+      2.5,
+      0.3,
+    ),
+  ),
   drawFloorEdges(),
 ];
 
@@ -40,7 +71,10 @@ export function drawTileFloor(baseColor: string, tileColor: string): Svg {
     return `${500 + (column - 6) * (90 + depth * 0.36)} ${720 + depth}`;
   };
   const drawTile = (column: number, row: number) =>
-    drawPath(`M${projectCorner(column, row)}L${projectCorner(column + 1, row)}L${projectCorner(column + 1, row + 1)}L${projectCorner(column, row + 1)}Z`, tileColor);
+    drawPath(
+      `M${projectCorner(column, row)}L${projectCorner(column + 1, row)}L${projectCorner(column + 1, row + 1)}L${projectCorner(column, row + 1)}Z`,
+      tileColor,
+    );
   return [
     drawRect(0, 720, 1000, 280, baseColor),
     repeatGrid(12, 5, (column, row) => ((column + row) % 2 === 0 ? drawTile(column, row) : [])),
@@ -78,19 +112,44 @@ export const drawWindow = (x: number, width: number, height: number): Svg => [
 
 export const drawCurtains = (x: number, halfWidth: number, top: number, color: string): Svg => [
   drawStroke(`M${x - halfWidth - 14} ${top + 8}H${x + halfWidth + 14}`, BARK, 10),
-  addMirrorImage(placeAt(x - halfWidth, top, 1, scaleAxes(1, (620 - top) / 400, [
-    drawPath('M0 0H120Q112 170 38 262Q66 330 68 396Q30 408 -6 396Q-4 320 6 262Q-6 140 0 0Z', shadeCylinder(color)),
-    drawStroke('M38 10Q40 150 18 250M80 10Q76 150 28 250M22 282Q26 340 28 388', darkenColor(color), 4, 0.35),
-    drawRect(0, 254, 44, 14, GOLD, 7),
-  ])), x),
+  addMirrorImage(
+    placeAt(
+      x - halfWidth,
+      top,
+      1,
+      scaleAxes(1, (620 - top) / 400, [
+        drawPath(
+          'M0 0H120Q112 170 38 262Q66 330 68 396Q30 408 -6 396Q-4 320 6 262Q-6 140 0 0Z',
+          shadeCylinder(color),
+        ),
+        drawStroke(
+          'M38 10Q40 150 18 250M80 10Q76 150 28 250M22 282Q26 340 28 388',
+          darkenColor(color),
+          4,
+          0.35,
+        ),
+        drawRect(0, 254, 44, 14, GOLD, 7),
+      ]),
+    ),
+    x,
+  ),
 ];
 
 export const drawPendantLamp = (x: number, y: number, color: string): Svg => [
   { night: placeAt(x, y - 14, 1, drawBeam(480, 520, '#FFD98A', 0.16)) },
   drawFloodlight(x, y + 200, 340),
- drawGlow(x, y, 170),
+  drawGlow(x, y, 170),
   drawStroke(`M${x} 0V${y - 50}`, NAVY, 3.5),
-  placeAt(x, y, 1, makeEmissive([drawCircle(0, 2, 19, '#FFF8D8'), drawPath('M-58 0C-58 -72 58 -72 58 0Z', shadeCylinder(color)), drawRect(-62, -5, 124, 9, lightenColor(color, 0.5), 4)])),
+  placeAt(
+    x,
+    y,
+    1,
+    makeEmissive([
+      drawCircle(0, 2, 19, '#FFF8D8'),
+      drawPath('M-58 0C-58 -72 58 -72 58 0Z', shadeCylinder(color)),
+      drawRect(-62, -5, 124, 9, lightenColor(color, 0.5), 4),
+    ]),
+  ),
 ];
 
 export const drawLamp = (stemHeight: number): Svg => [

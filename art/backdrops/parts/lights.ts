@@ -1,16 +1,49 @@
-import { darkenColor, mixColors } from '../../shared/color';
-import { pickCyclic, repeatAlongSpan, repeatShape, scatterShapes, traceSpan, type Area, type Span } from '../../shared/layout';
-import { drawCircle, drawEllipse, drawHalo, drawPath, drawRoundedPath, drawShadow, drawStroke, traceCircle, traceStar, type Paint } from '../../shared/shapes';
-import { applyBlendMode, makeEmissive, placeAt, type Svg } from '../../shared/svg';
 import { ACCENT_COLORS, GOLD, LAMPLIGHT, NAVY, WHITE } from './palette';
+import { darkenColor, mixColors } from '../../shared/color';
+import {
+  pickCyclic,
+  repeatAlongSpan,
+  repeatShape,
+  scatterShapes,
+  traceSpan,
+  type Area,
+  type Span,
+} from '../../shared/layout';
+import {
+  drawCircle,
+  drawEllipse,
+  drawHalo,
+  drawPath,
+  drawRoundedPath,
+  drawShadow,
+  drawStroke,
+  traceCircle,
+  traceStar,
+  type Paint,
+} from '../../shared/shapes';
+import { applyBlendMode, makeEmissive, placeAt, type Svg } from '../../shared/svg';
 
 /** Color dodge brightens moonlit surfaces without losing contrast; overlay then warms their hue. */
-const drawIllumination = (x: number, y: number, radiusX: number, radiusY: number, color: string): Svg =>
-  [applyBlendMode('color-dodge', drawHalo(x, y, radiusX, radiusY, mixColors(color, '#000000', 0.74), 1)), applyBlendMode('overlay', drawHalo(x, y, radiusX, radiusY, color, 0.7))];
+const drawIllumination = (
+  x: number,
+  y: number,
+  radiusX: number,
+  radiusY: number,
+  color: string,
+): Svg => [
+  applyBlendMode(
+    'color-dodge',
+    drawHalo(x, y, radiusX, radiusY, mixColors(color, '#000000', 0.74), 1),
+  ),
+  applyBlendMode('overlay', drawHalo(x, y, radiusX, radiusY, color, 0.7)),
+];
 
 export const drawGlow = (x: number, y: number, radius: number, color = '#F5C256'): Svg => ({
   day: drawHalo(x, y, radius * 0.6, radius * 0.6, color, 0.2),
-  night: [drawIllumination(x, y, radius, radius, color), drawHalo(x, y, radius * 0.5, radius * 0.5, color, 0.3)],
+  night: [
+    drawIllumination(x, y, radius, radius, color),
+    drawHalo(x, y, radius * 0.5, radius * 0.5, color, 0.3),
+  ],
 });
 
 /** Brightens the floor where the app draws the characters. */
@@ -20,7 +53,9 @@ export const drawLightPool = (color = '#E0BC58'): Svg => ({
 });
 
 /** Lifts a landmark out of the night without drawing a lamp. */
-export const drawFloodlight = (x: number, y: number, radius: number): Svg => ({ night: drawIllumination(x, y, radius, radius, '#CFAE58') });
+export const drawFloodlight = (x: number, y: number, radius: number): Svg => ({
+  night: drawIllumination(x, y, radius, radius, '#CFAE58'),
+});
 
 export const drawLitPane = (pathData: string, dayPaint: Paint = ['#7DB9E8', '#C9ECF7']): Svg => ({
   day: drawPath(pathData, dayPaint),
@@ -55,33 +90,61 @@ export const drawStringLights = (span: Span, count: number): Svg => [
 ];
 
 export const drawFireflies = (seed: number, area: Area = [30, 480, 940, 330]): Svg => ({
-  night: scatterShapes(seed, 16, area, () => [drawHalo(0, 0, 22, 22, '#FFE680', 0.55), drawCircle(0, 0, 3.4, '#FFFBD6')]),
+  night: scatterShapes(seed, 16, area, () => [
+    drawHalo(0, 0, 22, 22, '#FFE680', 0.55),
+    drawCircle(0, 0, 3.4, '#FFFBD6'),
+  ]),
 });
 
 export const drawBeam = (length: number, width: number, color: string, opacity: number): Svg =>
-  makeEmissive(drawPath(`M-14 0H14L${width / 2} ${length}H${-width / 2}Z`, [color, `${color}/0.6`, `${color}/0`], opacity));
+  makeEmissive(
+    drawPath(
+      `M-14 0H14L${width / 2} ${length}H${-width / 2}Z`,
+      [color, `${color}/0.6`, `${color}/0`],
+      opacity,
+    ),
+  );
 
 export function drawSunbeams(x: number, y: number, degrees: number): Svg {
   const drawFan = (color: string, opacity: number) =>
-    repeatShape(4, (index) => placeAt(x, y, 1, drawPath(`M0 50L${40 + (index % 2) * 30} 760H-40Z`, [`${color}/0`, color, `${color}/0.6`, `${color}/0`], opacity), degrees + index * 13));
+    repeatShape(4, (index) =>
+      placeAt(
+        x,
+        y,
+        1,
+        drawPath(
+          `M0 50L${40 + (index % 2) * 30} 760H-40Z`,
+          [`${color}/0`, color, `${color}/0.6`, `${color}/0`],
+          opacity,
+        ),
+        degrees + index * 13,
+      ),
+    );
   return { day: drawFan('#FFFBDD', 0.3), night: drawFan('#C9CFFF', 0.13) };
 }
 
-export const drawSparkle = (color = '#FFF3C9'): Svg => makeEmissive(drawPath('M0 -13Q2 -2 13 0Q2 2 0 13Q-2 2 -13 0Q-2 -2 0 -13Z', color));
+export const drawSparkle = (color = '#FFF3C9'): Svg =>
+  makeEmissive(drawPath('M0 -13Q2 -2 13 0Q2 2 0 13Q-2 2 -13 0Q-2 -2 0 -13Z', color));
 
 export const drawStar = (color = GOLD): Svg => drawRoundedPath(traceStar(5, 20, 10), color, 3);
 
 export function drawCrystals(color: string): Svg {
   const prism = [
-    drawPath('M-16 0L-25 -112L0 -150L25 -112L16 0Z', [mixColors(color, WHITE, 0.35), darkenColor(color, 0.2)]),
+    drawPath('M-16 0L-25 -112L0 -150L25 -112L16 0Z', [
+      mixColors(color, WHITE, 0.35),
+      darkenColor(color, 0.2),
+    ]),
     drawPath('M-16 0L-25 -112L0 -150L-7 -108L-4 0Z', WHITE, 0.38),
     drawPath('M16 0L25 -112L0 -150L11 -108L7 0Z', NAVY, 0.18),
   ];
   return [
     drawGlow(0, -70, 190, color),
     makeEmissive([
-      placeAt(-14, 0, 0.72, prism, -27), placeAt(14, 0, 0.8, prism, 22), prism,
-      placeAt(-24, 4, 0.42, prism, -52), placeAt(22, 5, 0.45, prism, 50),
+      placeAt(-14, 0, 0.72, prism, -27),
+      placeAt(14, 0, 0.8, prism, 22),
+      prism,
+      placeAt(-24, 4, 0.42, prism, -52),
+      placeAt(22, 5, 0.45, prism, 50),
     ]),
     placeAt(-12, -128, 1, drawSparkle(WHITE)),
   ];

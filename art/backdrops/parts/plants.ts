@@ -1,31 +1,67 @@
-import { darkenColor, lightenColor } from '../../shared/color';
-import { pickCyclic, repeatAlongSpan, repeatRadially, scatterShapes, traceSpan, type Span } from '../../shared/layout';
-import { drawCircle, drawEllipse, drawPath, drawStroke, shadeCylinder, shadeVertically, traceCircle } from '../../shared/shapes';
-import { addMirrorImage, makeEmissive, placeAt, scaleAxes, type Svg } from '../../shared/svg';
 import { drawGlow } from './lights';
 import { BARK, CORAL, CREAM, GOLD, LEAF, NAVY, PINE, PINK, WHITE } from './palette';
 import { drawGround, GRASS } from './terrain';
+import { darkenColor, lightenColor } from '../../shared/color';
+import {
+  pickCyclic,
+  repeatAlongSpan,
+  repeatRadially,
+  scatterShapes,
+  traceSpan,
+  type Span,
+} from '../../shared/layout';
+import {
+  drawCircle,
+  drawEllipse,
+  drawPath,
+  drawStroke,
+  shadeCylinder,
+  shadeVertically,
+  traceCircle,
+} from '../../shared/shapes';
+import { addMirrorImage, makeEmissive, placeAt, scaleAxes, type Svg } from '../../shared/svg';
 
 export const LEAF_PATH = 'M0 0C-34 -26 -28 -72 0 -100C28 -72 34 -26 0 0Z';
 
 export const drawLeaf = (color: string): Svg => [
   drawPath(LEAF_PATH, [lightenColor(color, 0.16), darkenColor(color, 0.12)]),
   drawPath('M0 0C34 -26 28 -72 0 -100Z', NAVY, 0.14),
-  drawStroke('M0 0V-84M-13 -38L0 -24L13 -38M-13 -58L0 -44L13 -58M-8 -73L0 -63L8 -73', lightenColor(color, 0.4), 1.2, 0.55),
+  drawStroke(
+    'M0 0V-84M-13 -38L0 -24L13 -38M-13 -58L0 -44L13 -58M-8 -73L0 -63L8 -73',
+    lightenColor(color, 0.4),
+    1.2,
+    0.55,
+  ),
 ];
 
 export const drawLeafFan = (color: string): Svg =>
-  [-66, 62, -34, 32, -2].map((degrees, index) => placeAt(0, 0, 0.8 + index * 0.08, drawLeaf(darkenColor(color, 0.2 - index * 0.05)), degrees));
+  [-66, 62, -34, 32, -2].map((degrees, index) =>
+    placeAt(0, 0, 0.8 + index * 0.08, drawLeaf(darkenColor(color, 0.2 - index * 0.05)), degrees),
+  );
 
 export function drawFrond(color: string): Svg {
   const stem: Span = [0, 0, 220, 0, -28];
   const drawLeaflets = (index: number, degrees: number) =>
-    [32, 148].map((offset) => placeAt(0, 0, 0.52 - index * 0.033, scaleAxes(0.66, 1, drawPath(LEAF_PATH, color)), degrees + offset));
+    [32, 148].map((offset) =>
+      placeAt(
+        0,
+        0,
+        0.52 - index * 0.033,
+        scaleAxes(0.66, 1, drawPath(LEAF_PATH, color)),
+        degrees + offset,
+      ),
+    );
   return [drawStroke(traceSpan(stem), color, 4), repeatAlongSpan(stem, 11, drawLeaflets)];
 }
 
 export const drawFern = (color = LEAF): Svg =>
-  addMirrorImage([placeAt(0, 0, 0.8, drawFrond(darkenColor(color, 0.14)), -24), placeAt(0, 0, 1, drawFrond(color), -60)], 0);
+  addMirrorImage(
+    [
+      placeAt(0, 0, 0.8, drawFrond(darkenColor(color, 0.14)), -24),
+      placeAt(0, 0, 1, drawFrond(color), -60),
+    ],
+    0,
+  );
 
 export const drawBlossom = (color: string): Svg => [
   repeatRadially(5, drawEllipse(0, -8, 5.5, 7, color)),
@@ -38,28 +74,54 @@ export const drawFlower = (color: string): Svg => [
   placeAt(0, -30, 0.9, drawBlossom(color)),
 ];
 
-export const drawTuft = (color: string): Svg => drawPath('M-10 0Q-11 -12 -19 -20Q-7 -16 -4 -6Q-5 -20 1 -30Q5 -18 4 -6Q9 -17 19 -20Q11 -10 10 0Z', color, 0.7);
+export const drawTuft = (color: string): Svg =>
+  drawPath(
+    'M-10 0Q-11 -12 -19 -20Q-7 -16 -4 -6Q-5 -20 1 -30Q5 -18 4 -6Q9 -17 19 -20Q11 -10 10 0Z',
+    color,
+    0.7,
+  );
 
 export const drawMushroom = (color = CORAL): Svg => [
   drawGlow(0, -30, 80),
   drawPath('M-8 -30H8L12 0Q0 5 -12 0Z', shadeCylinder(CREAM)),
-  makeEmissive([drawPath('M-33 -28C-30 -68 30 -68 33 -28Q0 -19 -33 -28Z', shadeVertically(color)), drawPath(traceCircle(-14, -39, 5) + traceCircle(4, -48, 4) + traceCircle(17, -35, 4.5), CREAM)]),
+  makeEmissive([
+    drawPath('M-33 -28C-30 -68 30 -68 33 -28Q0 -19 -33 -28Z', shadeVertically(color)),
+    drawPath(traceCircle(-14, -39, 5) + traceCircle(4, -48, 4) + traceCircle(17, -35, 4.5), CREAM),
+  ]),
 ];
 
 export const drawReeds = (): Svg =>
   [-16, 2, 17].map((degrees, index) =>
-    placeAt(index * 10, 0, 1 + (index % 2) * 0.2, [
-      drawPath('M0 0Q-8 -60 -30 -92Q-4 -70 6 0Z', LEAF), drawStroke('M0 0V-128', PINE, 3), drawStroke('M0 -84V-114', BARK, 12),
-    ], degrees));
+    placeAt(
+      index * 10,
+      0,
+      1 + (index % 2) * 0.2,
+      [
+        drawPath('M0 0Q-8 -60 -30 -92Q-4 -70 6 0Z', LEAF),
+        drawStroke('M0 0V-128', PINE, 3),
+        drawStroke('M0 -84V-114', BARK, 12),
+      ],
+      degrees,
+    ),
+  );
 
 export function drawVine(span: Span, leafCount: number, color = PINE): Svg {
   const drawVineLeaf = (index: number, degrees: number) =>
-    placeAt(0, 0, 0.36, drawPath(LEAF_PATH, lightenColor(color, (index % 3) * 0.1)), degrees + (index % 2 === 0 ? 40 : 140));
+    placeAt(
+      0,
+      0,
+      0.36,
+      drawPath(LEAF_PATH, lightenColor(color, (index % 3) * 0.1)),
+      degrees + (index % 2 === 0 ? 40 : 140),
+    );
   return [drawStroke(traceSpan(span), color, 4), repeatAlongSpan(span, leafCount, drawVineLeaf)];
 }
 
 export const drawButterfly = (color: string): Svg => ({
-  day: [addMirrorImage(drawPath('M0 0C6 -24 28 -16 14 1C22 14 4 18 0 2Z', color), 0), drawStroke('M0 -6V8', NAVY, 2.5)],
+  day: [
+    addMirrorImage(drawPath('M0 0C6 -24 28 -16 14 1C22 14 4 18 0 2Z', color), 0),
+    drawStroke('M0 -6V8', NAVY, 2.5),
+  ],
 });
 
 export function drawMeadow(seed: number, flowerColors = [WHITE, PINK, WHITE, GOLD]): Svg {
@@ -74,7 +136,14 @@ export function drawMeadow(seed: number, flowerColors = [WHITE, PINK, WHITE, GOL
 }
 
 export const drawFernFrame = (): Svg =>
-  addMirrorImage([placeAt(-14, 990, 1.15, drawFrond('#23756A'), -72), placeAt(-10, 1020, 1.1, drawFrond('#175A5C'), -44), placeAt(20, 1035, 0.9, drawFrond('#124A52'), -18)]);
+  addMirrorImage([
+    placeAt(-14, 990, 1.15, drawFrond('#23756A'), -72),
+    placeAt(-10, 1020, 1.1, drawFrond('#175A5C'), -44),
+    placeAt(20, 1035, 0.9, drawFrond('#124A52'), -18),
+  ]);
 
 export const drawLeafFrame = (): Svg =>
-  addMirrorImage([placeAt(0, 1010, 1.8, drawLeafFan('#1F7564'), 22), placeAt(120, 1030, 0.95, drawLeafFan('#175A58'), 10)]);
+  addMirrorImage([
+    placeAt(0, 1010, 1.8, drawLeafFan('#1F7564'), 22),
+    placeAt(120, 1030, 0.95, drawLeafFan('#175A58'), 10),
+  ]);

@@ -1,18 +1,52 @@
-import { darkenColor, lightenColor } from '../../shared/color';
-import { pickCyclic, repeatAlongSpan, repeatGrid, repeatRadially, repeatShape, scatterShapes, traceSpan, type Area, type Span } from '../../shared/layout';
-import { drawCircle, drawPath, drawRect, drawShadow, drawStroke, shadeCylinder, shadeVertically, traceArch, traceCircle } from '../../shared/shapes';
-import { applyOpacity, placeAt, type Svg } from '../../shared/svg';
 import { drawGlow, drawLitPane } from './lights';
 import { ACCENT_COLORS, BARK, CORAL, CREAM, NAVY, WOOD } from './palette';
+import { darkenColor, lightenColor } from '../../shared/color';
+import {
+  pickCyclic,
+  repeatAlongSpan,
+  repeatGrid,
+  repeatRadially,
+  repeatShape,
+  scatterShapes,
+  traceSpan,
+  type Area,
+  type Span,
+} from '../../shared/layout';
+import {
+  drawCircle,
+  drawPath,
+  drawRect,
+  drawShadow,
+  drawStroke,
+  shadeCylinder,
+  shadeVertically,
+  traceArch,
+  traceCircle,
+} from '../../shared/shapes';
+import { applyOpacity, placeAt, type Svg } from '../../shared/svg';
 
 export const drawFence = (x: number, baseY: number, postCount: number, color = CREAM): Svg => [
-  drawStroke(`M${x} ${baseY - 44}h${(postCount - 1) * 32}M${x} ${baseY - 18}h${(postCount - 1) * 32}`, darkenColor(color, 0.15), 7),
-  repeatShape(postCount, (index) => drawPath(`M${x + index * 32 - 8} ${baseY}v-58l8 -11l8 11v58Z`, shadeVertically(color))),
+  drawStroke(
+    `M${x} ${baseY - 44}h${(postCount - 1) * 32}M${x} ${baseY - 18}h${(postCount - 1) * 32}`,
+    darkenColor(color, 0.15),
+    7,
+  ),
+  repeatShape(postCount, (index) =>
+    drawPath(`M${x + index * 32 - 8} ${baseY}v-58l8 -11l8 11v58Z`, shadeVertically(color)),
+  ),
 ];
 
 export const drawBunting = (span: Span, count: number): Svg => [
   drawStroke(traceSpan(span), CREAM, 2.5),
-  repeatAlongSpan(span, count, (index, degrees) => placeAt(0, 0, 1, drawPath('M-19 0H19L0 42Z', shadeVertically(pickCyclic(ACCENT_COLORS, index))), degrees)),
+  repeatAlongSpan(span, count, (index, degrees) =>
+    placeAt(
+      0,
+      0,
+      1,
+      drawPath('M-19 0H19L0 42Z', shadeVertically(pickCyclic(ACCENT_COLORS, index))),
+      degrees,
+    ),
+  ),
 ];
 
 export const drawFlag = (color: string): Svg => [
@@ -21,7 +55,13 @@ export const drawFlag = (color: string): Svg => [
 ];
 
 export const drawBricks = (seed: number, count: number, area: Area, color: string): Svg =>
-  applyOpacity(0.45, scatterShapes(seed, count, area, () => [drawRect(-20, -8, 36, 15, color, 4), drawRect(-2, 11, 30, 15, color, 4)]));
+  applyOpacity(
+    0.45,
+    scatterShapes(seed, count, area, () => [
+      drawRect(-20, -8, 36, 15, color, 4),
+      drawRect(-2, 11, 30, 15, color, 4),
+    ]),
+  );
 
 export const drawArchedWindow = (frameColor = CREAM): Svg => [
   drawPath(traceArch(0, 5, 54, 80), frameColor),
@@ -46,7 +86,11 @@ export const drawSkyline = (seed: number, baseY: number, color: string): Svg =>
     return [
       drawRect(-58, -height, 116, height + 100, [color, lightenColor(color, 0.35)], 8),
       drawRect(-30, -height - 16, 44, 20, color, 4),
-      repeatGrid(3, 4, (column, row) => (column + row * 2 + index) % 3 === 0 ? [] : drawLitPane(`M${column * 30 - 38} ${row * 38 - height + 24}h16v21h-16Z`, '#EDF6FD')),
+      repeatGrid(3, 4, (column, row) =>
+        (column + row * 2 + index) % 3 === 0
+          ? []
+          : drawLitPane(`M${column * 30 - 38} ${row * 38 - height + 24}h16v21h-16Z`, '#EDF6FD'),
+      ),
     ];
   });
 
@@ -87,7 +131,12 @@ export const drawGear = (color: string): Svg => [
 
 export const drawAwning = (x: number, y: number, stripeCount: number, color: string): Svg => [
   drawRect(x + 6, y + 50, stripeCount * 40 - 12, 46, [`${NAVY}/0.3`, `${NAVY}/0`]),
-  repeatShape(stripeCount, (index) => drawPath(`M${x + index * 40} ${y}h40v48a20 18 0 0 1 -40 0Z`, shadeVertically(index % 2 === 0 ? color : CREAM))),
+  repeatShape(stripeCount, (index) =>
+    drawPath(
+      `M${x + index * 40} ${y}h40v48a20 18 0 0 1 -40 0Z`,
+      shadeVertically(index % 2 === 0 ? color : CREAM),
+    ),
+  ),
   drawRect(x - 6, y - 8, stripeCount * 40 + 12, 13, darkenColor(color), 6),
 ];
 

@@ -1,9 +1,18 @@
-import { darkenColor, mixColors } from '../../shared/color';
-import { createRandom, repeatShape, scatterShapes, type Area } from '../../shared/layout';
-import { drawEllipse, drawPath, drawRect, drawShadow, drawStroke, shadeVertically, traceCircle, type Paint } from '../../shared/shapes';
-import { applyOpacity, type Svg } from '../../shared/svg';
 import { drawFloodlight, drawLightPool } from './lights';
 import { NAVY, WHITE } from './palette';
+import { darkenColor, mixColors } from '../../shared/color';
+import { createRandom, repeatShape, scatterShapes, type Area } from '../../shared/layout';
+import {
+  drawEllipse,
+  drawPath,
+  drawRect,
+  drawShadow,
+  drawStroke,
+  shadeVertically,
+  traceCircle,
+  type Paint,
+} from '../../shared/shapes';
+import { applyOpacity, type Svg } from '../../shared/svg';
 
 export const GRASS = ['#B2DE7C', '#7DC46E', '#47A06C'];
 
@@ -20,9 +29,19 @@ export function drawHills(seed: number, y: number, amplitude: number, paint: Pai
 }
 
 export const drawMountain = (color: string, capColor = '#F7F7FF'): Svg => [
-  drawPath('M-330 0Q-170 -110 -26 -288Q0 -316 26 -288Q170 -110 330 0Z', [color, mixColors(color, '#EAF3F0', 0.6)]),
-  drawPath('M-98 -203L-26 -288Q0 -316 26 -288L98 -203Q70 -186 46 -214Q20 -166 -8 -208Q-40 -176 -58 -212Q-78 -192 -98 -203Z', capColor),
-  drawPath('M6 -302Q18 -298 26 -288Q170 -110 330 0H60Q90 -70 30 -130Q56 -200 6 -302Z', [NAVY, `${NAVY}/0`], 0.16),
+  drawPath('M-330 0Q-170 -110 -26 -288Q0 -316 26 -288Q170 -110 330 0Z', [
+    color,
+    mixColors(color, '#EAF3F0', 0.6),
+  ]),
+  drawPath(
+    'M-98 -203L-26 -288Q0 -316 26 -288L98 -203Q70 -186 46 -214Q20 -166 -8 -208Q-40 -176 -58 -212Q-78 -192 -98 -203Z',
+    capColor,
+  ),
+  drawPath(
+    'M6 -302Q18 -298 26 -288Q170 -110 330 0H60Q90 -70 30 -130Q56 -200 6 -302Z',
+    [NAVY, `${NAVY}/0`],
+    0.16,
+  ),
 ];
 
 export const drawGround = (colors: string[]): Svg => [
@@ -33,7 +52,10 @@ export const drawGround = (colors: string[]): Svg => [
 ];
 
 export const drawPebbles = (seed: number, color: string): Svg =>
-  scatterShapes(seed, 22, [0, 750, 1000, 240], () => [drawEllipse(0, 0, 11, 4.5, color, 0.55), drawEllipse(17, 5, 5, 2.5, color, 0.55)]);
+  scatterShapes(seed, 22, [0, 750, 1000, 240], () => [
+    drawEllipse(0, 0, 11, 4.5, color, 0.55),
+    drawEllipse(17, 5, 5, 2.5, color, 0.55),
+  ]);
 
 export const drawRock = (color = '#A3A6C4'): Svg => [
   drawShadow(0, 0, 84),
@@ -43,18 +65,25 @@ export const drawRock = (color = '#A3A6C4'): Svg => [
 ];
 
 export const drawRipples = (seed: number, count: number, area: Area): Svg =>
-  scatterShapes(seed, count, area, () => ({ day: drawStroke('M-24 0H20M32 0h8', WHITE, 4, 0.6), night: drawStroke('M-24 0H20M32 0h8', '#FFE3C2', 4, 0.55) }));
+  scatterShapes(seed, count, area, () => ({
+    day: drawStroke('M-24 0H20M32 0h8', WHITE, 4, 0.6),
+    night: drawStroke('M-24 0H20M32 0h8', '#FFE3C2', 4, 0.55),
+  }));
 
 export const drawWater = (pathData: string, colors = ['#BDEFEA', '#5FC6DE', '#3FA0D6']): Svg => ({
   day: drawPath(pathData, colors),
   night: drawPath(pathData, ['#C995D0', '#6674D0', '#4059B5']),
 });
 
-export const drawTrail = (x: number, y: number, color = '#F5DFA8'): Svg =>
-  [
- drawPath(`M${x - 60} ${y}C${x - 40} 780 200 780 190 860S300 950 250 1000H760C740 950 850 920 820 850S${x + 70} 790 ${x + 60} ${y}Z`, [color, darkenColor(color, 0.12)]),
- scatterShapes(6, 14, [300, 810, 420, 180], () => drawEllipse(0, 0, 20, 6, darkenColor(color, 0.3), 0.22)),
- drawFloodlight(x, 800, 240),
+export const drawTrail = (x: number, y: number, color = '#F5DFA8'): Svg => [
+  drawPath(
+    `M${x - 60} ${y}C${x - 40} 780 200 780 190 860S300 950 250 1000H760C740 950 850 920 820 850S${x + 70} 790 ${x + 60} ${y}Z`,
+    [color, darkenColor(color, 0.12)],
+  ),
+  scatterShapes(6, 14, [300, 810, 420, 180], () =>
+    drawEllipse(0, 0, 20, 6, darkenColor(color, 0.3), 0.22),
+  ),
+  drawFloodlight(x, 800, 240),
 ];
 
 export const drawMist = (y: number): Svg => ({
@@ -63,5 +92,14 @@ export const drawMist = (y: number): Svg => ({
 });
 
 export const drawSteam = (): Svg =>
-  applyOpacity(0.7, repeatShape(4, (index) =>
-    drawPath(traceCircle(index * index * 7, -index * 40, 14 + index * 7) + traceCircle(index * index * 7 + 14 + index * 5, 8 - index * 38, 10 + index * 5), WHITE, 1 - index * 0.18)));
+  applyOpacity(
+    0.7,
+    repeatShape(4, (index) =>
+      drawPath(
+        traceCircle(index * index * 7, -index * 40, 14 + index * 7) +
+          traceCircle(index * index * 7 + 14 + index * 5, 8 - index * 38, 10 + index * 5),
+        WHITE,
+        1 - index * 0.18,
+      ),
+    ),
+  );
