@@ -2,11 +2,12 @@ label: Farm
 interest: farm animals
 alternate_names: [Daisy, Buttercup]
 keywords: [
-  farm, farmer, farm animals, barn, ranch, tractor, combine harvester, john deere, hay, cow, calf,
-  pig, piglet, sheep, lamb, goat, horse, pony, horseback riding, donkey, llama, alpaca, chicken,
-  chick, hen, rooster, duck, duckling, goose, dog, puppy, cat, kitten, kitty, hamster, guinea pig,
-  veterinarian, cowboy, cowgirl, rodeo, gardening, pumpkin, orchard, baking, cooking,
-  old macdonald, peppa pig, bluey, shaun the sheep, charlotte's web, stardew valley, hello kitty,
+  farm, farmer, farm animals, barn, ranch, tractor, combine harvester, john deere, hay,
+  baby animals, baby pigs, baby goats, baby chicks, cow, calf, pig, piglet, sheep, lamb, goat,
+  horse, pony, horseback riding, donkey, llama, alpaca, chicken, chick, hen, rooster, duck,
+  duckling, goose, dog, puppy, cat, kitten, kitty, hamster, guinea pig, veterinarian, cowboy,
+  cowgirl, rodeo, gardening, pumpkin, orchard, baking, cooking, old macdonald, peppa pig, bluey,
+  shaun the sheep, charlotte's web, stardew valley, hello kitty,
   ]
 slots:
   land: Sunny Farm

@@ -2,11 +2,12 @@ label: Snow and ice
 interest: snow and ice
 alternate_names: [Flurry, Nib]
 keywords: [
-  snow, snowy, snowman, snowflake, snowball, snow day, snow fort, winter, blizzard, ice, icicle,
-  iceberg, glacier, igloo, arctic, antarctica, north pole, south pole, northern lights, penguin,
-  polar bear, arctic fox, snow leopard, snowy owl, seal, walrus, puffin, reindeer, husky, mammoth,
-  yeti, sled, sledding, skiing, snowboarding, ice skating, figure skating, hockey, ice hockey,
-  frozen, elsa, olaf, happy feet, pingu, ice age, santa, christmas, weather,
+  snow, snowy, snowman, build a snowman, snowflake, snowball, snow day, snow fort, winter,
+  blizzard, ice, icicle, iceberg, glacier, igloo, arctic, antarctica, north pole, south pole,
+  northern lights, penguin, polar bear, arctic fox, snow leopard, snowy owl, seal, walrus, puffin,
+  reindeer, husky, mammoth, yeti, sled, sledding, skiing, snowboarding, ice skating,
+  figure skating, hockey, ice hockey, frozen, elsa, olaf, happy feet, pingu, ice age, santa,
+  christmas, weather,
   ]
 slots:
   land: Frost Point

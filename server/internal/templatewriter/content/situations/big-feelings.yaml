@@ -1,12 +1,15 @@
 label: Big feelings
 need: cool_down
 keywords: [
-  big feelings, big emotions, feelings, emotions, angry, anger, mad, furious, rage, temper,
-  loses temper, tantrum, temper tantrum, meltdown, outburst, frustrated, frustration, hitting,
-  hit, hit his sister, hit her brother, biting, kicking, pushing, throwing things, threw, yelling,
-  screaming, shouting, stomping, slamming doors, talking back, calm down, calming down, cool down,
+  big feelings, big emotions, emotions, angry, anger, mad, furious, rage, temper, loses temper,
+  tantrum, temper tantrum, meltdown, outburst, frustrated, frustration, hitting, hit,
+  hit his sister, hit her brother, biting, kicking, pushing, throwing things, yelling, screaming,
+  shouting, stomping, slamming doors, talking back, calm down, calming down, cool down,
   self control, emotional regulation, dysregulated, gentle hands, feels bad, guilty, saying sorry,
-  apologize, told no, not fair,
+  apologize, told no, not fair, jealous, hitting other kids, biting other kids, hits his brother,
+  hits her sister, fighting with his sister, fighting with her brother, sibling fights, whining,
+  tantrums, strong feelings, threw a toy, threw things, threw a fit, bit another, bit someone,
+  bit a kid, fighting with, lashes out, aggressive, sore loser,
   ]
 
 openings:
@@ -36,7 +39,7 @@ openings:
   - ages: any
     scene: { room: living_room, pose: sit, mood: frustrated, prop: blocks }
     simple: |
-      It would not work, and {hero} had had enough!
+      {hero} had had enough, and felt so mad!
       + A storm rolled around in {their} {chest/chests}.
       {they} sat and frowned at the floor.
     rich: |
@@ -93,7 +96,7 @@ endings:
   - ages: any
     scene: { room: living_room, pose: sit, mood: calm }
     simple: |
-      “{refrain},” thought {hero}.
+      “{refrain},” thought {hero}, cooling down.
       + {they} went to sit by a grown-up.
       “I was mad,” {they} said, and got a hug.
     rich: |

@@ -2,11 +2,13 @@ label: Birthday
 need: celebrate
 keywords: [
   birthday, birthdays, bday, b-day, happy birthday, birthday party, birthday cake, birthday wish,
-  birthday girl, birthday boy, birthday kid, birthday present, birthday surprise, party,
-  surprise party, cake, cupcakes, candles, presents, balloons, pinata, turning two, turning three,
-  turning four, turning five, turning six, turning seven, turning eight, turning nine,
-  turning ten, turning eleven, turning twelve, turning thirteen, turning 3, turning 4, turning 5,
-  turning 6, double digits, one year older, special day, celebrate, celebration,
+  birthday girl, birthday boy, birthday kid, birthday present, birthday surprise, surprise party,
+  candles, pinata, turning two, turning three, turning four, turning five, turning six,
+  turning seven, turning eight, turning nine, turning ten, turning eleven, turning twelve,
+  turning thirteen, turning 3, turning 4, turning 5, turning 6, double digits, one year older,
+  her birthday, his birthday, their birthday, birthday morning, blow out candles, three today,
+  four today, five today, six today, seven today, eight today, nine today, ten today, turning 2,
+  turning 7, turning 8, turning 9, turning 10, turning 11, turning 12, turning 13, turning 14,
   ]
 
 openings:

@@ -3,10 +3,11 @@ need: courage
 keywords: [
   dentist, dentist visit, dentist appointment, going to the dentist, scared of the dentist,
   first dentist visit, dentist chair, dental, dental visit, dental checkup, dental cleaning,
-  dental work, teeth cleaning, teeth cleaned, teeth checked, hygienist, cavity, cavities, filling,
+  dental work, teeth cleaning, teeth cleaned, teeth checked, hygienist, cavity, cavities,
   tooth pulled, pull a tooth, extraction, toothache, sore tooth, chipped tooth, loose tooth,
   wiggly tooth, lost tooth, tooth fairy, braces, orthodontist, retainer, fluoride, sealants,
-  open wide,
+  open wide, getting a filling, about the dentist, at the dentist, tooth out, tooth needs,
+  teeth pulled, tooth hurts, teeth hurt,
   ]
 
 openings:
@@ -81,7 +82,7 @@ endings:
   - ages: any
     scene: { room: clinic, pose: sit, mood: happy }
     simple: |
-      Soon {hero} rode the big chair up and back.
+      Soon {hero} rode the dentist’s big chair.
       + It was a bit like a rocket.
       “{refrain},” {they} thought, and opened wide.
     rich: |
@@ -92,7 +93,7 @@ endings:
   - ages: any
     scene: { room: clinic, pose: sit, mood: calm }
     simple: |
-      “Wave for a break,” said the dentist.
+      “Wave, and I’ll stop,” said the dentist.
       + That was a good deal.
       “{refrain},” said {hero}, and then, “Ahh.”
     rich: |
@@ -103,7 +104,7 @@ endings:
   - ages: any
     scene: { room: clinic, pose: cheer, mood: happy, prop: toothbrush }
     simple: |
-      “{refrain},” thought {hero}.
+      “{refrain},” thought {hero}, lying back.
       + The buzzy brush just tickled.
       {they} let the dentist count each tooth.
     rich: |

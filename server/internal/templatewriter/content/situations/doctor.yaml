@@ -6,7 +6,8 @@ keywords: [
   check up, well visit, physical, shot, shots, getting a shot, flu shot, vaccine, vaccination,
   immunization, booster, needle, injection, blood test, blood draw, hospital, surgery, operation,
   tonsils, x-ray, mri, scan, stitches, stethoscope, eye doctor, eye exam, hearing test,
-  urgent care, waiting room,
+  urgent care, waiting room, about the doctor, about shots, at the doctor, blood drawn, bloodwork,
+  emergency room, specialist,
   ]
 
 openings:
@@ -26,7 +27,7 @@ openings:
     simple: |
       {hero} sat on the doctor’s high bed.
       + The paper went crinkle, crinkle.
-      So {they} kept as still as {they} could.
+      {they} kept as still as {they} could.
     rich: |
       The paper on the doctor’s table crackled whenever {hero} moved.
       {they} did not know what would happen next, or if it would pinch.
@@ -65,7 +66,7 @@ echoes:
     simple: |
       {hero} heard {their} own {heart/hearts} go bump, bump.
     rich: |
-      No doctor would have needed any tools to hear {hero}’s {heart/hearts} just then.
+      A doctor could have heard {hero}’s {heart/hearts} from across the room.
   - ages: any
     simple: |
       A doctor would take a good look first.
@@ -103,7 +104,7 @@ endings:
   - ages: any
     scene: { room: clinic, pose: sit, mood: calm }
     simple: |
-      “{refrain},” thought {hero}, and asked what came first.
+      “{refrain},” {hero} told the doctor.
       + The doctor showed {them} each thing.
       “Okay,” {they} said, “you can start.”
     rich: |

@@ -2,11 +2,13 @@ label: Drop-off
 need: courage
 keywords: [
   drop-off, drop off, dropoff, dropping off, dropped off, daycare drop off, school drop off,
-  morning drop off, cries at drop off, separation, separation anxiety, separating, saying goodbye,
-  say goodbye, hard goodbyes, goodbye at the door, clingy, clinging, won't let go,
-  cries when i leave, when i leave, when i go to work, back to work, doesn't want me to leave,
+  morning drop off, cries at drop off, separation anxiety, saying goodbye, say goodbye,
+  hard goodbyes, goodbye at the door, clingy, clinging, won't let go, cries when i leave,
+  when i leave, when i go to work, back to work, doesn't want me to leave,
   doesn't want to go to school, won't go to school, school refusal, going to daycare, babysitter,
-  sitter, nanny, arrival, grown-ups come back, left at daycare,
+  sitter, nanny, grown-ups come back, left at daycare, hard time separating, go to work,
+  wants mommy, wants daddy, wants mom, wants dad, morning arrival, arriving at school,
+  cries for mom, cries for dad,
   ]
 
 openings:
@@ -35,7 +37,7 @@ openings:
   - ages: any
     scene: { room: classroom, pose: wave, mood: sad }
     simple: |
-      {hero} waved and waved at the window.
+      {hero} waved goodbye at the window.
       + {their} grown-up would be back, but not yet.
       {they} kept one hand on the glass.
     rich: |
@@ -116,7 +118,7 @@ endings:
     simple: |
       A kind voice called, “Come on in, {hero}.”
       + {they} sent one last wave to the door.
-      “{refrain},” {they} said, and in {they} went.
+      “{refrain},” {they} said, and came in.
     rich: |
       A kind voice called {hero} by name and said there was a spot saved.
       {they} sent one last wave toward the street, for luck.
@@ -125,8 +127,8 @@ endings:
   - ages: any
     scene: { room: classroom, pose: cheer, mood: happy, prop: blocks }
     simple: |
-      {hero} had gone far away and come back.
-      + That was just what grown-ups did, too!
+      {hero} had come back, and grown-ups do too.
+      + That was a good thing to know.
       “{refrain},” {they} said, and went off to play.
     rich: |
       {hero} had gone a very long way, and here {they} {were} again.

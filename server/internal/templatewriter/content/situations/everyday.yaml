@@ -1,11 +1,10 @@
 label: Just for fun
 need: celebrate
 keywords: [
-  just for fun, for fun, fun, adventure, anything, anything goes, surprise me, surprise us,
-  silly story, funny story, happy story, any story, everyday, ordinary day, normal day, good day,
-  great day, rainy day, lazy day, day off, weekend, saturday, sunday, bored, boring,
-  nothing to do, playtime, free play, free time, pretend, make believe, imagination, quest,
-  treasure hunt, just because, no reason,
+  just for fun, for fun, fun, adventure, anything goes, surprise me, surprise us, silly story,
+  funny story, happy story, any story, everyday, ordinary day, normal day, good day, great day,
+  rainy day, lazy day, day off, weekend, saturday, sunday, bored, boring, nothing to do, playtime,
+  free time, pretend, make believe, imagination, quest, treasure hunt, just because, no reason,
   ]
 
 openings:
@@ -105,7 +104,7 @@ endings:
     simple: |
       {hero} built a fort with a secret password.
       + It had a blanket roof and pillow walls.
-      “{refrain},” {they} said, and in {they} went.
+      “{refrain},” {they} said, and in {they} went!
     rich: |
       The room looked the same, but now {hero} saw what it could be.
       Two chairs and a blanket soon became a very fine hideout.

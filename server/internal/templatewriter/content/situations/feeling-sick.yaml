@@ -1,12 +1,13 @@
 label: Feeling sick
 need: settle
 keywords: [
-  feeling sick, sick, sick day, home sick, sick in bed, stuck in bed, ill, illness, unwell,
+  feeling sick, sick, sick day, home sick, sick in bed, stuck in bed, illness, unwell,
   not feeling well, doesn't feel well, under the weather, poorly, has a cold, bad cold, flu,
   fever, cough, coughing, sneezing, runny nose, stuffy nose, sore throat, strep, ear infection,
   earache, headache, tummy ache, stomach ache, stomachache, stomach bug, tummy bug, throwing up,
   chickenpox, covid, virus, allergies, taking medicine, medicine, get well, get better,
-  recovering, broken arm, broken leg, injured,
+  recovering, broken arm, broken leg, injured, is ill, feeling ill, threw up, vomiting,
+  with a cold, caught a cold, broke arm, broke leg, broke wrist, in a cast, sprained,
   ]
 
 openings:
@@ -24,7 +25,7 @@ openings:
   - ages: any
     scene: { room: living_room, pose: sit, mood: sad, prop: blanket }
     simple: |
-      {hero} had to stay in and rest.
+      {hero} felt sick and had to rest.
       + Outside, the fun went on without {them}.
       {they} listened from under a blanket.
     rich: |
@@ -46,8 +47,8 @@ openings:
   - ages: any
     scene: { room: bedroom, pose: sit, mood: frustrated, prop: blanket }
     simple: |
-      “Rest will help,” a grown-up told {hero}.
-      + But it was hard to rest when things felt so yucky.
+      {hero} felt sick and yucky.
+      + “Try to rest,” a grown-up said.
       {they} sighed and sank into the pillow.
     rich: |
       A grown-up had tucked {hero} in and said to try to rest.
@@ -83,7 +84,7 @@ endings:
     simple: |
       “{refrain},” {hero} told {their} tired {body/bodies}.
       + It was working hard in there.
-      Then {they} closed {their} eyes and let it rest.
+      Then {they} closed {their} eyes to rest.
     rich: |
       {hero} sank back on the pillow, and it felt good to be lying down.
       {their} {body/bodies} had been working away on the problem the whole time.

@@ -6,14 +6,16 @@ keywords: [
   kindergarten, starting preschool, preschool, pre-k, starting daycare, new daycare, first grade,
   middle school, starting middle school, high school, new class, new classroom, new teacher,
   new grade, new year at school, moving up, new kid, new student, first day of camp, summer camp,
-  orientation, first day jitters, first day nerves, school bus,
+  orientation, first day jitters, first day nerves, school bus, about kindergarten,
+  about preschool, 1st grade, 1st day, second grade, 2nd grade, sixth grade, 6th grade,
+  starts nursery,
   ]
 
 openings:
   - ages: any
     scene: { room: classroom, pose: hold, mood: worried, prop: backpack }
     simple: |
-      It was {hero}’s very first day.
+      It was {hero}’s first day, somewhere new.
       + Even {their} shoes felt new and stiff.
       {they} stopped just outside the door.
     rich: |
@@ -25,8 +27,8 @@ openings:
     scene: { room: bedroom, pose: hold, mood: worried, prop: backpack }
     simple: |
       {hero} had packed for the first day three times.
-      + But the what-ifs would not fit in the bag.
-      {they} sat on the bed and held it tight.
+      + But there was no room for the what-ifs.
+      {they} sat and hugged {their} {bag/bags}.
     rich: |
       {hero} had packed for the first day, unpacked, and packed again.
       [young] What if the teacher was loud, or the bathroom was hard to find?
@@ -104,7 +106,7 @@ endings:
   - ages: any
     scene: { room: classroom, pose: wave, mood: happy }
     simple: |
-      One more new kid hung back.
+      At the new door, one kid hung back.
       + {hero} knew just how that felt.
       “{refrain},” said {hero}, and in they went.
     rich: |

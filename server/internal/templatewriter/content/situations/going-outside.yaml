@@ -94,7 +94,7 @@ endings:
     simple: |
       {hero} got all set, from hat to shoes.
       + The wind was waiting to play.
-      “{refrain},” {they} called, and raced it outside.
+      “{refrain},” {they} called, racing outside.
     rich: |
       {hero} got ready from the top down and did not miss a thing.
       The wind was rattling the door like a friend who could not wait.
@@ -105,7 +105,7 @@ endings:
     simple: |
       {hero} opened the door and said, “{refrain}.”
       + There were bugs and sticks and clouds to find.
-      {they} went out and found them all.
+      Out {they} went to explore.
     rich: |
       With a quick “{refrain},” {hero} pushed the door wide open.
       Outside looked different now, like a place where anything might turn up.

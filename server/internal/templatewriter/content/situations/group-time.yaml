@@ -29,9 +29,9 @@ openings:
       + The words fizzed and fizzed inside.
       But it was time to wait and be still.
     rich: |
-      {hero} had something to tell the group, and it could hardly wait.
+      It was group time, and {hero} had news that could hardly wait.
       The words were fizzing inside like a bottle that had been shaken.
-      + But only one voice could go at a time, and this was not {their} turn.
+      + But only one voice could go at a time, and the teacher’s was first.
       {they} pressed {their} lips together and waited in the hush.
   - ages: young
     scene: { room: classroom, pose: think, mood: worried }
@@ -40,8 +40,9 @@ openings:
       + The circle looked so big today.
       {hero} stopped at the edge of the rug.
     rich: |
-      “Come and join the circle,” said the teacher, patting an empty spot.
-      {hero} wanted to, but a circle has so many eyes in it.
+      “Come and join the circle,” said the teacher, patting the rug.
+      [group] {hero} wanted to, but nobody liked to be the first.
+      [else] {hero} wanted to, but a circle has so many eyes in it.
       + What if {their} turn came and there was nothing to say?
       {they} stopped at the edge of the rug and stayed there a moment.
   - ages: older
@@ -93,36 +94,41 @@ endings:
   - ages: young
     scene: { room: classroom, pose: sit, mood: happy, prop: book }
     simple: |
-      {hero} found a spot in the circle.
+      [group] {hero} made a big, round circle.
+      [else] {hero} found a spot in the circle.
       + There was just enough room.
       “{refrain},” {they} thought, and listened.
     rich: |
-      The circle shuffled a little, and there was room for {hero}.
+      [group] {hero} shuffled and scooted until the circle had room for everyone.
+      [else] The circle shuffled a little, and there was room for {hero}.
       “{refrain},” {they} whispered, and let {their} hands go still.
       + It was surprising how much there was to hear.
       The teacher opened the book, and {they} leaned in for the first word.
   - ages: older
     scene: { room: classroom, pose: sit, mood: determined }
     simple: |
-      {hero} pulled a chair up to the group.
+      {hero} pulled in close for group time.
       + {they} listened first, and then came a gap.
       “{refrain},” {they} thought, and spoke up.
     rich: |
-      {hero} pulled in closer to the group and really listened for a while.
-      Somebody said half of a good idea, and {they} had the other half.
+      {hero} pulled in closer and really listened for a while.
+      One person’s half of an idea turned out to fit another person’s half.
       + A gap opened in the talk, just about the right size.
       “{refrain},” {they} thought, and spoke up.
   - ages: any
     scene: { room: classroom, pose: wave, mood: happy }
     simple: |
-      {hero} raised a hand and waited.
-      + At last it was {their} turn!
-      “{refrain},” {they} told the group.
+      [group] {hero} took turns to talk.
+      [else] {hero} raised a hand and waited.
+      + It was worth the wait!
+      [group] “{refrain},” said each one.
+      [else] “{refrain},” {they} told the group.
     rich: |
-      Back in the circle, {hero} listened until the last speaker was done.
+      Back in the circle, {hero} waited until it was time to speak.
       Then the teacher nodded and asked if {they} had something to share.
       + It was hard to know where to start, so {they} chose the best bit.
-      “{refrain},” {they} said, and the whole group said it back.
+      [group] “{refrain},” {they} said, one by one, all around the circle.
+      [else] “{refrain},” {they} said, and the whole group said it back.
   - ages: any
     scene: { room: classroom, pose: sit, mood: happy, prop: drum }
     simple: |
@@ -130,10 +136,10 @@ endings:
       + The clap spread around the rug.
       Soon the whole circle clapped along.
     rich: |
-      {hero} sat down with the group and tapped out a quiet beat.
+      {hero} sat down for group time and tapped out a quiet beat.
       It went with the words “{refrain},” and it was very catching.
       + Even the teacher had it before long, and was only a little off.
-      Around the circle it went, with {them} keeping time in the middle of it all.
+      Around the circle it went, until everyone was keeping time together.
   - ages: any
     scene: { room: classroom, pose: sit, mood: calm }
     simple: |
@@ -141,7 +147,7 @@ endings:
       + Now the circle had no gaps.
       Group time began, and {they} joined right in.
     rich: |
-      “{refrain},” thought {hero}, and {they} moved in close with the rest.
-      With {them} in it, the circle was finally round.
+      “{refrain},” thought {hero}, and {they} moved in closer.
+      Now there were no gaps, and the circle was finally round.
       + One voice spoke, then the next, like a ball being passed along.
       When the first question came, {they} {were} ready, and {they} joined in.

@@ -6,7 +6,10 @@ keywords: [
   hard morning, rough morning, hard week, rough week, everything went wrong, nothing went right,
   got in trouble, bad grade, sad, feeling down, feeling blue, upset, in tears, crying, grumpy,
   cranky, bad mood, disappointed, let down, overwhelmed, stressed, worn out, exhausted, cheer up,
-  needs a hug, comfort,
+  needs a hug, comfort, tired and cranky, grandma is sick, grandpa is sick, mom is sick,
+  dad is sick, lost her teddy, lost his teddy, lost toy, broken toy, terrible afternoon,
+  horrible afternoon, awful afternoon, terrible morning, failed, failed a test, feels awful,
+  didn't make the team, not picked,
   ]
 
 openings:
@@ -94,8 +97,8 @@ endings:
     scene: { room: kitchen, pose: sit, mood: happy, prop: cookie }
     simple: |
       “{refrain},” said {hero}, and washed the day off.
-      + There was still a bit of it left to use.
-      {they} spent it on a snack and a laugh.
+      + The bad bits went down the drain.
+      Then {they} had a snack and a laugh.
     rich: |
       {hero} splashed some cool water on {their} {face/faces} and said, “{refrain}.”
       There was still a piece of the day left, and nothing had spoiled it.
@@ -117,7 +120,7 @@ endings:
     simple: |
       {hero} put on a good song and lay back.
       + One bad day was just one day.
-      “{refrain},” {they} said, and let it go by.
+      “{refrain},” {they} said, feeling better.
     rich: |
       {hero} put on a song that had never let {them} down and lay back.
       By the second verse, the day had started to sound like something from last week.

@@ -14,8 +14,8 @@ openings:
     scene: { room: classroom, pose: sit, mood: worried, prop: backpack }
     simple: |
       It was almost time to go home.
-      + Who would come through the door next?
-      {hero} sat and watched it.
+      + Who would be the next to come?
+      {hero} sat and watched the door.
     rich: |
       It was nearly home time, which is the slowest time there is.
       {hero} looked up whenever the door made the smallest sound.
@@ -24,8 +24,8 @@ openings:
   - ages: any
     scene: { room: classroom, pose: think, mood: sad, prop: backpack }
     simple: |
-      The day was done, but {hero} {was} not.
-      + {they} wanted to go home and to stay here too.
+      At home time, {hero} wanted to stay.
+      + Well, {they} wanted to go home, too.
       The coats hung still on their hooks.
     rich: |
       The day was nearly over, and {hero} felt pulled two ways.
@@ -86,7 +86,7 @@ endings:
       + There was a face {they} knew so well.
       “{refrain},” called {hero}, and off {they} went.
     rich: |
-      Just then the door opened, and it really was time to go home.
+      Soon the door opened, and it really was time to go home.
       {hero} had so much to tell that it all got stuck.
       + It would take the whole way back, and maybe dinner too.
       “{refrain},” {they} began, and {they} talked all the way out the door.
@@ -104,7 +104,7 @@ endings:
   - ages: any
     scene: { room: playground, pose: walk, mood: happy, prop: backpack }
     simple: |
-      {hero} said bye to the room and bye to the day.
+      {hero} said bye to the room.
       + It would all be here next time.
       “{refrain},” {they} sang, the whole way home.
     rich: |

@@ -12,11 +12,13 @@ openings:
   - ages: any
     scene: { room: classroom, pose: stand, mood: frustrated }
     simple: |
-      {hero} wanted to be first in line.
+      [group] {hero} all wanted to be first in line.
+      [else] {hero} wanted to be first in line.
       + But a line has just one front.
       {they} stopped and looked at the door.
     rich: |
-      It was time to line up, and {hero} badly wanted to be first.
+      [group] It was time to line up, and {hero} all wanted to be first.
+      [else] It was time to line up, and {hero} badly wanted to be first.
       The trouble with a line is that it only has one front.
       + It has any amount of middle, but nobody ever asks for that.
       {they} stopped short and gazed at the door, which seemed miles away.
@@ -88,7 +90,7 @@ endings:
       “{refrain},” said {hero}, and slipped into line without a fuss.
       The back, {they} noticed, was going to the same place as the front.
       + It would get there about four seconds later.
-      The door swung open, and {they} moved off with the rest, smooth as a train.
+      The door swung open, and off {they} went, as smooth as a train.
   - ages: any
     scene: { room: classroom, pose: stand, mood: calm }
     simple: |
@@ -96,8 +98,8 @@ endings:
       + There was not one bump.
       “{refrain},” {they} whispered, setting off.
     rich: |
-      {hero} found a place in line and left a little room in front.
-      The next person did the same, and the whole line came straight.
+      {hero} lined up and left a little elbow room this time.
+      With nobody bumping anybody, the whole line came out straight.
       + The teacher counted heads and looked pleasantly amazed.
       Down the hall {they} went, to a silent “{refrain}.”
   - ages: any
@@ -107,7 +109,7 @@ endings:
       + It went from ear to ear to ear.
       “{refrain},” it said, and off they went.
     rich: |
-      {hero} joined the line and passed a whisper along it.
+      {hero} got in line and passed a whisper along it.
       “{refrain},” went the whisper, from one ear to the next.
       + By the time it reached the end, the wait was already over.
       The line began to move, and {they} went right along with it.

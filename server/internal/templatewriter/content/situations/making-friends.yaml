@@ -2,11 +2,11 @@ label: Making friends
 need: together
 keywords: [
   making friends, make friends, make a friend, new friend, new friends, friendship, no friends,
-  has no friends, wants a friend, finding friends, meeting new kids, meeting new people,
-  other kids, shy, shyness, too shy, timid, slow to warm up, lonely, plays alone, playing alone,
-  sits alone, no one to play with, nobody to play with, ask to play, asking to play, join a game,
+  has no friends, wants a friend, finding friends, meeting new kids, meeting new people, shy,
+  shyness, too shy, timid, slow to warm up, lonely, plays alone, playing alone, sits alone,
+  no one to play with, nobody to play with, ask to play, asking to play, join a game,
   joining play, say hello, saying hi, introduce herself, introduce himself, playdate, play date,
-  social skills, social anxiety, fitting in, being a good friend,
+  social skills, social anxiety, fitting in, being a good friend, play with other kids,
   ]
 
 openings:
@@ -36,7 +36,7 @@ openings:
   - ages: any
     scene: { room: playground, pose: sit, mood: sad }
     simple: |
-      {hero} sat on the bench, with room to spare.
+      {hero} had no one to sit with.
       + All the kids seemed to have a pal.
       {they} watched a leaf drift down.
     rich: |
@@ -104,9 +104,9 @@ endings:
   - ages: any
     scene: { room: playground, pose: sit, mood: happy }
     simple: |
-      “{refrain},” said {hero}, out loud.
-      + “What’s that about?” someone asked.
-      Soon {they} had a new pal to tell.
+      “{refrain},” said {hero}, and a kid smiled.
+      + “What’s that about?” the kid asked.
+      Soon they were chatting like old pals.
     rich: |
       {hero} said, “{refrain},” a little louder than {they} meant to.
       A kid nearby looked up and asked what that was all about.

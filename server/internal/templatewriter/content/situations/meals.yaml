@@ -14,7 +14,7 @@ openings:
     simple: |
       It was time to eat, and something new was there.
       + It was green, and it had bumps.
-      {hero} looked at it for a long time.
+      {hero} stared and stared at the new food.
     rich: |
       It was time to eat, and there was a stranger on the plate.
       It was green and bumpy, and {hero} had not invited it.
@@ -60,7 +60,7 @@ openings:
       + Other kids just picked it up and ate.
       {they} sat and looked at the plate.
     rich: |
-      Other people could just eat whatever turned up, and {hero} envied them.
+      Some people could just eat whatever turned up, and {hero} envied them.
       {they} needed to know first if it was slimy, gritty, or hiding onions.
       + It was not being difficult, though it was certainly difficult.
       {they} lifted one edge of the meal with a fork and looked underneath.
@@ -91,7 +91,7 @@ endings:
   - ages: any
     scene: { room: kitchen, pose: sit, mood: happy }
     simple: |
-      “{refrain},” said {hero}, and picked up a fork.
+      “{refrain},” said {hero}, at the table.
       + First came a sniff, and then a lick.
       Then {they} took one brave bite.
     rich: |
@@ -114,8 +114,8 @@ endings:
     scene: { room: kitchen, pose: hold, mood: calm }
     simple: |
       {hero} told the spoon, “{refrain}.”
-      + Up it went, with just a bit on top.
-      In it went, and {they} chewed and chewed.
+      + Up it came, with just a bit on top.
+      In went a bite, and {they} chewed it up.
     rich: |
       {hero} scooped up the smallest bit that could still be called a bite.
       “{refrain},” {they} told the spoon, and in it went.
@@ -128,7 +128,7 @@ endings:
       + Cups clinked, and the bowl came around.
       {they} took a scoop and dug in.
     rich: |
-      Cups were clinking, and there was still room at the table for {hero}.
+      Cups were clinking as {hero} came back to the table.
       When the big dish came around, {they} thought, “{refrain},” and took some.
       + It tasted better somehow when {they} got to choose how much.
-      Then {they} settled in and ate along with everyone else.
+      Then {they} settled in to eat, and the talk went around too.

@@ -1,13 +1,16 @@
 label: Missing someone
 need: comfort
 keywords: [
-  missing someone, misses, missing, miss you, misses mom, misses dad, misses mommy, misses daddy,
-  misses grandma, misses grandpa, missing mom, missing dad, missing grandma, missing grandpa,
-  far away, lives far away, long distance, away for work, work trip, business trip,
-  traveling for work, out of town, mom is away, dad is away, deployed, deployment, military,
-  overseas, in prison, friend moved away, best friend moved, homesick, grandma died, grandpa died,
-  grandmother died, grandfather died, nana died, mom died, dad died, died, passed away, death,
-  funeral, grief, grieving, in heaven, lost her grandma, lost his grandpa, loved one,
+  missing someone, miss you, misses mom, misses dad, misses mommy, misses daddy, misses grandma,
+  misses grandpa, missing mom, missing dad, missing grandma, missing grandpa, far away,
+  lives far away, long distance, away for work, work trip, business trip, traveling for work,
+  out of town, mom is away, dad is away, deployed, deployment, military, overseas, in prison,
+  friend moved away, best friend moved, homesick, grandma died, grandpa died, grandmother died,
+  grandfather died, nana died, mom died, dad died, died, passed away, death, funeral, grief,
+  grieving, in heaven, lost her grandma, lost his grandpa, loved one, misses her, misses his,
+  misses their, misses me, misses us, mom in hospital, dad in hospital, grandma in hospital,
+  grandpa in hospital, baby died, lost the baby, miscarriage, stillborn, baby brother died,
+  baby sister died, brother died, sister died, friend died, grandma passed, grandpa passed,
   ]
 
 openings:
@@ -36,9 +39,9 @@ openings:
   - ages: any
     scene: { room: kitchen, pose: think, mood: sad }
     simple: |
-      One chair had no one in it.
-      + It was the chair of someone {hero} loved.
-      {hero} looked at it and did not eat.
+      Someone {hero} loved was not there.
+      + Meals did not feel the same.
+      {they} looked at the empty chair.
     rich: |
       There was a place at the table where someone ought to be.
       {hero} had so many things saved up to tell that person.
@@ -47,7 +50,7 @@ openings:
   - ages: any
     scene: { room: living_room, pose: sit, mood: sad, prop: blanket }
     simple: |
-      {hero} heard a song and thought of someone dear.
+      A song made {hero} miss someone dear.
       + Oh, how {they} wished that someone was here.
       The song ended, and all was still.
     rich: |
@@ -104,7 +107,7 @@ endings:
   - ages: any
     scene: { room: living_room, pose: breathe, mood: calm, prop: star }
     simple: |
-      “{refrain},” whispered {hero}.
+      “{refrain},” murmured {hero}.
       + The love was right there, safe inside.
       {they} sent love to the one {they} missed.
     rich: |
@@ -115,11 +118,11 @@ endings:
   - ages: any
     scene: { room: kitchen, pose: cheer, mood: happy }
     simple: |
-      “{refrain},” said {hero}.
-      + The missing was still there, but softer.
+      “{refrain},” said {hero}, softly.
+      + The missing was still there, but smaller.
       {they} sang that dear someone’s best song.
     rich: |
       {hero} still missed that someone and supposed {they} would go on missing.
       But {they} had that person’s favorite song, and nobody could take it away.
       + {they} even had the part that the person always got wrong.
-      “{refrain},” {they} said, and sang it all the way through.
+      “{refrain},” {they} thought, and then sang every verse.

@@ -6,7 +6,8 @@ keywords: [
   hard to wake, get up, getting up, won't get up, alarm, getting dressed, get dressed,
   won't get dressed, dress herself, dress himself, clothes, picking clothes, outfit, socks,
   shoes on, put on shoes, tie shoes, brush hair, out the door, running late, late for school,
-  on time, hurry, dawdling, slow in the morning, good morning,
+  on time, hurry, dawdling, slow in the morning, good morning, what to wear, what clothes,
+  getting out the door,
   ]
 
 openings:
@@ -24,7 +25,7 @@ openings:
   - ages: any
     scene: { room: bedroom, pose: think, mood: calm }
     simple: |
-      {hero} had on just one sock.
+      {hero} had to get dressed, but had one sock.
       + “Are you dressed yet?” a grown-up called.
       The other sock was nowhere at all.
     rich: |
@@ -93,7 +94,7 @@ endings:
   - ages: any
     scene: { room: kitchen, pose: hold, mood: happy, prop: toothbrush }
     simple: |
-      {hero} did one thing, and then the next.
+      {hero} got ready, one thing at a time.
       + Clothes, food, teeth, and shoes were done.
       “{refrain},” {they} sang, all set for the day.
     rich: |
@@ -117,7 +118,7 @@ endings:
     simple: |
       {hero} raced the clock to get ready.
       + Tick went the clock, and zip went the coat.
-      “{refrain},” {they} called, out the door first.
+      “{refrain},” {they} called, and won.
     rich: |
       {hero} gave the clock a look and challenged it to a race.
       The clock was steady, but it had never had an adventure before breakfast.

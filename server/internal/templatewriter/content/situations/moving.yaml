@@ -6,7 +6,7 @@ keywords: [
   new room, new bedroom, new town, new city, new state, new country, new neighborhood,
   new neighbors, old house, old home, misses old house, leaving friends, leaving our house,
   relocating, relocation, moving truck, moving boxes, packing boxes, unpacking, selling our house,
-  pcs,
+  pcs, about moving, about the move,
   ]
 
 openings:
@@ -14,8 +14,8 @@ openings:
     scene: { room: bedroom, pose: sit, mood: sad, prop: box }
     simple: |
       All of {hero}’s things were in boxes.
-      + Moving house made the room look so bare.
-      {they} sat on a box in the quiet.
+      + The walls looked bare and strange.
+      It was so quiet, moving house.
     rich: |
       Everything {hero} owned was in a box, because of the move.
       [young] Even the night-light was in one, and nobody knew which.

@@ -2,9 +2,10 @@ label: Nap time
 need: settle
 keywords: [
   nap, nap time, naptime, napping, won't nap, refuses to nap, skipping naps, afternoon nap,
-  morning nap, after lunch nap, before nap, rest, rest time, resting, rest hour, rest period,
+  morning nap, after lunch nap, before nap, rest time, resting, rest hour, rest period,
   quiet time, quiet hour, quiet rest, downtime, down time, lie down, lay down, cot, rest mat,
   nap mat, nap room, siesta, snooze, doze, daytime sleep, afternoon sleep, settle down, settling,
+  take a rest, down for a nap, needs a rest, time to rest, fights naps, dropping naps, nap strike,
   ]
 
 openings:

@@ -1,12 +1,13 @@
 label: New sibling
 need: comfort
 keywords: [
-  new sibling, new baby, baby, baby brother, baby sister, new brother, new sister, little brother,
-  little sister, big brother, big sister, becoming a big brother, becoming a big sister,
-  big sibling, newborn, infant, baby coming, baby on the way, baby arrives, having a baby,
-  expecting, pregnant, pregnancy, due date, twins, adopting a baby, adoption, jealous of the baby,
-  sibling jealousy, jealous, wants attention, less attention, growing family, baby cries, crib,
-  nursery,
+  new sibling, new baby, baby, baby brother, baby sister, new brother, new sister,
+  becoming a big brother, becoming a big sister, big sibling, newborn, infant, baby coming,
+  baby on the way, baby arrives, having a baby, pregnant, pregnancy, due date, adopting a baby,
+  jealous of the baby, sibling jealousy, wants attention, less attention, growing family,
+  baby cries, crib, be a big brother, be a big sister, new big brother, new big sister,
+  expecting twins, expecting a baby, about the baby, twins arriving, twins coming, having twins,
+  sibling on the way,
   ]
 
 openings:
@@ -24,9 +25,9 @@ openings:
   - ages: any
     scene: { room: bedroom, pose: hold, mood: worried, prop: blanket }
     simple: |
-      {hero} found a tiny, tiny sock.
-      + It was for the new baby.
-      Could there be love for the baby and {them} too?
+      {hero} found the new baby’s tiny sock.
+      + It was as small as a thumb.
+      Would there be love left for {them}?
     rich: |
       {hero} found one of the new baby’s socks, no longer than a thumb.
       It was odd that someone so small could change so much.
@@ -35,8 +36,8 @@ openings:
   - ages: any
     scene: { room: living_room, pose: sit, mood: sad, prop: book }
     simple: |
-      “In a minute,” the grown-up said.
-      + A new baby takes a lot of minutes.
+      The new baby kept the grown-ups busy.
+      + “In a minute,” they always said.
       {hero} sat and waited with a book.
     rich: |
       “In a minute,” said a grown-up, who was busy with baby things again.
@@ -81,7 +82,7 @@ endings:
   - ages: any
     scene: { room: living_room, pose: sit, mood: happy, prop: blanket }
     simple: |
-      A grown-up said, “There you are, {hero}!”
+      A grown-up said, “I love you, {hero}.”
       + {their} spot was still {their} spot.
       “{refrain},” {they} said, and snuggled in.
     rich: |

@@ -4,10 +4,15 @@ keywords: [
   missing a pet, pet loss, lost a pet, loss of a pet, pet died, pet death, death of a pet,
   dog died, cat died, fish died, goldfish died, hamster died, rabbit died, bunny died,
   guinea pig died, bird died, puppy died, kitten died, horse died, pet passed away,
-  dog passed away, cat passed away, put down, put to sleep, euthanized, rainbow bridge,
-  lost our dog, lost our cat, misses our dog, misses our cat, misses the dog, misses the cat,
-  misses her dog, misses his dog, misses her cat, misses his cat, dog ran away, cat ran away,
-  rehomed, goodbye to our pet, class pet died,
+  dog passed away, cat passed away, euthanized, rainbow bridge, lost our dog, lost our cat,
+  misses our dog, misses our cat, misses the dog, misses the cat, misses her dog, misses his dog,
+  misses her cat, misses his cat, dog ran away, cat ran away, rehomed, goodbye to our pet,
+  class pet died, dog put down, cat put down, put dog down, put cat down, dog put to sleep,
+  cat put to sleep, put dog to sleep, put cat to sleep, dog passed, cat passed, puppy passed,
+  kitten passed, hamster passed, rabbit passed, bunny passed, fish passed, bird passed,
+  pet passed, hamster passed away, rabbit passed away, bunny passed away, fish passed away,
+  puppy passed away, lost her dog, lost his dog, lost her cat, lost his cat, dog is missing,
+  cat is missing, turtle died, chicken died, pony died, lizard died,
   ]
 
 openings:
@@ -15,8 +20,8 @@ openings:
     scene: { room: kitchen, pose: sit, mood: sad }
     simple: |
       {hero} missed {their} pet so much.
-      + The little dish was still in its place.
-      {they} sat next to it in the quiet.
+      + The house did not feel the same.
+      {they} sat by its dish in the quiet.
     rich: |
       The dish was still in its usual place, but {hero}’s pet was gone.
       {they} had almost filled it that morning, before {they} remembered.
@@ -36,7 +41,7 @@ openings:
   - ages: any
     scene: { room: bedroom, pose: hold, mood: sad, prop: letter }
     simple: |
-      {hero} held a picture of {their} pet.
+      {hero} held a photo of the pet {they} missed.
       + {they} wished for just one more day.
       A tear slid down and landed, plip.
     rich: |
@@ -95,7 +100,7 @@ endings:
     simple: |
       “{refrain},” thought {hero}, and found a grown-up.
       + The grown-up missed that pet too.
-      They sat close and told the funny stories.
+      They told funny stories about the pet.
     rich: |
       {hero} thought, “{refrain},” and went to sit with a grown-up.
       It turned out that the grown-up had been missing the same small someone.

@@ -4,9 +4,9 @@ keywords: [
   potty, potty time, potty training, potty train, potty trained, use the potty, sit on the potty,
   going potty, potty chair, potty break, toilet, toilet training, toilet learning, toileting,
   use the toilet, scared of the toilet, bathroom, bathroom break, restroom, public bathroom,
-  flush, flushing, pee, poop, pooping, wee, holding it, withholding, accidents, having accidents,
-  wet pants, wetting, bedwetting, wets the bed, diaper, diapers, no more diapers, pull-ups,
-  underwear, undies, big kid underwear,
+  flush, flushing, pee, poop, pooping, holding it, withholding, having accidents, wet pants,
+  bedwetting, wets the bed, diaper, diapers, no more diapers, pull-ups, underwear, undies,
+  big kid underwear, potty accidents, wets herself, wets himself,
   ]
 
 openings:
@@ -85,7 +85,7 @@ endings:
   - ages: any
     scene: { room: living_room, pose: walk, mood: happy }
     simple: |
-      “{refrain},” said {hero}.
+      “{refrain},” said {hero}, just in time.
       + The fun could wait right there.
       [young] Off {they} went, and sat on the potty.
       [else] Off {they} went to the bathroom, in good time.
@@ -109,9 +109,9 @@ endings:
   - ages: any
     scene: { room: living_room, pose: cheer, mood: happy, prop: star }
     simple: |
-      {hero} used the toilet and counted to three.
+      “{refrain},” said {hero}, and used the toilet.
       + The flush was just water, going for a ride.
-      “{refrain},” {they} called, and whoosh it went!
+      Then {they} made it go whoosh!
     rich: |
       {hero} used the toilet, and then there was only the flush to go.
       It was only water, and it could not start until {they} said so.
@@ -120,9 +120,9 @@ endings:
   - ages: any
     scene: { room: living_room, pose: walk, mood: determined }
     simple: |
-      “Time to go!” said {hero}, before anyone asked.
+      “I need the toilet,” said {hero}.
       + A grown-up gave a big thumbs-up.
-      “{refrain},” {they} hummed, on the toilet.
+      “{refrain},” {they} hummed, and got there.
     rich: |
       A little later, {hero} noticed the feeling before anyone had to ask.
       “Back in a minute,” {they} said, as if it were nothing much.

@@ -1,12 +1,13 @@
 label: Sharing
 need: together
 keywords: [
-  sharing, share, shared, won't share, wouldn't share, doesn't share, not sharing,
-  hard time sharing, share toys, share crayons, taking turns, take turns, turn taking, my turn,
-  your turn, wait her turn, wait his turn, wait their turn, waiting for a turn, grabbing,
-  grabs toys, snatching, taking toys, fighting over, fight over toys, arguing over, same toy,
-  hogging, possessive, selfish, greedy, generous, generosity, fair play, playing fair, fairness,
-  trading, borrowing, lend,
+  sharing, share, shared, siblings fighting over, won't share, wouldn't share, doesn't share,
+  not sharing, hard time sharing, share toys, share crayons, taking turns, take turns,
+  turn taking, my turn, your turn, wait her turn, wait his turn, wait their turn,
+  waiting for a turn, grabbing, grabs toys, snatching, taking toys, fighting over,
+  fight over toys, arguing over, same toy, hogging, possessive, selfish, greedy, generous,
+  generosity, fair play, playing fair, fairness, trading, borrowing, lend, mine, want the same,
+  wants the same, both want, squabbling,
   ]
 
 openings:
@@ -36,7 +37,7 @@ openings:
   - ages: young
     scene: { room: classroom, pose: sit, mood: sad, prop: blocks }
     simple: |
-      {hero} had kept all the blocks.
+      {hero} would not share the blocks.
       + Now the other kids had gone off to play.
       It was a big, quiet, lonely pile.
     rich: |
@@ -115,9 +116,9 @@ endings:
   - ages: any
     scene: { room: classroom, pose: sit, mood: happy, prop: blocks }
     simple: |
-      “{refrain},” thought {hero}, making two piles.
-      + It was hard, but just for a bit.
-      “These are for you,” {they} said.
+      “{refrain},” thought {hero}, finding a pal.
+      + {they} made two piles of blocks.
+      “You can have half,” {they} said.
     rich: |
       {hero} thought, “{refrain},” and began to make two even piles.
       {they} kept one special piece, because that was allowed.
@@ -126,9 +127,9 @@ endings:
   - ages: any
     scene: { room: living_room, pose: sit, mood: happy }
     simple: |
-      {hero} had a plan to make turns fair.
+      {hero} had a fair new plan.
       + Each turn would be one song long.
-      “{refrain},” {they} sang, and swapped.
+      “{refrain},” {they} sang, taking turns.
     rich: |
       {hero} came up with a rule that each turn would last one song.
       Whoever was waiting got to pick it, so nobody was stuck doing nothing.

@@ -7,7 +7,9 @@ keywords: [
   ghost, boogeyman, shadows, scary shadows, noises at night, scary noises, scared at night,
   afraid at night, scared at bedtime, nighttime fears, bad dream, bad dreams, scary dream,
   nightmare, nightmares, night terrors, night light, nightlight, lights on, wakes up scared,
-  scared to sleep, afraid to sleep alone, thunder, thunderstorm, power outage,
+  scared to sleep, afraid to sleep alone, thunder, thunderstorm, power outage, afraid of monsters,
+  dark at night, because of the dark, because of monsters, monsters at bedtime, dark at bedtime,
+  about the dark, about monsters,
   ]
 
 openings:

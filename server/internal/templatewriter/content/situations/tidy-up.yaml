@@ -5,7 +5,8 @@ keywords: [
   clean room, clean her room, clean his room, clean their room, messy room, mess, messy, clutter,
   put away, put toys away, putting things away, pick up toys, picking up toys, pack away,
   pack up toys, toys everywhere, toys on the floor, toy box, chores, helping out, housework,
-  sweep, laundry, make the bed, organize, sort toys,
+  sweep, laundry, make the bed, organize, sort toys, room is a disaster, all over the floor,
+  on the floor, pigsty, put back,
   ]
 
 openings:
@@ -128,7 +129,7 @@ endings:
     simple: |
       “{refrain},” {hero} told the mess.
       + Each thing had a home to go to.
-      {they} put them all back, right down to the last book.
+      {they} put back every last thing.
     rich: |
       “{refrain},” {hero} told the mess, and {they} pushed up {their} sleeves.
       Everything had a home, and it only needed a ride to get there.

@@ -6,7 +6,8 @@ keywords: [
   won't stop, time to go, time to leave, leaving, leaving the park, leaving the playground,
   won't leave, doesn't want to leave, five more minutes, time's up, timer, turn off, screen time,
   turn off the tv, tablet, ipad, change of plans, change in routine, schedule change, routine,
-  moving on, all done, come inside, coming inside, end of playtime,
+  moving on, all done, come inside, coming inside, end of playtime, coming in from, come in from,
+  come back inside,
   ]
 
 openings:
@@ -58,12 +59,12 @@ openings:
     scene: { room: classroom, pose: think, mood: worried }
     simple: |
       It was time for the next thing.
-      + But the in-between part was no fun.
-      So {hero} stayed put, as still as a stone.
+      + That meant the end of this thing.
+      But {hero} stayed put, as still as a stone.
     rich: |
       One part of the day was over, and the next had not yet begun.
       {hero} never liked the gap between, when everything moved at once.
-      + Chairs scraped, lids snapped, and everyone seemed to know where to go.
+      + Chairs scraped, lids snapped, and nothing stayed where it had been.
       {they} stayed right where {they} {were} until the noise had settled.
 
 echoes:
@@ -121,13 +122,13 @@ endings:
       This time {hero} did the counting, from five all the way down to one.
       Where the zero should have gone, {they} said, “{refrain}.”
       + Stopping felt different when it was {their} own idea.
-      Then {they} put everything down and headed for the door.
+      Then {they} put everything down and went on to the next thing.
   - ages: any
     scene: { room: classroom, pose: walk, mood: determined }
     simple: |
       “What comes next?” asked {hero}.
       + A grown-up told {them}, and it did not sound bad.
-      “{refrain},” {they} said, going first.
+      “{refrain},” {they} said, and went to see.
     rich: |
       {hero} found a grown-up and asked exactly what was coming next.
       It sounded much smaller once it had been said out loud.
@@ -136,9 +137,9 @@ endings:
   - ages: any
     scene: { room: playground, pose: walk, mood: happy }
     simple: |
-      “{refrain},” said {hero}.
+      “{refrain},” said {hero}, ready now.
       + {they} took one last look around.
-      Then {they} {were} on {their} way.
+      It was time to go, and off {they} went.
     rich: |
       It was still time to go, but now {hero} felt ready for it.
       {they} picked the best moment of the day to carry along.

@@ -3,11 +3,12 @@ need: courage
 keywords: [
   big trip, a big trip, trip, going on a trip, family trip, road trip, field trip, school trip,
   camping trip, vacation, going on vacation, holiday, going on holiday, travel, traveling,
-  travelling, journey, flight, first flight, long flight, flying, scared of flying, airport,
-  plane ride, airplane ride, on a plane, long drive, long car ride, car ride, train ride,
-  are we there yet, suitcase, packing for a trip, passport, hotel, cruise, going abroad,
-  visiting grandma, visiting grandparents, visiting family, sleepover, away from home,
-  sleepaway camp,
+  travelling, journey, flight, first flight, long flight, scared of flying, airport, plane ride,
+  airplane ride, on a plane, long drive, long car ride, car ride, train ride, are we there yet,
+  suitcase, packing for a trip, passport, hotel, cruise, going abroad, visiting grandma,
+  visiting grandparents, visiting family, sleepover, away from home, sleepaway camp,
+  going to grandma's, going to grandpa's, on an airplane, first time flying,
+  first time on a plane, first time on an airplane,
   ]
 
 openings:
@@ -15,8 +16,8 @@ openings:
     scene: { room: bedroom, pose: hold, mood: worried, prop: backpack }
     simple: |
       {hero} had packed for a big trip.
-      + But {their} own bed would not fit in the bag.
-      {they} sat on top of it and thought.
+      + But {their} own bed would not fit.
+      {they} sat on the bag and thought.
     rich: |
       {hero} had packed for the big trip, and the bag would barely close.
       Even so, it did not have {their} own bed in it, or {their} own window.

@@ -6,8 +6,9 @@ keywords: [
   giving up, keep trying, try again, perseverance, afraid to fail, mistakes, perfectionist, test,
   big test, spelling test, math test, exam, quiz, homework, recital, performance, performing,
   stage fright, school play, presentation, speaking in class, audition, tryouts, competition,
-  big game, lost the game, losing, sore loser, swim lessons, swimming lessons, learning to swim,
-  learning to ride, ride a bike, learning to read, first lesson,
+  big game, lost the game, losing, swim lessons, swimming lessons, learning to swim,
+  learning to ride, ride a bike, learning to read, first lesson, haircut, pacifier, worries a lot,
+  big worries, worrier, first try, new activity, new sport, new skill,
   ]
 
 openings:
@@ -38,7 +39,7 @@ openings:
     simple: |
       {hero} had tried once, and it did not work.
       + “I can’t do it,” {they} said.
-      But a small part still wanted to.
+      But deep down, {they} still wanted to.
     rich: |
       {hero} had tried it once, and once had not gone well.
       {they} had told everyone that {they} did not care about it anyway.
@@ -48,8 +49,8 @@ openings:
     scene: { room: bedroom, pose: think, mood: worried, prop: backpack }
     simple: |
       The big day was here, and {hero} felt wobbly.
-      + Half of {them} said go, and half said no.
-      {they} sat and let the two halves talk.
+      + Half of {them} said yes, and half said no.
+      Could {they} really do it?
     rich: |
       The big day had come, and {hero} {was} split right down the middle.
       Half of {them} could not wait, and the other half wanted to hide.

@@ -3,10 +3,11 @@ need: comfort
 keywords: [
   two homes, two houses, two bedrooms, two families, both houses, other house, between houses,
   switching houses, back and forth, divorce, divorced, getting divorced, parents divorcing,
-  separated, parents separated, parents separating, we are separating, split up, splitting up,
-  broke up, custody, shared custody, co-parenting, coparenting, mom's house, dad's house,
-  weekend with dad, weekend with mom, dad moved out, mom moved out, handover, visitation, stepmom,
-  stepdad, stepparent, stepfamily, blended family, living apart,
+  parents separated, parents separating, we are separating, split up, splitting up, broke up,
+  custody, shared custody, co-parenting, coparenting, mom's house, dad's house, weekend with dad,
+  weekend with mom, dad moved out, mom moved out, handover, visitation, stepmom, stepdad,
+  stepparent, stepfamily, blended family, living apart, we separated, our separation,
+  about the divorce,
   ]
 
 openings:
@@ -15,7 +16,7 @@ openings:
     simple: |
       {hero} had two homes and one bag.
       + Today it was time to pack it again.
-      {they} sat on the bed and held the zipper.
+      {they} sat by it, not ready to switch.
     rich: |
       {hero} had two homes, and today was the day for switching.
       Whatever {they} packed, the thing {they} needed would be at the other one.
@@ -47,8 +48,8 @@ openings:
     scene: { room: bedroom, pose: hold, mood: worried, prop: crayons }
     simple: |
       {hero} tried to draw {their} home.
-      + But there were two, and just one page.
-      The crayon stopped in the air.
+      + The crayon stopped in the air.
+      But there were two homes, and one page.
     rich: |
       {hero} had set out to draw home and had run into a problem.
       There were two now, and neither one should have to go second.
@@ -116,7 +117,7 @@ endings:
     simple: |
       “{refrain},” said {hero}, picking two stones.
       + They were both smooth, and both just right.
-      {they} kept one by each bed.
+      {they} kept one at each home.
     rich: |
       {hero} chose two small stones that were almost, but not quite, alike.
       One would stay here, and one would live beside the other bed.

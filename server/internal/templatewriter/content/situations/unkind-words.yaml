@@ -7,7 +7,9 @@ keywords: [
   leaving her out, leaving him out, excluded, not invited, won't let her play, won't let him play,
   not my friend, hurt feelings, feelings hurt, gossip, rumors, friend drama, friend trouble,
   fight with a friend, fight with her friend, fight with his friend, argument, quarrel,
-  falling out, group chat, embarrassed,
+  falling out, group chat, embarrassed, mean to her, mean to him, mean to them, were mean,
+  kids are mean, teased at, bullied at, left out at, called her, called him, stupid, insulted,
+  ignoring her, ignoring him,
   ]
 
 openings:
@@ -38,7 +40,7 @@ openings:
     simple: |
       {hero} kept hearing the mean words.
       + It was just a joke, they said.
-      {they} sat still, and did not laugh.
+      {they} sat still and felt them sting.
     rich: |
       It was only a joke, they had said, and {hero} had even pretended to laugh.
       But a joke is supposed to be over afterward, and this one kept playing.
@@ -47,9 +49,9 @@ openings:
   - ages: any
     scene: { room: bedroom, pose: sit, mood: sad, prop: backpack }
     simple: |
-      Some kids had laughed in a mean way.
+      Some kids had laughed at {hero}.
       + The laugh came all the way home.
-      {hero} had not told anyone yet.
+      {they} had not told anyone yet.
     rich: |
       There are two kinds of laughing, and today {hero} had met the other kind.
       It had followed {them} all the way home and into {their} room.
@@ -63,7 +65,7 @@ openings:
       Now no one said a thing.
     rich: |
       The quarrel had started over almost nothing, and then the words got sharp.
-      They hurt {hero} more because they came from a friend.
+      It hurt {hero} all the more, coming from a friend.
       + {they} wondered if a thing could be true just because someone said it.
       {they} stared at the table, and the silence stretched out long.
 
@@ -94,8 +96,8 @@ endings:
     scene: { room: classroom, pose: sit, mood: calm }
     simple: |
       “{refrain},” thought {hero}, and told the teacher.
-      + “That was not okay, and I will help,” the teacher said.
-      {they} sat up a bit taller.
+      + It felt good to get the words out.
+      “I will help you,” the teacher said.
     rich: |
       {hero} thought, “{refrain},” and told a teacher exactly what had been said.
       The teacher listened to all of it and said that it was not {their} fault.
@@ -120,7 +122,7 @@ endings:
       Now {they} could say, “Stop, that’s not kind.”
     rich: |
       {hero} told a grown-up, who helped {them} work out what to say next time.
-      They practiced until it came out level and clear.
+      Together they practiced until it came out level and clear.
       + The grown-up would be close by and would be checking, too.
       “{refrain},” {they} thought, and said, “Don’t talk to me like that.”
   - ages: any

@@ -92,7 +92,7 @@ endings:
   - ages: any
     scene: { room: kitchen, pose: hold, mood: happy, prop: toothbrush }
     simple: |
-      {hero} washed the fronts, the backs, and the in-betweens.
+      {hero} washed each finger, front and back.
       + Even {their} teeth got a turn.
       “{refrain},” {they} said, with one last splash.
     rich: |
@@ -114,7 +114,7 @@ endings:
   - ages: any
     scene: { room: kitchen, pose: stand, mood: calm }
     simple: |
-      The water was warm, and {hero} took {their} time.
+      {hero} had a good, warm wash.
       + The dirt slid off and swirled away.
       “{refrain},” {they} hummed, and dried off.
     rich: |
