@@ -27,7 +27,7 @@ pages:
     rich: |
       “Goodbye, goodbye!” called a crowd of {crowd} as {hero} arrived.
       + They wore socks on their heads, and they were throwing toys all over {place1}.
-      In the middle of the mess was a worn-out {companion.kind} named {companion}.
+      In a great mess of toys sat a worn-out {companion.kind} named {companion}.
       “It’s time to pack up for our picnic, and they won’t,” {companion.they} said.
       “They woke up upside down, and now they do everything backward.”
       + “Leave it to me,” said {hero}, who thought it sounded easy.

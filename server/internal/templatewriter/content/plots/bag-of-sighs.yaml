@@ -26,8 +26,8 @@ pages:
       “I miss my Gran,” {companion.they} said.
     rich: |
       At {place1}, {hero} met {a companion.kind} named {companion}, dragging a lumpy bag.
-      “It’s full of sighs,” {companion.they} said, “one for each time I miss my Gran.”
-      “She is far away, and I miss her a lot, so it’s getting heavy.”
+      “It’s full of sighs,” {companion.they} said, “one for each time I miss my Gran.
+      She is far away, and I miss her a lot, so it’s getting heavy.”
       + {hero} peeked in and saw them, round and gray, like a heap of cold stones.
       {companion} sighed just from talking about it, and plunk, there was one more.
       + “I have to get them all the way home,” {companion.they} said, “and it’s uphill.”
@@ -121,16 +121,16 @@ pages:
   - length: short
     scene: { place: 2, pose: sit, mood: happy, companion: happy, prop: star }
     simple: |
-      [interest] {hero} loved telling about {interest}, so {they} said, “Tell about Gran.”
-      [else] Then {hero} said, “Tell me about Gran.”
-      “She calls me Dumpling,” said {companion}.
-      Up floated the sighs, glowing with love!
-      + They bobbed along like small lamps.
+      [interest] Talking about {interest} always made {hero} feel light.
+      [else] Then {hero} had a soft, small idea.
+      “Tell me about Gran,” {they} said.
+      + “She calls me Dumpling,” said {companion}.
+      As {companion} talked, the sighs floated up, glowing!
     rich: |
       [interest] {hero} loved {interest}, and telling someone about it all made {them} feel light.
       [else] {hero} knew how light it feels to tell about something you love.
       “Will you tell me about your Gran?” {they} asked.
-      “She calls me Dumpling,” {companion.they} said, “and she snores like a tuba.”
+      “She calls me Dumpling,” said {companion}, “and she snores like a tuba.”
       Up from the bag floated one sigh, and then another, glowing like little lamps.
       + They did not fly away, but bobbed along just over {companion.their} head.
       “Look what they’re made of,” said {hero}, and {companion} whispered, “{refrain}.”
@@ -138,14 +138,14 @@ pages:
     scene: { place: 3, pose: walk, mood: happy, companion: happy, prop: star }
     simple: |
       “Tell me more,” said {hero}, as they went on.
-      “She burns the toast, and she lets me win.”
+      “She always burns the toast,” said {companion}.
       + Up went two more lights.
       [team] Soon {partners} could swing the bag like a sock.
       [else] Soon the bag was as light as a sock.
     rich: |
       “Tell me more,” said {hero}, and they set off toward {place3}.
-      “She always burns the toast,” said {companion}, “and calls it extra brown.”
-      “She knows all of my hiding places, and she still looks somewhere else first.”
+      “She always burns the toast,” said {companion}, “and calls it extra brown.
+      She knows all of my hiding places, and she still looks somewhere else first.”
       + Some of the things made {companion.them} laugh, and some made {companion.their} eyes wet.
       Up went more lights, until the bag flapped like a sock.
       + They were at the top of the hill before they knew it was there.

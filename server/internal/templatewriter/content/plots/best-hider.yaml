@@ -20,9 +20,9 @@ pages:
   - length: short
     scene: { place: 1, pose: wave, mood: happy, companion: happy, prop: bell }
     simple: |
-      {hero} played with a giggly {companion.kind} named {companion}.
+      {hero} met a giggly {companion.kind} named {companion}.
       + Any joke at all set {companion.them} off.
-      Ding, it was time for supper.
+      Ding, went the supper bell.
       “No, more play!” said {companion}, and hid.
     rich: |
       At {place1}, {hero} played tag with a giggly {companion.kind} named {companion}.
@@ -52,8 +52,8 @@ pages:
       At {place2}, {hero} saw {companion.glimpse}.
       [team] “Is that you?” asked {partners}.
       [else] “Is that you?” {they} asked.
-      + “No, I am a tree,” it said.
-      Then the thing went {sound} and got away.
+      “No, I am a tree,” it said, and snuck off.
+      + Trees do not often go {sound}.
     rich: |
       At {place2}, {hero} spotted {companion.glimpse} with {a container} on top.
       [team] “Excuse me,” said {partners}, “have you seen {a companion.kind} go by?”
@@ -65,11 +65,11 @@ pages:
   - length: long
     scene: { place: 2, pose: hold, mood: surprised, prop: rope }
     simple: |
-      {hero} saw a tail and gave it a tug.
+      {hero} tugged on something long and wiggly.
       It was just {a rope}.
-      + So {they} poked a big, round back.
-      [team] {partners} found a back, but it was {a boulder}.
-      [else] The next find was just {a boulder}.
+      + So {they} kept on looking.
+      [team] {partners} found a lump, but it was {a boulder}.
+      [else] A big, round lump was just {a boulder}.
     rich: |
       After that, {hero} found all sorts of things that were not {companion}.
       {they} tugged on something long and wiggly, but it was just {a rope}.
@@ -85,7 +85,7 @@ pages:
       [team] {hero} looked high, and {partners} looked low.
       [friend] {hero} looked high, and {friend} looked low.
       [else] {hero} looked high and low.
-      [favorite] Even talk of {favorite} did no good.
+      [favorite] {they} called out about {favorite}.
       [brave] {they} even looked in the darkest spots.
       [else] {they} called and called.
       [funny] There was just a lumpy, bumpy hill.
@@ -140,7 +140,7 @@ pages:
       [else] So {hero} sang, “I keep jelly in my sock!”
       The hill giggled, and it was {companion}!
       + “But I don’t want the fun to end.”
-      {hero} helped {companion.them} seek supper, calling, “{refrain}!”
+      They went seeking supper, calling, “{refrain}!”
     rich: |
       [interest] {hero} knew {interest} so well that {they} could get it all wrong on purpose.
       [else] {hero} knew one thing that {companion} could never hide, and that was a giggle.
@@ -153,8 +153,8 @@ pages:
   - length: long
     scene: { place: 2, pose: walk, mood: happy, companion: happy }
     simple: |
-      Now it was {companion}’s turn to seek.
-      “Let’s find your supper,” said {hero}.
+      {companion} had never been the seeker.
+      “Use your nose,” said {hero}.
       + Was it up high, or down low?
       [team] “Warm, warmer, hot!” called {partners}.
       [else] Sniff, sniff, they went, past {place2}.
@@ -182,8 +182,8 @@ pages:
       + {companion.they} was already looking forward to finding {companion.their} bath.
 return:
   simple: |
-    [team] {companion} ate it all, and the children went back.
-    [else] {companion} ate it all, and {hero} went back.
+    [team] {companion} ate, and the children went back.
+    [else] {companion} ate up, and {hero} went back.
   rich: |
     Supper, said {companion} at last, was a very good game.
     + “Noodle,” whispered {hero}, by way of saying goodbye.

@@ -21,13 +21,13 @@ pages:
     scene: { place: 1, pose: stand, mood: surprised, companion: worried }
     simple: |
       {a companion.kind} named {companion} rushed up to {hero}.
-      Clatter-bump, went something close behind.
+      Clatter-bump, went something behind.
       + It stayed just out of sight.
-      “It’s after me, and I can’t look!” cried {companion}.
+      “I don’t dare look!” cried {companion}.
     rich: |
-      {a companion.kind} named {companion} came rushing past {place1} and nearly bumped into {hero}.
+      {a companion.kind} named {companion} rushed up and nearly bumped into {hero}.
       Clatter-bump, clatter-bump, went something a long way behind, just out of sight.
-      “Help, there’s a Clatter-Bump, and it has followed me since lunch!” cried {companion}.
+      “That Clatter-Bump has followed me since lunch!” cried {companion}.
       + “I was only skipping rope, and all at once, there it was.”
       {hero} asked what a Clatter-Bump looked like, and how big it was.
       “I don’t know,” said {companion}, “because I have been much too busy not looking.”
@@ -37,12 +37,12 @@ pages:
       “I bet it has ten feet,” said {companion}.
       [team] “I bet it has ten big boots,” said {partners}.
       [else] “I bet it has ten big boots!”
-      + “I bet it never wipes them!”
+      + What if it never wiped them?
       The more {hero} heard, the bigger it seemed.
     rich: |
-      “I expect it has ten feet,” said {companion}, “with a boot on every one.”
-      “I expect it is as big as {tall}, and it never says please.”
-      + “And I am almost sure that it licks the icing off other people’s cake.”
+      “I expect it has ten feet,” said {companion}, “with a boot on every one.
+      I expect it is as big as {tall}, and it never says please.”
+      + {companion.they} was almost sure that it licked the icing off other people’s cake.
       With each new guess, the Clatter-Bump in {hero}’s head grew a size.
       Soon it was so large that there was no room left for thinking.
       + That was a lot of creature to make out of one small noise.
@@ -67,7 +67,7 @@ pages:
     simple: |
       [team] {hero} and {partners} hid {companion} in a big hat.
       [else] {hero} hid {companion} under a big hat.
-      “I am just a lamp,” said {companion}, sliding off.
+      “I am just a lamp,” said {companion}.
       + It was a very good hat.
       But the noise went after the lamp.
     rich: |
@@ -83,10 +83,10 @@ pages:
     scene: { place: 3, pose: think, mood: worried, companion: worried }
     simple: |
       [brave] “Shoo!” roared {hero}, but still it came.
-      [funny] “No one’s home!” called {hero}, but on it came.
-      [else] {hero} led {companion} off, but it came too.
+      [funny] “Nobody’s home!” called {hero}, but it followed.
+      [else] {hero} hurried off, but it followed.
       + @echo
-      [interest] Then {companion} stopped to hear about {interest}.
+      [interest] {hero} talked about {interest}, and {companion} stopped.
       [else] Then {companion} stopped to rest.
       [team] “The noise stopped too!” said {partners}.
       [friend] “The noise stopped too!” said {friend}.
@@ -123,7 +123,7 @@ pages:
       {hero} saw a thin line on the ground.
       [team] {partners} saw it go around a bend.
       [else] It went all the way around a bend.
-      + {their} heart went pit-a-pat.
+      + {hero}’s heart went pit-a-pat.
       What was at the other end?
     rich: |
       That was when {hero} saw something long and thin lying on the ground.
@@ -138,8 +138,8 @@ pages:
     simple: |
       [favorite] {hero} thought of {favorite} and said, “{refrain}.”
       [else] “{refrain},” said {hero}.
-      It was just {a container} on a string.
-      It was stuck to {companion}’s own {companion.part}!
+      The Clatter-Bump was just {a container}.
+      A string tied it to {companion}’s {companion.part}!
       + “I ran away from me?” said {companion}.
     rich: |
       [favorite] {hero} thought of {favorite}, which made {them} feel one size braver.
@@ -181,8 +181,8 @@ pages:
       + “I still think it would look nice in boots,” {companion.they} said.
 return:
   simple: |
-    [team] The children giggled all the way back.
-    [else] {hero} giggled all the way back.
+    [team] The children giggled their way back.
+    [else] {hero} giggled {their} way back.
   rich: |
     {companion} promised that next time, {companion.they} would look first and run later.
     + Behind them, very softly, something went clatter-bump, and no one jumped.

@@ -132,15 +132,15 @@ pages:
       [favorite] When {they} ran out, {they} whispered about {favorite}, and {companion} breathed out slowly.
       [else] {companion} listened, and let out a breath that went on and on.
       + The hot, tight feeling in {companion.their} middle began to come undone.
-      Pip, the Grumble was a pony, and pip, it was a pillow.
-      Pip, pip, pip, it was a pea, and it was purring.
+      Pip, the Grumble was pony-sized, and pip, it was pillow-sized.
+      Pip, pip, pip, it was as small as a pea, and purring.
   - length: long
     scene: { place: 3, pose: hold, mood: calm, companion: worried }
     simple: |
       {hero} held the Grumble up to {their} ear.
       At last {they} could hear what it said.
       + It had a wee, squeaky voice.
-      “I just felt sad about the snack.”
+      “I was just sad about the snack,” it squeaked.
     rich: |
       {hero} picked up the Grumble and held it close to {their} ear.
       Now that it was small, its mumbling had turned into real words.

@@ -68,7 +68,7 @@ pages:
       {hero} wrote HUG on a note.
       [team] {partners} took it to them, but the ink ran.
       [else] But the ink ran, drip, drip.
-      + Who came back with them, oh so slowly?
+      + Someone came back very, very slowly.
       Now they had a jug, a plug, and a slug.
     rich: |
       This time {hero} wrote it down, so that there could be no mistake.
@@ -81,19 +81,19 @@ pages:
   - length: short
     scene: { place: 3, pose: stand, mood: frustrated, companion: worried, prop: blanket }
     simple: |
-      [team] {hero} and {partners} called, “Bring a hug!”
-      [friend] {hero} and {friend} called, “Bring a hug!”
-      [else] {hero} called out, “Bring a hug!”
+      [team] “A hug, please!” called {hero} and {partners}.
+      [friend] “A hug, please!” called {hero} and {friend}.
+      [else] “A hug, please!” called {hero}.
       [funny] The {crowd} lugged a rug and a bug.
       [else] The {crowd} brought a rug and a bug.
-      [favorite] {hero} sighed, and wished for {favorite}.
+      [favorite] {hero} wished for {favorite}.
       [else] Oh dear, they had heard it wrong!
       + @echo
     rich: |
       [team] “Hug, hug, HUG!” called {hero} and {partners} to the {crowd} at {place3}.
       [friend] “Hug, hug, HUG!” called {hero} and {friend} to the {crowd} at {place3}.
       [else] “Hug, hug, HUG!” called {hero} to the {crowd} over at {place3}.
-      They were very kind, but their ears were very small.
+      They were very kind, but their small ears heard it wrong.
       Back they came with a rug, and a mug, and a rather surprised bug.
       [funny] “Don’t look at me,” said the bug, with a shrug.
       [else] {companion} looked at the heap, and {companion.their} {companion.part} drooped lower than ever.
@@ -117,13 +117,13 @@ pages:
   - length: short
     scene: { place: 3, pose: cheer, mood: happy, companion: happy, prop: blanket }
     simple: |
-      [interest] {hero} could act out {interest}, so why not this?
+      [interest] {hero} could act out {interest}, so why not hugs?
       [else] Then {hero} thought of acting it out.
       “{refrain},” {they} said, hugging {themself}.
       + “Oh, a HUG!” they all cried.
-      Then everyone hugged {companion}, all the way around!
+      Then everyone hugged {companion}, all around!
     rich: |
-      [interest] {hero} often acted out {interest} with no words at all, so why not this?
+      [interest] {hero} often acted out {interest} with no words, so why not a hug?
       [else] {hero} was good at acting things out, so why not this?
       “{refrain},” {they} said, “and I don’t even need to shout.”
       {they} wrapped both arms around {themself}, gave a big squeeze, and pointed at {companion}.
@@ -178,8 +178,8 @@ pages:
       + The ginger snap went to the slug, who had come such a long way.
 return:
   simple: |
-    [team] Snug at last, {companion} waved the children back.
-    [else] Snug at last, {companion} waved {hero} back.
+    [team] All snug, {companion} waved them back.
+    [else] All snug, {companion} waved {hero} back.
   rich: |
     {companion} felt much better now, both front and back.
     + “If you ever need one, just ring,” {companion.they} said, “but speak very clearly.”

@@ -20,8 +20,8 @@ pages:
   - length: short
     scene: { place: 1, pose: stand, mood: happy, companion: worried, prop: trophy }
     simple: |
-      In the Slow Race, last place wins.
-      Zoom came {a companion.kind} named {companion}.
+      It was a race where last place won.
+      Up zoomed {a companion.kind} named {companion}.
       + {companion.they} could not keep still.
       “Help, {hero}, I always come first!”
     rich: |
@@ -34,7 +34,7 @@ pages:
   - length: medium
     scene: { place: 1, pose: wave, mood: surprised, companion: worried }
     simple: |
-      “Let’s try it,” said {hero}.
+      “Let’s practice,” said {hero}.
       [team] “Ready, set,” said {partners}, and zip, zap, zoom!
       [else] “Ready, set,” {they} said, and zip, zap, zoom!
       + The dust flew up.
@@ -53,7 +53,7 @@ pages:
       {hero} asked the snail for a tip.
       “Well,” said the snail, and had a rest.
       + {companion} did ten laps.
-      “There is so much to see,” it said at last.
+      “Look at things,” said the snail at last.
     rich: |
       The snail had won nine years in a row, so {hero} asked for its secret.
       “Well,” said the snail, and it gazed for a while at {a thing}.
@@ -81,8 +81,8 @@ pages:
   - length: short
     scene: { place: 2, pose: walk, mood: worried, companion: worried }
     simple: |
-      [team] The race began, and {hero} and {partners} held on.
-      [friend] The race began, and {hero} and {friend} held on.
+      [team] {hero} and {partners} held {companion} back.
+      [friend] {hero} and {friend} held {companion} back.
       [else] The race began, and {hero} held {companion} tight.
       [funny] “Think like pudding!” {they} cried.
       [calm] “Easy now,” {they} said.
@@ -118,7 +118,7 @@ pages:
   - length: short
     scene: { place: 3, pose: walk, mood: calm, companion: happy }
     simple: |
-      [interest favorite] {hero} pointed out shapes like {interest} and {favorite}.
+      [interest favorite] {hero} spotted shapes like {interest} and {favorite}.
       [interest] “Let’s spot things that look like {interest},” said {hero}.
       [favorite] Then {hero} pointed out a shape like {favorite}.
       [else] “Let’s spot all the small things,” said {hero}.

@@ -29,7 +29,7 @@ pages:
     rich: |
       High on a long, curly ramp sat {a companion.kind}.
       “My name is {companion},” {companion.they} called, “and I live here now.”
-      + “I only came up for the view, and there is far too much of it.”
+      + {companion.they} had only come up for the view, and there was far too much of it.
       [music] {hero} asked why {companion.they} did not just flap {companion.their} wings and fly down.
       [castle] {hero} asked why {companion.they} did not just flap {companion.their} wings and fly down.
       [ocean] {hero} asked why {companion.they} did not just flip {companion.their} tail and swim down.
@@ -92,7 +92,7 @@ pages:
       [funny] At the top, {hero} said, “Shoo, wobbles!”
       [else] At the top, {hero} said, “Don’t look.”
       But {companion} just shook like jelly.
-      [favorite] {hero} shook too, and wished for {favorite}.
+      [favorite] {hero} shook too, wishing for {favorite}.
       [else] It made {hero} shake too.
       + @echo
     rich: |
@@ -124,15 +124,15 @@ pages:
     simple: |
       [interest] Then {hero} drew {interest} all down the ramp.
       [else] Then {hero} drew cats all down the ramp.
-      [team] {companion} crept after {partners} to see each one.
-      [friend] {companion} crept after {friend} to see each one.
-      [else] {companion} crept down to see each one.
+      [team] {companion} crept down with {partners} to look.
+      [friend] {companion} crept down with {friend} to look.
+      [else] {companion} crept down to look.
       + Wibble, wobble, round they went.
       “{refrain},” said {hero}, and they were down!
     rich: |
       “{refrain},” said {hero}, “so let’s just take the wobbles with us.”
-      [interest] {they} could draw {interest} even with the shakes, right there on the ramp.
-      [else] {they} could draw cats even with the shakes, right there on the ramp.
+      [interest] {they} knew how to draw {interest}, so {they} put a picture on the ramp.
+      [else] {they} took a crayon and drew a shaky cat on the ramp.
       [team] {partners} drew the next picture a little lower, and {companion} crept down to look.
       [friend] {friend} drew the next picture a little lower, and {companion} crept down to look.
       [else] The next picture was a little lower, and {companion} crept down to look.
@@ -143,8 +143,8 @@ pages:
     scene: { place: 1, pose: cheer, mood: happy, companion: happy }
     simple: |
       {companion} gave the ground a big pat.
-      “But I was scared the whole way, {hero}!”
-      + “So was I,” said {hero}.
+      “I wobbled the whole way!” {companion.they} told {hero}.
+      + “So did I,” said {hero}.
       [team] {partners} led a wibble-wobble dance.
       [else] They did a wibble-wobble dance.
     rich: |
@@ -161,7 +161,7 @@ pages:
       From {place3}, {hero} could see all the art.
       The lines were wiggly from top to toe.
       + The {crowd} came to look.
-      “How did you get such fine wiggles?” they asked.
+      “What fine wiggles!” said {a local}.
     rich: |
       From {place3}, they could see the whole ramp, bright with pictures.
       Every line that {hero} had drawn was as crinkly as a noodle.
@@ -175,7 +175,7 @@ pages:
       “Oh no, I left my hat up there,” said {companion}.
       {hero} got set to go back up.
       + But {companion} got there first.
-      “I’ll go, since I know a good way down.”
+      “I’ll go,” said {companion}, “I know the way down.”
     rich: |
       Then {companion} felt the top of {companion.their} head and said, “Oh, dear.”
       Far, far up, at the very tip of the ramp, sat one small hat.

@@ -8,7 +8,7 @@ refrain: A little is a lot
 departure:
   simple: |
     [team] A sweet smell led {hero} and {partners} to {land}.
-    [friend] A smell led {hero} and {their} friend {friend} to {land}.
+    [friend] Cake smells led {hero} and {their} friend {friend} to {land}.
     [else] Then a sweet smell led {hero} to {land}.
   rich: |
     Just then a card slid across the floor, smelling strongly of cake.
@@ -22,13 +22,13 @@ pages:
     simple: |
       {a companion.kind} named {companion} showed {hero} a cake.
       + It was as big as a bed.
-      “It’s a surprise for Dot the bug.”
-      “I’ll just take one taste.”
+      It was for Dot the bug.
+      “Just one taste,” said {companion}.
     rich: |
       {a companion.kind} named {companion} was icing a bed-sized cake.
       “Shh, it’s a surprise for my friend Dot,” {companion.they} told {hero}.
       “She’s a very small bug, and she has never had a party before.”
-      + “She came to mine once, but she got lost behind a sprinkle.”
+      + She had come to {companion}’s once, but got lost behind a sprinkle.
       “Now,” said {companion}, “I had better just taste one corner.”
       + {hero} said that it looked fine, but the corner had been checked already.
   - length: medium
@@ -53,8 +53,8 @@ pages:
       {hero} and {companion} took the cake past {place2}.
       [team] {partners} asked ten {crowd} to help.
       [else] Ten {crowd} came to help.
-      + They each had one small lick.
-      Now it was as small as a hat.
+      + They all liked to help.
+      Lick, lick, it was as small as a hat.
     rich: |
       The party was to be at {place3}, so {hero} got the cake moving.
       [team] At {place2}, {partners} found ten kind {crowd} to carry it.
@@ -75,16 +75,16 @@ pages:
       Quick as a wink, {hero} popped the cake on top of {companion}’s head.
       “Trying on hats,” {they} said, while a slice slid down into {companion}’s mouth.
       “It’s very nice,” said Dot, “but big things always make me feel dizzy.”
-      + “Just once, I’d like to see the top of something.”
+      + Just once, she said, she would like to see the top of something.
       + Then off she went, and it took her quite a while.
   - length: short
     scene: { place: 3, pose: hold, mood: worried, companion: worried }
     simple: |
       [team] {hero} and {partners} hid it, but not well.
       [friend] {hero} and {friend} hid it, but not well.
-      [else] {hero} hid the cake, but {companion} found it.
+      [else] {hero} hid the cake, but not well.
       Nibble, nibble, just one crumb was left!
-      [funny] “It shrank,” said a sticky {companion}.
+      [funny] “It shrank,” said {companion}.
       [else] “I spoiled it,” said {companion}.
       + @echo
     rich: |
@@ -114,7 +114,7 @@ pages:
   - length: short
     scene: { place: 3, pose: cheer, mood: happy, companion: happy, prop: cake }
     simple: |
-      [interest] But {interest} had taught {hero} that small things count.
+      [interest] {hero} loved tiny things about {interest}, and Dot was tiny!
       [else] But {hero} thought of how small Dot was.
       “{refrain},” {they} said, serving the crumb.
       + “Surprise!” they all whispered.
@@ -148,13 +148,13 @@ pages:
     scene: { place: 3, pose: sit, mood: calm, companion: worried }
     simple: |
       {hero} gave {companion} a nudge.
-      “Dot, it was bigger, but I ate it,” {companion.they} said.
+      “It was bigger, but I ate it,” said {companion}.
       + {companion.they} hung {companion.their} head.
       “All that work, just for me?” said Dot.
     rich: |
       {companion} had been looking a bit odd, so {hero} gave {companion.them} a nudge.
-      “Dot, I have to tell you something,” {companion.they} said, “and I’m very sorry.”
-      “That cake used to be as big as a bed, and I ate it.”
+      “Dot, I have to tell you something,” {companion.they} said, “and I’m very sorry.
+      That cake used to be as big as a bed, and I ate it.”
       + Dot looked at the crumb, and then up and up at {companion}.
       “You ate all that, just to make it my size?” she said.
       + {companion} said that it had been no trouble, which was true.
@@ -176,10 +176,10 @@ pages:
       + A moment later, {companion.they} asked if the corner needed checking.
 return:
   simple: |
-    [team favorite] They went back with bug hugs, nice as {favorite}.
-    [team] The children got wee bug hugs and went back.
-    [favorite] {hero} took back a hug, as nice as {favorite}.
-    [else] {hero} got a wee bug hug and went back.
+    [team favorite] They went back, dreaming of cake and {favorite}.
+    [team] One bug hug later, the children went back.
+    [favorite] {hero} went back, dreaming of cake and {favorite}.
+    [else] One bug hug later, {hero} went back.
   rich: |
     [favorite] Dot hugged {hero}’s finger, and it felt as good as {favorite}.
     [else] Dot said thank you with a hug that went almost around one finger.

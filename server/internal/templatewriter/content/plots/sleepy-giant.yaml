@@ -84,10 +84,10 @@ pages:
       [funny] {hero} sang, but {companion} honked along.
       [calm] {hero} hummed, but {companion} hummed louder.
       [else] {hero} sang, but {companion} sang along.
-      [team] {partners} tried a blanket, much too small.
-      [friend] {friend} tried a blanket, much too small.
+      [team] {partners} tried a blanket, but it was tiny.
+      [friend] {friend} tried a blanket, but it was tiny.
       [else] A blanket hid just one of {companion.their} {companion.feet}.
-      [favorite] {hero} spoke of {favorite}, but no luck.
+      [favorite] Talk of {favorite} did not help.
       [else] There was too much giant to tuck in!
       + @echo
     rich: |
@@ -122,10 +122,10 @@ pages:
     scene: { place: 3, pose: think, mood: surprised, companion: worried, prop: blanket }
     simple: |
       Then {hero} took a peek under the blanket.
-      [team] “That bit is so still,” said {partners}.
-      [else] That one small bit of {companion} lay still.
+      [team] “Just one bit is tucked in,” said {partners}.
+      [else] Just one bit of {companion} was tucked in.
       + All the rest went wiggle, jiggle.
-      But that bit was fast asleep!
+      And that bit was fast asleep!
     rich: |
       Then {hero} heard a tiny snore, and it came from under the blanket.
       + {they} lifted one corner, as slowly as {they} could, and peeked.

@@ -23,11 +23,11 @@ pages:
       {a companion.kind} named {companion} wanted {companion.their} teddy back.
       {a local} had it in a shop.
       + “Swip, swap,” it sniffed.
-      “Swap me something we both can keep, {hero}.”
+      “Swap me something we both can keep,” it told {hero}.
     rich: |
       {hero} found {a companion.kind} named {companion} gazing at a shelf.
       “That’s my teddy,” {companion.they} said, “and I swapped him for a sandwich by mistake.”
-      + “I would swap back, but something has happened to the sandwich.”
+      + {companion.they} would have swapped back, but something had happened to the sandwich.
       The shop belonged to a grumpy {local}, who sat there all alone.
       “Bring me something you can give and still keep,” it said.
       + Then it sat back, for no one had ever solved that one.
@@ -75,7 +75,7 @@ pages:
       {hero} carried the {treasure} back to the shop and set it down with care.
       The {local} pulled out a drawer that was full of them, all dusty.
       “I have ten,” it said, “and not one has ever asked about my day.”
-      + “I have a lot of things, you know, and they are all very quiet.”
+      + It owned a great many things, and they were all very quiet.
       For a moment it looked less grumpy, and more like something else.
       + Then it banged the drawer shut and said, “So, swip, swap, no thank you.”
   - length: short
@@ -93,8 +93,8 @@ pages:
       [team] {hero} and {partners} tried a cookie, and kept hold of the edge.
       [friend] {hero} and {friend} tried a cookie, and kept hold of the edge.
       [else] {hero} tried a cookie, and kept a tight hold on the edge of it.
-      [funny] Crunch, burp, went the {local}, and nobody kept that.
-      [else] Crunch, went the {local}, and nobody kept that.
+      [funny] Crunch, burp, went the {local}, leaving nothing to keep.
+      [else] Crunch, went the {local}, leaving nothing to keep.
       [favorite] {hero} thought of {favorite}, but some things are not for swapping.
       [else] {hero} turned out {their} pockets, and there was not so much as a button.
       + Up on the shelf, the teddy had slumped over to one side.
@@ -107,7 +107,7 @@ pages:
       [team] Then {hero} and {partners} yawned too.
       [else] Then {hero} yawned too.
       + “I gave you that,” said {companion}.
-      {companion} had passed it on and still had more!
+      A yawn could be shared and still be kept!
     rich: |
       They went off to think, and {companion} gave a great big yawn.
       [team] A moment later, {hero} and {partners} could not help yawning too.
@@ -123,7 +123,7 @@ pages:
       [interest] {they} told a story about {interest}.
       [else] {they} told {their} very best story.
       + The {local} clapped and clapped.
-      “Now you have it, and so do I!”
+      “Now we both have it!” {they} said.
     rich: |
       “{refrain},” said {hero}, “and I had it all along!”
       [interest] {they} told the {local} {their} very best story about {interest}.
@@ -136,7 +136,7 @@ pages:
     scene: { place: 1, pose: sit, mood: happy, companion: happy }
     simple: |
       “I have one too,” said the {local}, shyly.
-      It was about a lost sock.
+      Its story was about a lost sock.
       + It had never had someone to tell.
       {hero} clapped, and asked to hear it twice.
     rich: |
@@ -178,8 +178,8 @@ pages:
       + They ate it side by side, with the teddy safe in the middle.
 return:
   simple: |
-    [team] {companion} got the teddy, and the children went back.
-    [else] {companion} got the teddy, and {hero} went back.
+    [team] {companion} hugged {companion.their} teddy, and they went back.
+    [else] {companion} hugged {companion.their} teddy, and {hero} went back.
   rich: |
     {companion} hugged that teddy until its ears stood straight up.
     + The {local} called out, “Come again, and bring more of those!”

@@ -58,8 +58,8 @@ pages:
       {hero} went to {place2} for more stuff.
       [team] {partners} found {a stick} and {a boulder}.
       [else] They took {a stick} and {a boulder}.
-      + It was hard to move it all.
-      “We will {knack},” {they} said.
+      + Oof, what a heavy load!
+      “To move it all, {knack},” {they} said.
     rich: |
       “We need bigger stuff,” said {hero}, so they went hunting at {place2}.
       [team] {partners} found {a stick}, {a cover}, and a fine, fat {boulder}.
@@ -78,8 +78,8 @@ pages:
     rich: |
       {companion} wanted the {boulder} at the bottom, since it was the biggest.
       {hero} was not so sure about round things going at the bottom.
-      Up went the blocks, tip, top, tippy-top, and for a moment they stood.
-      + Then the bottom of the tower decided to go for a little roll.
+      + Up went the blocks, tip, top, tippy-top, and for a moment they stood.
+      Then the bottom of the tower decided to go for a little roll.
       Down came the rest in a middle-sized heap, and {companion} turned bright red.
       + A thin curl of steam rose from the tip of {companion.their} {companion.part}.
   - length: short
@@ -138,8 +138,8 @@ pages:
   - length: short
     scene: { place: 1, pose: think, mood: happy, companion: happy, prop: blocks }
     simple: |
-      [interest] But {interest} had taught {hero} about mistakes.
-      [else] But {hero} knew about mistakes.
+      [interest] But {hero} had learned about {interest} by looking closely.
+      [else] But {hero} did not stay mad.
       “{refrain},” {they} said.
       + The blocks lay in heaps, low to high.
       The mess made a ramp, right to the kite!
@@ -188,7 +188,7 @@ return:
     [team] {companion}’s kite flew the children back.
     [else] {companion} cheered, and the kite flew {hero} back.
   rich: |
-    Soon {companion} had the kite in the air, well away from anything tall.
+    Before long {companion} had the kite in the air, well away from anything tall.
     + It looped the loop twice, just to show that it could.
     [team] The children caught hold of its tail, and it flew them gently back.
     [else] {hero} caught hold of its tail, and it flew {them} gently back.
