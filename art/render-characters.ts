@@ -18,7 +18,3 @@ export async function renderCharacters() {
     typeName: 'PropImageName',
   });
 }
-
-if (require.main === module) {
-  void renderCharacters();
-}

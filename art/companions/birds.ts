@@ -10,7 +10,7 @@ import {
   drawStroke,
   WHITE,
 } from '../character-shapes';
-import { drawCheek, drawEye, drawEyes, tiltHead } from './companion-face';
+import { drawCheek, drawEye, drawEyes } from './companion-face';
 
 export function drawPenguin(expression: CompanionExpression) {
   const flipperAngle = expression === 'happy' ? 100 : 24;
@@ -65,12 +65,10 @@ export function drawToucan(expression: CompanionExpression) {
       drawStroke('M84-186Q96-150 114-130M110-196Q126-164 132-134', '#8890DA', 5),
     ),
     drawCircle(-4, -326, 31, '#8FE0F0') + drawEye(expression, -4, -326, -1) + drawCheek(6, -280),
-    tiltHead(
-      expression,
-      -64,
-      -310,
+    applyTransform(
+      'translate(3 0)',
       applyTransform(
-        `rotate(${expression === 'happy' ? -10 : 0} -60 -306)`,
+        `rotate(${expression === 'happy' ? -7 : 0} -60 -306)`,
         drawShadedPath('M-58-308H-236C-190-262-110-254-62-266Z', ['#FF8A3D', '#EE5F3A']),
       ),
       drawShadedPath('M-56-376C-150-406-256-374-266-284Q-190-316-56-304Q-44-340-56-376Z', [

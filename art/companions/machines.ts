@@ -80,7 +80,7 @@ export function drawEngine(expression: CompanionExpression) {
 }
 
 export function drawRobot(expression: CompanionExpression) {
-  const joint = '#7F8DBD';
+  const joint = '#56629E';
   const drawArm = (path: string, clawTransform: string) =>
     drawStroke(path, joint, 20) +
     applyTransform(clawTransform, drawStroke('M-16 22C-30-12 30-12 16 22', '#FF9147', 14));

@@ -120,7 +120,7 @@ export function drawMonkey(expression: CompanionExpression) {
     'translate(-26 0)',
     drawStroke('M60-36C190-10 232-110 210-180C194-230 138-214 146-178Q152-156 174-164', fur, 22),
     drawShadedEllipse(0, -104, 84, 100, ['#B0713F', fur]),
-    drawEllipse(-6, -92, 52, 66, face),
+    drawEllipse(-6, -92, 52, 66, '#E3AE7A'),
     mirrorShapes(
       drawStroke('M50-36L92-26', fur, 48),
       applyTransform(

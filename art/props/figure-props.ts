@@ -43,23 +43,25 @@ function centerShapes(...shapes: string[]) {
 
 export const figureProps = {
   baby: centerShapes(
+    drawStroke('M-24 78L-28 90M24 78L28 90M-40 86Q0 102 40 86', '#B9773F', 5),
+    drawShadedPath('M-46 58C-52 26-30 10-4 14L-8 58Z', ['#C9F2E6', '#7FCFC6']) +
+      drawStroke('M-4 14L-8 56', CREAM, 4),
+    drawEllipse(-18, 54, 24, 11, WHITE),
     applyTransform(
-      'rotate(14 0 70)',
-      drawShadedPath('M0 12C34 12 32 50 28 66C24 90 12 96 0 96S-24 90-28 66C-32 50-34 12 0 12Z', [
-        '#C9F2E6',
-        '#7FCFC6',
-      ]),
-      // A blanket and a cap cover most of the baby, whose looks are unknown.
-      drawCircle(0, 39, 19, '#DDA673') + drawPath('M-20 35C-20 12 20 12 20 35Q0 26-20 35Z', GOLD),
+      'translate(-12 42) rotate(-18)',
+      drawCircle(0, 0, 16, '#DDA673') +
+        drawPath('M-17-3C-17-24 17-24 17-3Q0-11-17-3Z', '#FF9DBB') +
+        drawCircle(0, -20, 4, CREAM),
       mirrorShapes(
-        drawStroke('M4 40Q7.5 43.5 11 40', INK, 1.5),
-        drawEllipse(12, 46, 3.4, 2.2, '#FF7F8F', 0.6),
+        drawStroke('M3.5 1Q6.5 4 9.5 1', INK, 1.4),
+        drawEllipse(10.5, 6, 3, 2, '#FF7F8F', 0.6),
       ),
-      drawCircle(0, 50, 5, '#8FA6FF') + drawRing(0, 52, 3, WHITE, 1.5),
-      drawPath('M-29 54Q0 62 24 78Q16 96 0 96C-16 96-27 82-29 54Z', '#A9E6DA') +
-        drawStroke('M29 55Q14 62 0 64', '#66BBB5', 2),
-      drawSparkle(-10, 76, 5, WHITE) + drawSparkle(6, 86, 3.5, WHITE),
+      drawCircle(0, 9, 4, '#8FA6FF') + drawRing(0, 11, 2.4, WHITE, 1.2),
     ),
+    drawShadedPath('M-6 60Q0 42 18 44T44 60Z', ['#FFE58A', '#FFBE45']) +
+      drawSparkle(20, 51, 4, WHITE),
+    drawShadedPath('M-45 60H45C44 78 34 84 20 84H-20C-34 84-44 78-45 60Z', ['#EDBB75', '#C9884A']),
+    drawStroke('M-45 60H45', CREAM, 6) + drawPath('M0 80C-14 71-6 64 0 70C6 64 14 71 0 80Z', CORAL),
   ),
   bunny: centerShapes(
     mirrorShapes(

@@ -177,7 +177,7 @@ export const objectProps = {
       '#FF9F78',
     ),
   toothbrush: applyTransform(
-    'rotate(36 50 52)',
+    'translate(0 6) rotate(36 50 52)',
     drawRect(34, 4, 15, 27, 3, WHITE) +
       drawStroke('M36 11H47M36 18H47M36 25H47', '#B9D4F5', 1.4) +
       drawStroke('M31 28Q25 22 31 17T29 4', '#7FE0D0', 7),

@@ -17,7 +17,7 @@ const byEdge = { x: 0.17, y: 0.7 };
 
 export const propMetrics = {
   apple: { size: 66, grip: onPalm },
-  baby: { size: 112, grip: { x: 0.26, y: 0.84 } },
+  baby: { size: 150 },
   backpack: { size: 96, grip: byHandle },
   ball: { size: 78, grip: onPalm },
   balloon: { size: 170, grip: { x: 0.36, y: 0.94 } },
