@@ -121,7 +121,7 @@ pages:
   - length: short
     scene: { place: 2, pose: sit, mood: happy, companion: happy, prop: star }
     simple: |
-      [interest] Talking about {interest} always made {hero} feel light.
+      [interest] Talking about {interest} made {hero} feel light.
       [else] Then {hero} had a soft, small idea.
       “Tell me about Gran,” {they} said.
       + “She calls me Dumpling,” said {companion}.

@@ -28,7 +28,7 @@ pages:
       At {place1}, {hero} played tag with a giggly {companion.kind} named {companion}.
       {companion} laughed at every joke, and the sillier it was, the louder {companion.they} laughed.
       + Once, {companion.they} had laughed for a week at the word “noodle.”
-      Then ding, ding, went a bell, which meant that it was time for supper.
+      Then ding, ding, went the bell for supper.
       “The fun can’t stop if no one can find me!” said {companion}, and hid.
       + The bell rang once more, but there was no one there to hear it.
   - length: medium

@@ -100,19 +100,19 @@ pages:
       + There was hardly any {land} left around the edges.
       @echo
       “Oh,” said {hero}, in the small voice that was all {they} had left.
-      Pip, went the Grumble, and it shrank by about an inch.
+      Fip, went the Grumble, and it shrank by about an inch.
   - length: medium
     scene: { place: 3, pose: think, mood: surprised, companion: worried }
     simple: |
       “DID YOU SEE THAT?” yelled {companion}.
       FOOF, it grew right back.
       + {companion} shut {companion.their} mouth tight.
-      “Shh,” said {hero}, and pip, it went down.
+      “Shh,” said {hero}, and fip, it went down.
     rich: |
       “DID YOU SEE THAT?” bellowed {companion}, and FOOF, the inch came right back.
-      “Sorry,” {companion.they} mumbled, and pip, the inch went away again.
+      “Sorry,” {companion.they} mumbled, and fip, the inch went away again.
       {hero} looked at {companion}, and then {they} looked up at the Grumble.
-      + Loud went foof, and soft went pip, every single time.
+      + Loud went foof, and soft went fip, every single time.
       All this while, they had been feeding it just what it liked best.
       + {they} put one finger to {their} lips, and everyone leaned in.
   - length: short
@@ -124,7 +124,7 @@ pages:
       [favorite] {they} sang a soft song about {favorite}.
       [else] {they} sang a soft, slow song.
       + {companion} let out a long breath.
-      Pip, pip, pip, it was pea-sized!
+      Fip, fip, fip, it was pea-sized!
     rich: |
       “{refrain},” whispered {hero}, “so I need something nice to say softly.”
       [interest] {they} could never stay cross while thinking of {interest}, so {they} whispered about that.
@@ -132,8 +132,8 @@ pages:
       [favorite] When {they} ran out, {they} whispered about {favorite}, and {companion} breathed out slowly.
       [else] {companion} listened, and let out a breath that went on and on.
       + The hot, tight feeling in {companion.their} middle began to come undone.
-      Pip, the Grumble was pony-sized, and pip, it was pillow-sized.
-      Pip, pip, pip, it was as small as a pea, and purring.
+      Fip, the Grumble was pony-sized, and fip, it was pillow-sized.
+      Fip, fip, fip, it was as small as a pea, and purring.
   - length: long
     scene: { place: 3, pose: hold, mood: calm, companion: worried }
     simple: |

@@ -91,7 +91,7 @@ pages:
       [brave] At the top, {hero} said, “Be bold!”
       [funny] At the top, {hero} said, “Shoo, wobbles!”
       [else] At the top, {hero} said, “Don’t look.”
-      But {companion} just shook like jelly.
+      But {companion} shook like jelly.
       [favorite] {hero} shook too, wishing for {favorite}.
       [else] It made {hero} shake too.
       + @echo
@@ -122,7 +122,7 @@ pages:
   - length: short
     scene: { place: 1, pose: hold, mood: determined, companion: happy, prop: crayons }
     simple: |
-      [interest] Then {hero} drew {interest} all down the ramp.
+      [interest] Then {hero} drew {interest} down the ramp.
       [else] Then {hero} drew cats all down the ramp.
       [team] {companion} crept down with {partners} to look.
       [friend] {companion} crept down with {friend} to look.

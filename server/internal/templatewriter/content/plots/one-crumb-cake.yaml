@@ -80,10 +80,10 @@ pages:
   - length: short
     scene: { place: 3, pose: hold, mood: worried, companion: worried }
     simple: |
-      [team] {hero} and {partners} hid it, but not well.
-      [friend] {hero} and {friend} hid it, but not well.
+      [team] {hero} and {partners} hid it badly.
+      [friend] {hero} and {friend} hid it badly.
       [else] {hero} hid the cake, but not well.
-      Nibble, nibble, just one crumb was left!
+      Nibble, nibble, one crumb was left!
       [funny] “It shrank,” said {companion}.
       [else] “I spoiled it,” said {companion}.
       + @echo
