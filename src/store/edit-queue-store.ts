@@ -1,0 +1,32 @@
+import { z } from 'zod';
+
+import type { Edit } from '@/services/sync/edits';
+import { createPersistedStore } from '@/store/persisted-store';
+
+export interface RejectedEdit {
+  edit: Edit;
+  /** The server's reason, as text for the user. */
+  message: string;
+}
+
+interface EditQueueState {
+  /** Oldest first. */
+  queuedEdits: Edit[];
+  rejectedEdits: RejectedEdit[];
+}
+
+export const useEditQueueStore = createPersistedStore<EditQueueState>({
+  name: 'edit-queue',
+  scope: 'account',
+  initialState: { queuedEdits: [], rejectedEdits: [] },
+  schema: z.object({
+    queuedEdits: z.array(z.custom<Edit>()),
+    rejectedEdits: z.array(z.object({ edit: z.custom<Edit>(), message: z.string() })),
+  }),
+});
+
+export function dismissRejectedEdit(dismissed: RejectedEdit): void {
+  useEditQueueStore.setState(({ rejectedEdits }) => ({
+    rejectedEdits: rejectedEdits.filter((rejected) => rejected !== dismissed),
+  }));
+}
