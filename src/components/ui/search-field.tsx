@@ -1,0 +1,34 @@
+import { IconButton } from '@/components/ui/icon-button';
+import { TextField } from '@/components/ui/text-field';
+
+interface SearchFieldProps {
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+}
+
+export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
+  return (
+    <TextField
+      label={label}
+      isLabelHidden
+      placeholder={label}
+      icon="search"
+      value={value}
+      onChangeText={onChangeText}
+      autoCorrect={false}
+      autoCapitalize="none"
+      enterKeyHint="search"
+      trailing={
+        value !== '' && (
+          <IconButton
+            variant="plain"
+            icon="close-circle"
+            label="Clear search"
+            onPress={() => onChangeText('')}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,20 @@
+/** The API's input limits. Lengths count user-perceived characters. */
+export const limits = {
+  minAge: 2,
+  maxAge: 14,
+  nameLength: 40,
+  listEntryLength: 40,
+  interestCount: 10,
+  friendCount: 6,
+  favoriteCount: 10,
+  excludedTopicCount: 10,
+  pronounsLength: 20,
+  pronunciationLength: 40,
+  studentRefLength: 20,
+  minGroupSize: 2,
+  maxGroupSize: 30,
+  settingLength: 200,
+  noteLength: 500,
+  titleLength: 80,
+  monthlyFreeStoryCount: 3,
+} as const;

@@ -1,0 +1,73 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { loadAsync } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, useState, type ComponentType } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { ErrorBoundary } from '@/components/error-boundary';
+import { DialogHost } from '@/components/ui/dialog-host';
+import { fontAssets } from '@/constants/font-assets';
+import { useBackgroundSync } from '@/hooks/use-background-sync';
+import { useMagicLink } from '@/hooks/use-magic-link';
+import { watchSystemReducedMotion } from '@/hooks/use-reduced-motion';
+import { useTheme } from '@/hooks/use-theme';
+import { RootNavigator } from '@/navigation/root-navigator';
+import { queryClient } from '@/services/query-client';
+import { getServices, setServices, type Services } from '@/services/services';
+import { restoreSession } from '@/services/session';
+import { useConnectivityStore } from '@/store/connectivity-store';
+import { useSettingsStore } from '@/store/settings-store';
+
+function LoadedApp() {
+  const appearance = useSettingsStore((settings) => settings.appearance);
+  const { colors, isDark } = useTheme();
+  useBackgroundSync();
+  useMagicLink();
+  useEffect(() => SplashScreen.hide(), []);
+  useEffect(() => watchSystemReducedMotion(), []);
+  useEffect(
+    () =>
+      getServices().watchConnectivity((isOnline) => useConnectivityStore.setState({ isOnline })),
+    [],
+  );
+  useEffect(() => getServices().setSystemColorScheme(appearance), [appearance]);
+  useEffect(() => void setBackgroundColorAsync(colors.background[2]), [colors]);
+
+  return (
+    <ErrorBoundary>
+      <StatusBar style={isDark ? 'light' : 'dark'} />
+      <RootNavigator />
+      <DialogHost />
+    </ErrorBoundary>
+  );
+}
+
+export function createApp(services: Services): ComponentType {
+  setServices(services);
+  void SplashScreen.preventAutoHideAsync();
+
+  return function App() {
+    const [isLoaded, setIsLoaded] = useState(false);
+    useEffect(() => {
+      // A failed font or Keychain read must not hold the splash screen forever.
+      void Promise.allSettled([
+        loadAsync({ ...fontAssets, ...Ionicons.font }),
+        restoreSession(),
+      ]).then(() => setIsLoaded(true));
+    }, []);
+
+    return (
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <QueryClientProvider client={queryClient}>
+            {isLoaded && <LoadedApp />}
+          </QueryClientProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    );
+  };
+}

@@ -1,0 +1,43 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { StoryInput } from '@/services/api/types';
+
+/** What the user was trying to do, which the Paywall leads with. */
+export type PaywallReason = 'stories' | 'voices' | 'catalog' | 'reports' | 'upgrade';
+
+export type TabParams = {
+  Home: undefined;
+  Children: undefined;
+  Library: undefined;
+  Settings: undefined;
+};
+
+export type StackParams = {
+  Welcome: undefined;
+  Code: { email: string };
+  Legal: { document: 'privacy' | 'terms' | 'licenses' };
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  StoryType: undefined;
+  Builder: { childId?: string; groupId?: string } | undefined;
+  CounselorBuilder: { childId?: string } | undefined;
+  Generating: { storyId: string; input: StoryInput };
+  Safety: undefined;
+  Reader: { storyId: string };
+  Report: { storyId: string };
+  ChildEditor: { childId?: string } | undefined;
+  GroupEditor: { groupId?: string } | undefined;
+  Roster: { text?: string } | undefined;
+  Student: { childId: string };
+  Paywall: { reason: PaywallReason };
+};
+
+export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's way to type useNavigation.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Merges with the library's declaration.
+    interface RootParamList extends StackParams {}
+  }
+}
