@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { HomeCard } from '@/components/home/home-card';
+import { Button } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
+import { coverHero, dayScene, nightScene } from '@/constants/sample-scenes';
+import { useLatestHero } from '@/hooks/use-latest-hero';
+import { convertToHero } from '@/utils/children';
+import { getDayPeriod } from '@/utils/dates';
+
+export function ParentCard({ now }: { now: Date }) {
+  const navigation = useNavigation();
+  const child = useLatestHero();
+  const isEvening = getDayPeriod(now) === 'evening';
+
+  return (
+    <HomeCard
+      scene={isEvening ? nightScene : dayScene}
+      heroes={[child ? convertToHero(child) : coverHero]}
+    >
+      <Text variant="storyTitle">
+        {child
+          ? `Where will ${child.heroFirstName} go ${isEvening ? 'tonight' : 'today'}?`
+          : 'Make your child the hero'}
+      </Text>
+      <Button icon="sparkles" label="New story" onPress={() => navigation.navigate('StoryType')} />
+    </HomeCard>
+  );
+}

@@ -1,0 +1,137 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { randomUUID } from 'expo-crypto';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { builderSchema, OWN_IDEA, type BuilderValues } from '@/components/builder/builder-form';
+import { CreateFooter } from '@/components/builder/create-footer';
+import { FirstChildFields } from '@/components/builder/first-child-fields';
+import { HeroPicker, type HeroSelection } from '@/components/builder/hero-picker';
+import { MomentPicker } from '@/components/builder/moment-picker';
+import { Chip, ChipRow } from '@/components/ui/chip';
+import { Screen } from '@/components/ui/screen';
+import { Section } from '@/components/ui/section';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { parentMoments, providerMoments } from '@/constants/moment-options';
+import { lengthOptions, toneOptions } from '@/constants/story-options';
+import { useAddedChild } from '@/hooks/use-added-child';
+import { useCreateStory } from '@/hooks/use-create-story';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useLatestHero } from '@/hooks/use-latest-hero';
+import type { ScreenProps } from '@/navigation/routes';
+import { submitEdit } from '@/services/sync/edit-queue';
+import { useAccountStore } from '@/store/account-store';
+import { suggestReadingLevel } from '@/utils/children';
+import { setServerErrors } from '@/utils/forms';
+import { normalizeText } from '@/utils/text';
+
+const DEFAULT_AGE = 5;
+
+async function saveFirstChild({ name, age, interests }: BuilderValues): Promise<string> {
+  const id = randomUUID();
+  await submitEdit({
+    type: 'saveChild',
+    id,
+    child: { name, age, interests, readingLevel: suggestReadingLevel(age) },
+  });
+  return id;
+}
+
+export function BuilderScreen({ route: { params } }: ScreenProps<'Builder'>) {
+  const presets = useAccountStore((state) =>
+    state.user?.role === 'provider' ? providerMoments : parentMoments,
+  );
+  const latestHero = useLatestHero();
+  const initialChildId = params?.childId ?? latestHero?.id;
+  const { createStory } = useCreateStory();
+  const form = useForm<BuilderValues>({
+    resolver: zodResolver(builderSchema),
+    defaultValues: {
+      childIds: initialChildId ? [initialChildId] : [],
+      isFirstChild: !initialChildId,
+      name: '',
+      age: DEFAULT_AGE,
+      interests: [],
+      moment: presets[0].label,
+      setting: '',
+      length: 'short',
+      tone: 'calm',
+    },
+  });
+  const {
+    control,
+    setValue,
+    formState: { errors, isSubmitting },
+  } = form;
+  const [childIds, groupId, isFirstChild, name, setting, length, tone] = useWatch({
+    control,
+    name: ['childIds', 'groupId', 'isFirstChild', 'name', 'setting', 'length', 'tone'],
+  });
+  useDiscardGuard(setting !== '' || (isFirstChild && name !== ''));
+
+  function selectHeroes(selection: HeroSelection) {
+    setValue('isFirstChild', false);
+    setValue('groupId', selection.groupId);
+    setValue('childIds', selection.childIds);
+    form.clearErrors('childIds');
+  }
+  useAddedChild((childId) => selectHeroes({ childIds: [childId] }));
+
+  const submit = form.handleSubmit(async (values) => {
+    try {
+      const error = await createStory({
+        childIds: values.isFirstChild ? [await saveFirstChild(values)] : values.childIds,
+        groupId: values.groupId,
+        setting: values.moment === OWN_IDEA ? normalizeText(values.setting) : values.moment,
+        length: values.length,
+        tone: values.tone,
+      });
+      if (error) setServerErrors(form, error);
+    } catch (error) {
+      setServerErrors(form, error);
+    }
+  });
+
+  return (
+    <Screen
+      title="New story"
+      footer={
+        <CreateFooter
+          onCreate={submit}
+          isCreating={isSubmitting}
+          errorMessage={errors.root?.message}
+        />
+      }
+    >
+      {isFirstChild ? (
+        <FirstChildFields control={control} />
+      ) : (
+        <HeroPicker
+          selection={{ childIds, groupId }}
+          onChange={selectHeroes}
+          error={errors.childIds?.message}
+        />
+      )}
+      <MomentPicker control={control} presets={presets} />
+      <Section title="Length">
+        <SegmentedControl
+          label="Length"
+          options={lengthOptions}
+          value={length}
+          onChange={(value) => setValue('length', value)}
+        />
+      </Section>
+      <Section title="Tone">
+        <ChipRow role="radiogroup" aria-label="Tone">
+          {toneOptions.map(({ value, label }) => (
+            <Chip
+              key={value}
+              label={label}
+              isSelected={value === tone}
+              onPress={() => setValue('tone', value)}
+            />
+          ))}
+        </ChipRow>
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,140 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { z } from 'zod';
+
+import { Button } from '@/components/ui/button';
+import { FormTextField } from '@/components/ui/form-text-field';
+import { Notice } from '@/components/ui/notice';
+import { OptionRow } from '@/components/ui/option-row';
+import { Text } from '@/components/ui/text';
+import { WelcomeArt } from '@/components/welcome/welcome-art';
+import { roleOptions } from '@/constants/story-options';
+import { sizes, spacing } from '@/constants/theme';
+import { useTheme } from '@/hooks/use-theme';
+import type { ScreenProps } from '@/navigation/routes';
+import { accountApi } from '@/services/api/account-api';
+import { useAccountStore } from '@/store/account-store';
+import { useSettingsStore } from '@/store/settings-store';
+import { useTokenStore } from '@/store/token-store';
+import { setServerErrors } from '@/utils/forms';
+
+const signInSchema = z.object({
+  email: z
+    .string()
+    .trim()
+    .toLowerCase()
+    .regex(z.regexes.unicodeEmail, 'Enter an email address like name@example.com.'),
+});
+
+export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const role = useSettingsStore((settings) => settings.signInRole);
+  const hasExpired = useTokenStore((state) => state.hasExpired);
+  const previousEmail = useAccountStore((state) => state.user?.email);
+  const form = useForm({
+    resolver: zodResolver(signInSchema),
+    defaultValues: { email: previousEmail ?? '' },
+  });
+  const { errors, isSubmitting } = form.formState;
+
+  const sendCode = form.handleSubmit(async ({ email }) => {
+    try {
+      await accountApi.sendSignInEmail(email);
+      navigation.navigate('Code', { email });
+    } catch (error) {
+      setServerErrors(form, error);
+    }
+  });
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.screen, { backgroundColor: colors.background[2] }]}
+    >
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrollContent}>
+        <WelcomeArt />
+        <View style={styles.column}>
+          <View style={styles.pitch}>
+            <Text role="heading" aria-level={1} variant="display" isCentered>
+              Every child is the hero
+            </Text>
+            <Text color="mutedText" isCentered>
+              Three free stories a month. No card needed.
+            </Text>
+          </View>
+          <View role="radiogroup" aria-label="Your role" style={styles.roles}>
+            {roleOptions.map(({ value, ...option }) => (
+              <OptionRow
+                key={value}
+                {...option}
+                isSelected={value === role}
+                onPress={() => useSettingsStore.setState({ signInRole: value })}
+              />
+            ))}
+          </View>
+        </View>
+      </ScrollView>
+
+      <View style={[styles.column, styles.form, { paddingBottom: insets.bottom }]}>
+        {hasExpired && !errors.root && (
+          <Notice message="Please sign in again. Your changes are safe on this phone." />
+        )}
+        <Notice
+          kind="error"
+          message={errors.root?.message}
+          action={{ label: 'Retry', onPress: sendCode }}
+        />
+        <FormTextField
+          control={form.control}
+          name="email"
+          label="Your email"
+          isLabelHidden
+          placeholder="Your email"
+          icon="mail-outline"
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="send"
+          onSubmitEditing={() => sendCode()}
+        />
+        <Button label="Email me a code" isLoading={isSubmitting} onPress={sendCode} />
+        <View style={styles.legalLinks}>
+          <Button
+            variant="link"
+            label="Terms"
+            onPress={() => navigation.navigate('Legal', { document: 'terms' })}
+          />
+          <Button
+            variant="link"
+            label="Privacy"
+            onPress={() => navigation.navigate('Legal', { document: 'privacy' })}
+          />
+        </View>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  scrollContent: { flexGrow: 1 },
+  column: {
+    width: '100%',
+    maxWidth: sizes.formMaxWidth,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.screenMargin,
+  },
+  pitch: { gap: 2, marginBottom: spacing.md },
+  roles: { gap: spacing.sm, paddingBottom: spacing.xs },
+  form: { gap: spacing.sm, paddingTop: spacing.sm },
+  legalLinks: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: spacing.lg,
+    marginTop: -spacing.xs,
+  },
+});
