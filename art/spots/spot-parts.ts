@@ -21,17 +21,17 @@ export function drawNightDisc() {
   return [
     drawShadedEllipse(250, 250, 212, 212, ['#3A3FA6', '#8A62C4']),
     drawShadedPath('M72 365Q250 318 428 365A212 212 0 0 1 72 365Z', ['#5348AE', '#3C368F']),
-    drawSparkle(128, 128, 12, '#FFF3C9') +
-      drawSparkle(376, 122, 9, '#FFF3C9') +
+    drawSparkle(104, 146, 11, '#FFF3C9') +
+      drawSparkle(348, 88, 8, '#FFF3C9') +
       drawSparkle(428, 232, 7, '#FFF3C9'),
     drawDots(
       [
         [186, 78],
         [306, 66],
         [82, 206],
-        [408, 176],
+        [432, 190],
         [66, 280],
-        [342, 92],
+        [236, 54],
       ],
       2.6,
       '#D9D6FF',

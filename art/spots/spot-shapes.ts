@@ -50,7 +50,7 @@ export const spotShapes = {
   mascot: [drawGlow(250, 270, 228), drawLantern('happy', 250, 424, 4.6)],
   'mascot-sleepy': [
     drawNightDisc(),
-    drawPath('M150 96A50 50 0 1 0 196 170A42 42 0 0 1 150 96Z', '#FFF3C9'),
+    drawPath('M178 92A40 40 0 1 0 214 152A34 34 0 0 1 178 92Z', '#FFF3C9'),
     drawLitLantern('sleepy', 244, 380, 3.1, 10),
     drawCloud(166, 424, 1.05) + drawCloud(338, 424, 1) + drawCloud(250, 444, 1.1),
     applyTransform('translate(346 186)', drawStroke(SNORE, '#FFE9A8', 7)),
@@ -62,7 +62,7 @@ export const spotShapes = {
   ],
   'empty-library': [
     drawNightDisc(),
-    drawShadow(250, 418, 150) + drawOpenBook(250, 414, 1.04),
+    drawShadow(250, 416, 116) + drawOpenBook(250, 414, 1.04),
     drawLitLantern('happy', 250, 296, 2.6, -6),
     drawSparkle(132, 258, 17, GOLD) +
       drawSparkle(366, 232, 21, GOLD) +
@@ -79,7 +79,7 @@ export const spotShapes = {
   'empty-groups': [
     drawNightDisc(),
     drawLitLantern('joyful', 250, 176, 1.45),
-    drawShadow(250, 412, 160),
+    drawShadow(248, 422, 48),
     placeHero(sampleHeroes.glasses, 'stand', 128, 404, 0.76) +
       placeHero(sampleHeroes.coils, 'wave', 368, 404, 0.76),
     placeHero(sampleHeroes.bob, 'stand', 248, 424, 0.82),
@@ -96,10 +96,10 @@ export const spotShapes = {
   ],
   offline: [
     drawNightDisc(),
-    drawShadow(214, 412, 66) + drawLitLantern('happy', 210, 410, 2.7),
-    drawCloud(316, 206, 1.36),
+    drawShadow(214, 412, 66) + drawLitLantern('happy', 210, 410, 2.4),
+    drawCloud(298, 212, 1.3),
     applyTransform(
-      'translate(322 186)',
+      'translate(300 198) scale(0.94)',
       drawStroke('M-46-50Q0-90 46-50M-27-28Q0-52 27-28', '#6A70BD', 10) +
         drawCircle(0, -10, 8, '#6A70BD'),
       drawStroke('M-38-80L38-2', '#E8EAFC', 19) + drawStroke('M-38-80L38-2', CORAL, 9),
@@ -107,7 +107,7 @@ export const spotShapes = {
   ],
   locked: [
     drawNightDisc(),
-    drawShadow(250, 410, 150) + drawLitLantern('happy', 166, 404, 2.6, -4),
+    drawShadow(170, 404, 54) + drawLitLantern('happy', 166, 404, 2.6, -4),
     drawStroke('M282 280V232C282 162 378 162 378 232V280', '#D5DCF2', 24),
     drawShadedPath(
       'M276 262H384Q412 262 412 290V384Q412 412 384 412H276Q248 412 248 384V290Q248 262 276 262Z',
@@ -119,7 +119,7 @@ export const spotShapes = {
   ],
   mail: [
     drawNightDisc(),
-    drawShadow(250, 424, 130) + drawPath('M118 262L250 160L382 262V400H118Z', '#DDBE94'),
+    drawPath('M118 262L250 160L382 262V400H118Z', '#DDBE94'),
     drawLitLantern('joyful', 250, 336, 3.1),
     drawShadedPath('M118 262L250 346L382 262V404Q382 422 364 422H136Q118 422 118 404Z', [
       '#FFFAEE',
@@ -140,15 +140,15 @@ export const spotShapes = {
   'the-end': [
     drawNightDisc(),
     drawPath('M372 128A40 40 0 1 0 408 188A34 34 0 0 1 372 128Z', '#FFF3C9'),
-    drawShadow(226, 412, 140) + drawBookStack(216, 410) + drawLitLantern('sleepy', 206, 297, 2.5),
-    drawShadow(366, 420, 50) + applyTransform('translate(378 420) scale(0.36)', drawFox('sleepy')),
+    drawBookStack(216, 410) + drawLitLantern('sleepy', 206, 297, 2.5),
+    applyTransform('translate(378 420) scale(0.36)', drawFox('sleepy')),
   ],
   paywall: [
     drawNightDisc(),
-    applyTransform('translate(372 356) scale(0.5)', drawDinosaur('happy')),
-    applyTransform('translate(128 352) scale(-0.36 0.36)', drawFox('happy')),
-    drawShadow(250, 434, 160) + drawOpenBook(250, 432, 1.16),
-    drawLitLantern('joyful', 234, 300, 2.2, -4),
-    placeProp('star', 318, 128, 0.7, 14) + placeProp('star', 150, 170, 0.5, -14),
+    applyTransform('translate(366 366) scale(0.46)', drawDinosaur('happy')),
+    applyTransform('translate(132 350) scale(-0.36 0.36)', drawFox('happy')),
+    drawOpenBook(250, 432, 1.16),
+    drawLitLantern('joyful', 236, 206, 1.75, -6),
+    placeProp('star', 356, 178, 0.56, 14) + placeProp('star', 258, 312, 0.7, -10),
   ],
 };

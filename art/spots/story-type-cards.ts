@@ -28,10 +28,7 @@ function drawPersonalizedCard() {
 
 async function drawStartersCard() {
   return [
-    await composeScene(
-      { location: 'forest', backdrop: 3, timeOfDay: 'night', cast: [] },
-      CARD_SIZE,
-    ),
+    await composeScene({ location: 'forest', timeOfDay: 'night', cast: [] }, CARD_SIZE),
     drawGlow(560, 430, 380, 0.95),
     drawShadow(200, 630, 100) + placeHero(sampleHeroes.wheelchair, 'cheer', 190, 630, 1.35),
     drawShadow(930, 630, 80) +
@@ -51,14 +48,14 @@ async function drawStartersCard() {
 async function drawWorldsCard() {
   const panelSize = { width: 460, height: CARD_SIZE.height };
   const panels = [
-    { x: -20, outline: 'M0 0H410L340 700H0Z', location: 'ocean', id: 'whale' },
-    { x: 330, outline: 'M410 0H780L710 700H340Z', location: 'castle', id: 'dragon' },
+    { x: -40, outline: 'M0 0H410L340 700H0Z', location: 'jungle', id: 'monkey' },
+    { x: 318, outline: 'M410 0H780L710 700H340Z', location: 'castle', id: 'dragon' },
     { x: 690, outline: 'M780 0H1120V700H710Z', location: 'space', id: 'alien' },
   ];
   const shapes = await Promise.all(
     panels.map(async ({ x, outline, location, id }) => {
       const scene = await composeScene(
-        { location, cast: [], framing: 'wide', companion: { id, expression: 'happy' } },
+        { location, cast: [], framing: 'close', companion: { id, expression: 'happy' } },
         panelSize,
       );
       const content = applyTransform(`translate(${x} 0)`, scene);

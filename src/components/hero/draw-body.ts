@@ -101,14 +101,28 @@ export function drawShoe(look: HeroLook, x: number, y: number, rotation = 0) {
 /** Returns the distance from the ground to the hem of the top. */
 export function getHipHeight(look: HeroLook, stance: Stance) {
   const { legLength } = getProportions(look);
-  return { upright: legLength, stride: legLength - 2, jump: legLength + 14, seated: 20 }[stance];
+  return {
+    upright: legLength,
+    stride: legLength - 2,
+    jump: legLength + 14,
+    seated: look.isOlder ? 34 : 20,
+  }[stance];
+}
+
+function drawCrossedLegs(look: HeroLook) {
+  const nearLegColor = mixColors(look.trousers, '#FFFFFF', 0.12);
+  return (
+    drawStroke('M-14-34L-62-30L14-12', look.trousers, 26) +
+    drawShoe(look, 42, 4, -6) +
+    drawStroke('M14-34L62-30L-10-10', nearLegColor, 26) +
+    applyTransform('scale(-1 1)', drawShoe(look, 32, 4, -6))
+  );
 }
 
 /** The origin is on the ground. */
 export function drawLegs(look: HeroLook, stance: Stance) {
   const hipY = -getHipHeight(look, stance) - 4;
   const kneeY = hipY / 2;
-  const { legLength } = getProportions(look);
   const drawLeg = (path: string) => drawStroke(path, look.trousers, look.isOlder ? 26 : 22);
   const ankleY = look.isOlder ? -28 : -24;
 
@@ -125,9 +139,8 @@ export function drawLegs(look: HeroLook, stance: Stance) {
     case 'jump':
       return mirrorShapes(drawLeg(`M15 ${hipY}L27 ${ankleY - 16}`), drawShoe(look, 33, -18, -14));
     case 'seated':
-      return mirrorShapes(
-        drawLeg(`M0-16H20L${legLength - 4}-13`),
-        drawShoe(look, legLength + 20, -12, -80),
-      );
+      return look.isOlder
+        ? drawCrossedLegs(look)
+        : mirrorShapes(drawLeg('M0-16H20L50-12'), drawShoe(look, 74, -12, -80));
   }
 }

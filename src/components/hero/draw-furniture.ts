@@ -24,7 +24,7 @@ const LIGHT_WOOD = '#D6975A';
 function drawWheelchairFrame(look: HeroLook) {
   return (
     drawRing(2, -44, 40, mixColors(TIRE, METAL, 0.2), 7) +
-    drawStroke('M-70-146H-54L-46-66H40L52-18H88M50-26L44-10', look.accent, 7) +
+    drawStroke('M-70-146H-54L-46-66H40L52-18H88M50-26L44-10', look.topShade, 7) +
     drawStroke('M-72-146H-62M-47-132L-42-74H34', TIRE, 12) +
     drawCircle(44, -9, 9, TIRE) +
     drawCircle(44, -9, 3.5, METAL)

@@ -27,7 +27,11 @@ const HELMET_LOCATIONS = ['ocean', 'space'];
 const HERO_SCALE_BY_COUNT = [1.33, 1.33, 1.2, 1.1, 1.04, 1, 1];
 const BACK_ROW_Y = -34;
 const FRONT_ROW_Y = 44;
+/** The distance to the next hero, as a fraction of a hero's width. */
+const ONE_ROW_STEP = 0.92;
+const TWO_ROW_STEP = 0.58;
 const GROUND_PROP_Y = 30;
+const SHADOW_DEPTH = 16;
 const COMPANION_GAP = 30;
 
 export type SceneLayer = { box: Box } & (
@@ -178,7 +182,7 @@ export function arrangeCast(scene: Scene, heroes: HeroIdentity[]) {
     const groundY = hasTwoRows ? (index % 2 === 0 ? FRONT_ROW_Y : BACK_ROW_Y) : 0;
     const member = placeHero(figure, left, groundY, scale, figure === holder ? propId : undefined);
     members.push(member);
-    left += (member.right - left) * (hasTwoRows ? 0.56 : 0.92);
+    left += (member.right - left) * (hasTwoRows ? TWO_ROW_STEP : ONE_ROW_STEP);
   });
   if (propId && !holder) {
     members.push(placeGroundProp(propId, getWidth(), scale));
@@ -195,5 +199,7 @@ export function arrangeCast(scene: Scene, heroes: HeroIdentity[]) {
     layers: members.sort((a, b) => a.groundY - b.groundY).flatMap((member) => member.layers),
     width: getWidth(),
     height: Math.max(0, ...members.map((member) => -member.top)),
+    /** How far the front row and its shadows extend below the ground line. */
+    depth: Math.max(0, ...members.map((member) => member.groundY + SHADOW_DEPTH)),
   };
 }

@@ -35,6 +35,7 @@ export function getSceneLayout(scene: Scene, heroes: HeroIdentity[], viewport: S
   const fitScale = Math.min(
     (viewport.width * (1 - 2 * SIDE_MARGIN)) / cast.width,
     (viewport.height * (1 - TOP_MARGIN - BOTTOM_MARGIN)) / cast.height,
+    (viewport.height * BOTTOM_MARGIN) / cast.depth,
   );
   const castScale = Math.min(fitScale, coverScale * (scene.framing === 'close' ? CLOSE_ZOOM : 1));
   const backdropScale = Math.max(coverScale, castScale);
