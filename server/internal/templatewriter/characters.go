@@ -1,56 +1,59 @@
 package templatewriter
 
 import (
+	"cmp"
+	"maps"
 	"regexp"
 	"slices"
 	"strings"
 
+	"fablelamp/server/internal/english"
 	"fablelamp/server/internal/templatewriter/library"
+	"fablelamp/server/internal/writing"
 )
 
-var (
-	// characterNamePattern matches a capitalized word that starts no sentence, or that acts as only a person does.
-	characterNamePattern = regexp.MustCompile(`(?:[\pL,] |\b(?:Mr|Mrs|Ms|Mx|Dr)\. )(\p{Lu}\p{Ll}+)|(\p{Lu}\p{Ll}+)(?:’s | \p{Ll}+ed\b| said\b)`)
-	wordPattern          = regexp.MustCompile(`\pL+`)
-)
+// midSentencePrefix matches what precedes a word that starts no sentence.
+const midSentencePrefix = `(?:[\pL,] |\b(?:Mr|Mrs|Ms|Mx|Dr)\. )`
+
+var wordPattern = regexp.MustCompile(`\pL+`)
+
+// titleWords are capitalized in prose, but are no character's name.
+var titleWords = strings.Fields("I Mr Mrs Ms Mx Dr Coach Nurse Mom Dad Grandma Grandpa Aunt Uncle")
 
 // spareNames suit any gender, and work as a surname too.
 var spareNames = strings.Fields(`
 	Ellis Quinn Marlow Arden Sutton Hollis Lennox Darby Linden Winslow Tatum Perry Merritt Greer Larkin Sloan
-	Ainsley Blair Corey Devin Emery Flynn Harley Jessop Kendall Lane Monroe Noel Oakley Paxton`)
+	Ainsley Blair Corey Devin Emery Flynn Harley Jessop Kendall Monroe Noel Oakley Paxton`)
 
 // newCharacterRenamer returns a function that replaces each fictional name which a real child has,
 // so that no counselor story seems to be about a classmate.
-func newCharacterRenamer(parts []library.Part, scenario library.Scenario, realNames []string) func(string) string {
-	text := joinLiteralText(listAllLines(parts)) + "by " + scenario.Slots[library.AdultSlot].LiteralText()
-	characterNames := findCharacterNames(text, realNames)
-
-	takenNames := slices.Concat(realNames, filter(spareNames, func(name string) bool { return strings.Contains(text, name) }))
+func (writer *Writer) newCharacterRenamer(parts []library.Part, scenario library.Scenario, realNames []string) func(string) string {
+	// The slots are placed mid-sentence, as they are in a story.
+	text := joinLiteralText(listAllLines(parts))
+	for _, template := range scenario.Slots {
+		text += "with " + template.LiteralText() + "\n"
+	}
 	replacements := map[string]string{}
-	for _, name := range characterNames {
-		replacements[name] = findUnusedName(spareNames, takenNames)
-		takenNames = append(takenNames, replacements[name])
+	unusedNames := filter(spareNames, func(name string) bool { return !strings.Contains(text, name) })
+	for _, realName := range realNames {
+		name := english.Capitalize(realName)
+		if replacements[name] == "" && writer.isCharacterName(text, name) {
+			replacements[name] = findUnusedName(unusedNames, slices.Concat(realNames, slices.Collect(maps.Values(replacements))))
+		}
 	}
 	return func(literal string) string {
 		if len(replacements) == 0 {
 			return literal
 		}
-		return wordPattern.ReplaceAllStringFunc(literal, func(word string) string {
-			if replacement, found := replacements[word]; found {
-				return replacement
-			}
-			return word
-		})
+		return wordPattern.ReplaceAllStringFunc(literal, func(word string) string { return cmp.Or(replacements[word], word) })
 	}
 }
 
-// findCharacterNames returns the names in text that are among realNames.
-func findCharacterNames(text string, realNames []string) []string {
-	var names []string
-	for _, match := range characterNamePattern.FindAllStringSubmatch(text, -1) {
-		if name := match[1] + match[2]; !slices.Contains(names, name) && containsName(realNames, name) {
-			names = append(names, name)
-		}
+// isCharacterName tells "Mr. Park" from the "He" that starts a sentence. Both are also real surnames.
+func (writer *Writer) isCharacterName(text, name string) bool {
+	if slices.Contains(titleWords, name) || !writing.ContainsTerm(text, name) {
+		return false
 	}
-	return names
+	return !writer.lexicon.lowerCaseWords[strings.ToLower(name)] ||
+		regexp.MustCompile(midSentencePrefix+regexp.QuoteMeta(name)+`\b`).MatchString(text)
 }

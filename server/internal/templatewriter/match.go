@@ -1,6 +1,7 @@
 package templatewriter
 
 import (
+	"maps"
 	"slices"
 	"strings"
 
@@ -64,7 +65,7 @@ func findFirstID(entryIDs []string, prefix string) string {
 	return ""
 }
 
-func buildKeywordIndex(content library.Library) *keyword.Index {
+func buildKeywordIndex(content library.Library, lexicon *lexicon) *keyword.Index {
 	var entries []keyword.Entry
 	for _, situation := range content.Situations {
 		entries = append(entries, keyword.Entry{
@@ -79,5 +80,5 @@ func buildKeywordIndex(content library.Library) *keyword.Index {
 		})
 	}
 	// The library's own prose is a dictionary of the everyday words that parents type.
-	return keyword.NewIndex(entries, keyword.SplitWords(joinLiteralText(listAllLines(content.Parts()))))
+	return keyword.NewIndex(entries, slices.Collect(maps.Keys(lexicon.stemsByWord)))
 }

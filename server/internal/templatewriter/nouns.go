@@ -22,7 +22,7 @@ var (
 	// commonWords lose the capital letter that a phone keyboard adds. Any other capitalized word may be a name.
 	commonWords = slices.Concat(colors, bareNouns, keyword.SplitStems(strings.Join(scene.Props, " ")), strings.Fields(`
 		animal bake bear bird blankie board bubble bug build butterfly camp castle color comic cook craft dinosaur
-		dragon draw fairy farm fish garden gymnastic hide horse hug insect jungle kitten little lovey magic mermaid ocean
+		dragon draw fairy farm fish garden gymnastic hide horse hug ice insect jungle kitten little lovey magic mermaid ocean
 		paint pancake pirate play princess puppy puzzle rabbit read robot rocket run scooter shark sing skateboard
 		soft sport sticker strawberry stuffed superhero swim swing taco toy tractor train truck unicorn video whale`))
 	commonStems = keyword.SplitStems(strings.Join(commonWords, " "))

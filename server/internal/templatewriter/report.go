@@ -26,7 +26,7 @@ func (writer *Writer) WriteReport(ctx context.Context, request writing.ReportReq
 	}
 	story := writer.newStory(writing.Request{Heroes: []writing.Hero{request.Hero}, Age: request.Age})
 	scenario := theme.GetScenario(story.ageBand)
-	rename := newCharacterRenamer(scenario.Parts(), scenario, slices.Concat(story.request.HeroNames(), request.PrivateTerms))
+	rename := writer.newCharacterRenamer(scenario.Parts(), scenario, slices.Concat(story.request.HeroNames(), request.PrivateTerms))
 	resolve := story.newScenarioResolver(scenario, rename)
 	render := func(alternatives []textblock.Template, index int) string {
 		return pick(alternatives, index).MapLiterals(rename).Render(resolve)

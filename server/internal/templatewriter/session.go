@@ -29,7 +29,7 @@ func (writer *Writer) writeSessionStory(request writing.Request) (writing.Draft,
 	scenario := theme.GetScenario(story.ageBand)
 	allParts := library.MergeSessionParts(scenario.Parts(), skill.Parts(), frame.Parts())
 
-	rename := newCharacterRenamer(allParts, scenario, slices.Concat(request.HeroNames(), request.Friends, request.PrivateTerms))
+	rename := writer.newCharacterRenamer(allParts, scenario, slices.Concat(request.HeroNames(), request.Friends, request.PrivateTerms))
 	resolve := story.newScenarioResolver(scenario, rename)
 
 	var pages []page

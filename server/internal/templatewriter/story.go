@@ -72,7 +72,14 @@ func (story *story) allowsParts(parts ...library.Part) bool {
 	if len(story.excluded.stems) == 0 {
 		return true
 	}
-	return story.excluded.allows(joinLiteralText(story.selectLines(library.FilterParts(parts, story.request.Length)...)))
+	for _, part := range library.FilterParts(parts, story.request.Length) {
+		for _, line := range part.SelectLines(story.request.ReadingLevel, story.conditions) {
+			if !story.excluded.allowsLine(line) {
+				return false
+			}
+		}
+	}
+	return true
 }
 
 func (story *story) newResolver(subject subject) textblock.Resolver {

@@ -29,6 +29,7 @@ var embeddedFiles embed.FS
 // Writer implements writing.StoryWriter. It is safe for concurrent use.
 type Writer struct {
 	content      library.Library
+	lexicon      *lexicon
 	keywordIndex *keyword.Index
 }
 
@@ -49,7 +50,8 @@ func New() (*Writer, error) {
 
 // NewFromLibrary returns a Writer for content that the caller loaded.
 func NewFromLibrary(content library.Library) *Writer {
-	return &Writer{content: content, keywordIndex: buildKeywordIndex(content)}
+	lexicon := buildLexicon(content)
+	return &Writer{content: content, lexicon: lexicon, keywordIndex: buildKeywordIndex(content, lexicon)}
 }
 
 // WriteStory assembles a story. Equal requests give equal drafts.

@@ -6,12 +6,21 @@ import (
 	"strings"
 )
 
+// maxGapWordCount lets "share toys" match "share any toys".
+const maxGapWordCount = 2
+
+// The weight of a matched word.
 const (
-	// maxGapWordCount lets "share toys" match "share any toys".
-	maxGapWordCount     = 2
-	exactWordWeight     = 10
-	correctedWordWeight = 7
+	exactWeight = 10
+	// inexactWeight applies to a typo and to another word of the same stem: "presentation" for "presents".
+	inexactWeight = 8
+	genericWeight = 3
 )
+
+// genericStems say little about the subject: "nervous about the dentist" is about the dentist.
+var genericStems = SplitStems(`
+	about afraid at be can't day doesn't feeling first for fun get go has i in is me nervous new no not of on out
+	scared time to today tonight up want we when with won't`)
 
 // Entry is something that text can match.
 type Entry struct {
@@ -27,17 +36,16 @@ type Index struct {
 
 type phrase struct {
 	entryID string
-	stems   []string
+	tokens  []token
 }
 
 type token struct {
-	stem   string
-	weight int
+	word, stem string
 }
 
-// hit is an occurrence of a phrase, at the given token positions.
+// hit is an occurrence of a phrase. positions holds the index in the text of each of its tokens.
 type hit struct {
-	entryID   string
+	phrase
 	positions []int
 }
 
@@ -50,19 +58,16 @@ func NewIndex(entries []Entry, dictionaryWords []string) *Index {
 	index := &Index{phrasesByFirstStem: map[string][]phrase{}, speller: newSpeller(keywordWords, dictionaryWords)}
 	for _, entry := range entries {
 		for _, keyword := range entry.Keywords {
-			var stems []string
-			for _, token := range index.tokenize(keyword) {
-				stems = append(stems, token.stem)
-			}
-			if len(stems) > 0 {
-				index.phrasesByFirstStem[stems[0]] = append(index.phrasesByFirstStem[stems[0]], phrase{entry.ID, stems})
+			if tokens := index.tokenize(keyword); len(tokens) > 0 {
+				firstStem := tokens[0].stem
+				index.phrasesByFirstStem[firstStem] = append(index.phrasesByFirstStem[firstStem], phrase{entry.ID, tokens})
 			}
 		}
 	}
 	return index
 }
 
-// Search returns the ids of the entries that text mentions: first the one whose keywords cover most words,
+// Search returns the ids of the entries that text mentions: first the one whose keywords cover the most weight,
 // and among equals the one mentioned first.
 func (index *Index) Search(text string) []string {
 	tokens := index.tokenize(text)
@@ -73,8 +78,9 @@ func (index *Index) Search(text string) []string {
 			weightsByEntry[hit.entryID] = map[string]int{}
 			entryIDs = append(entryIDs, hit.entryID)
 		}
-		for _, position := range hit.positions {
-			weightsByEntry[hit.entryID][tokens[position].stem] = tokens[position].weight
+		weights := weightsByEntry[hit.entryID]
+		for offset, expected := range hit.tokens {
+			weights[expected.stem] = max(weights[expected.stem], getWeight(tokens[hit.positions[offset]], expected))
 		}
 	}
 	scores := map[string]int{}
@@ -87,19 +93,28 @@ func (index *Index) Search(text string) []string {
 	return entryIDs
 }
 
+func getWeight(actual, expected token) int {
+	switch {
+	case slices.Contains(genericStems, expected.stem):
+		return genericWeight
+	case actual.word == expected.word:
+		return exactWeight
+	default:
+		return inexactWeight
+	}
+}
+
 func (index *Index) tokenize(text string) []token {
 	words := SplitWords(text)
 	var tokens []token
 	for position := 0; position < len(words); position++ {
+		word := words[position]
 		// "bed time" is "bedtime".
-		if pair := words[position:min(position+2, len(words))]; len(pair) == 2 && index.speller.isKeywordWord(strings.Join(pair, "")) {
-			tokens = append(tokens, token{Stem(strings.Join(pair, "")), exactWordWeight})
+		if position+1 < len(words) && index.speller.isKeywordWord(word+words[position+1]) {
 			position++
-		} else if stem, found := index.speller.correct(words[position]); found {
-			tokens = append(tokens, token{stem, correctedWordWeight})
-		} else {
-			tokens = append(tokens, token{Stem(words[position]), exactWordWeight})
+			word += words[position]
 		}
+		tokens = append(tokens, token{word: word, stem: Stem(index.speller.correct(word))})
 	}
 	return tokens
 }
@@ -108,23 +123,23 @@ func (index *Index) findHits(tokens []token) []hit {
 	var hits []hit
 	for start, token := range tokens {
 		for _, phrase := range index.phrasesByFirstStem[token.stem] {
-			if positions := matchPhrase(tokens, start, phrase.stems); positions != nil {
-				hits = append(hits, hit{phrase.entryID, positions})
+			if positions := matchPhrase(tokens, start, phrase.tokens); positions != nil {
+				hits = append(hits, hit{phrase, positions})
 			}
 		}
 	}
 	return hits
 }
 
-// matchPhrase returns the position of each of stems, the first being at start, or nil.
-func matchPhrase(tokens []token, start int, stems []string) []int {
+// matchPhrase returns the position of each expected token, the first being at start, or nil.
+func matchPhrase(tokens []token, start int, expected []token) []int {
 	positions := []int{start}
-	for position := start + 1; position < min(len(tokens), start+len(stems)+maxGapWordCount); position++ {
-		if len(positions) < len(stems) && tokens[position].stem == stems[len(positions)] {
+	for position := start + 1; position < min(len(tokens), start+len(expected)+maxGapWordCount); position++ {
+		if len(positions) < len(expected) && tokens[position].stem == expected[len(positions)].stem {
 			positions = append(positions, position)
 		}
 	}
-	if len(positions) < len(stems) {
+	if len(positions) < len(expected) {
 		return nil
 	}
 	return positions

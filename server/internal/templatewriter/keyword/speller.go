@@ -30,21 +30,22 @@ func (speller speller) isKeywordWord(word string) bool {
 	return found
 }
 
-// correct returns the stem of the keyword word nearest to a misspelled word.
-func (speller speller) correct(word string) (stem string, found bool) {
+// correct returns the keyword word nearest to a misspelled word, and any other word unchanged.
+func (speller speller) correct(word string) string {
 	if len(word) < minCorrectedLength || speller.dictionary[Stem(word)] {
-		return "", false
+		return word
 	}
-	bestWord, bestDistance := "", getMaxEditCount(word)+1
+	bestWord, bestDistance := word, getMaxEditCount(word)+1
 	for _, candidate := range speller.keywordWords {
 		if !isPlausibleCorrection(word, candidate) {
 			continue
 		}
-		if distance := measureEditDistance(word, candidate); distance < bestDistance {
+		distance := min(measureEditDistance(word, candidate), measureEditDistance(word, candidate+"s"))
+		if distance < bestDistance {
 			bestWord, bestDistance = candidate, distance
 		}
 	}
-	return Stem(bestWord), bestWord != ""
+	return bestWord
 }
 
 func getMaxEditCount(word string) int {
@@ -57,7 +58,7 @@ func getMaxEditCount(word string) int {
 // isPlausibleCorrection requires the same first letter, and lets a very short word only gain a letter:
 // other edits turn too many names and rare words into keywords.
 func isPlausibleCorrection(word, candidate string) bool {
-	return word[0] == candidate[0] && (len(word) >= minAnyOneEditLength || len(candidate) > len(word))
+	return word[0] == candidate[0] && len(candidate) >= minCorrectedLength && (len(word) >= minAnyOneEditLength || len(candidate) > len(word))
 }
 
 // measureEditDistance returns the optimal string alignment distance, in which a transposition is one edit.

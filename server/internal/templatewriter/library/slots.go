@@ -25,7 +25,6 @@ const (
 	InterestSlot  = "interest"
 	RefrainSlot   = "refrain"
 	CompanionSlot = "companion"
-	AdultSlot     = "adult"
 )
 
 // SlotGuards maps each slot that can be absent to the condition under which it has a value.
