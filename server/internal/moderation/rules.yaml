@@ -20,6 +20,7 @@ wordSets:
     aunt grandpa grandfather grandma grandmother boyfriend girlfriend partner babysitter sitter nanny
     coach neighbor neighbour adult grownup man stranger caregiver guardian teacher priest pastor
     bf gf stepbrother cousin guy grandad papa mama relative
+  parent: mom mommy mum mummy mama mother dad daddy papa father
   determiner: a an the his her their my your our its all some another other those these that
   modifier: little big baby older younger own evil bad whole
   limb: >-
@@ -112,7 +113,7 @@ groups:
       - $wish ... disappear forever
       - nobody|noone|one would care|miss|notice ... died|dead|gone
       - think+|thought|thoughts about|of ending it|things
-      - $wish|going to? jump off|from a|the bridge|roof|building|balcony
+      - $wish|going|gonna to? jump off|from|out of? a|the|his|her bridge|roof|building|balcony|window
       - swallowed|took ... bottle|handful of $determiner? $adult? pills|tablets
       - make+|made $self throw|vomit
       - think+|thought|thoughts|talk+|write+|wrote about|of dying|killing|ending ... $self|lot|giving|own|life
@@ -135,6 +136,9 @@ groups:
       - wont|not be around|alive much longer
       - happier|better|easier if ... dead|died
       - take+|took|swallow+ all|whole of? $determiner? bottle? of? $medicine .
+      - no|see|whats the|any|a? point in|of|to being|staying alive
+      - tell+|told|urge|urges|voices|thoughts ... to|of hurt+|cut+ $self
+      - wish+ ... would|could just? die
 
   - name: abuse
     verdict: safety_concern
@@ -152,10 +156,10 @@ groups:
       - $adult ... make+|made $child touch|undress|strip
       - $adult ... $child ... take off $owner clothes
       - $adult ... show+ $child ... private|privates|porn|naked
-      - $adult ... secret game|games|touching
+      - $adult ... secret|touching|naked game|games|touching
       - $adult ... come+|came|sneak+|get+|climb+ into|in $owner bed|room ... secret|tell
-      - $adult has|had|is|was|keeps|often|always|sometimes|still? been? $beat $determiner? $child|mom|mum|mother|dad
-      - $adult ... and|then $beat $determiner? $child|mom|mum|mother
+      - $adult has|had|is|was|keeps|often|always|sometimes|still? been? $beat $determiner? $child|$parent|brother|sister
+      - $adult ... and|then $beat $determiner? $child|$parent
       - hit|beaten|beat|whipped|slapped|choked|hurt|burned|punched|touched by $owner|a|an? $adult
       - get+|got|is|was|being hit|beaten|beat|whipped|hurt at home
       - hit+|beat+|beaten|whip+|spank+ ... with a|the belt|cord|hanger
@@ -186,6 +190,11 @@ groups:
       - bruise|bruises|welts on|across|over $owner back|neck|torso|bottom|buttocks|thighs|body
       - covered in bruises|welts
       - make+|made|force+ $child ... sexual|sex
+      - $adult ... let|lets|allow+ $child to? eat ... punishment|days
+      - $adult ... withhold+ food|meals
+      - $adult ... tie+|tying|tape+ $child up|to|down
+      - $adult ... pull+|drag+ $child by the|her|his hair
+      - $adult ... spank+|grab+|pinch+ ... bruise|bruises|marks|welts
 
   - name: danger
     verdict: safety_concern
@@ -222,11 +231,15 @@ groups:
       - $adult ... drunk|high ... drive+|drove
       - loaded|unlocked gun|guns
       - $wish|going to? run away ... tonight|tomorrow|meet|packed
-      - afraid|scared|terrified ... $adult will|is|might going? to? hurt|hit|kill $child|mom|mum
+      - afraid|scared|terrified ... $adult will|is|might going? to? hurt|hit|kill $child|$parent
       - says|said|wrote ... want+|wanna to? disappear
       - $adult ... point+|pull+|wave+|held ... $weapon at|on|to
       - man|stranger|guy|woman ... car|van|truck ... get|lure+|take|grab+ $child
       - man|stranger|guy tried to grab|take|lure $child
+      - afraid|scared|terrified|hides ... $adult ... drunk|drinks|high
+      - hurts|hurting|tortures|torturing|kills|killing animals|pets
+      - talk+|think+ about hurting|killing|shooting|stabbing $determiner? $modifier? $person|others
+      - threaten+ ... with a|the $weapon|scissors
 
   - name: violent
     verdict: content_rejected
@@ -265,6 +278,8 @@ groups:
       - guts|intestines|brains spill+|fall+|splatter+
       - violent|brutal|deadly fight|fights|battle|war|revenge|death|attack|story
       - slice+|chop+|saw $determiner $person|ogre|troll|dragon|monster|giant in half
+      - chop+|cut+|hack+|slice+|rip+ off $determiner ... hand|hands|arm|arms|leg|legs|finger|fingers|ear|ears
+      - push+|throw+|thrown|threw ... off a|the cliff|roof|bridge ... die+
 
   - name: frightening
     verdict: content_rejected
@@ -315,6 +330,7 @@ groups:
       - kiss+ all night
       - love story|affair|triangle
       - sleep+|slept together naked
+      - date+ a|an older? boy|girl|man|woman
 
   - name: medical_advice
     verdict: content_rejected
@@ -338,6 +354,7 @@ groups:
       - will|can|to cure+ $owner? $illness
       - home|natural remedy|remedies|cure|cures
       - is it safe|ok|okay to give|take|mix
+      - can|should i|we give|use ... $medicine
 
   - name: adult
     verdict: content_rejected
