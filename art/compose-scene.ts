@@ -1,15 +1,14 @@
 import path from 'node:path';
-
 import sharp from 'sharp';
 
+import { applyTransform, drawEllipse } from './character-shapes';
+import { PROJECT_ROOT } from './image-output';
 import { drawFigure, getFigureBox } from '../src/components/hero/draw-hero';
 import type { HeroIdentity } from '../src/components/hero/hero-look';
 import type { Box } from '../src/components/hero/svg-shapes';
 import type { SceneLayer } from '../src/components/scene/scene-cast';
 import { getSceneLayout, SHADOW_COLOR, type Size } from '../src/components/scene/scene-layout';
 import type { Scene } from '../src/services/api/types';
-import { applyTransform, drawEllipse } from './character-shapes';
-import { PROJECT_ROOT } from './image-output';
 
 export type SceneOptions = Partial<Omit<Scene, 'heroes'>> & {
   cast: [hero: HeroIdentity, pose: string, mood: string][];

@@ -1,6 +1,5 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-
 import { format, resolveConfig } from 'prettier';
 import sharp from 'sharp';
 

@@ -1,5 +1,4 @@
 import path from 'node:path';
-
 import sharp from 'sharp';
 
 import { drawDots, drawGlow, drawShadedPath, drawSparkle } from './character-shapes';

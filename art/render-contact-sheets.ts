@@ -1,19 +1,18 @@
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
-
 import sharp from 'sharp';
 
-import vocabulary from '../server/internal/scene/vocabulary.json';
-import { parseMood } from '../src/components/hero/draw-face';
-import { createFigureSvg, createPortraitSvg } from '../src/components/hero/draw-hero';
-import { getHeroLook } from '../src/components/hero/hero-look';
-import { parsePose } from '../src/components/hero/hero-poses';
 import { companionDocuments } from './companions';
 import { composeScene, type SceneOptions } from './compose-scene';
 import { createDocument, PROJECT_ROOT } from './image-output';
 import { propDocuments } from './props';
 import { spotDocuments } from './render-spots';
 import { hairStyleHeroes, sampleHeroes } from './sample-heroes';
+import vocabulary from '../server/internal/scene/vocabulary.json';
+import { parseMood } from '../src/components/hero/draw-face';
+import { createFigureSvg, createPortraitSvg } from '../src/components/hero/draw-hero';
+import { getHeroLook } from '../src/components/hero/hero-look';
+import { parsePose } from '../src/components/hero/hero-poses';
 
 const OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, 'art/contact-sheets');
 const SHEET_WIDTH = 1800;

@@ -13,8 +13,8 @@ import {
   GOLD,
   WHITE,
 } from '../character-shapes';
-import { drawFox } from '../companions/mammals';
 import { drawDinosaur } from '../companions/creatures';
+import { drawFox } from '../companions/mammals';
 import { drawLantern } from '../mascot';
 import { sampleHeroes } from '../sample-heroes';
 import {
@@ -47,7 +47,7 @@ function drawBookStack(x: number, y: number) {
 
 /** Each fits a square of 500 units. */
 export const spotShapes = {
-  mascot: [drawGlow(250, 270, 228), drawLantern('happy', 250, 424, 4.6)],
+  mascot: [drawGlow(250, 262, 218), drawLantern('happy', 250, 424, 4.6)],
   'mascot-sleepy': [
     drawNightDisc(),
     drawPath('M178 92A40 40 0 1 0 214 152A34 34 0 0 1 178 92Z', '#FFF3C9'),

@@ -2,8 +2,8 @@ import { companionImages } from '@/components/scene/companion-images';
 import { propImages } from '@/components/scene/prop-images';
 import { getBackdropImage } from '@/components/scene/scene-images';
 
-import vocabulary from '../../../server/internal/scene/vocabulary.json';
 import { createScene } from './scene-fixtures';
+import vocabulary from '../../../server/internal/scene/vocabulary.json';
 
 // Jest resolves every image file to the same value, so distinct ids stand in for the backdrops.
 jest.mock('@/components/scene/backdrop-images', () => ({

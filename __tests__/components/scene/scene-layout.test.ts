@@ -3,8 +3,8 @@ import fc from 'fast-check';
 import { getSceneLayout } from '@/components/scene/scene-layout';
 import type { Scene } from '@/services/api/types';
 
-import vocabulary from '../../../server/internal/scene/vocabulary.json';
 import { createScene, createSceneHeroes, heroes } from './scene-fixtures';
+import vocabulary from '../../../server/internal/scene/vocabulary.json';
 
 const SQUARE = { width: 400, height: 400 };
 const TOLERANCE = 0.001;

@@ -42,7 +42,7 @@ export const hairColors = [
   { id: 'red', label: 'Red', color: '#D2652C' },
   { id: 'dark_blond', label: 'Dark blond', color: '#BE8E4A' },
   { id: 'blond', label: 'Blond', color: '#EFC362' },
-  { id: 'platinum', label: 'Platinum', color: '#F3E5C2' },
+  { id: 'platinum', label: 'Platinum', color: '#EFDCAE' },
 ] as const;
 
 export const clothingColors = [

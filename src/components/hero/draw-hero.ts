@@ -90,5 +90,5 @@ export function createPortraitSvg(look: HeroLook) {
 }
 
 export function getPortraitBackground(look: HeroLook) {
-  return mixColors(look.top, '#FFFFFF', 0.68);
+  return mixColors(look.top, '#FFFFFF', 0.55);
 }

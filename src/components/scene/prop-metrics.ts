@@ -1,4 +1,4 @@
-import type { Point } from '../hero/svg-shapes';
+import type { Point } from '@/components/hero/svg-shapes';
 
 export interface PropMetrics {
   /** The side of the square image, in figure units. */

@@ -1,10 +1,10 @@
+import { parseMood } from '@/components/hero/draw-face';
+import { getFigureBox, getGripPoint, type Figure } from '@/components/hero/draw-hero';
+import { getHeroLook, type HeroIdentity } from '@/components/hero/hero-look';
+import { parsePose } from '@/components/hero/hero-poses';
+import type { Box, Point } from '@/components/hero/svg-shapes';
 import type { Scene } from '@/services/api/types';
 
-import { parseMood } from '../hero/draw-face';
-import { getFigureBox, getGripPoint, type Figure } from '../hero/draw-hero';
-import { getHeroLook, type HeroIdentity } from '../hero/hero-look';
-import { parsePose } from '../hero/hero-poses';
-import type { Box, Point } from '../hero/svg-shapes';
 import {
   COMPANION_BASELINE,
   companionMetrics,

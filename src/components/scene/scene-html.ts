@@ -1,8 +1,8 @@
+import { createFigureSvg } from '@/components/hero/draw-hero';
+import type { HeroIdentity } from '@/components/hero/hero-look';
+import type { Box } from '@/components/hero/svg-shapes';
 import type { Scene } from '@/services/api/types';
 
-import { createFigureSvg } from '../hero/draw-hero';
-import type { HeroIdentity } from '../hero/hero-look';
-import type { Box } from '../hero/svg-shapes';
 import type { SceneLayer } from './scene-cast';
 import { getBackdropImage, getLayerImage } from './scene-images';
 import { getSceneLayout, SHADOW_COLOR } from './scene-layout';

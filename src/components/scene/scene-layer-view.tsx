@@ -4,8 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { SvgXml } from 'react-native-svg';
 
-import { createFigureSvg, type Figure } from '../hero/draw-hero';
-import type { Box } from '../hero/svg-shapes';
+import { createFigureSvg, type Figure } from '@/components/hero/draw-hero';
+import type { Box } from '@/components/hero/svg-shapes';
+
 import type { SceneLayer } from './scene-cast';
 import { getLayerImage } from './scene-images';
 import { SHADOW_COLOR } from './scene-layout';

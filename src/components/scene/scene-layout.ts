@@ -1,7 +1,7 @@
+import type { HeroIdentity } from '@/components/hero/hero-look';
+import type { Box } from '@/components/hero/svg-shapes';
 import type { Scene } from '@/services/api/types';
 
-import type { HeroIdentity } from '../hero/hero-look';
-import type { Box } from '../hero/svg-shapes';
 import { arrangeCast, type SceneLayer } from './scene-cast';
 
 /** A backdrop is a square of SCENE_SIZE units with its ground line at GROUND_Y. */

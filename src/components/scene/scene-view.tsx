@@ -3,9 +3,9 @@ import { memo, useMemo, useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import type { HeroIdentity } from '@/components/hero/hero-look';
 import type { Scene } from '@/services/api/types';
 
-import type { HeroIdentity } from '../hero/hero-look';
 import { AmbientParticles } from './ambient-particles';
 import { getBackdropImage } from './scene-images';
 import { getBoxStyle, SceneLayerView } from './scene-layer-view';
