@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getSceneLayout } from '@/components/scene/scene-layout';
 import type { Scene } from '@/services/api/types';
