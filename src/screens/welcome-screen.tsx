@@ -1,3 +1,4 @@
+import { LegalLinks } from '@/components/account/legal-links';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
@@ -102,18 +103,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
           onSubmitEditing={() => sendCode()}
         />
         <Button label="Email me a code" isLoading={isSubmitting} onPress={sendCode} />
-        <View style={styles.legalLinks}>
-          <Button
-            variant="link"
-            label="Terms"
-            onPress={() => navigation.navigate('Legal', { document: 'terms' })}
-          />
-          <Button
-            variant="link"
-            label="Privacy"
-            onPress={() => navigation.navigate('Legal', { document: 'privacy' })}
-          />
-        </View>
+        <LegalLinks />
       </View>
     </KeyboardAvoidingView>
   );
@@ -131,10 +121,4 @@ const styles = StyleSheet.create({
   pitch: { gap: 2, marginBottom: spacing.md },
   roles: { gap: spacing.sm, paddingBottom: spacing.xs },
   form: { gap: spacing.sm, paddingTop: spacing.sm },
-  legalLinks: {
-    flexDirection: 'row',
-    justifyContent: 'center',
-    gap: spacing.lg,
-    marginTop: -spacing.xs,
-  },
 });
