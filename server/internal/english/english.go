@@ -31,6 +31,12 @@ func Capitalize(text string) string {
 	return string(unicode.ToTitle(firstRune)) + text[size:]
 }
 
+// StartsInLowerCase reports whether the first character of text is a lower-case letter.
+func StartsInLowerCase(text string) bool {
+	firstRune, _ := utf8.DecodeRuneInString(text)
+	return unicode.IsLower(firstRune)
+}
+
 // JoinList returns "A", "A and B" or "A, B, and C".
 func JoinList(items []string) string {
 	if len(items) <= 2 {

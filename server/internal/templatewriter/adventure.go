@@ -5,6 +5,7 @@ import (
 	"slices"
 	"strings"
 
+	"fablelamp/server/internal/english"
 	"fablelamp/server/internal/templatewriter/library"
 	"fablelamp/server/internal/templatewriter/textblock"
 	"fablelamp/server/internal/writing"
@@ -105,7 +106,7 @@ func (story *story) renderAdventure(adventure adventure) writing.Draft {
 			if line.IsEcho() {
 				sentences = append(sentences, renderLines(story.selectLines(adventure.echo), resolveForCast))
 			} else {
-				sentences = append(sentences, line.Render(resolveForLead))
+				sentences = append(sentences, mergeNameLists(line.Render(resolveForLead), request.HeroNames()))
 			}
 		}
 		pages[index] = page{text: strings.Join(sentences, " "), spec: part.Scene}
@@ -119,4 +120,12 @@ func (story *story) renderAdventure(adventure adventure) writing.Draft {
 	draft.PlotID = plot.ID
 	draft.JoinInCue = plot.JoinIn.Render(resolveForCast)
 	return draft
+}
+
+// mergeNameLists turns "{hero} and {partners}" from "Mila and Theo and Ivy" into "Mila, Theo, and Ivy".
+func mergeNameLists(sentence string, names []string) string {
+	if len(names) < 3 {
+		return sentence
+	}
+	return strings.ReplaceAll(sentence, names[0]+" and "+english.JoinList(names[1:]), english.JoinList(names))
 }

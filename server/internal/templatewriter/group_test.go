@@ -106,3 +106,17 @@ func TestCoHeroesActInTheAdventure(t *testing.T) {
 		assert.Contains(t, middlePages, "Member01, Member02, and Member03", draft.PlotID)
 	}
 }
+
+func TestThreeCoHeroesFormOneList(t *testing.T) {
+	request := newRequest()
+	request.Heroes = createMembers(3)
+
+	assert.Empty(t, findMatches(writeAllPlots(t, request), "Member00 and Member01 and"))
+}
+
+func TestGroupWithoutNamesIsDrawnAsThreeChildren(t *testing.T) {
+	request := newRequest()
+	request.IsGroup, request.Heroes = true, nil
+
+	assert.Len(t, writeStory(t, request).Scenes[0].Heroes, 3)
+}

@@ -4,6 +4,7 @@ import (
 	"strings"
 	"unicode"
 
+	"fablelamp/server/internal/english"
 	"fablelamp/server/internal/templatewriter/keyword"
 	"fablelamp/server/internal/templatewriter/library"
 )
@@ -33,7 +34,7 @@ func buildLexicon(content library.Library) *lexicon {
 // addText records the words of text and returns their stems.
 func (lexicon *lexicon) addText(text string) []string {
 	for word := range strings.FieldsFuncSeq(text, func(character rune) bool { return !unicode.IsLetter(character) }) {
-		if startsInLowerCase(word) {
+		if english.StartsInLowerCase(word) {
 			lexicon.lowerCaseWords[word] = true
 		}
 	}

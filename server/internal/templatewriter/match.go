@@ -45,15 +45,29 @@ func (writer *Writer) MatchSetting(text string) Match {
 			return Match{SituationID: situation.ID, SituationLabel: situation.Label}
 		}
 	}
-	entryIDs := writer.keywordIndex.Search(text)
-	situation, _ := writer.content.FindSituation(findFirstID(entryIDs, situationPrefix))
+	entryIDs := writer.keywordIndex.Search(text, 1)
 	location, _ := writer.content.FindLocation(findFirstID(entryIDs, locationPrefix))
+	situation, _ := writer.content.FindSituation(writer.chooseSituationID(text, entryIDs))
 	return Match{SituationID: situation.ID, SituationLabel: situation.Label, LocationID: location.ID, LocationLabel: location.Label}
+}
+
+// chooseSituationID tries keywords, then hints, and last the default situation, whose keywords are vague ("fun").
+func (writer *Writer) chooseSituationID(text string, entryIDs []string) string {
+	specificIDs := filter(entryIDs, func(entryID string) bool { return entryID != situationPrefix+library.DefaultSituationID })
+	if id := findFirstID(specificIDs, situationPrefix); id != "" {
+		return id
+	}
+	// Text that matches something else may be only a story idea, which one hint must not override: "a brave knight".
+	minHintCount := 1
+	if len(entryIDs) > 0 {
+		minHintCount = 2
+	}
+	return findFirstID(slices.Concat(writer.hintIndex.Search(text, minHintCount), entryIDs), situationPrefix)
 }
 
 // matchLocationID returns the id of the location for an interest or an excluded topic, or "".
 func (writer *Writer) matchLocationID(text string) string {
-	return findFirstID(writer.keywordIndex.Search(text), locationPrefix)
+	return findFirstID(writer.keywordIndex.Search(text, 1), locationPrefix)
 }
 
 func findFirstID(entryIDs []string, prefix string) string {
@@ -65,7 +79,7 @@ func findFirstID(entryIDs []string, prefix string) string {
 	return ""
 }
 
-func buildKeywordIndex(content library.Library, lexicon *lexicon) *keyword.Index {
+func listKeywordEntries(content library.Library) []keyword.Entry {
 	var entries []keyword.Entry
 	for _, situation := range content.Situations {
 		entries = append(entries, keyword.Entry{
@@ -79,6 +93,22 @@ func buildKeywordIndex(content library.Library, lexicon *lexicon) *keyword.Index
 			Keywords: slices.Concat(location.Keywords, []string{location.Label, location.Interest}),
 		})
 	}
-	// The library's own prose is a dictionary of the everyday words that parents type.
-	return keyword.NewIndex(entries, slices.Collect(maps.Keys(lexicon.stemsByWord)))
+	return entries
+}
+
+func listHintEntries(content library.Library) []keyword.Entry {
+	var entries []keyword.Entry
+	for _, situation := range content.Situations {
+		entries = append(entries, keyword.Entry{ID: situationPrefix + situation.ID, Keywords: situation.Hints})
+	}
+	return entries
+}
+
+// listDictionaryWords returns the words that are known to be spelled correctly.
+func listDictionaryWords(content library.Library, lexicon *lexicon) []string {
+	words := slices.Collect(maps.Keys(lexicon.stemsByWord))
+	for _, entry := range slices.Concat(listKeywordEntries(content), listHintEntries(content)) {
+		words = append(words, keyword.SplitWords(strings.Join(entry.Keywords, " "))...)
+	}
+	return words
 }

@@ -64,6 +64,18 @@ func TestMatchSettingFindsTwoIdeasAtOnce(t *testing.T) {
 	}, match)
 }
 
+func TestSpecificSituationOutranksTheDefault(t *testing.T) {
+	assert.Equal(t, "nap", getWriter(t).MatchSetting("a funny story adventure before nap").SituationID)
+}
+
+func TestHintDecidesWhenNoKeywordMatches(t *testing.T) {
+	assert.Equal(t, "meals", getWriter(t).MatchSetting("spinach again").SituationID)
+}
+
+func TestOneHintLeavesAStoryIdeaAlone(t *testing.T) {
+	assert.Empty(t, getWriter(t).MatchSetting("a wizard's hat").SituationID)
+}
+
 func TestMatchSettingIsEmptyForUnrelatedText(t *testing.T) {
 	for _, text := range []string{"", "   ", "qwerty asdf", "quarterly tax filing", "李明", "🦄"} {
 		assert.Zero(t, getWriter(t).MatchSetting(text), text)

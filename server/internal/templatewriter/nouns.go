@@ -3,9 +3,8 @@ package templatewriter
 import (
 	"slices"
 	"strings"
-	"unicode"
-	"unicode/utf8"
 
+	"fablelamp/server/internal/english"
 	"fablelamp/server/internal/scene"
 	"fablelamp/server/internal/templatewriter/keyword"
 )
@@ -94,7 +93,7 @@ func parseFavorite(text string) nounPhrase {
 		return phrase
 	}
 	firstWord, lastWord := words[0], words[len(words)-1]
-	phrase.takesPossessive = startsInLowerCase(firstWord) && !slices.Contains(articles, firstWord) &&
+	phrase.takesPossessive = english.StartsInLowerCase(firstWord) && !slices.Contains(articles, firstWord) &&
 		!isGerund(firstWord) && !isGerund(lastWord) && !isPlural(lastWord) &&
 		!slices.Contains(bareNouns, lastWord) && !slices.Contains(colors, lastWord)
 	return phrase
@@ -104,17 +103,12 @@ func trimPunctuation(text string) string { return strings.TrimRight(text, " .!?,
 
 // isTitle reports whether words are a name such as "My Little Pony".
 func isTitle(words []string) bool {
-	return len(words) > 1 && !startsInLowerCase(words[0]) && !startsInLowerCase(words[1])
+	return len(words) > 1 && !english.StartsInLowerCase(words[0]) && !english.StartsInLowerCase(words[1])
 }
 
 func isCommonWord(word string) bool {
 	lowerCaseWord := strings.ToLower(word)
 	return slices.Contains(articles, lowerCaseWord) || slices.Contains(commonStems, keyword.Stem(lowerCaseWord))
-}
-
-func startsInLowerCase(word string) bool {
-	firstRune, _ := utf8.DecodeRuneInString(word)
-	return unicode.IsLower(firstRune)
 }
 
 // isGerund is true for "swimming" and false for "swing", whose stem has no vowel.

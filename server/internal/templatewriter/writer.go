@@ -31,6 +31,7 @@ type Writer struct {
 	content      library.Library
 	lexicon      *lexicon
 	keywordIndex *keyword.Index
+	hintIndex    *keyword.Index
 }
 
 var _ writing.StoryWriter = (*Writer)(nil)
@@ -51,7 +52,13 @@ func New() (*Writer, error) {
 // NewFromLibrary returns a Writer for content that the caller loaded.
 func NewFromLibrary(content library.Library) *Writer {
 	lexicon := buildLexicon(content)
-	return &Writer{content: content, lexicon: lexicon, keywordIndex: buildKeywordIndex(content, lexicon)}
+	dictionaryWords := listDictionaryWords(content, lexicon)
+	return &Writer{
+		content:      content,
+		lexicon:      lexicon,
+		keywordIndex: keyword.NewIndex(listKeywordEntries(content), dictionaryWords),
+		hintIndex:    keyword.NewIndex(listHintEntries(content), dictionaryWords),
+	}
 }
 
 // WriteStory assembles a story. Equal requests give equal drafts.

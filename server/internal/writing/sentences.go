@@ -5,7 +5,8 @@ import (
 	"slices"
 	"strings"
 	"unicode"
-	"unicode/utf8"
+
+	"fablelamp/server/internal/english"
 )
 
 // sentenceEndPattern matches terminal punctuation, its closing marks and the whitespace after them.
@@ -53,8 +54,7 @@ func isInsideTerm(text string, index int, terms []string) bool {
 }
 
 func startsSentence(text string, terms []string) bool {
-	firstRune, _ := utf8.DecodeRuneInString(text)
-	if !unicode.IsLower(firstRune) {
+	if !english.StartsInLowerCase(text) {
 		return true
 	}
 	return slices.ContainsFunc(terms, func(term string) bool {

@@ -68,8 +68,8 @@ func NewIndex(entries []Entry, dictionaryWords []string) *Index {
 }
 
 // Search returns the ids of the entries that text mentions: first the one whose keywords cover the most weight,
-// and among equals the one mentioned first.
-func (index *Index) Search(text string) []string {
+// and among equals the one mentioned first. An entry must match minWordCount different words.
+func (index *Index) Search(text string, minWordCount int) []string {
 	tokens := index.tokenize(text)
 	var entryIDs []string
 	weightsByEntry := map[string]map[string]int{}
@@ -89,6 +89,7 @@ func (index *Index) Search(text string) []string {
 			scores[entryID] += weight
 		}
 	}
+	entryIDs = slices.DeleteFunc(entryIDs, func(entryID string) bool { return len(weightsByEntry[entryID]) < minWordCount })
 	slices.SortStableFunc(entryIDs, func(a, b string) int { return cmp.Compare(scores[b], scores[a]) })
 	return entryIDs
 }
@@ -114,6 +115,7 @@ func (index *Index) tokenize(text string) []token {
 			position++
 			word += words[position]
 		}
+		word = cmp.Or(baseForms[word], word)
 		tokens = append(tokens, token{word: word, stem: Stem(index.speller.correct(word))})
 	}
 	return tokens

@@ -13,6 +13,7 @@ var index = keyword.NewIndex([]keyword.Entry{
 	{ID: "dentist", Keywords: []string{"dentist", "brush teeth"}},
 	{ID: "new", Keywords: []string{"nervous", "presentation"}},
 	{ID: "birthday", Keywords: []string{"presents", "piñata"}},
+	{ID: "missing", Keywords: []string{"misses mom"}},
 	{ID: "potty", Keywords: []string{"potty training"}},
 	{ID: "sharing", Keywords: []string{"sharing"}},
 	{ID: "trains", Keywords: []string{"train"}},
@@ -28,6 +29,7 @@ func TestSearch(t *testing.T) {
 		"skips determiners":                   {"brushing his teeth", []string{"dentist"}},
 		"allows two words inside a phrase":    {"stay put all in bed", []string{"bedtime"}},
 		"rejects three words inside a phrase": {"stay put all night in bed", nil},
+		"relates an informal word":            {"misses her mommy", []string{"missing"}},
 		"joins a split word":                  {"bed time", []string{"bedtime"}},
 		"corrects a transposition":            {"dentsit", []string{"dentist"}},
 		"corrects a misspelled plural":        {"dentsts", []string{"dentist"}},
@@ -37,6 +39,10 @@ func TestSearch(t *testing.T) {
 		"prefers the exact form of a stem":    {"presentation", []string{"new", "birthday"}},
 		"breaks a tie by position":            {"train, dentist", []string{"trains", "dentist"}},
 	} {
-		t.Run(name, func(t *testing.T) { assert.Equal(t, test.expected, index.Search(test.text)) })
+		t.Run(name, func(t *testing.T) { assert.Equal(t, test.expected, index.Search(test.text, 1)) })
 	}
+}
+
+func TestSearchOmitsAnEntryBelowMinWordCount(t *testing.T) {
+	assert.Equal(t, []string{"new"}, index.Search("nervous about a presentation on trains", 2))
 }

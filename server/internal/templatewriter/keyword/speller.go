@@ -40,7 +40,10 @@ func (speller speller) correct(word string) string {
 		if !isPlausibleCorrection(word, candidate) {
 			continue
 		}
-		distance := min(measureEditDistance(word, candidate), measureEditDistance(word, candidate+"s"))
+		distance := measureEditDistance(word, candidate)
+		if len(candidate) > minAnyOneEditLength {
+			distance = min(distance, measureEditDistance(word, candidate+"s"))
+		}
 		if distance < bestDistance {
 			bestWord, bestDistance = candidate, distance
 		}

@@ -13,6 +13,25 @@ import (
 // determiners are dropped, so that "brush her teeth" equals "brush teeth".
 var determiners = []string{"a", "an", "the", "my", "our", "your", "her", "his", "their", "its"}
 
+// baseForms maps the informal and irregular forms that stemming cannot relate.
+var baseForms = indexVariants(map[string]string{
+	"mom": "mommy mama momma mum mummy mother", "dad": "daddy dada papa father",
+	"grandma": "granny nana gran grammy grandmother abuela oma", "grandpa": "granddad grandad gramps grandfather abuelo opa",
+	"brother": "bro", "sister": "sis", "kids": "children kiddos", "scared": "afraid terrified frightened",
+	"wont": "wouldnt refuses refused refusing", "tv": "television telly", "throw": "thrown", "take": "took",
+	"wake": "woke", "sleep": "slept", "eat": "ate", "fight": "fought", "wear": "wore",
+})
+
+func indexVariants(variantsByBaseForm map[string]string) map[string]string {
+	index := map[string]string{}
+	for baseForm, variants := range variantsByBaseForm {
+		for _, variant := range strings.Fields(variants) {
+			index[variant] = baseForm
+		}
+	}
+	return index
+}
+
 var apostropheRemover = strings.NewReplacer("'", "", "’", "")
 
 // SplitWords returns the words of text in lower-case ASCII, without apostrophes and determiners.

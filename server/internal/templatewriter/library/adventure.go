@@ -58,11 +58,13 @@ type Location struct {
 
 // Situation is the real-life frame around a plot.
 type Situation struct {
-	ID       string    `yaml:"-"`
-	Label    string    `yaml:"label"`
-	Need     string    `yaml:"need"`
-	IsNight  bool      `yaml:"night"`
-	Keywords []string  `yaml:"keywords"`
+	ID       string   `yaml:"-"`
+	Label    string   `yaml:"label"`
+	Need     string   `yaml:"need"`
+	IsNight  bool     `yaml:"night"`
+	Keywords []string `yaml:"keywords"`
+	// Hints are ambiguous words, which count only when no keyword of any situation matches.
+	Hints    []string  `yaml:"hints"`
 	Openings []Variant `yaml:"openings"`
 	Echoes   []Variant `yaml:"echoes"`
 	Endings  []Variant `yaml:"endings"`

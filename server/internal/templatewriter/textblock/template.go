@@ -176,7 +176,7 @@ func joinAfterValue(value, literal string) string {
 	if strings.TrimRight(value, ".!?") == value {
 		return literal
 	}
-	if remainder, found := strings.CutPrefix(literal, " "); found {
+	if remainder, found := strings.CutPrefix(literal, " "); found && !english.StartsInLowerCase(remainder) {
 		return noBreakSpace + remainder
 	}
 	return strings.TrimPrefix(literal, ".")
