@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { StoryInput } from '@/services/api/types';
+import type { ChildInput, GroupInput, StoryInput } from '@/services/api/types';
 
 /** What the user was trying to do, which the Paywall leads with. */
 export type PaywallReason = 'stories' | 'voices' | 'catalog' | 'reports' | 'upgrade';
@@ -25,8 +25,9 @@ export type StackParams = {
   Safety: undefined;
   Reader: { storyId: string };
   Report: { storyId: string };
-  ChildEditor: { childId?: string } | undefined;
-  GroupEditor: { groupId?: string } | undefined;
+  /** `draft` reopens an edit that the server rejected. */
+  ChildEditor: { childId?: string; draft?: ChildInput } | undefined;
+  GroupEditor: { groupId?: string; draft?: GroupInput } | undefined;
   Roster: { text?: string } | undefined;
   Student: { childId: string };
   Paywall: { reason: PaywallReason };

@@ -30,3 +30,10 @@ export function dismissRejectedEdit(dismissed: RejectedEdit): void {
     rejectedEdits: rejectedEdits.filter((rejected) => rejected !== dismissed),
   }));
 }
+
+/** For a profile or group that has since been saved. */
+export function dismissRejectedEditsOf(recordId: string): void {
+  useEditQueueStore.setState(({ rejectedEdits }) => ({
+    rejectedEdits: rejectedEdits.filter(({ edit }) => !('id' in edit) || edit.id !== recordId),
+  }));
+}
