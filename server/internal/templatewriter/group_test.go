@@ -114,9 +114,9 @@ func TestThreeCoHeroesFormOneList(t *testing.T) {
 	assert.Empty(t, findMatches(writeAllPlots(t, request), "Member00 and Member01 and"))
 }
 
-func TestGroupWithoutNamesIsDrawnAsThreeChildren(t *testing.T) {
+func TestGroupWithoutNamesIsDrawnAsFourChildren(t *testing.T) {
 	request := newRequest()
 	request.IsGroup, request.Heroes = true, nil
 
-	assert.Len(t, writeStory(t, request).Scenes[0].Heroes, 3)
+	assert.Len(t, writeStory(t, request).Scenes[0].Heroes, 4)
 }

@@ -1,7 +1,6 @@
 package templatewriter
 
 import (
-	"maps"
 	"slices"
 	"strings"
 
@@ -45,29 +44,21 @@ func (writer *Writer) MatchSetting(text string) Match {
 			return Match{SituationID: situation.ID, SituationLabel: situation.Label}
 		}
 	}
-	entryIDs := writer.keywordIndex.Search(text, 1)
+	entryIDs := writer.keywordIndex.Search(text)
 	location, _ := writer.content.FindLocation(findFirstID(entryIDs, locationPrefix))
-	situation, _ := writer.content.FindSituation(writer.chooseSituationID(text, entryIDs))
+	situation, _ := writer.content.FindSituation(chooseSituationID(entryIDs))
 	return Match{SituationID: situation.ID, SituationLabel: situation.Label, LocationID: location.ID, LocationLabel: location.Label}
 }
 
-// chooseSituationID tries keywords, then hints, and last the default situation, whose keywords are vague ("fun").
-func (writer *Writer) chooseSituationID(text string, entryIDs []string) string {
+// chooseSituationID ranks the default situation last, because its keywords are vague ("fun", "weekend").
+func chooseSituationID(entryIDs []string) string {
 	specificIDs := filter(entryIDs, func(entryID string) bool { return entryID != situationPrefix+library.DefaultSituationID })
-	if id := findFirstID(specificIDs, situationPrefix); id != "" {
-		return id
-	}
-	// Text that matches something else may be only a story idea, which one hint must not override: "a brave knight".
-	minHintCount := 1
-	if len(entryIDs) > 0 {
-		minHintCount = 2
-	}
-	return findFirstID(slices.Concat(writer.hintIndex.Search(text, minHintCount), entryIDs), situationPrefix)
+	return findFirstID(slices.Concat(specificIDs, entryIDs), situationPrefix)
 }
 
 // matchLocationID returns the id of the location for an interest or an excluded topic, or "".
 func (writer *Writer) matchLocationID(text string) string {
-	return findFirstID(writer.keywordIndex.Search(text, 1), locationPrefix)
+	return findFirstID(writer.keywordIndex.Search(text), locationPrefix)
 }
 
 func findFirstID(entryIDs []string, prefix string) string {
@@ -85,6 +76,7 @@ func listKeywordEntries(content library.Library) []keyword.Entry {
 		entries = append(entries, keyword.Entry{
 			ID:       situationPrefix + situation.ID,
 			Keywords: slices.Concat(situation.Keywords, []string{situation.Label}),
+			Hints:    situation.Hints,
 		})
 	}
 	for _, location := range content.Locations {
@@ -94,21 +86,4 @@ func listKeywordEntries(content library.Library) []keyword.Entry {
 		})
 	}
 	return entries
-}
-
-func listHintEntries(content library.Library) []keyword.Entry {
-	var entries []keyword.Entry
-	for _, situation := range content.Situations {
-		entries = append(entries, keyword.Entry{ID: situationPrefix + situation.ID, Keywords: situation.Hints})
-	}
-	return entries
-}
-
-// listDictionaryWords returns the words that are known to be spelled correctly.
-func listDictionaryWords(content library.Library, lexicon *lexicon) []string {
-	words := slices.Collect(maps.Keys(lexicon.stemsByWord))
-	for _, entry := range slices.Concat(listKeywordEntries(content), listHintEntries(content)) {
-		words = append(words, keyword.SplitWords(strings.Join(entry.Keywords, " "))...)
-	}
-	return words
 }

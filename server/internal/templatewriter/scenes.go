@@ -13,7 +13,7 @@ import (
 const maxCloseHeroCount = 2
 
 // unnamedFigureIndexes are the children drawn for a group without names.
-var unnamedFigureIndexes = []int{0, 1, 2}
+var unnamedFigureIndexes = []int{0, 1, 2, 3}
 
 // closePoses read best in a close-up.
 var closePoses = []string{"think", "breathe", "sleep"}

@@ -8,6 +8,7 @@ import (
 	"errors"
 	"fmt"
 	"io/fs"
+	"maps"
 	"slices"
 
 	"fablelamp/server/internal/templatewriter/keyword"
@@ -31,7 +32,6 @@ type Writer struct {
 	content      library.Library
 	lexicon      *lexicon
 	keywordIndex *keyword.Index
-	hintIndex    *keyword.Index
 }
 
 var _ writing.StoryWriter = (*Writer)(nil)
@@ -52,13 +52,9 @@ func New() (*Writer, error) {
 // NewFromLibrary returns a Writer for content that the caller loaded.
 func NewFromLibrary(content library.Library) *Writer {
 	lexicon := buildLexicon(content)
-	dictionaryWords := listDictionaryWords(content, lexicon)
-	return &Writer{
-		content:      content,
-		lexicon:      lexicon,
-		keywordIndex: keyword.NewIndex(listKeywordEntries(content), dictionaryWords),
-		hintIndex:    keyword.NewIndex(listHintEntries(content), dictionaryWords),
-	}
+	// The library's own prose is a dictionary of the everyday words that parents type.
+	keywordIndex := keyword.NewIndex(listKeywordEntries(content), slices.Collect(maps.Keys(lexicon.stemsByWord)))
+	return &Writer{content: content, lexicon: lexicon, keywordIndex: keywordIndex}
 }
 
 // WriteStory assembles a story. Equal requests give equal drafts.

@@ -9,23 +9,16 @@ import (
 // maxGapWordCount lets "share toys" match "share any toys".
 const maxGapWordCount = 2
 
-// The weight of a matched word.
-const (
-	exactWeight = 10
-	// inexactWeight applies to a typo and to another word of the same stem: "presentation" for "presents".
-	inexactWeight = 8
-	genericWeight = 3
-)
-
-// genericStems say little about the subject: "nervous about the dentist" is about the dentist.
-var genericStems = SplitStems(`
-	about afraid at be can't day doesn't feeling first for fun get go has i in is me nervous new no not of on out
-	scared time to today tonight up want we when with won't`)
+// minHintCount is the number of hint words that an entry needs when the text has a keyword of another entry.
+// One is not enough: "a wizard's hat" is about a wizard, not about dressing to go outside.
+const minHintCount = 2
 
 // Entry is something that text can match.
 type Entry struct {
 	ID       string
 	Keywords []string
+	// Hints are ambiguous words, which count for less than keywords.
+	Hints []string
 }
 
 // Index finds the entries that a text mentions. It is safe for concurrent use.
@@ -37,6 +30,7 @@ type Index struct {
 type phrase struct {
 	entryID string
 	tokens  []token
+	isHint  bool
 }
 
 type token struct {
@@ -53,56 +47,53 @@ type hit struct {
 func NewIndex(entries []Entry, dictionaryWords []string) *Index {
 	var keywordWords []string
 	for _, entry := range entries {
-		keywordWords = append(keywordWords, SplitWords(strings.Join(entry.Keywords, " "))...)
+		keywordWords = append(keywordWords, SplitWords(strings.Join(slices.Concat(entry.Keywords, entry.Hints), " "))...)
 	}
 	index := &Index{phrasesByFirstStem: map[string][]phrase{}, speller: newSpeller(keywordWords, dictionaryWords)}
 	for _, entry := range entries {
-		for _, keyword := range entry.Keywords {
-			if tokens := index.tokenize(keyword); len(tokens) > 0 {
-				firstStem := tokens[0].stem
-				index.phrasesByFirstStem[firstStem] = append(index.phrasesByFirstStem[firstStem], phrase{entry.ID, tokens})
-			}
+		for _, text := range entry.Keywords {
+			index.addPhrase(phrase{entryID: entry.ID, tokens: index.tokenize(text)})
+		}
+		for _, text := range entry.Hints {
+			index.addPhrase(phrase{entryID: entry.ID, tokens: index.tokenize(text), isHint: true})
 		}
 	}
 	return index
 }
 
-// Search returns the ids of the entries that text mentions: first the one whose keywords cover the most weight,
-// and among equals the one mentioned first. An entry must match minWordCount different words.
-func (index *Index) Search(text string, minWordCount int) []string {
+func (index *Index) addPhrase(phrase phrase) {
+	if len(phrase.tokens) > 0 {
+		firstStem := phrase.tokens[0].stem
+		index.phrasesByFirstStem[firstStem] = append(index.phrasesByFirstStem[firstStem], phrase)
+	}
+}
+
+// Search returns the ids of the entries that text mentions, by descending score and then by position.
+func (index *Index) Search(text string) []string {
 	tokens := index.tokenize(text)
+	hits := removeNestedHits(index.findHits(tokens))
 	var entryIDs []string
-	weightsByEntry := map[string]map[string]int{}
-	for _, hit := range removeNestedHits(index.findHits(tokens)) {
-		if weightsByEntry[hit.entryID] == nil {
-			weightsByEntry[hit.entryID] = map[string]int{}
+	hitsByEntry := map[string][]hit{}
+	for _, hit := range hits {
+		if hitsByEntry[hit.entryID] == nil {
 			entryIDs = append(entryIDs, hit.entryID)
 		}
-		weights := weightsByEntry[hit.entryID]
-		for offset, expected := range hit.tokens {
-			weights[expected.stem] = max(weights[expected.stem], getWeight(tokens[hit.positions[offset]], expected))
-		}
+		hitsByEntry[hit.entryID] = append(hitsByEntry[hit.entryID], hit)
 	}
-	scores := map[string]int{}
-	for entryID, weights := range weightsByEntry {
-		for _, weight := range weights {
-			scores[entryID] += weight
-		}
+	entryIDs = slices.DeleteFunc(entryIDs, func(entryID string) bool {
+		entryHits := hitsByEntry[entryID]
+		return hasKeywordHit(hits) && !hasKeywordHit(entryHits) && len(entryHits) < minHintCount
+	})
+	scores := map[string]float64{}
+	for _, entryID := range entryIDs {
+		scores[entryID] = scoreHits(hitsByEntry[entryID], tokens)
 	}
-	entryIDs = slices.DeleteFunc(entryIDs, func(entryID string) bool { return len(weightsByEntry[entryID]) < minWordCount })
 	slices.SortStableFunc(entryIDs, func(a, b string) int { return cmp.Compare(scores[b], scores[a]) })
 	return entryIDs
 }
 
-func getWeight(actual, expected token) int {
-	switch {
-	case slices.Contains(genericStems, expected.stem):
-		return genericWeight
-	case actual.word == expected.word:
-		return exactWeight
-	default:
-		return inexactWeight
-	}
+func hasKeywordHit(hits []hit) bool {
+	return slices.ContainsFunc(hits, func(hit hit) bool { return !hit.isHint })
 }
 
 func (index *Index) tokenize(text string) []token {
@@ -116,9 +107,17 @@ func (index *Index) tokenize(text string) []token {
 			word += words[position]
 		}
 		word = cmp.Or(baseForms[word], word)
-		tokens = append(tokens, token{word: word, stem: Stem(index.speller.correct(word))})
+		tokens = append(tokens, token{word: word, stem: stemKeyword(index.speller.correct(word))})
 	}
 	return tokens
+}
+
+// stemKeyword keeps the suffix "-ation", which changes the subject: "visitation" is not a visit.
+func stemKeyword(word string) string {
+	if singular := strings.TrimSuffix(word, "s"); strings.HasSuffix(singular, "ation") {
+		return singular
+	}
+	return Stem(word)
 }
 
 func (index *Index) findHits(tokens []token) []hit {
@@ -147,11 +146,11 @@ func matchPhrase(tokens []token, start int, expected []token) []int {
 	return positions
 }
 
-// removeNestedHits drops each hit that is part of a longer one: "potty training" is not about trains.
+// removeNestedHits drops each hit that is part of a longer keyword: "potty training" is not about trains.
 func removeNestedHits(hits []hit) []hit {
 	return slices.DeleteFunc(slices.Clone(hits), func(inner hit) bool {
 		return slices.ContainsFunc(hits, func(outer hit) bool {
-			return len(outer.positions) > len(inner.positions) &&
+			return !outer.isHint && len(outer.positions) > len(inner.positions) &&
 				!slices.ContainsFunc(inner.positions, func(position int) bool { return !slices.Contains(outer.positions, position) })
 		})
 	})

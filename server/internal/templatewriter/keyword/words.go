@@ -19,6 +19,7 @@ var baseForms = indexVariants(map[string]string{
 	"grandma": "granny nana gran grammy grandmother abuela oma", "grandpa": "granddad grandad gramps grandfather abuelo opa",
 	"brother": "bro", "sister": "sis", "kids": "children kiddos", "scared": "afraid terrified frightened",
 	"wont": "wouldnt refuses refused refusing", "tv": "television telly", "throw": "thrown", "take": "took",
+	"cat": "kitty kitten", "dog": "doggy doggie puppy pup", "died": "dead dies dying", "pee": "peed",
 	"wake": "woke", "sleep": "slept", "eat": "ate", "fight": "fought", "wear": "wore",
 })
 

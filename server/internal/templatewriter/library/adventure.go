@@ -63,7 +63,7 @@ type Situation struct {
 	Need     string   `yaml:"need"`
 	IsNight  bool     `yaml:"night"`
 	Keywords []string `yaml:"keywords"`
-	// Hints are ambiguous words, which count only when no keyword of any situation matches.
+	// Hints are ambiguous words, which count for less than keywords.
 	Hints    []string  `yaml:"hints"`
 	Openings []Variant `yaml:"openings"`
 	Echoes   []Variant `yaml:"echoes"`
