@@ -4,7 +4,7 @@ tones: [calm, funny]
 needs: [settle, comfort]
 topics: [inventions, machines, worries]
 title: "{hero} and the What-If Machine"
-refrain: Maybe, maybe not
+refrain: I can wait and see
 departure:
   simple: |
     Then a paper trail led to {land}.

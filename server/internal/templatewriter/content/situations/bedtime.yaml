@@ -4,12 +4,19 @@ night: true
 keywords: [
   bedtime, bed time, bed, go to bed, going to bed, stay in bed, out of bed, own bed, big kid bed,
   sleep, go to sleep, fall asleep, can't sleep, won't sleep, sleep alone, sleep through the night,
-  sleepy, overtired, pajamas, pjs, jammies, good night, goodnight, night night, nighttime,
-  tonight, lights out, tuck in, wind down, lullaby, bedtime routine, evening routine, wide awake,
+  sleepy, overtired, pajamas, pjs, jammies, good night, goodnight, night night, nighttime, tonight,
+  lights out, tuck in, wind down, lullaby, bedtime routine, evening routine, wide awake,
   stay up late, wakes up at night, one more story, sweet dreams, insomnia, ready for bed,
   getting ready for bed, bedtime story, before bed, at bedtime, put to bed, put to sleep, asleep,
   up late, up too late, wired, comes into our room, comes into our bed, middle of the night,
-  night waking, co-sleeping, sleep regression, fights sleep, fights bedtime,
+  night waking, co-sleeping, sleep regression, fights sleep, fights bedtime, drift off, toddler bed,
+  crib to bed, bunk bed, night routine, sleep training, lights off, up all night, sleeps in our bed,
+  before sleep, nite nite, stays up, dreamland, sleepytime, melatonin,
+  ]
+hints: [
+  night, evening, cozy, soothing, gentle, calm, relaxing, peaceful, quiet, dream, awake, pillow,
+  blanket, yawn, snuggle, cuddle, tuck, stall, midnight, 7pm, 8pm, 9pm, 10pm, 11pm, 2am, 3am, 4am,
+  crib, restless, bouncing off the walls,
   ]
 
 openings:

@@ -9,7 +9,15 @@ keywords: [
   apologize, told no, not fair, jealous, hitting other kids, biting other kids, hits his brother,
   hits her sister, fighting with his sister, fighting with her brother, sibling fights, whining,
   tantrums, strong feelings, threw a toy, threw things, threw a fit, bit another, bit someone,
-  bit a kid, fighting with, lashes out, aggressive, sore loser,
+  bit a kid, fighting with, lashes out, aggressive, sore loser, smack, slap, punch, pinch, shove,
+  spit, explode, blow up, melt down, freak out, loses it, pulls hair, hair pulling, defiant,
+  hothead, hates losing, bad sport, rages, destroys, seeing red, sulk, terrible twos, threenager,
+  0 to 100, short fuse, flips out, has a fit, gets physical, hurts other kids, hurts the baby,
+  ]
+hints: [
+  fit, scratch, rough, rude, sassy, backtalk, argue, fight, growl, shriek, slam, throw, break, rip,
+  annoyed, irritable, moody, emotional, cross, behavior, acting out, impulsive, bossy, swearing,
+  lying, lies, get her way, get his way, get their way, says no, hates me, overreact, envy,
   ]
 
 openings:

@@ -9,6 +9,12 @@ keywords: [
   her birthday, his birthday, their birthday, birthday morning, blow out candles, three today,
   four today, five today, six today, seven today, eight today, nine today, ten today, turning 2,
   turning 7, turning 8, turning 9, turning 10, turning 11, turning 12, turning 13, turning 14,
+  turns 2, turns 3, turns 4, turns 5, turns 6, another year older, party hats, goody bags,
+  goodie bags, golden birthday, themed party, her party, his party, party on, party this,
+  ]
+hints: [
+  party, celebrate, celebration, cake, cupcake, gift, present, balloon, special day, big day,
+  invitation, guests, years old today, frosting,
   ]
 
 openings:

@@ -7,7 +7,11 @@ keywords: [
   tooth pulled, pull a tooth, extraction, toothache, sore tooth, chipped tooth, loose tooth,
   wiggly tooth, lost tooth, tooth fairy, braces, orthodontist, retainer, fluoride, sealants,
   open wide, getting a filling, about the dentist, at the dentist, tooth out, tooth needs,
-  teeth pulled, tooth hurts, teeth hurt,
+  teeth pulled, tooth hurts, teeth hurt, fillings, root canal, laughing gas, molar, expander,
+  invisalign, ortho, front tooth, first tooth, losing teeth, tooth is loose, tooth fell out,
+  ]
+hints: [
+  tooth, teeth, gums, mouth, drill, numb, crown,
   ]
 
 openings:

@@ -5,9 +5,16 @@ keywords: [
   going to the doctor, scared of the doctor, pediatrician, nurse, clinic, checkup, check-up,
   check up, well visit, physical, shot, shots, getting a shot, flu shot, vaccine, vaccination,
   immunization, booster, needle, injection, blood test, blood draw, hospital, surgery, operation,
-  tonsils, x-ray, mri, scan, stitches, stethoscope, eye doctor, eye exam, hearing test,
-  urgent care, waiting room, about the doctor, about shots, at the doctor, blood drawn, bloodwork,
-  emergency room, specialist,
+  tonsils, x-ray, mri, scan, stitches, stethoscope, eye doctor, eye exam, hearing test, urgent care,
+  waiting room, about the doctor, about shots, at the doctor, blood drawn, bloodwork,
+  emergency room, specialist, xray, dr appointment, dr visit, appt, ultrasound, anesthesia,
+  allergist, allergy test, optometrist, audiologist, cast off, lab work, labs, jab, well check,
+  well child, procedure, eeg, ekg, finger prick, swab, ent, school shots, kindergarten shots,
+  get shots, needs shots, dermatologist, paediatrician, gp,
+  ]
+hints: [
+  appointment, dr, doc, medical, therapist, therapy, exam room, blood, iv, glasses, bandage, poke,
+  check, infusion,
   ]
 
 openings:

@@ -8,7 +8,15 @@ keywords: [
   doesn't want to go to school, won't go to school, school refusal, going to daycare, babysitter,
   sitter, nanny, grown-ups come back, left at daycare, hard time separating, go to work,
   wants mommy, wants daddy, wants mom, wants dad, morning arrival, arriving at school,
-  cries for mom, cries for dad,
+  cries for mom, cries for dad, when dad leaves, when mom leaves, when we leave her,
+  when we leave him, leave her at, leave him at, misses me at school, hates school, hates daycare,
+  stay home from school, hangs on to me, attached to me, velcro, au pair, date night,
+  leave the room, at the gate, begs to stay home, says bye, say bye, after mom leaves,
+  after dad leaves, when parents leave, at the classroom door, at the school door,
+  ]
+hints: [
+  goodbye, bye, arrival, daycare, childcare, nursery, cling, separate, apart, without me, come back,
+  wants me, follows me, leave her, leave him, out of sight, gym childcare,
   ]
 
 openings:

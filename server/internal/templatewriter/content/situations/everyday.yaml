@@ -1,6 +1,6 @@
 label: Just for fun
 need: celebrate
-keywords: [
+hints: [
   just for fun, for fun, fun, adventure, anything goes, surprise me, surprise us, silly story,
   funny story, happy story, any story, everyday, ordinary day, normal day, good day, great day,
   rainy day, lazy day, day off, weekend, saturday, sunday, bored, boring, nothing to do, playtime,

@@ -2,12 +2,19 @@ label: Feeling sick
 need: settle
 keywords: [
   feeling sick, sick, sick day, home sick, sick in bed, stuck in bed, illness, unwell,
-  not feeling well, doesn't feel well, under the weather, poorly, has a cold, bad cold, flu,
-  fever, cough, coughing, sneezing, runny nose, stuffy nose, sore throat, strep, ear infection,
-  earache, headache, tummy ache, stomach ache, stomachache, stomach bug, tummy bug, throwing up,
-  chickenpox, covid, virus, allergies, taking medicine, medicine, get well, get better,
-  recovering, broken arm, broken leg, injured, is ill, feeling ill, threw up, vomiting,
-  with a cold, caught a cold, broke arm, broke leg, broke wrist, in a cast, sprained,
+  not feeling well, doesn't feel well, under the weather, poorly, has a cold, bad cold, flu, fever,
+  cough, coughing, sneezing, runny nose, stuffy nose, sore throat, strep, ear infection, earache,
+  headache, tummy ache, stomach ache, stomachache, stomach bug, tummy bug, throwing up, chickenpox,
+  covid, virus, allergies, taking medicine, medicine, get well, get better, recovering, broken arm,
+  broken leg, injured, is ill, feeling ill, threw up, vomiting, with a cold, caught a cold,
+  broke arm, broke leg, broke wrist, in a cast, sprained, pink eye, stomach hurts, tummy hurts,
+  head hurts, ear hurts, throat hurts, belly ache, rsv, croup, rash, hand foot and mouth, puking,
+  nauseous, diarrhea, antibiotics, sniffles, congested, temperature, feels yucky, feels icky,
+  not well, quarantine, concussion, inhaler, crutches,
+  ]
+hints: [
+  hurts, ache, pain, sore, itchy, germ, bug, asthma, cast, boo boo, owie, scraped, stung, healing,
+  stay home, tylenol, lice, snot, miserable, pneumonia, bed rest,
   ]
 
 openings:

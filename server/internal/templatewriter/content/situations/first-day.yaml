@@ -2,13 +2,19 @@ label: First day
 need: courage
 keywords: [
   first day, first day of school, first week, starting school, start school, starts school,
-  new school, changing schools, back to school, school starts, starting kindergarten,
-  kindergarten, starting preschool, preschool, pre-k, starting daycare, new daycare, first grade,
-  middle school, starting middle school, high school, new class, new classroom, new teacher,
-  new grade, new year at school, moving up, new kid, new student, first day of camp, summer camp,
-  orientation, first day jitters, first day nerves, school bus, about kindergarten,
-  about preschool, 1st grade, 1st day, second grade, 2nd grade, sixth grade, 6th grade,
-  starts nursery,
+  new school, changing schools, back to school, school starts, starting kindergarten, kindergarten,
+  starting preschool, preschool, pre-k, starting daycare, new daycare, first grade, middle school,
+  starting middle school, high school, new class, new classroom, new teacher, new grade,
+  new year at school, moving up, new kid, new student, first day of camp, summer camp, orientation,
+  first day jitters, first day nerves, school bus, about kindergarten, about preschool, 1st grade,
+  1st day, second grade, 2nd grade, sixth grade, 6th grade, starts nursery, switching schools,
+  different school, new center, starts daycare, kinder, prek, tk, 3rd grade, third grade, 4th grade,
+  fourth grade, 5th grade, fifth grade, 7th grade, 8th grade, junior high, school year,
+  meet the teacher, big school, big kid school, day camp, new program, next classroom,
+  ]
+hints: [
+  school, teacher, camp, grade, classroom, locker, september, august, transfer, substitute, enroll,
+  montessori, elementary,
   ]
 
 openings:

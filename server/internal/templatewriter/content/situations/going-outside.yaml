@@ -5,7 +5,14 @@ keywords: [
   play outside, playing outside, heading out, recess, playground, park, going to the park, yard,
   backyard, fresh air, go for a walk, nature walk, coat, coats on, put on coat, jacket, zipper,
   boots, rain boots, mittens, gloves, snowsuit, snow pants, winter gear, rain gear, sunscreen,
-  sun hat, bundle up, won't go outside,
+  sun hat, bundle up, won't go outside, walk around the block, neighborhood walk, go out and play,
+  out to play, raincoat, rain suit, wellies, hats and gloves, gross motor time, sandbox,
+  walking rope, snow gear, play yard, go to the playground, ready to go outside, ready for outside,
+  ready for recess, out to the playground,
+  ]
+hints: [
+  outdoors, walk, zip, hat, scarf, layers, gear, puddle, swings, slide, garden, sunshine, cold out,
+  go out, stroller,
   ]
 
 openings:

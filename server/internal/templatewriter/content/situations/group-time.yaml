@@ -2,11 +2,19 @@ label: Group time
 need: together
 keywords: [
   group time, circle time, circle, carpet time, rug time, mat time, on the carpet, on the rug,
-  morning meeting, morning circle, class meeting, gathering time, story time, storytime,
-  read aloud, large group, small group, whole group, group activity, assembly, show and tell,
-  sit still, sitting still, listening, listening ears, not listening, pay attention,
-  paying attention, raise your hand, raising hands, calling out, blurting, interrupting,
-  fidgeting, wiggly, join in, joining in, teamwork, working together,
+  morning meeting, morning circle, class meeting, gathering time, story time, storytime, read aloud,
+  large group, small group, whole group, group activity, assembly, show and tell, sit still,
+  sitting still, listening, listening ears, not listening, pay attention, paying attention,
+  raise your hand, raising hands, calling out, blurting, interrupting, fidgeting, wiggly, join in,
+  joining in, teamwork, working together, criss cross, criss cross applesauce, calendar time,
+  sit on the rug, quiet signal, eyes on me, inside voices, indoor voices, talking over,
+  side conversations, following directions, follow instructions, class rules, classroom rules,
+  chatty class, gather everyone, settle the class,
+  ]
+hints: [
+  rug, carpet, listen, attention, focus, loud, noisy, chatty, rowdy, wild, squirmy, antsy, hyper,
+  distracted, directions, rules, lesson, gather, cooperate, volume, whole class, wiggles, voices,
+  energy,
   ]
 
 openings:

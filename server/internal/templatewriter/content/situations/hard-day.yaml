@@ -2,14 +2,21 @@ label: Hard day
 need: comfort
 keywords: [
   hard day, bad day, rough day, tough day, long day, terrible day, awful day, horrible day,
-  worst day, off day, hard afternoon, rough afternoon, tough afternoon, bad afternoon,
-  hard morning, rough morning, hard week, rough week, everything went wrong, nothing went right,
-  got in trouble, bad grade, sad, feeling down, feeling blue, upset, in tears, crying, grumpy,
-  cranky, bad mood, disappointed, let down, overwhelmed, stressed, worn out, exhausted, cheer up,
-  needs a hug, comfort, tired and cranky, grandma is sick, grandpa is sick, mom is sick,
-  dad is sick, lost her teddy, lost his teddy, lost toy, broken toy, terrible afternoon,
-  horrible afternoon, awful afternoon, terrible morning, failed, failed a test, feels awful,
-  didn't make the team, not picked,
+  worst day, off day, hard afternoon, rough afternoon, tough afternoon, bad afternoon, hard morning,
+  rough morning, hard week, rough week, everything went wrong, nothing went right, got in trouble,
+  bad grade, sad, feeling down, feeling blue, upset, in tears, crying, grumpy, cranky, bad mood,
+  disappointed, let down, overwhelmed, stressed, worn out, exhausted, cheer up, needs a hug,
+  comfort, tired and cranky, grandma is sick, grandpa is sick, mom is sick, dad is sick,
+  lost her teddy, lost his teddy, lost toy, broken toy, terrible afternoon, horrible afternoon,
+  awful afternoon, terrible morning, failed, failed a test, feels awful, didn't make the team,
+  not picked, crummy day, lousy day, yucky day, sad day, rotten day, crappy day, one of those days,
+  down in the dumps, crushed, bummed, heartbroken, devastated, cheering up, pick me up story,
+  crankiness, got cut, didn't get the part, low mood, detention, principal's office,
+  ]
+hints: [
+  stunk, sucked, awful, terrible, horrible, worst, unhappy, gloomy, glum, down, blue, tears, cry,
+  teary, weepy, drained, discouraged, defeated, canceled, cancelled, ruined, lost, tough, mope,
+  grouchy, disappointment, reassurance,
   ]
 
 openings:

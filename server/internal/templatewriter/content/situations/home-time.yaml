@@ -6,7 +6,14 @@ keywords: [
   waiting for pickup, waiting for parents, waiting for mom, waiting for dad, end of day,
   end of the day, end of school, dismissal, closing circle, goodbye circle, goodbye song,
   closing time, last bell, after school, aftercare, pack up, packing up, pack backpack,
-  leaving daycare, leaving school, see you tomorrow,
+  leaving daycare, leaving school, see you tomorrow, parents are coming, parents arrive,
+  families arrive, grown-ups arrive, until mom comes, until dad comes, when is mom coming, cubby,
+  cubbies, carpool, car line, bus line, final bell, day is over, wrap up the day, last few minutes,
+  before they leave, sign out, get picked up, minutes of the day, until tomorrow, bell rings,
+  end of our day, goodbye time,
+  ]
+hints: [
+  bell, backpack, parents, closing, wrap up, 3pm, 5pm, folders, belongings, farewell,
   ]
 
 openings:

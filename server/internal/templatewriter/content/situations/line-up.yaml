@@ -5,7 +5,12 @@ keywords: [
   waiting in line, stand in line, standing in line, walk in line, walking in line, line leader,
   first in line, last in line, back of the line, cutting in line, pushing in line, single file,
   queue, queuing, hallway, quiet in the hall, hall walking, walking feet, hands to yourself,
-  personal space, caboose, door holder, fire drill, waiting, patience,
+  personal space, caboose, door holder, fire drill, waiting, patience, in the halls, hallways,
+  corridor, straight line, walk quietly, walking to the, walk to the, wait their turn in line,
+  be first, first to the door, lockdown drill, marshmallow feet, one behind the other,
+  ]
+hints: [
+  hall, stairs, wait, patient, impatient, budging, cutting, drill, march, row, specials,
   ]
 
 openings:

@@ -4,9 +4,18 @@ keywords: [
   making friends, make friends, make a friend, new friend, new friends, friendship, no friends,
   has no friends, wants a friend, finding friends, meeting new kids, meeting new people, shy,
   shyness, too shy, timid, slow to warm up, lonely, plays alone, playing alone, sits alone,
-  no one to play with, nobody to play with, ask to play, asking to play, join a game,
-  joining play, say hello, saying hi, introduce herself, introduce himself, playdate, play date,
-  social skills, social anxiety, fitting in, being a good friend, play with other kids,
+  no one to play with, nobody to play with, ask to play, asking to play, join a game, joining play,
+  say hello, saying hi, introduce herself, introduce himself, playdate, play date, social skills,
+  social anxiety, fitting in, being a good friend, play with other kids, hangs back,
+  watches other kids, by herself, by himself, on his own at, on her own at, doesn't know anyone,
+  doesn't talk to, afraid to talk, someone to play with, play with others,
+  playing with someone else, nobody likes, no one likes, left by himself, wallflower, ask a friend,
+  new neighbor kid, buddy bench, lunch by himself, lunch by herself, eats alone, lunch alone,
+  recess alone, alone at recess,
+  ]
+hints: [
+  friend, bff, buddy, pal, alone, peers, social, introvert, other kids, classmates, include,
+  welcome, belong, kindness, kind, join, play together, awkward, approach, hi, hello,
   ]
 
 openings:

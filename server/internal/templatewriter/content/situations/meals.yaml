@@ -3,9 +3,16 @@ need: courage
 keywords: [
   mealtime, meal time, meal, lunch, lunchtime, lunch time, snack, snack time, snacktime, dinner,
   dinnertime, supper, breakfast, eat, eating, won't eat, picky, picky eating, picky eater,
-  fussy eater, food, new food, try new foods, trying new foods, vegetables, veggies, broccoli,
-  peas, carrots, fruit, healthy eating, taste, one bite, plate, sit at the table,
-  stay at the table, table manners, hungry, cafeteria, lunchbox,
+  fussy eater, food, new food, try new foods, trying new foods, vegetables, veggies, broccoli, peas,
+  carrots, fruit, healthy eating, taste, one bite, plate, sit at the table, stay at the table,
+  table manners, hungry, cafeteria, lunchbox, high chair, brunch, teatime, tea time, at the table,
+  spits out, refuses to eat, clean plate, finish her plate, finish his plate, dessert, sweets,
+  candy, junk food, sippy cup, fork, spoon, appetite, restaurant, nuggets, anything green,
+  won't try foods, won't taste,
+  ]
+hints: [
+  yucky, gross, cook, table, bite, chew, drink, milk, sandwich, pasta, green beans, spinach, salad,
+  soup, sugar, treat, feed, texture, nutrition, healthy, cereal, crackers, mac and cheese, crust,
   ]
 
 openings:

@@ -11,6 +11,15 @@ keywords: [
   misses their, misses me, misses us, mom in hospital, dad in hospital, grandma in hospital,
   grandpa in hospital, baby died, lost the baby, miscarriage, stillborn, baby brother died,
   baby sister died, brother died, sister died, friend died, grandma passed, grandpa passed,
+  left for college, off to college, in jail, incarcerated, works nights, works away,
+  gone for a week, gone for a month, gone all week, is away, are away, moved far, passed last,
+  lost my mom, lost my dad, asks for dad, asking where dad, asking where mom, asking where grandma,
+  video calls, facetime, hospice, memorial, teacher left, nanny left, flew home,
+  went home yesterday, lives somewhere else, lives in another, away all week, doesn't see her dad,
+  doesn't see his dad, doesn't see her mom, doesn't see his mom,
+  ]
+hints: [
+  miss, away, gone, abroad, navy, army, college,
   ]
 
 openings:

@@ -1,13 +1,20 @@
 label: Getting ready
 need: switch
 keywords: [
-  getting ready, get ready, ready for school, ready for the day, morning, mornings,
-  morning routine, morning rush, busy mornings, before school, wake up, waking up, won't wake up,
-  hard to wake, get up, getting up, won't get up, alarm, getting dressed, get dressed,
-  won't get dressed, dress herself, dress himself, clothes, picking clothes, outfit, socks,
-  shoes on, put on shoes, tie shoes, brush hair, out the door, running late, late for school,
-  on time, hurry, dawdling, slow in the morning, good morning, what to wear, what clothes,
-  getting out the door,
+  getting ready, get ready, ready for school, ready for the day, morning, mornings, morning routine,
+  morning rush, busy mornings, before school, wake up, waking up, won't wake up, hard to wake,
+  get up, getting up, won't get up, alarm, getting dressed, get dressed, won't get dressed,
+  dress herself, dress himself, clothes, picking clothes, outfit, socks, shoes on, put on shoes,
+  tie shoes, brush hair, out the door, running late, late for school, on time, hurry, dawdling,
+  slow in the morning, good morning, what to wear, what clothes, getting out the door,
+  misses the bus, miss the bus, catch the bus, dawdle, same dress, same shirt, wear the same,
+  won't wear, uniform, leave the house, leaving the house, get going, start the day, school run,
+  am routine, rise and shine, hair brushing, tangles, put on pants, always late,
+  ready for preschool, ready for daycare, ready in the morning,
+  ]
+hints: [
+  wear, dress, shirt, pants, shoes, hair, late, slow, rush, tags, seams, ponytail, 6am, 7am, early,
+  groggy, dressed,
   ]
 
 openings:

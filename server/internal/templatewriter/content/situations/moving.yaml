@@ -1,12 +1,17 @@
 label: Moving house
 need: comfort
 keywords: [
-  moving house, moving, move house, we are moving, we're moving, we moved, just moved,
-  moving away, moving day, big move, moving soon, moving to, new house, new home, new apartment,
-  new room, new bedroom, new town, new city, new state, new country, new neighborhood,
-  new neighbors, old house, old home, misses old house, leaving friends, leaving our house,
-  relocating, relocation, moving truck, moving boxes, packing boxes, unpacking, selling our house,
-  pcs, about moving, about the move,
+  moving house, moving, move house, we are moving, we're moving, we moved, just moved, moving away,
+  moving day, big move, moving soon, moving to, new house, new home, new apartment, new room,
+  new bedroom, new town, new city, new state, new country, new neighborhood, new neighbors,
+  old house, old home, misses old house, leaving friends, leaving our house, relocating, relocation,
+  moving truck, moving boxes, packing boxes, unpacking, selling our house, pcs, about moving,
+  about the move, sold our house, sold the house, bought a house, buying a house, new place, movers,
+  move across, moved here, moved to, moving in with, moving next, u-haul, uhaul, old neighborhood,
+  old room, different city, different house, house is for sale, emigrating,
+  ]
+hints: [
+  move, boxes, apartment, neighborhood, condo, lease,
   ]
 
 openings:

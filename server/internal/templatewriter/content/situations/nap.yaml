@@ -2,10 +2,15 @@ label: Nap time
 need: settle
 keywords: [
   nap, nap time, naptime, napping, won't nap, refuses to nap, skipping naps, afternoon nap,
-  morning nap, after lunch nap, before nap, rest time, resting, rest hour, rest period,
-  quiet time, quiet hour, quiet rest, downtime, down time, lie down, lay down, cot, rest mat,
-  nap mat, nap room, siesta, snooze, doze, daytime sleep, afternoon sleep, settle down, settling,
-  take a rest, down for a nap, needs a rest, time to rest, fights naps, dropping naps, nap strike,
+  morning nap, after lunch nap, before nap, rest time, resting, rest hour, rest period, quiet time,
+  quiet hour, quiet rest, downtime, down time, lie down, lay down, cot, rest mat, nap mat, nap room,
+  siesta, snooze, doze, daytime sleep, afternoon sleep, settle down, settling, take a rest,
+  down for a nap, needs a rest, time to rest, fights naps, dropping naps, nap strike, on their mats,
+  on their cots, on his mat, on her mat, on the mats, midday sleep, lights down, non nappers,
+  nappers, rest their bodies, resting bodies, quiet bodies,
+  ]
+hints: [
+  mat, rest, still, midday, after lunch, unwind, recharge, lying down, 1pm,
   ]
 
 openings:

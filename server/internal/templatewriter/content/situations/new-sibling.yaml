@@ -7,7 +7,14 @@ keywords: [
   jealous of the baby, sibling jealousy, wants attention, less attention, growing family,
   baby cries, crib, be a big brother, be a big sister, new big brother, new big sister,
   expecting twins, expecting a baby, about the baby, twins arriving, twins coming, having twins,
-  sibling on the way,
+  sibling on the way, baby in her tummy, baby in my tummy, baby in my belly, baby is due, baby born,
+  sister was born, brother was born, brother arrives, sister arrives, brother is coming,
+  sister is coming, brother due, sister due, second child, third child, only child, baby number,
+  foster baby, c-section, breastfeeding, nursing the baby,
+  ]
+hints: [
+  sibling, born, due, bump, big brother, big sister, little brother, little sister, regression,
+  adopt,
   ]
 
 openings:

@@ -1,18 +1,24 @@
 label: Missing a pet
 need: comfort
 keywords: [
-  missing a pet, pet loss, lost a pet, loss of a pet, pet died, pet death, death of a pet,
-  dog died, cat died, fish died, goldfish died, hamster died, rabbit died, bunny died,
-  guinea pig died, bird died, puppy died, kitten died, horse died, pet passed away,
-  dog passed away, cat passed away, euthanized, rainbow bridge, lost our dog, lost our cat,
-  misses our dog, misses our cat, misses the dog, misses the cat, misses her dog, misses his dog,
-  misses her cat, misses his cat, dog ran away, cat ran away, rehomed, goodbye to our pet,
-  class pet died, dog put down, cat put down, put dog down, put cat down, dog put to sleep,
-  cat put to sleep, put dog to sleep, put cat to sleep, dog passed, cat passed, puppy passed,
-  kitten passed, hamster passed, rabbit passed, bunny passed, fish passed, bird passed,
-  pet passed, hamster passed away, rabbit passed away, bunny passed away, fish passed away,
-  puppy passed away, lost her dog, lost his dog, lost her cat, lost his cat, dog is missing,
-  cat is missing, turtle died, chicken died, pony died, lizard died,
+  missing a pet, pet loss, lost a pet, loss of a pet, pet died, pet death, death of a pet, dog died,
+  cat died, fish died, goldfish died, hamster died, rabbit died, bunny died, guinea pig died,
+  bird died, puppy died, kitten died, horse died, pet passed away, dog passed away, cat passed away,
+  euthanized, rainbow bridge, lost our dog, lost our cat, misses our dog, misses our cat,
+  misses the dog, misses the cat, misses her dog, misses his dog, misses her cat, misses his cat,
+  dog ran away, cat ran away, rehomed, goodbye to our pet, class pet died, dog put down,
+  cat put down, put dog down, put cat down, dog put to sleep, cat put to sleep, put dog to sleep,
+  put cat to sleep, dog passed, cat passed, puppy passed, kitten passed, hamster passed,
+  rabbit passed, bunny passed, fish passed, bird passed, pet passed, hamster passed away,
+  rabbit passed away, bunny passed away, fish passed away, puppy passed away, lost her dog,
+  lost his dog, lost her cat, lost his cat, dog is missing, cat is missing, turtle died,
+  chicken died, pony died, lizard died, was put to sleep, be put to sleep, pet is dying,
+  dog is dying, cat is dying, gerbil died, rat died, frog died, snake died, gecko died,
+  parakeet died, budgie died, tortoise died, betta died, hermit crab died, buried our,
+  goodbye to our dog, goodbye to our cat, dog is gone, cat is gone, dog heaven, doggy heaven,
+  gave away our dog, give away our dog, gave away our cat, lost our pet, euthanasia,
+  vet putting down, vet put down, pet is dead, pet in heaven, dog in heaven, cat in heaven,
+  cat passed last night, dog passed last night,
   ]
 
 openings:

@@ -3,10 +3,15 @@ need: courage
 keywords: [
   potty, potty time, potty training, potty train, potty trained, use the potty, sit on the potty,
   going potty, potty chair, potty break, toilet, toilet training, toilet learning, toileting,
-  use the toilet, scared of the toilet, bathroom, bathroom break, restroom, public bathroom,
-  flush, flushing, pee, poop, pooping, holding it, withholding, having accidents, wet pants,
-  bedwetting, wets the bed, diaper, diapers, no more diapers, pull-ups, underwear, undies,
-  big kid underwear, potty accidents, wets herself, wets himself,
+  use the toilet, scared of the toilet, bathroom, bathroom break, restroom, public bathroom, flush,
+  flushing, pee, poop, pooping, holding it, withholding, having accidents, wet pants, bedwetting,
+  wets the bed, diaper, diapers, no more diapers, pull-ups, underwear, undies, big kid underwear,
+  potty accidents, wets herself, wets himself, pullups, nappy, nappies, loo, poo, pee pee, tinkle,
+  wet her pants, wet his pants, wiping, constipated, training pants, stay dry, dry at night,
+  number two, hand dryer, pee on, poop on, pee in, poop in,
+  ]
+hints: [
+  wet, wipe, dry, accident, hold it, bottom, soiled,
   ]
 
 openings:

@@ -2,12 +2,18 @@ label: Sharing
 need: together
 keywords: [
   sharing, share, shared, siblings fighting over, won't share, wouldn't share, doesn't share,
-  not sharing, hard time sharing, share toys, share crayons, taking turns, take turns,
-  turn taking, my turn, your turn, wait her turn, wait his turn, wait their turn,
-  waiting for a turn, grabbing, grabs toys, snatching, taking toys, fighting over,
-  fight over toys, arguing over, same toy, hogging, possessive, selfish, greedy, generous,
-  generosity, fair play, playing fair, fairness, trading, borrowing, lend, mine, want the same,
-  wants the same, both want, squabbling,
+  not sharing, hard time sharing, share toys, share crayons, taking turns, take turns, turn taking,
+  my turn, your turn, wait her turn, wait his turn, wait their turn, waiting for a turn, grabbing,
+  grabs toys, snatching, taking toys, fighting over, fight over toys, arguing over, same toy,
+  hogging, possessive, selfish, greedy, generous, generosity, fair play, playing fair, fairness,
+  trading, borrowing, lend, mine, want the same, wants the same, both want, squabbling, all want,
+  everyone wants, won't let anyone, let anyone touch, let her play with, touch her toys,
+  touch his toys, touch her dolls, takes from, takes things, takes other kids, hoard, tug of war,
+  who goes first, whose turn, who gets, bickering over, keeps all, give it back, only one,
+  ]
+hints: [
+  turn, grab, take, touch, toy, bicker, squabble, fair, unfair, swap, yank, steal, stole, cousin,
+  split, hog,
   ]
 
 openings:

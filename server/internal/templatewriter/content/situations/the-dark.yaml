@@ -3,13 +3,20 @@ need: settle
 night: true
 keywords: [
   the dark, dark, darkness, afraid of the dark, scared of the dark, fear of the dark, dark room,
-  monster, monsters, scared of monsters, monster under the bed, under the bed, in the closet,
-  ghost, boogeyman, shadows, scary shadows, noises at night, scary noises, scared at night,
+  monster, monsters, scared of monsters, monster under the bed, under the bed, in the closet, ghost,
+  boogeyman, shadows, scary shadows, noises at night, scary noises, scared at night,
   afraid at night, scared at bedtime, nighttime fears, bad dream, bad dreams, scary dream,
   nightmare, nightmares, night terrors, night light, nightlight, lights on, wakes up scared,
   scared to sleep, afraid to sleep alone, thunder, thunderstorm, power outage, afraid of monsters,
   dark at night, because of the dark, because of monsters, monsters at bedtime, dark at bedtime,
-  about the dark, about monsters,
+  about the dark, about monsters, in her room at night, in his room at night, scared of her room,
+  scared of his room, scared of the basement, upstairs alone, hears noises, strange noises, creepy,
+  spooky, bad guys, burglars, robbers, door open at night, hall light, light on, storm, lightning,
+  boogie man, bogeyman, monster in, monsters in, lights go off, lights are off, scared in her room,
+  scared in his room,
+  ]
+hints: [
+  scary, closet, creak, noises, basement, flashlight, zombie, skeleton, halloween, lurking, spooked,
   ]
 
 openings:

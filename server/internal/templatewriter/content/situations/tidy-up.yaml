@@ -4,9 +4,17 @@ keywords: [
   tidy, tidy up, tidying, tidy time, clean up, cleanup, clean-up, cleaning, clean up time,
   clean room, clean her room, clean his room, clean their room, messy room, mess, messy, clutter,
   put away, put toys away, putting things away, pick up toys, picking up toys, pack away,
-  pack up toys, toys everywhere, toys on the floor, toy box, chores, helping out, housework,
-  sweep, laundry, make the bed, organize, sort toys, room is a disaster, all over the floor,
-  on the floor, pigsty, put back,
+  pack up toys, toys everywhere, toys on the floor, toy box, chores, helping out, housework, sweep,
+  laundry, make the bed, organize, sort toys, room is a disaster, all over the floor, on the floor,
+  pigsty, put back, back on the shelf, back on the shelves, back in the bin, dumps, dump out,
+  stuff everywhere, legos everywhere, blocks everywhere, clothes everywhere, pick up after,
+  straighten up, declutter, reset the room, pack it away, clear the table, classroom jobs, hamper,
+  vacuum, dishes, stuff all over, toys all over, block area, pick up blocks, pick up her room,
+  pick up his room, leaves stuff, leaves toys,
+  ]
+hints: [
+  everywhere, bin, shelf, floor, playroom, scattered, neat, sort, trash, spill, basket, dust,
+  helper, jobs, responsibility, stepping on, tornado,
   ]
 
 openings:

@@ -7,7 +7,14 @@ keywords: [
   won't leave, doesn't want to leave, five more minutes, time's up, timer, turn off, screen time,
   turn off the tv, tablet, ipad, change of plans, change in routine, schedule change, routine,
   moving on, all done, come inside, coming inside, end of playtime, coming in from, come in from,
-  come back inside,
+  come back inside, free play to, from play to, centers to, rotate centers, switch centers,
+  switch gears, one thing to the next, moving between, time is up, video games off, get off the,
+  put down the, switch off, turning off, one more episode, one more minute, leave the playdate,
+  leave the pool, hard to stop, unexpected change, plans changed, hates change,
+  ]
+hints: [
+  switch, change, stop, next, centers, stations, rotation, screen, tv, youtube, phone, episode,
+  schedule, warning, flexible, rigid, leave, finish, ending, shift,
   ]
 
 openings:

@@ -7,8 +7,16 @@ keywords: [
   airplane ride, on a plane, long drive, long car ride, car ride, train ride, are we there yet,
   suitcase, packing for a trip, passport, hotel, cruise, going abroad, visiting grandma,
   visiting grandparents, visiting family, sleepover, away from home, sleepaway camp,
-  going to grandma's, going to grandpa's, on an airplane, first time flying,
-  first time on a plane, first time on an airplane,
+  going to grandma's, going to grandpa's, on an airplane, first time flying, first time on a plane,
+  first time on an airplane, hour drive, long ride, in the car for, car seat, carsick, car sick,
+  disney world, disneyland, going to disney, theme park, spring break, getaway, layover, ferry,
+  jet lag, airbnb, cabin, going camping, staying with grandma, weekend away, fly to, drive to,
+  driving to, going to the museum, excursion, visit cousins, visit family, visit relatives,
+  visit friends in,
+  ]
+hints: [
+  drive, fly, plane, airplane, visit, pack, luggage, tour, museum, wedding, resort, outing, miles,
+  country, motel,
   ]
 
 openings:

@@ -1,14 +1,24 @@
 label: Trying something new
 need: courage
 keywords: [
-  trying something new, try something new, trying new things, new things, first time,
-  scared to try, afraid to try, won't try, nervous, confidence, be brave, being brave, gives up,
-  giving up, keep trying, try again, perseverance, afraid to fail, mistakes, perfectionist, test,
-  big test, spelling test, math test, exam, quiz, homework, recital, performance, performing,
-  stage fright, school play, presentation, speaking in class, audition, tryouts, competition,
-  big game, lost the game, losing, swim lessons, swimming lessons, learning to swim,
-  learning to ride, ride a bike, learning to read, first lesson, haircut, pacifier, worries a lot,
-  big worries, worrier, first try, new activity, new sport, new skill,
+  trying something new, try something new, trying new things, new things, first time, scared to try,
+  afraid to try, won't try, nervous, confidence, be brave, being brave, gives up, giving up,
+  keep trying, try again, perseverance, afraid to fail, mistakes, perfectionist, test, big test,
+  spelling test, math test, exam, quiz, homework, recital, performance, performing, stage fright,
+  school play, presentation, speaking in class, audition, tryouts, competition, big game,
+  lost the game, losing, swim lessons, swimming lessons, learning to swim, learning to ride,
+  ride a bike, learning to read, first lesson, haircut, pacifier, worries a lot, big worries,
+  worrier, first try, new activity, new sport, new skill, can't do it, too hard, face in the water,
+  deep end, diving board, training wheels, monkey bars, first practice, first game, first class,
+  first match, new team, talent show, spelling bee, science fair, speech, public speaking,
+  oral report, growth mindset, self esteem, believe in herself, believe in himself, not good at,
+  bad at, wants to quit, scared of dogs, scared of water, scared of heights, scared of bugs,
+  chickens out, solo in, panicking, on stage, in front of the class, in front of everyone,
+  ]
+hints: [
+  scared, afraid, fear, anxious, anxiety, worried, worry, unsure, hesitant, reluctant, brave,
+  courage, confident, try, learn, practice, lessons, starting, quit, challenge, difficult, pool,
+  stage, solo, tournament, doubt, dare, butterflies,
   ]
 
 openings:

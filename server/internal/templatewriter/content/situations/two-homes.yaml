@@ -7,7 +7,12 @@ keywords: [
   custody, shared custody, co-parenting, coparenting, mom's house, dad's house, weekend with dad,
   weekend with mom, dad moved out, mom moved out, handover, visitation, stepmom, stepdad,
   stepparent, stepfamily, blended family, living apart, we separated, our separation,
-  about the divorce,
+  about the divorce, my ex, ex husband, ex wife, half the week, every other week,
+  every other weekend, week on week off, dad's place, mom's place, dad's apartment, mom's apartment,
+  dad's weekend, mom's weekend, at his dad's, at her dad's, at his mom's, at her mom's,
+  don't live together, not together anymore, no longer together, two beds, stepfather, stepmother,
+  stepsister, stepbrother, remarried, parenting time, parents split, switches to dad's,
+  switches to mom's, goes to dad's, goes to mom's, nights at dad's, nights at mom's,
   ]
 
 openings:

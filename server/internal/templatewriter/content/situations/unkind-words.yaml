@@ -6,10 +6,18 @@ keywords: [
   called names, picked on, bully, bullies, bullied, bullying, cyberbullying, left out,
   leaving her out, leaving him out, excluded, not invited, won't let her play, won't let him play,
   not my friend, hurt feelings, feelings hurt, gossip, rumors, friend drama, friend trouble,
-  fight with a friend, fight with her friend, fight with his friend, argument, quarrel,
-  falling out, group chat, embarrassed, mean to her, mean to him, mean to them, were mean,
-  kids are mean, teased at, bullied at, left out at, called her, called him, stupid, insulted,
-  ignoring her, ignoring him,
+  fight with a friend, fight with her friend, fight with his friend, argument, quarrel, falling out,
+  group chat, embarrassed, mean to her, mean to him, mean to them, were mean, kids are mean,
+  teased at, bullied at, left out at, called her, called him, stupid, insulted, ignoring her,
+  ignoring him, ugly, dumb, loser, weirdo, can't play with us, not your friend, not invited to,
+  mocked, mocking, taunt, laugh at, laughing at, whispering about, talking behind, put downs,
+  nasty comments, rude comments, hurtful, clique, ganging up, called a baby, called fat,
+  called weird, calls her, calls him, hurt her feelings, hurt his feelings, snicker, hate you,
+  wasn't invited, didn't get invited, friend said, kid said, kids said, told her she, told him he,
+  ]
+hints: [
+  mean, weird, cruel, nasty, comment, ignored, ignore, rejected, exclude, drama, tattling, laughed,
+  different, accent, nickname, said she was, said he was,
   ]
 
 openings:

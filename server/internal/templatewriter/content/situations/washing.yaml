@@ -5,7 +5,13 @@ keywords: [
   sticky hands, soap, germs, sink, bath, bath time, bathtime, bathtub, tub, bubble bath,
   hates baths, shower, shampoo, wash hair, hair washing, wash face, brush teeth, brushing teeth,
   brush her teeth, brush his teeth, brush their teeth, tooth brushing, toothbrush, toothpaste,
-  floss, hygiene, getting clean, scrub, towel, deodorant,
+  floss, hygiene, getting clean, scrub, towel, deodorant, bathe, bathing, rinse, suds, sanitizer,
+  water in her eyes, water in his eyes, nail trimming, cut nails, clip nails, blow nose, washcloth,
+  stinky, mouthwash, scrub a dub, lather,
+  ]
+hints: [
+  dirty, muddy, sticky, messy hands, hands, smelly, bubbles, brush, nails, wipe face, grubby,
+  filthy, splash, lotion,
   ]
 
 openings:
