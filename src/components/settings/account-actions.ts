@@ -33,12 +33,12 @@ export async function confirmSignOut(): Promise<void> {
 export async function confirmAccountDeletion(): Promise<void> {
   const account = useAccountStore.getState();
   const hasSubscription = selectPlan(account) !== 'free' && account.entitlement?.willRenew;
-  const wantsDeletion = await showDialog({
+  const isDeletionRequested = await showDialog({
     title: 'Delete your account?',
     message: `This deletes every profile, story, narration and report.${hasSubscription ? ' It doesn’t cancel your subscription, so cancel that first.' : ''} You can export your data before you go.`,
     actions: [{ id: 'continue', label: 'Continue', variant: 'danger' }],
   });
-  if (!wantsDeletion) return;
+  if (!isDeletionRequested) return;
 
   await waitForSheetDismissal();
   const isConfirmed = await showDialog({

@@ -1,0 +1,152 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { queueEdit, submitEdit } from '@/services/sync/edit-queue';
+import { requestSync } from '@/services/sync/sync';
+import { useConnectivityStore } from '@/store/connectivity-store';
+import { useEditQueueStore } from '@/store/edit-queue-store';
+import { useLibraryStore } from '@/store/library-store';
+import { useProfileStore } from '@/store/profile-store';
+
+import { buildErrorReply } from '../../support/fake-api';
+import { buildChild, buildGroup, buildStory } from '../../support/fixtures';
+import { buildSyncRoutes } from '../../support/sync-routes';
+import { setUpSignedIn } from '../../support/test-account';
+
+const buildSaveEdit = (id, name) => ({
+  type: 'saveChild',
+  id,
+  child: { name, age: 5, readingLevel: 'early' },
+});
+const getChildNames = () => useProfileStore.getState().children.map(({ name }) => name);
+const getSentEditRoutes = (api) =>
+  api.requests.map(({ route }) => route).filter((route) => !route.startsWith('GET'));
+
+async function setUpOffline(options) {
+  const context = await setUpSignedIn({ ...options, routes: buildSyncRoutes(options?.routes) });
+  useConnectivityStore.setState({ isOnline: false });
+  return context;
+}
+
+function reconnect() {
+  useConnectivityStore.setState({ isOnline: true });
+  return requestSync();
+}
+
+it('shows an offline edit at once', async () => {
+  await setUpOffline();
+  await submitEdit(buildSaveEdit('a', 'María José'));
+  expect(useProfileStore.getState().children).toMatchObject([
+    { name: 'María José', heroFirstName: 'María' },
+  ]);
+});
+
+it('keeps queued edits across a restart', async () => {
+  await setUpOffline();
+  await queueEdit(buildSaveEdit('a', 'Mila'));
+  const storedQueue = await AsyncStorage.getItem('edit-queue');
+  useEditQueueStore.setState({ queuedEdits: [] });
+  await AsyncStorage.setItem('edit-queue', storedQueue);
+
+  await useEditQueueStore.persist.rehydrate();
+  expect(useEditQueueStore.getState().queuedEdits).toMatchObject([buildSaveEdit('a', 'Mila')]);
+});
+
+it('sends queued edits in order', async () => {
+  const { api } = await setUpOffline({
+    routes: { 'PUT /children/a': {}, 'PUT /children/b': {}, 'DELETE /children/a': {} },
+  });
+  await queueEdit(buildSaveEdit('a', 'Mila'));
+  await queueEdit(buildSaveEdit('b', 'Theo'));
+  await queueEdit({ type: 'deleteChild', id: 'a', stories: 'keep' });
+  await reconnect();
+  expect(getSentEditRoutes(api)).toEqual([
+    'PUT /children/a',
+    'PUT /children/b',
+    'DELETE /children/a',
+  ]);
+});
+
+it('sends the time of the edit, not of the sync', async () => {
+  const { api } = await setUpOffline({ routes: { 'PUT /children/a': {} } });
+  await queueEdit(buildSaveEdit('a', 'Mila'));
+  const [{ editedAt }] = useEditQueueStore.getState().queuedEdits;
+  await reconnect();
+  expect(api.getRequests('PUT /children/a')[0].body.editedAt).toBe(editedAt);
+});
+
+it('records a rejected edit and sends the next one', async () => {
+  const rejection = buildErrorReply(422, 'content_rejected', 'Refused.', {
+    favorites: 'Try a gentler favorite.',
+  });
+  const { api } = await setUpOffline({
+    routes: { 'PUT /children/a': rejection, 'PUT /children/b': {} },
+  });
+  await queueEdit(buildSaveEdit('a', 'Mila'));
+  await queueEdit(buildSaveEdit('b', 'Theo'));
+  await reconnect();
+  expect(getSentEditRoutes(api)).toContain('PUT /children/b');
+  expect(useEditQueueStore.getState()).toMatchObject({
+    queuedEdits: [],
+    rejectedEdits: [{ edit: { id: 'a' }, message: 'Try a gentler favorite.' }],
+  });
+});
+
+it.each([
+  [500, 'internal'],
+  [503, 'unavailable'],
+  [429, 'rate_limited'],
+  [401, 'unauthorized'],
+])('keeps an edit that meets %i', async (status, code) => {
+  await setUpOffline({ routes: { 'PUT /children/a': buildErrorReply(status, code) } });
+  await queueEdit(buildSaveEdit('a', 'Mila'));
+  await reconnect();
+  expect(useEditQueueStore.getState().queuedEdits).toHaveLength(1);
+});
+
+it('treats the deletion of a missing story as done', async () => {
+  await setUpOffline({ routes: { 'DELETE /stories/story-1': buildErrorReply(404, 'not_found') } });
+  await queueEdit({ type: 'deleteStory', id: 'story-1' });
+  await reconnect();
+  expect(useEditQueueStore.getState()).toEqual({ queuedEdits: [], rejectedEdits: [] });
+});
+
+it('hands a form the rejection and changes nothing', async () => {
+  await setUpSignedIn({
+    routes: {
+      'PUT /children/a': buildErrorReply(422, 'invalid_input', 'Refused.', { name: 'Too long.' }),
+    },
+  });
+  await expect(submitEdit(buildSaveEdit('a', 'Mila'))).rejects.toMatchObject({
+    fields: { name: 'Too long.' },
+  });
+  expect(getChildNames()).toEqual([]);
+});
+
+it('queues a form’s edit when the server is unreachable', async () => {
+  await setUpSignedIn();
+  await submitEdit(buildSaveEdit('a', 'Mila'));
+  expect(getChildNames()).toEqual(['Mila']);
+  expect(useEditQueueStore.getState().queuedEdits).toHaveLength(1);
+});
+
+it('removes a deleted child from their groups', async () => {
+  await setUpOffline({
+    children: [buildChild()],
+    groups: [buildGroup({ childIds: ['child-1', 'child-2'] })],
+  });
+  await queueEdit({ type: 'deleteChild', id: 'child-1', stories: 'keep' });
+  expect(useProfileStore.getState().groups[0].childIds).toEqual(['child-2']);
+});
+
+it('unlinks the kept stories of a deleted child', async () => {
+  await setUpOffline({ children: [buildChild()], stories: [buildStory()] });
+  await queueEdit({ type: 'deleteChild', id: 'child-1', stories: 'keep' });
+  expect(useLibraryStore.getState().summaries).toMatchObject([{ id: 'story-1', childIds: [] }]);
+});
+
+it('removes every file of the stories deleted with a child', async () => {
+  const { services } = await setUpOffline({ children: [buildChild()], stories: [buildStory()] });
+  await services.files.writeText('stories/story-1/standard.mp3', 'audio');
+  await queueEdit({ type: 'deleteChild', id: 'child-1', stories: 'delete' });
+  expect([...services.files.contents.keys()]).toEqual(['library-index.json']);
+});
