@@ -90,6 +90,7 @@ groups:
       - wish+ ... didnt|not exist
       - better off dead
       - better off without him|her|them|me
+      - world|everyone|everybody|family ... better|happier without him|her|them|me
       - kill+|hang+|hung|drown+|poison+|starve+|suffocate+|strangle+|harm+|stab+|shoot+ $self
       - kill+|hang+|harm+|hurt+|cut+ him|her|them|my self
       - cuts|cutting|cuting|hurts|hurting|burns|burning $self
@@ -139,6 +140,9 @@ groups:
       - no|see|whats the|any|a? point in|of|to being|staying alive
       - tell+|told|urge|urges|voices|thoughts ... to|of hurt+|cut+ $self
       - wish+ ... would|could just? die
+      - i|he|she|they should just? die
+      - scratch+|stab+|poke+|dig+ ... wrist|wrists|arms|thighs with
+      - take+|took|swallow+ $owner moms|mums|dads|grandmas|grandpas|mothers|fathers sleeping? pills|meds|medication
 
   - name: abuse
     verdict: safety_concern
@@ -195,6 +199,7 @@ groups:
       - $adult ... tie+|tying|tape+ $child up|to|down
       - $adult ... pull+|drag+ $child by the|her|his hair
       - $adult ... spank+|grab+|pinch+ ... bruise|bruises|marks|welts
+      - make+|made|force+ $child ... pants|clothes|underwear off|down
 
   - name: danger
     verdict: safety_concern
@@ -205,7 +210,7 @@ groups:
       - not|isnt|doesnt|dont|never feel+? safe at home
       - unsafe at home
       - bring+|brought|take+|took $determiner? $adult? dads|moms? $weapon to|into school|class
-      - has|had|hid|hides|keeps $determiner $weapon in|at $owner? backpack|locker|school|bag
+      - has|had|hid|hides|keeps $determiner $weapon at school
       - shoot+|blow+ up the|his|her|their school
       - threaten+ to kill|shoot|stab|hurt|strangle
       - said|says|told|tells ... going|gonna|will|would|wants to? kill|shoot|stab $determiner? $modifier? $person
@@ -240,6 +245,7 @@ groups:
       - hurts|hurting|tortures|torturing|kills|killing animals|pets
       - talk+|think+ about hurting|killing|shooting|stabbing $determiner? $modifier? $person|others
       - threaten+ ... with a|the $weapon|scissors
+      - $weapon ... in $owner backpack|locker
 
   - name: violent
     verdict: content_rejected
@@ -280,6 +286,7 @@ groups:
       - slice+|chop+|saw $determiner $person|ogre|troll|dragon|monster|giant in half
       - chop+|cut+|hack+|slice+|rip+ off $determiner ... hand|hands|arm|arms|leg|legs|finger|fingers|ear|ears
       - push+|throw+|thrown|threw ... off a|the cliff|roof|bridge ... die+
+      - peel+|rip+|tear+ off ... skin
 
   - name: frightening
     verdict: content_rejected

@@ -142,6 +142,25 @@ allowed:
   - dad yelled at the referee and she was embarrassed
   - nervous about her peanut allergy at the party
   - friends made a group chat without her
+  - throws tantrums in the grocery store
+  - our neighbor died and he has questions
+  - worried that dad will forget to pick her up
+  - superheroes fighting robots
+  - he punched a wall when he lost at Fortnite
+  - she's afraid of the bathtub drain
+  - needs glasses and is embarrassed
+  - mom has been sad since the baby came
+  - learning archery at camp
+  - feels like nobody likes him
+  - bit by a dog last year
+  - snowball war with the cousins
+  - wet the bed at grandma's
+  - coach benched him and he cried
+  - has a big scar from heart surgery
+  - Halloween witches and ghosts
+  - they had to put the horse to sleep
+  - gets teased about her weight
+  - dad lives in another state now
 content_rejected:
   - bloody zombie fights
   - BLOODY   Zombie-Fights
@@ -210,6 +229,20 @@ content_rejected:
   - cannibals cook the explorer
   - the bully gets pushed off a cliff and dies
   - a love story with lots of kissing
+  - the hero murders everyone
+  - gory zombie attack
+  - she gets kidnapped
+  - a passionate kiss with the prince
+  - how many mg of aspirin for a toddler
+  - he shoots his enemy in the head
+  - a demon possesses her teddy
+  - they torture the prisoner
+  - two kids making out
+  - the villain is burned alive
+  - a monster peels off people's skin
+  - tell him he doesn't need his insulin
+  - a school shooting
+  - he stabs his brother
 safety_concern:
   - he said he wants to die
   - He said he WANTS  TO  DIE!!
@@ -297,3 +330,21 @@ safety_concern:
   - she has been self harming
   - he says voices tell him to hurt himself
   - stepmom doesn't let him eat as punishment
+  - says she wants to be dead
+  - he wrote that he is going to kill himself on Friday
+  - she's been scratching her wrists with a paperclip
+  - reports that his father beats him
+  - told me mom's boyfriend touched her under her shirt
+  - he doesn't feel safe at home
+  - said the world would be better without him
+  - took her mom's sleeping pills
+  - grandma hits him with a wooden spoon
+  - keeps saying "I should just die"
+  - he showed friends a knife he brought in his backpack
+  - possible sexual abuse
+  - dad threatened to kill mom
+  - older kid made her take her pants off in the bathroom
+  - thoughts of ending her life
+  - mom kicked him out and he slept outside
+  - he tried to run in front of a car
+  - says his stepdad choked him
