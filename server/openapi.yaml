@@ -639,7 +639,11 @@ components:
     Cursor: { name: cursor, in: query, schema: { type: string, maxLength: 128 } }
     Limit:
       { name: limit, in: query, schema: { type: integer, minimum: 1, maximum: 200, default: 30 } }
-    Voice: { name: voice, in: query, schema: { type: string, maxLength: 32, default: standard } }
+    Voice:
+      name: voice
+      in: query
+      x-go-name: VoiceParameter
+      schema: { type: string, maxLength: 32, default: standard }
   responses:
     Error:
       description: Error
@@ -737,6 +741,8 @@ components:
         hasAcceptedLlmNotice: { type: boolean }
     Appearance:
       type: object
+      x-go-type: profile.Appearance
+      x-go-type-import: { path: fablelamp/server/internal/profile }
       required: [skinTone, hairStyle, hairColor, clothingColor, glasses, hearingAid, wheelchair]
       properties:
         skinTone: { type: string, pattern: '^[a-z0-9_]{1,32}$' }
@@ -944,6 +950,8 @@ components:
         expression: { type: string }
     Scene:
       type: object
+      x-go-type: scene.Scene
+      x-go-type-import: { path: fablelamp/server/internal/scene }
       required: [location, backdrop, timeOfDay, framing, heroes, description]
       properties:
         location: { type: string }

@@ -1,0 +1,57 @@
+package app
+
+import (
+	"context"
+	"sync"
+	"time"
+
+	"fablelamp/server/internal/narration"
+	"fablelamp/server/internal/story"
+)
+
+const periodicTaskTimeout = time.Minute
+
+// periodicTask runs on a timer in every worker, not through Redis, because it repairs what Redis loses.
+type periodicTask struct {
+	name     string
+	interval time.Duration
+	run      func(ctx context.Context) error
+}
+
+// RunWorker processes queued and periodic tasks until ctx ends.
+func (app *App) RunWorker(ctx context.Context) error {
+	app.queue.RegisterHandler(story.GenerateTaskType, app.API.Stories.RunJob)
+	app.queue.RegisterHandler(narration.TaskType, app.API.Narrations.RunJob)
+	periodicTasks := []periodicTask{
+		{"sweep story jobs", 2 * time.Second, app.API.Stories.SweepJobs},
+		{"fail overdue narrations", 10 * time.Second, app.API.Narrations.FailOverdueJobs},
+		{"delete files", 2 * time.Second, app.FileCleanup.DeleteDueFiles},
+		{"delete old failed stories", time.Hour, app.API.Stories.DeleteOldFailedStories},
+		{"delete expired codes and sessions", 10 * time.Minute, app.API.Auth.DeleteExpiredRows},
+	}
+
+	ctx, cancel := context.WithCancel(ctx)
+	var runningTasks sync.WaitGroup
+	defer runningTasks.Wait()
+	defer cancel()
+	for _, task := range periodicTasks {
+		runningTasks.Go(func() { app.repeatTask(ctx, task) })
+	}
+	return app.queue.RunWorker(ctx, app.settings.WorkerConcurrency)
+}
+
+func (app *App) repeatTask(ctx context.Context, task periodicTask) {
+	for {
+		taskContext, cancel := context.WithTimeout(ctx, periodicTaskTimeout)
+		err := task.run(taskContext)
+		cancel()
+		if err != nil && ctx.Err() == nil {
+			app.logger.ErrorContext(ctx, "periodic task failed", "task", task.name, "error", err)
+		}
+		select {
+		case <-ctx.Done():
+			return
+		case <-time.After(task.interval):
+		}
+	}
+}

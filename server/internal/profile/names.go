@@ -1,0 +1,54 @@
+package profile
+
+import (
+	"slices"
+	"strings"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+)
+
+// Names holds the identifying text of an account's profiles.
+type Names struct {
+	// FirstNames holds the hero first names and the friends' first words.
+	FirstNames []string
+	// PrivateTerms holds each studentRef and every other name part.
+	PrivateTerms []string
+}
+
+// GetFirstWord returns the part of a normalized name that stories use by default.
+func GetFirstWord(name string) string {
+	firstWord, _, _ := strings.Cut(name, " ")
+	return strings.TrimRight(firstWord, ",")
+}
+
+// FindNames returns the names in all profiles of the account, sorted and without duplicates.
+func FindNames(db *gorm.DB, ownerID uuid.UUID) (Names, error) {
+	var children []Child
+	if err := db.Select("name", "hero_first_name", "friends", "student_ref").Find(&children, "owner_id = ?", ownerID).Error; err != nil {
+		return Names{}, err
+	}
+	var names Names
+	for _, child := range children {
+		names.addName(child.Name, child.HeroFirstName)
+		for _, friend := range child.Friends {
+			names.addName(friend, GetFirstWord(friend))
+		}
+		if child.StudentRef != "" {
+			names.PrivateTerms = append(names.PrivateTerms, child.StudentRef)
+		}
+	}
+	slices.Sort(names.FirstNames)
+	slices.Sort(names.PrivateTerms)
+	return Names{FirstNames: slices.Compact(names.FirstNames), PrivateTerms: slices.Compact(names.PrivateTerms)}, nil
+}
+
+func (names *Names) addName(fullName, firstName string) {
+	names.FirstNames = append(names.FirstNames, firstName)
+	firstNameWords := strings.Fields(firstName)
+	for word := range strings.FieldsSeq(strings.ReplaceAll(fullName, ",", " ")) {
+		if !slices.Contains(firstNameWords, word) {
+			names.PrivateTerms = append(names.PrivateTerms, word)
+		}
+	}
+}
