@@ -99,6 +99,8 @@ export const textStyles = {
   body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 22, maxScale: 2 },
   caption: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 19, maxScale: 2 },
   captionBold: { fontFamily: fonts.bold, fontSize: 14, lineHeight: 19, maxScale: 2 },
+  control: { fontFamily: fonts.heavy, fontSize: 14, lineHeight: 19, maxScale: 1.1 },
+  timestamp: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 19, maxScale: 1.3 },
   tab: { fontFamily: fonts.bold, fontSize: 12, lineHeight: 16, maxScale: 1.15 },
   display: { fontFamily: fonts.serif, fontSize: 30, lineHeight: 38, maxScale: 1.3 },
   storyTitle: { fontFamily: fonts.serif, fontSize: 22, lineHeight: 28, maxScale: 1.6 },

@@ -12,6 +12,7 @@ import { CounselorBuilderScreen } from '@/screens/counselor-builder-screen';
 import { GeneratingScreen } from '@/screens/generating-screen';
 import { GroupEditorScreen } from '@/screens/group-editor-screen';
 import { LegalScreen } from '@/screens/legal-screen';
+import { LockedReaderScreen } from '@/screens/locked-reader-screen';
 import { PaywallScreen } from '@/screens/paywall-screen';
 import { ReaderScreen } from '@/screens/reader-screen';
 import { ReportScreen } from '@/screens/report-screen';
@@ -20,12 +21,14 @@ import { SafetyScreen } from '@/screens/safety-screen';
 import { StoryTypeScreen } from '@/screens/story-type-screen';
 import { StudentScreen } from '@/screens/student-screen';
 import { WelcomeScreen } from '@/screens/welcome-screen';
+import { useChildLockStore } from '@/store/child-lock-store';
 import { useTokenStore } from '@/store/token-store';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
 export function RootNavigator() {
   const isSignedIn = useTokenStore((state) => state.token !== null);
+  const lockedStoryId = useChildLockStore((lock) => lock.lockedStoryId);
   const isMotionReduced = useReducedMotion();
   const { colors, isDark } = useTheme();
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
@@ -38,7 +41,15 @@ export function RootNavigator() {
       <Stack.Navigator
         screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
       >
-        {isSignedIn ? (
+        {isSignedIn && lockedStoryId !== null && (
+          <Stack.Screen
+            name="LockedReader"
+            component={LockedReaderScreen}
+            initialParams={{ storyId: lockedStoryId }}
+            options={{ animation: 'fade' }}
+          />
+        )}
+        {isSignedIn && lockedStoryId === null && (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="StoryType" component={StoryTypeScreen} />
@@ -62,7 +73,8 @@ export function RootNavigator() {
             <Stack.Screen name="Student" component={StudentScreen} />
             <Stack.Screen name="Paywall" component={PaywallScreen} />
           </>
-        ) : (
+        )}
+        {!isSignedIn && (
           <>
             <Stack.Screen name="Welcome" component={WelcomeScreen} />
             <Stack.Screen name="Code" component={CodeScreen} />

@@ -24,6 +24,7 @@ export type StackParams = {
   Generating: { storyId: string; input: StoryInput };
   Safety: undefined;
   Reader: { storyId: string };
+  LockedReader: { storyId: string };
   Report: { storyId: string };
   /** `draft` reopens an edit that the server rejected. */
   ChildEditor: { childId?: string; draft?: ChildInput } | undefined;

@@ -1,5 +1,6 @@
 import { accountApi } from '@/services/api/account-api';
 import type { UserPatch, VerifyInput } from '@/services/api/types';
+import { resetChildLock } from '@/services/child-lock';
 import { queryClient } from '@/services/query-client';
 import { getServices } from '@/services/services';
 import { useAccountStore } from '@/store/account-store';
@@ -29,6 +30,7 @@ export async function signIn(
   });
   // After an expired session, the same account keeps its cache and its queued edits.
   if (useAccountStore.getState().user?.id !== user.id) await clearAccountData();
+  await resetChildLock();
   useAccountStore.setState({ user });
   await saveToken(token);
 }

@@ -48,3 +48,7 @@ export function summarizeStory(story: Story): StorySummary {
   const createdAt = new Date(story.createdAt).toISOString();
   return { id, title, mode, childIds, groupId, themeId, skillId, favorite, sessionDate, createdAt };
 }
+
+export function isStoryInLibrary(storyId: string): boolean {
+  return useLibraryStore.getState().summaries.some(({ id }) => id === storyId);
+}

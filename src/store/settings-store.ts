@@ -6,6 +6,8 @@ const settingsSchema = z.object({
   appearance: z.enum(['system', 'light', 'dark']),
   /** Multiplies the system's text size. */
   textScale: z.number().min(1).max(2),
+  /** Multiplies `textScale` on a story's pages. */
+  storyTextScale: z.number().positive(),
   reducedMotion: z.enum(['system', 'on', 'off']),
   narrationVoice: z.string(),
   narrationRate: z.number().positive(),
@@ -22,6 +24,7 @@ export const useSettingsStore = createPersistedStore<Settings>({
   initialState: {
     appearance: 'system',
     textScale: 1,
+    storyTextScale: 1,
     reducedMotion: 'system',
     narrationVoice: 'standard',
     narrationRate: 1,

@@ -19,3 +19,9 @@ export function getHeroLabel({ heroes }: Story): string {
   if (names.length === 0) return 'The whole room';
   return names.length > 2 ? `${names.length} children` : joinNames(names);
 }
+
+/** The line under a cover's title: "A story for Mila" or "A story for the whole room". */
+export function getDedication(story: Story): string {
+  const hasNamedHero = story.heroes.some((hero) => hero.name);
+  return `A story for ${hasNamedHero ? getHeroLabel(story) : 'the whole room'}`;
+}

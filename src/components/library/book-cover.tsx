@@ -10,6 +10,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { fixedColors, radii, spacing } from '@/constants/theme';
 import { useStory } from '@/hooks/use-story';
 import { useTheme } from '@/hooks/use-theme';
+import { useHasSavedAudio } from '@/services/narration/saved-audio';
 import type { StorySummary } from '@/store/library-store';
 import { formatRelativeDay } from '@/utils/dates';
 import { getCoverScene, getHeroLabel } from '@/utils/stories';
@@ -20,10 +21,13 @@ export const BookCover = memo(function BookCover({ summary }: { summary: StorySu
   const navigation = useNavigation();
   const { colors } = useTheme();
   const { story } = useStory(summary.id);
+  const hasSavedAudio = useHasSavedAudio(summary.id);
   const coverScene = story && getCoverScene(story);
-  const captionParts = [story && getHeroLabel(story), formatRelativeDay(summary.createdAt)].filter(
-    Boolean,
-  );
+  const captionParts = [
+    story && getHeroLabel(story),
+    formatRelativeDay(summary.createdAt),
+    hasSavedAudio && 'Audio saved',
+  ].filter(Boolean);
   const label = [summary.title, ...captionParts, ...(summary.favorite ? ['favorite'] : [])].join(
     ', ',
   );
