@@ -7,6 +7,7 @@ import { CreateFooter } from '@/components/builder/create-footer';
 import { FirstChildFields } from '@/components/builder/first-child-fields';
 import { HeroPicker, type HeroSelection } from '@/components/builder/hero-picker';
 import { MomentPicker } from '@/components/builder/moment-picker';
+import { getPresentChildIds } from '@/components/groups/use-attendance';
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
@@ -47,6 +48,10 @@ export function BuilderScreen({ route: { params } }: ScreenProps<'Builder'>) {
     resolver: zodResolver(builderSchema),
     defaultValues: {
       childIds: initialChildId ? [initialChildId] : [],
+      ...(params?.groupId && {
+        groupId: params.groupId,
+        childIds: getPresentChildIds(params.groupId),
+      }),
       isFirstChild: !initialChildId,
       name: '',
       age: DEFAULT_AGE,
@@ -72,7 +77,7 @@ export function BuilderScreen({ route: { params } }: ScreenProps<'Builder'>) {
     setValue('isFirstChild', false);
     setValue('groupId', selection.groupId);
     setValue('childIds', selection.childIds);
-    form.clearErrors('childIds');
+    form.clearErrors(['childIds', 'groupId']);
   }
   useAddedChild((childId) => selectHeroes({ childIds: [childId] }));
 
@@ -108,7 +113,7 @@ export function BuilderScreen({ route: { params } }: ScreenProps<'Builder'>) {
         <HeroPicker
           selection={{ childIds, groupId }}
           onChange={selectHeroes}
-          error={errors.childIds?.message}
+          error={errors.childIds?.message ?? errors.groupId?.message}
         />
       )}
       <MomentPicker control={control} presets={presets} />

@@ -27,7 +27,8 @@ export const builderSchema = z
       context.addIssue({ code: 'custom', path: [field], message });
     if (values.isFirstChild && values.name === '')
       addError('name', 'Enter your hero’s first name.');
-    if (!values.isFirstChild && values.childIds.length === 0) addError('childIds', 'Pick a hero.');
+    if (!values.isFirstChild && values.childIds.length === 0)
+      addError('childIds', values.groupId ? 'Mark at least one child as here.' : 'Pick a hero.');
     if (values.moment !== OWN_IDEA) return;
     const settingIssue = createTextSchema(
       limits.settingLength,

@@ -1,28 +1,50 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useState, type PropsWithChildren } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
+import { MIN_SEARCHABLE_CHILD_COUNT, searchProfiles } from '@/components/children/profile-search';
+import { AttendanceRow } from '@/components/groups/attendance-row';
+import { getPresentChildIds } from '@/components/groups/use-attendance';
 import { HeroAvatar } from '@/components/hero/hero-avatar';
+import { ChoiceCircle } from '@/components/profile/choice-circle';
 import { Button } from '@/components/ui/button';
+import { Chip, ChipRow } from '@/components/ui/chip';
 import { FieldError } from '@/components/ui/field-error';
 import { Icon } from '@/components/ui/icon';
 import { SearchField } from '@/components/ui/search-field';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
+import { Touchable, type TouchableProps } from '@/components/ui/touchable';
+import { limits } from '@/constants/limits';
 import { radii, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
-import { useProfileStore } from '@/store/profile-store';
+import { setLastGroup } from '@/store/attendance-store';
+import { useGroup, useProfileStore } from '@/store/profile-store';
 import { convertToHero } from '@/utils/children';
 import { toggleMember } from '@/utils/lists';
-import { foldText } from '@/utils/text';
 
 const AVATAR_SIZE = 58;
-const MIN_SEARCHABLE_CHILD_COUNT = 9;
 
+/** With a `groupId`, `childIds` are the members who are here today. */
 export interface HeroSelection {
   childIds: string[];
   groupId?: string;
+}
+
+interface HeroOptionProps extends Omit<TouchableProps, 'children'> {
+  label: string;
+  isSelected?: boolean;
+}
+
+function HeroOption({ label, isSelected, children, ...props }: PropsWithChildren<HeroOptionProps>) {
+  return (
+    <Touchable aria-label={label} aria-checked={isSelected} {...props} style={styles.hero}>
+      <ChoiceCircle isSelected={isSelected ?? false}>{children}</ChoiceCircle>
+      <Text variant={isSelected ? 'captionBold' : 'caption'} numberOfLines={1} style={styles.name}>
+        {label}
+      </Text>
+    </Touchable>
+  );
 }
 
 interface HeroPickerProps {
@@ -31,25 +53,38 @@ interface HeroPickerProps {
   error?: string;
 }
 
-export function HeroPicker({ selection: { childIds }, onChange, error }: HeroPickerProps) {
+export function HeroPicker({ selection, onChange, error }: HeroPickerProps) {
   const navigation = useNavigation();
   const { colors } = useTheme();
   const children = useProfileStore((state) => state.children);
+  const groups = useProfileStore((state) => state.groups).filter(
+    (group) => group.childIds.length >= limits.minGroupSize,
+  );
+  const selectedGroup = useGroup(selection.groupId);
+  const childIds = selectedGroup ? [] : selection.childIds;
   const [allowsCoHeroes, setAllowsCoHeroes] = useState(false);
   const [query, setQuery] = useState('');
-  const matchingChildren = children.filter((child) =>
-    foldText(child.name).includes(foldText(query)),
-  );
 
   function toggleCoHeroes() {
     if (allowsCoHeroes) onChange({ childIds: childIds.slice(0, 1) });
     setAllowsCoHeroes(!allowsCoHeroes);
   }
 
+  function selectGroup(groupId: string) {
+    setAllowsCoHeroes(false);
+    setLastGroup(groupId);
+    onChange({ groupId, childIds: getPresentChildIds(groupId) });
+  }
+
+  function selectChild(childId: string) {
+    onChange({ childIds: allowsCoHeroes ? toggleMember(childIds, childId) : [childId] });
+  }
+
   return (
     <Section
-      title={allowsCoHeroes ? 'Who are the heroes?' : 'Who is the hero?'}
+      title={allowsCoHeroes || selectedGroup ? 'Who are the heroes?' : 'Who is the hero?'}
       accessory={
+        !selectedGroup &&
         children.length > 1 && (
           <Button
             variant="link"
@@ -60,51 +95,55 @@ export function HeroPicker({ selection: { childIds }, onChange, error }: HeroPic
         )
       }
     >
-      {children.length >= MIN_SEARCHABLE_CHILD_COUNT && (
+      {groups.length > 0 && (
+        <ChipRow role="radiogroup" aria-label="Group">
+          {groups.map(({ id, name }) => (
+            <Chip
+              key={id}
+              icon="people"
+              label={name}
+              isSelected={id === selectedGroup?.id}
+              onPress={() => selectGroup(id)}
+            />
+          ))}
+          <Chip
+            icon="person"
+            label="One child"
+            isSelected={!selectedGroup}
+            onPress={() => onChange({ childIds })}
+          />
+        </ChipRow>
+      )}
+      {selectedGroup && (
+        <AttendanceRow group={selectedGroup} onClose={() => selectGroup(selectedGroup.id)} />
+      )}
+      {!selectedGroup && children.length >= MIN_SEARCHABLE_CHILD_COUNT && (
         <SearchField label="Search children" value={query} onChangeText={setQuery} />
       )}
-      <FlatList
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        data={matchingChildren}
-        style={styles.list}
-        contentContainerStyle={styles.listContent}
-        renderItem={({ item: child }) => {
-          const isSelected = childIds.includes(child.id);
-          return (
-            <Touchable
+      {!selectedGroup && (
+        <FlatList
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          data={searchProfiles(children, query)}
+          style={styles.list}
+          contentContainerStyle={styles.listContent}
+          renderItem={({ item: child }) => (
+            <HeroOption
               role={allowsCoHeroes ? 'checkbox' : 'radio'}
-              aria-label={child.name}
-              aria-checked={isSelected}
-              onPress={() =>
-                onChange({
-                  childIds: allowsCoHeroes ? toggleMember(childIds, child.id) : [child.id],
-                })
-              }
-              style={styles.hero}
+              label={child.name}
+              isSelected={childIds.includes(child.id)}
+              onPress={() => selectChild(child.id)}
             >
-              <View style={[styles.ring, isSelected && { borderColor: colors.accent }]}>
-                <HeroAvatar hero={convertToHero(child)} size={AVATAR_SIZE} />
-                {isSelected && (
-                  <View style={[styles.badge, { backgroundColor: colors.accent }]}>
-                    <Icon name="checkmark" size={16} color="onAccent" />
-                  </View>
-                )}
-              </View>
-              <Text variant={isSelected ? 'captionBold' : 'caption'} numberOfLines={1}>
-                {child.name}
-              </Text>
-            </Touchable>
-          );
-        }}
-        ListFooterComponent={
-          <Touchable
-            aria-label="Add a child"
-            onPress={() => navigation.navigate('ChildEditor')}
-            style={styles.hero}
-          >
-            <View style={styles.ring}>
+              <HeroAvatar hero={convertToHero(child)} size={AVATAR_SIZE} />
+            </HeroOption>
+          )}
+          ListFooterComponent={
+            <HeroOption
+              label="Add"
+              aria-label="Add a child"
+              onPress={() => navigation.navigate('ChildEditor')}
+            >
               <View
                 style={[
                   styles.addCircle,
@@ -113,11 +152,10 @@ export function HeroPicker({ selection: { childIds }, onChange, error }: HeroPic
               >
                 <Icon name="add" size={26} />
               </View>
-            </View>
-            <Text variant="caption">Add</Text>
-          </Touchable>
-        }
-      />
+            </HeroOption>
+          }
+        />
+      )}
       <FieldError message={error} />
     </Section>
   );
@@ -128,8 +166,7 @@ const styles = StyleSheet.create({
   list: { marginHorizontal: -spacing.screenMargin },
   listContent: { paddingHorizontal: spacing.screenMargin, gap: spacing.sm },
   hero: { maxWidth: 120, alignItems: 'center', gap: 2 },
-  ring: { padding: 3, borderWidth: 2.5, borderColor: 'transparent', borderRadius: radii.pill },
-  badge: { position: 'absolute', right: -4, bottom: -4, padding: 3, borderRadius: radii.pill },
+  name: { maxWidth: '100%' },
   addCircle: {
     width: AVATAR_SIZE,
     height: AVATAR_SIZE,

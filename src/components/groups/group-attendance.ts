@@ -1,5 +1,5 @@
 import { limits } from '@/constants/limits';
-import type { Child, Group, StoryInput } from '@/services/api/types';
+import type { Child, Group } from '@/services/api/types';
 import { formatCount } from '@/utils/text';
 
 export interface Attendance {
@@ -27,13 +27,4 @@ export function describeAttendance({ members, presentMembers }: Attendance): str
   return presentMembers.length === members.length
     ? formatCount(members.length, 'child', 'children')
     : `${presentMembers.length} of ${members.length} here today`;
-}
-
-/** The heroes of today's story. The only child present gets a story of their own. */
-export function getStoryHeroes(
-  groupId: string,
-  { presentMembers }: Attendance,
-): Pick<StoryInput, 'groupId'> & { childIds: string[] } {
-  const childIds = presentMembers.map(({ id }) => id);
-  return childIds.length < limits.minGroupSize ? { childIds } : { groupId, childIds };
 }

@@ -15,3 +15,9 @@ export function useAttendance(group: Group): Attendance {
     [group, children, absentChildIds],
   );
 }
+
+export function getPresentChildIds(groupId: string): string[] {
+  const group = useProfileStore.getState().groups.find(({ id }) => id === groupId);
+  const absentChildIds = selectAbsentChildIds(useAttendanceStore.getState());
+  return group?.childIds.filter((id) => !absentChildIds.includes(id)) ?? [];
+}

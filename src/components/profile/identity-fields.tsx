@@ -3,14 +3,13 @@ import { useController, useWatch, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { AgeStepper } from '@/components/profile/age-stepper';
-import { getHeroFirstName, type ChildValues } from '@/components/profile/child-form';
+import type { ChildValues } from '@/components/profile/child-form';
+import { HeroNameNotice } from '@/components/profile/hero-name-notice';
 import { SceneView } from '@/components/scene/scene-view';
 import { FormTextField } from '@/components/ui/form-text-field';
-import { Notice } from '@/components/ui/notice';
 import { dayScene } from '@/constants/sample-scenes';
 import { radii, spacing } from '@/constants/theme';
 import type { Scene } from '@/services/api/types';
-import { normalizeText } from '@/utils/text';
 
 const PREVIEW_SCENE: Scene = {
   ...dayScene,
@@ -52,16 +51,11 @@ export function IdentityFields({ control, childId, onAgeChange }: IdentityFields
           <AgeStepper value={age} onChange={onAgeChange} />
         </View>
       </View>
-      {normalizeText(name).includes(' ') && (
-        <Notice
-          icon="book"
-          message={`Stories will say: ${getHeroFirstName(name, keepsWholeName.value)}`}
-          action={{
-            label: keepsWholeName.value ? 'Use the first word' : 'Keep the whole name',
-            onPress: () => keepsWholeName.onChange(!keepsWholeName.value),
-          }}
-        />
-      )}
+      <HeroNameNotice
+        name={name}
+        keepsWholeName={keepsWholeName.value}
+        onChange={keepsWholeName.onChange}
+      />
     </>
   );
 }

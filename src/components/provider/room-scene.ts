@@ -1,0 +1,30 @@
+import { coverHero, dayScene } from '@/constants/sample-scenes';
+import type { Appearance, Scene, StoryHero } from '@/services/api/types';
+
+const POSES = ['stand', 'cheer', 'stand', 'wave'];
+
+function createFigure(changes: Partial<Appearance>): StoryHero {
+  return { ...coverHero, appearance: { ...coverHero.appearance!, ...changes } };
+}
+
+/** Made-up children, for a room that has no profiles. */
+export const sampleRoomHeroes = [
+  createFigure({
+    skinTone: 'peach',
+    hairStyle: 'tousled',
+    hairColor: 'red',
+    clothingColor: 'teal',
+    glasses: true,
+  }),
+  createFigure({ skinTone: 'sand', hairStyle: 'bob', clothingColor: 'pink' }),
+  coverHero,
+  createFigure({ skinTone: 'deep_brown', hairStyle: 'coils', clothingColor: 'blue' }),
+];
+
+/** Draws the first four of whichever heroes it is given. */
+export const roomScene: Scene = {
+  ...dayScene,
+  companion: undefined,
+  heroes: POSES.map((pose, heroIndex) => ({ heroIndex, pose, mood: 'happy' })),
+  description: 'Children stand together in a sunny clearing.',
+};
