@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 
 import { AccountSettings } from '@/components/settings/account-settings';
 import { DisplaySettings } from '@/components/settings/display-settings';
+import { NarrationSettings } from '@/components/settings/narration-settings';
 import { RoleSettings } from '@/components/settings/role-settings';
 import { SubscriptionCard } from '@/components/settings/subscription-card';
 import { Screen } from '@/components/ui/screen';
@@ -13,6 +14,7 @@ export function SettingsScreen() {
       <SubscriptionCard />
       <RoleSettings />
       <DisplaySettings />
+      <NarrationSettings />
       <AccountSettings />
       <Text variant="caption" color="mutedText" isCentered>
         Fablelamp {Constants.expoConfig?.version}
