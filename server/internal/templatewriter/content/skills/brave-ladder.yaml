@@ -1,0 +1,55 @@
+pages:
+  recall:
+    scene: { pose: think, mood: worried }
+    simple: |
+      {hero} knew you can climb to hard things.
+      {they} tried to start at the top.
+      It was much too high.
+      + No one starts up there.
+    rich: |
+      {hero} had once gotten used to a big dog, in stages.
+      First came looking, then came waving, and weeks later came a pat.
+      + These days the dog leaned on {them} and drooled.
+      Now {they} tried to think straight to the hardest part of {trouble}.
+      {their} stomach dropped, and {they} slid right back down.
+      + {they} had not, after all, begun with the teeth end of the dog.
+  steps:
+    scene: { pose: think, mood: determined }
+    simple: |
+      {hero} pictured a ladder, the hard part on top.
+      The low rung was just looking up.
+      + {they} stayed there a while.
+      When that got easy, {they} moved up one.
+    rich: |
+      {hero} pictured a ladder, with the hardest part of {trouble} at the top.
+      The lowest rung was a bit hard, and it was just looking up.
+      {they} did that, and stayed there while the {feeling} wobbled.
+      + Nobody hurried {them}, and the ladder did not tip.
+      After a few breaths, that rung felt almost like the floor.
+      + The top was still a long way up, but it was not today’s job.
+      [young] The next rung was to {step}, and now {they} could reach it.
+      [else] One rung up was to {step}, and from here that was in reach.
+  again:
+    scene: { room: playground, pose: cheer, mood: happy }
+    simple: |
+      At the pool, {hero} made a new ladder.
+      First came chin, then nose, then ears.
+      The top rung could wait.
+      + {they} blew some proud bubbles.
+    rich: |
+      At the pool some days later, {hero} built a ladder for putting {their} head under.
+      The first rung was {their} chin, and {they} kept it there until it was boring.
+      Next came {their} nose, which took a good deal longer.
+      + A boy nearby was doing flips, but he was on a different ladder.
+      + The top rung would still be there next week.
+      {they} went home with two wet ears, very pleased with them both.
+report:
+  summaries:
+    - "{hero} practiced the brave ladder: putting the hard thing at the top, starting on a low rung and moving up only when that one feels easier."
+    - "The skill was the brave ladder, a way of getting used to something hard but safe through small challenges, one rung at a time."
+  questions:
+    - "What would you put at the top of your own ladder, and what at the bottom?"
+    - "How do you know when you are ready for the next rung?"
+  tips:
+    - "Draw a ladder with four or five rungs, let {hero} choose what goes on each, and repeat a rung until it is nearly boring."
+    - "Celebrate the rung that {hero} is on, and never spring the next one as a surprise."

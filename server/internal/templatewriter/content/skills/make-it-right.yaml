@@ -1,0 +1,57 @@
+pages:
+  recall:
+    scene: { pose: think, mood: sad }
+    simple: |
+      {hero} had once helped mend a torn book.
+      “Sorry for all of it,” {they} mumbled now.
+      That was too much tape.
+      + First you have to find the rip.
+    rich: |
+      {hero} had once helped the librarian mend a torn book.
+      “First we find out just where the rip is,” he had said.
+      + Then he had used one piece of tape, exactly as long as the tear.
+      “Sorry for everything,” {hero} mumbled now, to no one.
+      That was like taping the whole book shut.
+      + Not everything was {theirs} to be sorry for, and nothing had been mended.
+  steps:
+    scene: { pose: think, mood: determined }
+    simple: |
+      {hero} thought about what happened and who was hurt.
+      “I’m sorry for any part that was mine.”
+      + The rest was not {their} fault.
+      To help, {they} could {step}.
+    rich: |
+      {hero} went over what had happened, like running a thumb along a torn page.
+      {they} asked who was hurting, and remembered to count {themself}.
+      What other people did, and what just happens, were not {their} part.
+      + Leaving those out made the rip a good deal shorter.
+      For the rest, {they} found some words and tried them softly.
+      “I’m sorry for any hurt I added, and that includes to me.”
+      + The seam might always show, but a mended page can still be read.
+      [young] One thing that would help was to {step}, so {they} would offer that.
+      [else] The help {they} could offer was to {step}, and it felt solid.
+  again:
+    scene: { room: classroom, pose: hold, mood: calm, prop: paintbrush }
+    simple: |
+      One day, {hero} bumped a boy’s art.
+      “I’m sorry I did that, can I help?”
+      They fixed it with four hands.
+      + Now it had an extra cloud.
+    rich: |
+      The next week, {hero}’s sleeve dragged right across a boy’s wet poster.
+      This time the rip was easy to find.
+      “I’m sorry I smeared it, when you’d worked so hard,” {they} said.
+      “I could fix the letters, if you want.”
+      + The boy stayed cross for a minute, which he was entitled to do.
+      + {hero} waited without adding any excuses.
+      Then he slid the jar of brushes over.
+report:
+  summaries:
+    - "{hero} practiced how to make it right: say what happened and who was hurt, own only your part and offer one thing that would help."
+    - "The skill was “Make it right,” a way to mend what is ours to mend, without taking the blame for what others did or what no one could help."
+  questions:
+    - "How can you tell which part of a problem is yours, and which is not?"
+    - "What has someone done for you that helped more than just saying sorry?"
+  tips:
+    - "Once everyone is calm, ask “What would help?” instead of requiring a quick sorry. Tell {hero} plainly when something is not {their} fault."
+    - "Let {hero} see you repair something: name what you did, say sorry with no “but,” and offer a fix."
