@@ -48,6 +48,8 @@ type App struct {
 	pool        *sql.DB
 	redisClient *redis.Client
 	queue       *queue.Queue
+	// narrationQueue is separate, so that slow narrations cannot hold stories past their deadline.
+	narrationQueue *queue.Queue
 }
 
 // New connects to PostgreSQL, which must be migrated, and builds the services. The caller closes the App.
@@ -70,6 +72,7 @@ func New(ctx context.Context, settings config.Config, adapters Adapters, logger 
 		settings: settings, logger: logger, pool: pool, redisClient: redis.NewClient(redisOptions),
 	}
 	app.queue = queue.New(app.redisClient, settings.Redis.KeyPrefix, logger)
+	app.narrationQueue = queue.New(app.redisClient, settings.Redis.KeyPrefix+"-narration", logger)
 	app.buildServices(adapters, sender)
 	return app, nil
 }
@@ -95,7 +98,7 @@ func (app *App) buildServices(adapters Adapters, sender *mailer.Mailer) {
 			},
 			Profiles:       &profile.Service{DB: db, Now: now},
 			Stories:        stories,
-			Narrations:     &narration.Service{DB: db, Store: app.Store, Queue: app.queue, Stories: stories, Narrator: adapters.Narrator, Now: now},
+			Narrations:     &narration.Service{DB: db, Store: app.Store, Queue: app.narrationQueue, Stories: stories, Narrator: adapters.Narrator, Now: now},
 			Reports:        &report.Service{DB: db, Store: app.Store, Stories: stories, Writer: adapters.StoryWriter, Moderator: adapters.Moderator, Now: now},
 			Billing:        &billing.Service{DB: db, Now: now, Settings: settings.Billing},
 			Waitlist:       &waitlist.Service{DB: db, Now: now},

@@ -5,11 +5,17 @@ import (
 	"sync"
 	"time"
 
+	"golang.org/x/sync/errgroup"
+
 	"fablelamp/server/internal/narration"
 	"fablelamp/server/internal/story"
 )
 
-const periodicTaskTimeout = time.Minute
+const (
+	periodicTaskTimeout = time.Minute
+	// One narration already keeps its narrator busy. A few more let a short story overtake a long one.
+	narrationConcurrency = 4
+)
 
 // periodicTask runs on a timer in every worker, not through Redis, because it repairs what Redis loses.
 type periodicTask struct {
@@ -21,7 +27,7 @@ type periodicTask struct {
 // RunWorker processes queued and periodic tasks until ctx ends.
 func (app *App) RunWorker(ctx context.Context) error {
 	app.queue.RegisterHandler(story.GenerateTaskType, app.API.Stories.RunJob)
-	app.queue.RegisterHandler(narration.TaskType, app.API.Narrations.RunJob)
+	app.narrationQueue.RegisterHandler(narration.TaskType, app.API.Narrations.RunJob)
 	periodicTasks := []periodicTask{
 		{"sweep story jobs", 2 * time.Second, app.API.Stories.SweepJobs},
 		{"fail overdue narrations", 10 * time.Second, app.API.Narrations.FailOverdueJobs},
@@ -37,7 +43,10 @@ func (app *App) RunWorker(ctx context.Context) error {
 	for _, task := range periodicTasks {
 		runningTasks.Go(func() { app.repeatTask(ctx, task) })
 	}
-	return app.queue.RunWorker(ctx, app.settings.WorkerConcurrency)
+	group, groupContext := errgroup.WithContext(ctx)
+	group.Go(func() error { return app.queue.RunWorker(groupContext, app.settings.WorkerConcurrency) })
+	group.Go(func() error { return app.narrationQueue.RunWorker(groupContext, narrationConcurrency) })
+	return group.Wait()
 }
 
 func (app *App) repeatTask(ctx context.Context, task periodicTask) {

@@ -43,7 +43,6 @@ type Services struct {
 
 // Server implements api.StrictServerInterface.
 type Server struct {
-	api.StrictServerInterface
 	Services
 	Config         config.Config
 	Limiter        *ratelimit.Limiter
