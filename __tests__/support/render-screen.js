@@ -19,6 +19,7 @@ const ROUTE_NAMES = [
   'Safety',
   'Reader',
   'Report',
+  'ReportEditor',
   'ChildEditor',
   'GroupEditor',
   'Roster',

@@ -15,6 +15,7 @@ import { LegalScreen } from '@/screens/legal-screen';
 import { LockedReaderScreen } from '@/screens/locked-reader-screen';
 import { PaywallScreen } from '@/screens/paywall-screen';
 import { ReaderScreen } from '@/screens/reader-screen';
+import { ReportEditorScreen } from '@/screens/report-editor-screen';
 import { ReportScreen } from '@/screens/report-screen';
 import { RosterScreen } from '@/screens/roster-screen';
 import { SafetyScreen } from '@/screens/safety-screen';
@@ -67,6 +68,7 @@ export function RootNavigator() {
               options={{ animation: 'fade', gestureEnabled: false }}
             />
             <Stack.Screen name="Report" component={ReportScreen} />
+            <Stack.Screen name="ReportEditor" component={ReportEditorScreen} />
             <Stack.Screen name="ChildEditor" component={ChildEditorScreen} />
             <Stack.Screen name="GroupEditor" component={GroupEditorScreen} />
             <Stack.Screen name="Roster" component={RosterScreen} />

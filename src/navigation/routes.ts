@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { ChildInput, GroupInput, StoryInput } from '@/services/api/types';
+import type { ChildInput, GroupInput, ParentReport, StoryInput } from '@/services/api/types';
 
 /** What the user was trying to do, which the Paywall leads with. */
 export type PaywallReason = 'stories' | 'voices' | 'catalog' | 'reports' | 'upgrade';
@@ -26,6 +26,7 @@ export type StackParams = {
   Reader: { storyId: string };
   LockedReader: { storyId: string };
   Report: { storyId: string };
+  ReportEditor: { report: ParentReport };
   /** `draft` reopens an edit that the server rejected. */
   ChildEditor: { childId?: string; draft?: ChildInput } | undefined;
   GroupEditor: { groupId?: string; draft?: GroupInput } | undefined;

@@ -2,7 +2,7 @@ import type { Scene, Story } from '@/services/api/types';
 import { joinNames } from '@/utils/text';
 
 /** The happiest picture of the adventure, since the first page is an everyday room. */
-export function getCoverScene({ scenes }: Story): Scene | undefined {
+export function getCoverScene({ scenes }: Pick<Story, 'scenes'>): Scene | undefined {
   const isCheerful = (scene: Scene) =>
     ['happy', 'calm'].includes(scene.heroes[0]?.mood ?? '') && scene.heroes[0]?.pose !== 'sleep';
   return (

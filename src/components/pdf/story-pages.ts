@@ -3,6 +3,8 @@ import { renderSceneHtml } from '@/components/scene/scene-html';
 import type { ReadingLevel, Scene, Story } from '@/services/api/types';
 import { getServices } from '@/services/services';
 
+export type PrintedStory = Pick<Story, 'title' | 'pages' | 'scenes' | 'heroes'>;
+
 const ROWS_PER_SHEET = 3;
 const BOOK_FONT_SIZES_PT: Record<ReadingLevel, number> = {
   pre_reader: 20,
@@ -12,7 +14,7 @@ const BOOK_FONT_SIZES_PT: Record<ReadingLevel, number> = {
 };
 
 /** A square picture with rounded corners, as wide as the `.picture` rule of its context allows. */
-export async function renderPicture(story: Story, scene: Scene | undefined): Promise<Html> {
+export async function renderPicture(story: PrintedStory, scene: Scene | undefined): Promise<Html> {
   if (!scene) return html``;
   const markup = await renderSceneHtml(scene, story.heroes, (asset) =>
     getServices().documents.getAssetDataUri(asset),
@@ -20,7 +22,7 @@ export async function renderPicture(story: Story, scene: Scene | undefined): Pro
   return html`<div class="picture">${new Html(markup)}</div>`;
 }
 
-function renderPagePictures(story: Story): Promise<Html[]> {
+function renderPagePictures(story: PrintedStory): Promise<Html[]> {
   return Promise.all(story.scenes.map((scene) => renderPicture(story, scene)));
 }
 
@@ -39,7 +41,7 @@ export async function renderBookPages(story: Story): Promise<Html> {
 }
 
 /** The story under its title, three pages to a sheet, each picture beside its text. */
-export async function renderCompactPages(story: Story): Promise<Html> {
+export async function renderCompactPages(story: PrintedStory): Promise<Html> {
   const pictures = await renderPagePictures(story);
   const rows = story.pages.map(
     (text, index) =>
