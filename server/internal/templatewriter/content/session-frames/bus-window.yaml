@@ -20,12 +20,12 @@ pages:
   talk:
     scene: { pose: sit, mood: worried }
     simple: |
-      {adult} asked what it was like.
+      “How does it feel?” asked {adult}.
       “Like a tunnel,” said {hero}.
       “Then I’ll ride along with you.”
       + It was still dark, but less lonely.
     rich: |
-      {adult} saw {hero}’s face and came to be next to {them}.
+      {adult} saw {hero}’s face and came right over.
       “You don’t have to explain it all, but what is it like?”
       “Like the middle of a tunnel,” {hero} said, after a while.
       + {they} had not known that until {they} heard it.
@@ -35,15 +35,15 @@ pages:
   after:
     scene: { room: playground, pose: stand, mood: calm, prop: backpack }
     simple: |
-      At the last stop, {hero} told Mr. Pak.
+      {hero} told Mr. Pak about {trouble}.
       “I get days like that,” he said.
       “I put on my lights and go slow.”
       + He gave the horn a tiny beep.
     rich: |
-      On the next ride home, {hero} was the last one off the bus.
-      {they} stopped by the door and told Mr. Pak a bit about {trouble}.
+      One morning after that, the bus got to school a few minutes early.
+      {hero} stopped by the door and told Mr. Pak a bit about {trouble}.
       + He turned off the engine so that he could hear properly.
-      “I’ll tell you a secret, I don’t like that tunnel either,” he said.
+      “Sounds like my tunnel, and I don’t like it either,” he said.
       “I just drive the bit I can see, and then there’s another bit.”
       + So that was what all the humming was about.
   close:
@@ -55,7 +55,7 @@ pages:
       + {they} counted nine, and then came the sun.
     rich: |
       The tunnel was still there, of course, every single school day.
-      But one morning {hero} kept {their} head up as the bus went in.
+      But one time {hero} kept {their} head up as the bus went in.
       There were small yellow lamps along the wall, all the way around the bend.
       + They must have been there the whole time that {they} had been studying {their} knees.
       + Each one lit just enough road to reach the next.

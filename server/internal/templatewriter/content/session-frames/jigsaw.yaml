@@ -3,7 +3,7 @@ pages:
   before:
     scene: { room: living_room, pose: sit, mood: calm, prop: box }
     simple: |
-      {hero} had a puzzle with no lid.
+      {hero} had a puzzle with no picture.
       [interest] {they} hoped it would show {interest}.
       [else] No one knew what it would show.
       One piece was dark and did not fit.
@@ -11,10 +11,10 @@ pages:
     rich: |
       {hero} was working on a jigsaw that had come in a bag, with no picture.
       Mrs. Voss at the library had lent it, and even she did not know what it showed.
-      [interest] {they} had high hopes that it would turn out to involve {interest}.
+      [interest] {hero} had high hopes that it would turn out to involve {interest}.
       [else] So far there was some water and what might be a roof.
-      + Most of the pieces were cheerful shades of blue and gold.
-      But one was a dull, muddy dark, and did not seem to go with the rest.
+      + Most of it came in cheerful shades of blue and gold.
+      But one piece was dark as mud, and did not seem to belong.
       + {they} suspected that it had wandered in from some other puzzle.
       {hero} pushed it to the far edge of the table.
   talk:
@@ -35,8 +35,8 @@ pages:
   after:
     scene: { room: classroom, pose: stand, mood: calm, prop: book }
     simple: |
-      At the library, {hero} told Mrs. Voss.
-      {they} told the hard part, too.
+      At the library, {hero} talked to Mrs. Voss.
+      {they} told the whole story, even the hard part.
       “I’m glad you left that piece in,” she said.
       + She let {them} stamp a book.
     rich: |
@@ -44,7 +44,7 @@ pages:
       She meant the puzzle, but {hero} found {themself} telling her about {trouble}.
       {they} nearly skipped the part with the {feeling}, and then put it in.
       + She listened with a book held halfway to the shelf.
-      “Thank you for not leaving that out,” she said.
+      “Thank you for not leaving that out,” said Mrs. Voss.
       + “The rest wouldn’t have made nearly as much sense without it.”
   close:
     scene: { room: living_room, pose: sit, mood: happy, prop: box }

@@ -4,9 +4,10 @@ pages:
     scene: { room: bedroom, pose: think, mood: calm, prop: star }
     simple: |
       Each night, {hero} checked on the moon.
+      [interest] {they} told it all about {interest}.
       [favorite] {they} liked it almost as much as {favorite}.
       [else] It hung right over the roofs.
-      But it was getting thin, and then it was gone.
+      But it grew thin, and then it hid.
       + The sky looked empty.
     rich: |
       Last thing each night, {hero} checked on the moon from {their} window.
@@ -14,15 +15,15 @@ pages:
       [favorite] On {their} list of best things, it came just after {favorite}.
       [else] It was good company, and it never asked how school was.
       + Mrs. Orr across the street watched it too, and sometimes they waved.
-      But lately it had been getting thinner, like a bar of soap.
+      But lately the moon had been getting thinner, like a bar of soap.
       + It had gone from a plate to a slice to the edge of a fingernail.
       Then came a night when {they} could not find it at all.
   talk:
     scene: { pose: sit, mood: sad }
     simple: |
       “You seem far away,” said {adult}.
-      “It’s dark in here,” said {hero}.
-      “I can still see you.”
+      “It feels dark inside me,” said {hero}.
+      “I can still see you, and I’m here.”
       + {hero} was glad of that.
     rich: |
       {adult} looked over, looked again and then came across to {hero}.
@@ -35,15 +36,15 @@ pages:
   after:
     scene: { room: playground, pose: stand, mood: calm, prop: lantern }
     simple: |
-      {hero} told Mrs. Orr from across the street.
-      She knew about dark nights.
+      {hero} told a neighbor about {trouble}.
+      Mrs. Orr knew about dark nights.
       “The moon is all still there,” she said.
       + “It just needs time to turn.”
     rich: |
-      One dusk, {hero} met Mrs. Orr bringing in her bins.
-      They both looked up out of habit, and {they} told her about {trouble}.
+      One dusk, {hero} met Mrs. Orr from across the street.
+      Both looked up out of habit, and {hero} told her about {trouble}.
       + It was easier to say with both of them facing the sky.
-      “I’ve had some nights like that, and I’m glad you told me,” she said.
+      “I’ve had some nights like that, and I’m glad you told me,” said Mrs. Orr.
       “You know, it’s the whole moon up there, even when none of it shows.”
       + She pointed at a patch of nothing, quite confidently.
   close:

@@ -19,13 +19,13 @@ pages:
   talk:
     scene: { pose: sit, mood: worried }
     simple: |
-      “Big waves?” asked {adult}.
-      “I think I might sink,” said {hero}.
-      “I’m right here on the shore.”
+      “Are you okay?” asked {adult}.
+      “I feel like a boat in big waves,” said {hero}.
+      “Then I’ll stay close.”
       + {hero} held on to that.
     rich: |
       {adult} caught sight of {hero} and came straight over.
-      “How deep is it, ankles or chin?”
+      “If this were water, would it be up to your ankles or your chin?”
       “Chin,” said {hero}, who felt as thin as wet paper.
       + It was a strange question, but it was one that {they} could answer.
       “Thank you for telling me, because that’s deep,” said {adult}.
@@ -34,7 +34,7 @@ pages:
   after:
     scene: { room: playground, pose: stand, mood: calm, prop: umbrella }
     simple: |
-      {hero} told Mr. Bix at the corner shop.
+      {hero} told the story to Mr. Bix, a neighbor.
       “Rough water,” he said.
       “And here you are, still afloat.”
       + He gave {them} a fresh sheet of paper.

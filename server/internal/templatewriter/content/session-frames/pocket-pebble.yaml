@@ -26,7 +26,7 @@ pages:
       + {their} hand let go a little.
     rich: |
       {hero}’s hand had gone into {their} pocket and closed around the stone.
-      {adult} came closer and spoke so that only {they} could hear.
+      {adult} came closer and spoke softly.
       “It looks like you’re holding on to something pretty hard.”
       “Two things,” said {hero}, “and only one is a rock.”
       + {adult} did not laugh, or ask to see either of them.
@@ -35,7 +35,7 @@ pages:
   after:
     scene: { room: playground, pose: stand, mood: calm }
     simple: |
-      {hero} told Mr. Dunn, the crossing guard.
+      {hero} talked to Mr. Dunn, the crossing guard.
       He listened to the whole thing.
       “That was a hard street to cross,” he said.
       + Then he stopped the cars for {them}.

@@ -12,8 +12,8 @@ pages:
       A thin gray cat had moved in under the porch next door to {hero}.
       Mr. Tam, who owned the porch, put out food and said not to reach in.
       + He thought it had probably had a rough time somewhere.
-      [interest] So {hero} sat nearby most days and told it about {interest}.
-      [else] So {hero} sat nearby most days and told it the news.
+      [interest] So {hero} sat nearby most days and told the cat about {interest}.
+      [else] So {hero} sat nearby most days and told the cat the news.
       All {they} ever saw of it was two green eyes, far back in the dark.
       + Once there had been a sneeze, which {they} counted as a reply.
   talk:
@@ -36,13 +36,13 @@ pages:
     simple: |
       Later, {hero} sat with Mr. Tam.
       {they} told him about the {feeling}.
-      “But you came out,” he said.
+      “But you did not stay hidden,” he said.
       + Under the porch, two ears turned.
     rich: |
       Later on, {hero} helped Mr. Tam carry out the cat’s dish.
-      They sat on the porch, and {they} told him how big the {feeling} had been.
+      Up on the porch, {they} told him how big the {feeling} had been.
       + He was good at listening, having had so much practice at keeping still.
-      “And you came out anyway,” he said, “in your own time.”
+      “And you faced it anyway,” he said, “in your own time.”
       Under the boards, something shifted a little closer.
       + Both of them were careful not to look.
   close:

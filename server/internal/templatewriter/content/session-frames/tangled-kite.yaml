@@ -35,13 +35,13 @@ pages:
   after:
     scene: { room: classroom, pose: sit, mood: calm, prop: rope }
     simple: |
-      {hero} took the knot to Miss Faye.
-      They picked at it and talked about {trouble}.
+      {hero} took the knot to Miss Faye at art club.
+      The two of them talked about {trouble}.
       One loop slid free, then two.
       + “You have good knot hands,” she said.
     rich: |
       {hero} brought the knot along to the next craft club.
-      While they both picked at it, {they} told Miss Faye about {trouble}.
+      As they both picked at it, {hero} told Miss Faye about {trouble}.
       + She asked only two questions, and both were good ones.
       “So you quit yanking and found one loop,” she said.
       {hero} looked down, and there was a yard of loose string in {their} lap.
@@ -51,8 +51,8 @@ pages:
     simple: |
       Loop by loop, {hero} got the string free.
       One small knot stayed in.
-      The kite took it up to the sky.
-      + It flew just fine.
+      The kite flew high, knot and all.
+      + {they} could feel it tug.
     rich: |
       It took {hero} many tries, one loop at a time, to free the kite string.
       One small, hard knot would not come out, so {they} let it stay.

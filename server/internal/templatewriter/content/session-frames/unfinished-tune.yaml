@@ -22,7 +22,7 @@ pages:
       “You’ve gone quiet,” said {adult}.
       “I don’t know what comes next,” said {hero}.
       “We can be quiet for a bit, then.”
-      + So they were.
+      + That was a relief.
     rich: |
       “You don’t sound like yourself,” said {adult}, who had come to {hero}’s side.
       {hero} could feel that low note now, humming away in {their} chest.
@@ -34,13 +34,13 @@ pages:
   after:
     scene: { room: classroom, pose: stand, mood: calm, prop: drum }
     simple: |
-      Later, {hero} told Mr. Gill, the music teacher.
+      In music class, {hero} told Mr. Gill the story.
       “That was a low note,” he said.
       “And you kept on playing.”
       + He tapped a soft drum roll.
     rich: |
       After {their} next music class, {hero} stayed to help stack the stands.
-      Between clanks, {they} told Mr. Gill about {trouble}.
+      Between clanks, {they} told the teacher, Mr. Gill, about {trouble}.
       He sat down at the piano and pressed one deep key.
       “Like that?” he asked, and it was just like that.
       + He kept it held down and added two higher notes on top.

@@ -29,21 +29,21 @@ pages:
       {hero} thought of the bean, with all that dirt on top of it.
       “I don’t know which way is up,” {they} said.
       + {they} half expected to be told to cheer up, but that did not happen.
-      “That’s a hard place to be, and I’m not going to tug on you.”
-      + {adult} seemed to have all the time in the world.
+      “That’s a hard place to be, and I’m not going to tug on you,” said {adult}.
+      + There seemed to be all the time in the world.
       “I’ll just be here, on the up side.”
   after:
     scene: { room: playground, pose: hold, mood: calm, prop: basket }
     simple: |
-      Later, {hero} helped Miss Odile pull weeds.
-      {they} told her about {trouble}.
+      Later, {hero} helped Miss Odile in her garden.
+      The two of them talked about {trouble}.
       “Roots grow first, where we can’t see,” she said.
       + She gave {them} the good gloves.
     rich: |
       On {their} next visit to the garden, {hero} helped Miss Odile fill pots.
-      It was easier to talk with dirty hands, so {they} told her about {trouble}.
+      Dirty hands made it easier to talk about {trouble}.
       + She kept scooping, but more and more slowly.
-      “I bet no one could see how hard you were working,” she said.
+      “I bet no one could see how hard you were working,” said Miss Odile.
       “It’s the same with beans, since they do the root first.”
       + She tipped out a seedling to show {them} the long white thread.
   close:

@@ -2,8 +2,8 @@ pages:
   recall:
     scene: { pose: think, mood: worried }
     simple: |
-      {hero} knew that {they} could get help.
-      {they} tried a big, loud sigh.
+      Even big trucks get stuck, {hero} thought.
+      {they} gave a loud, stuck sigh.
       But no one knew what it meant.
       + It would take words.
     rich: |
@@ -16,10 +16,10 @@ pages:
   steps:
     scene: { pose: wave, mood: determined }
     simple: |
-      {hero} saw that the hard part was starting.
-      “I’m stuck, can you help me start?” {they} asked.
+      For {hero}, the hard part was starting.
+      {they} asked {adult}, “Can you help me start?”
       + It was like tossing out a rope.
-      {adult} stayed and helped {them} think.
+      With two heads, it felt less stuck.
     rich: |
       {hero} felt around for the hard part, as if hunting for the end of the tape.
       It was not all of {trouble}, just knowing how to start.

@@ -2,9 +2,9 @@ pages:
   recall:
     scene: { pose: think, mood: worried }
     simple: |
-      {hero} knew a way to breathe low.
+      Belly breaths had helped {hero} before.
       {they} tried one big, fast gulp.
-      It got stuck at the top.
+      It got stuck way up top.
       + Fast was not going to work.
     rich: |
       [young] {hero} had once learned to rock a toy to sleep on {their} belly, just by breathing.
@@ -18,16 +18,16 @@ pages:
     scene: { pose: breathe, mood: calm }
     simple: |
       {hero} put a hand on {their} belly.
-      It rose and sank with three slow breaths.
-      + The hand rode along like a boat.
+      Three slow breaths rocked it like a boat.
+      + Up it went, and down it sank.
       The {feeling} got a bit smaller.
     rich: |
       {hero} rested one hand on {their} belly, where no one would notice it.
       {they} breathed in slowly through {their} nose, and the hand rose like a boat.
-      {they} breathed out slowly, and the boat sank down the back of the wave.
+      {they} breathed out slowly, and the boat slid down the wave.
       + The first wave was choppy, and so was most of the second.
-      [young] {they} sailed it over three whole waves, each one smoother than the last.
-      [else] {they} did that three times, and by the third the water had mostly evened out.
+      [young] {they} sailed it over three waves, each smoother than the last.
+      [else] By the third breath, the water had mostly evened out.
       + Somewhere along the way, {their} jaw had come unstuck.
       The {feeling} was still there, but now there was room to think beside it.
   again:

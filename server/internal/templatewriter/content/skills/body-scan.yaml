@@ -8,7 +8,7 @@ pages:
       + {they} would have to go bit by bit.
     rich: |
       A doctor had once told {hero} that each feeling has a favorite hiding spot.
-      “Find the spot, and you know where to send help,” she had said.
+      “Find the spot, and you know where to send help,” the doctor had said.
       + She had tapped her own forehead, which was where she kept hers.
       {they} took one fast look now, and the answer seemed to be everywhere.
       That was too big a place to send help to.
@@ -21,23 +21,23 @@ pages:
       + So that was where the {feeling} hid.
       {they} breathed out and let it go soft.
     rich: |
-      {hero} went through {their} body like someone checking a house with a flashlight.
+      {hero} checked {their} body like a house, with a pretend flashlight.
       {they} noticed {their} head, then {their} shoulders, then {their} belly and {their} toes.
       + The toes, it turned out, were having a perfectly normal day.
       The tight spot was just under {their} ribs, and about as big as a plum.
       [young] “Found you,” {they} thought, and breathed out to let it go soft.
       [else] {they} kept the light on it, breathed out and let it soften.
       + It did not come undone, but it gave a little around the edges.
-      So the {feeling} was in just one room, and the rest of the house was {theirs}.
+      The {feeling} had just one room, not the whole house.
   again:
     scene: { room: kitchen, pose: think, mood: calm }
     simple: |
-      One day, {hero} felt cross for no reason.
+      One day, {hero} felt grouchy for no reason.
       {they} checked from top to toe.
       It was hiding in {their} jaw!
       + One breath, and it let go.
     rich: |
-      Later that week, {hero} came home cross and could not say why.
+      Later that week, {hero} came home grouchy and could not say why.
       {they} got out the flashlight in {their} mind and started at the top.
       This time it was {their} jaw, clamped shut since a quiz that morning.
       + The quiz had been over for five hours, and nobody had told the jaw.

@@ -8,7 +8,7 @@ pages:
       + It needed a shape to follow.
     rich: |
       [young] A firefighter had once come to school and shown {hero}’s class a breath with four sides.
-      [else] {hero} had read that divers use a four-sided breath before they go under.
+      [else] {hero} had read that some pilots use a four-sided breath in a storm.
       {they} tried it now, counting as fast as {they} could.
       The corners all ran together, and it came out as a squiggle.
       + Halfway around, {they} had gone back to thinking about {trouble}.
@@ -22,14 +22,14 @@ pages:
       + Each side was a slow, straight road.
       Two laps left the {feeling} less loud.
     rich: |
-      With one fingertip, {hero} began to draw a square on {their} knee.
-      {they} breathed in for four up one side, and held it for four along the top.
+      With one fingertip, {hero} drew a square on {their} knee.
+      Up one side {they} breathed in for four, then held it across the top.
       Down the far side {they} let it out for four, then rested along the bottom.
       + At every corner the {feeling} wanted to cut across, and {they} kept to the edge.
-      [young] Around {they} went again, like a slow bus on its way around the block.
+      [young] Around {they} went again, like a slow bus circling the block.
       [else] {they} went around again, like walking the block before going in.
       + The second square had much straighter sides than the first.
-      After that lap {their} heart was still quick, but {their} thoughts came one at a time.
+      {their} heart was still quick, but {their} thoughts came one at a time.
   again:
     scene: { room: clinic, pose: breathe, mood: calm }
     simple: |

@@ -2,10 +2,10 @@ pages:
   recall:
     scene: { pose: think, mood: worried }
     simple: |
-      {hero} knew you can climb to hard things.
-      {they} tried to start at the top.
+      {hero} thought of the hardest part first.
+      That was like jumping onto a roof.
       It was much too high.
-      + No one starts up there.
+      + There had to be a way up.
     rich: |
       {hero} had once gotten used to a big dog, in stages.
       First came looking, then came waving, and weeks later came a pat.
@@ -16,10 +16,10 @@ pages:
   steps:
     scene: { pose: think, mood: determined }
     simple: |
-      {hero} pictured a ladder, the hard part on top.
-      The low rung was just looking up.
+      {hero} pictured a ladder up to the hard thing.
+      Step one was just to lift {their} chin.
       + {they} stayed there a while.
-      When that got easy, {they} moved up one.
+      That got easy, so {they} moved up one.
     rich: |
       {hero} pictured a ladder, with the hardest part of {trouble} at the top.
       The lowest rung was a bit hard, and it was just looking up.

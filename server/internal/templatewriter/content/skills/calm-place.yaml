@@ -16,8 +16,8 @@ pages:
   steps:
     scene: { pose: breathe, mood: calm }
     simple: |
-      {hero} shut {their} eyes and pictured a calm place.
-      {they} saw a pond and heard it lap.
+      {hero} looked down and pictured a calm place.
+      {they} saw a pond and heard small waves.
       + A duck slid by.
       One slow breath brought {them} back, calmer.
     rich: |

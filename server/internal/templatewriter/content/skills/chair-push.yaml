@@ -2,13 +2,13 @@ pages:
   recall:
     scene: { pose: sit, mood: frustrated }
     simple: |
-      {hero} knew a trick for too much fizz.
-      {they} bounced up and down.
+      {hero} felt full of fizz.
+      {they} tried to bounce it out.
       That made more fizz!
-      + It had to be slow and strong.
+      + It would take something slow and strong.
     rich: |
       The {feeling} had filled {hero} with fizz, and it had nowhere to go.
-      A bus driver had once shown {them} what she did at long red lights.
+      A bus driver had once shown {them} a seat push for long red lights.
       + It was a whole workout, she said, and she never had to leave her seat.
       {they} tried it in a rush, with a few quick bounces.
       That was like shaking a can of soda.
@@ -28,7 +28,7 @@ pages:
       [young] {they} pushed two more times, as strong and slow as a bear.
       [else] {they} did two more rounds, and no one could have told from looking.
       + Each push used up something that had been trying to get out another way.
-      The {feeling} had spent so much on pushing that it was ready to sit down.
+      After all that work, the {feeling} had much less fizz.
   again:
     scene: { room: classroom, pose: sit, mood: happy }
     simple: |

@@ -18,15 +18,15 @@ pages:
     simple: |
       {hero} checked the thought, “{thought}.”
       What did {they} know for sure?
-      + {they} sorted facts from guesses.
-      “It’s hard, but I’m not stuck” fit better.
+      + {they} sorted the facts from the guesses.
+      “It’s hard, but help is near” fit better.
     rich: |
       {hero} said the thought to {themself}, nice and plain: “{thought}.”
       Then {they} asked, like a detective, “What do I know for sure?”
-      It was a fact that {they} felt awful about {trouble}, and a fact that {adult} was near.
+      {they} felt awful about {trouble}, and {adult} was near, and those were facts.
       The part about how it would all turn out was only a guess.
       + The {feeling} had slipped it in with the facts, wearing a false mustache.
-      “This is hard, and I don’t know the whole story yet,” {they} thought.
+      “This is hard, and I don’t know yet how it ends,” {they} thought.
       + It was less dramatic than the first version.
       [young] That one fit the clues, and it did not pinch so much.
       [else] That one fit the evidence, and it left {them} something to do.
@@ -43,7 +43,7 @@ pages:
       But all {they} knew for sure was that there was a note.
       + It was yellow, it had six words on it, and one of them was “please.”
       + That was not much of a case, so {they} left it open.
-      At the front desk, the secretary held up {their} lost water bottle.
+      At the front desk, {their} lost water bottle was waiting.
 report:
   summaries:
     - "{hero} practiced how to check the facts: say the thought, ask “What do I know for sure?” and build a new thought that fits."

@@ -16,8 +16,8 @@ pages:
   steps:
     scene: { pose: wave, mood: calm }
     simple: |
-      {hero} named a helper for each finger.
-      All five cared about {them}.
+      {hero} named one kind person for each finger.
+      That made five people who cared!
       + It was a whole team in one hand.
       {they} picked {adult} to talk to today.
     rich: |

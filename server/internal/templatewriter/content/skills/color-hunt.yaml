@@ -2,8 +2,8 @@ pages:
   recall:
     scene: { pose: think, mood: worried }
     simple: |
-      {hero} knew a hunting game.
-      {they} tried all the colors at once.
+      A color hunt might help, {hero} thought.
+      {they} looked for all the colors at once.
       It made a big blur.
       + One color would be plenty.
     rich: |
@@ -17,15 +17,15 @@ pages:
     scene: { pose: think, mood: calm }
     simple: |
       {hero} picked blue and looked slowly around.
-      Sock, cap, dot, stripe, string, {they} named.
-      + The last one was hard to find.
+      {they} found sock, cap, dot, stripe and string.
+      + The last one took some hunting.
       Five blues later, {their} head felt quieter.
     rich: |
       {hero} picked blue, and looked slowly around for five blue things.
       A sock and a pen cap were easy, and {they} named them in {their} head.
       Then came a stripe, and after that a scrap of old tape.
       + It was odd how blue things stepped forward once they were wanted.
-      The fifth took real hunting, and turned out to be one stitch on {their} own cuff.
+      The fifth was one stitch on {their} own cuff.
       [young] {their} mind had been so busy sniffing about that it forgot to bark.
       [else] {their} mind, like a dog given a job, had stopped barking for a while.
       + It had been half a minute since {they} last thought about {trouble}.

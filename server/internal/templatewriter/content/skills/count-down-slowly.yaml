@@ -26,9 +26,9 @@ pages:
       [else] {they} counted slowly back from ten, like an elevator stopping at each floor.
       At every number the doors slid open, and {they} took one whole breath.
       + The top floors were crowded, and hot, and full of the {feeling}.
-      A little of the {feeling} got off at four, and some more got off at two.
+      Some of the {feeling} got off at four, and more at two.
       + {they} did not rush the doors, even near the bottom.
-      Some of it rode all the way to one, but by then there was room to move.
+      The rest rode down to one, but now there was room to move.
   again:
     scene: { room: living_room, pose: breathe, mood: calm }
     simple: |

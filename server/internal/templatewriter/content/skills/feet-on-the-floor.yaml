@@ -24,7 +24,7 @@ pages:
       {hero} found a seat, settled into it and let {their} whole weight press down.
       {they} pictured roots growing from there into the ground.
       [young] Down they went, past pipes and pebbles and one surprised worm.
-      [else] They went past pipes and clay, to rock that had never had a bad day.
+      [else] The roots went past pipes and clay, to rock that had never had a bad day.
       + One of them wrapped itself around a stone and took a good grip.
       {they} sat up tall and noticed how firmly {they} {were} held.
       + The ground had been doing that the entire time.

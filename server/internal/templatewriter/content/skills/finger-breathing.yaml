@@ -2,8 +2,8 @@ pages:
   recall:
     scene: { pose: think, mood: worried }
     simple: |
-      {hero} knew a trick that took one hand.
-      Zip, zip, zip, {they} did it fast.
+      The nurse had taught {hero} finger breaths.
+      Zip, zip, zip, {they} did them fast.
       It only tickled.
       + The {feeling} had not moved.
     rich: |
@@ -16,9 +16,9 @@ pages:
   steps:
     scene: { pose: breathe, mood: calm }
     simple: |
-      {hero} spread one hand and traced each finger.
+      {hero} traced {their} spread fingers like hills.
       {they} breathed in going up, out going down.
-      + It was like climbing five small hills.
+      + The middle hill was the tallest.
       After all five, {they} felt more steady.
     rich: |
       [young] {hero} spread one hand wide, until it looked like five pointy hills.
@@ -33,9 +33,9 @@ pages:
     scene: { room: playground, pose: sit, mood: happy }
     simple: |
       That week, {hero} met a small, sad boy.
-      “Have you got a hand?” {they} asked.
-      They climbed five hills side by side.
-      + Then he did his other hand.
+      “Hold out your hand,” {they} said.
+      The two of them climbed five hills.
+      + Then the boy did his other hand.
     rich: |
       Later that week, {hero} found a smaller boy hiccuping with tears by the fence.
       He had lost a mitten and could hardly get the words out.

@@ -2,10 +2,10 @@ pages:
   recall:
     scene: { pose: think, mood: worried }
     simple: |
-      {hero} knew a game for a busy head.
-      “Stuff, noise, done,” {they} said.
-      That did not help.
-      + {they} had not found one real thing.
+      Eyes and ears can help, {hero} had learned.
+      {they} looked around much too fast.
+      {they} did not find one thing.
+      + Each sense needed its own turn.
     rich: |
       On a nature walk, {hero}’s class had once learned to take roll of their senses.
       You called on each one and asked what it had found.
@@ -42,7 +42,7 @@ pages:
       Even out on the field, she kept her arms wrapped tight.
       “Tell me one thing you can see,” said {hero}.
       + She said a crow, and then admitted that she could hear it too.
-      They got through hearing and touch, and then she sniffed the air.
+      Next came hearing and touch, and then the girl sniffed the air.
       + Her arms had come unwrapped by then.
       “I think they left the pizza in,” she said.
 report:

@@ -2,10 +2,10 @@ pages:
   recall:
     scene: { pose: think, mood: worried }
     simple: |
-      {hero} thought of the candle trick.
+      {hero} thought of a pretend candle.
       {they} gave one hard puff.
       That just blew it out.
-      + It had to be soft.
+      + The breath had to be soft.
     rich: |
       [young] {hero} knew a pretend game with a flower and a candle, from rest time at school.
       [else] {hero} remembered the flower and the candle, from way back in first grade.
@@ -13,8 +13,8 @@ pages:
       [else] {they} felt too old for it, but no one could see inside {their} head.
       {they} sniffed once and blew as if there were fifty candles on a cake.
       + All that did was make {them} slightly dizzy.
+      Out went the flame, when it was only meant to flicker.
       + The trick, of course, was in how little air you could use.
-      The flame was not supposed to go out at all.
   steps:
     scene: { pose: breathe, mood: calm, prop: flower }
     simple: |
@@ -25,12 +25,12 @@ pages:
     rich: |
       {hero} pictured a flower in one hand and a lit candle in the other.
       {they} smelled the flower slowly through {their} nose, right down to the stem.
-      Then {they} blew so gently that the flame just leaned over and stood back up.
+      Then {they} blew so gently that the flame only leaned.
       + It took real care, with the {feeling} pushing from behind.
       [young] {they} did it three times, and gave the flower a new color each time.
       [else] {they} did it three times, and from the outside it just looked like thinking.
       + On the last breath, the flame barely shivered.
-      By then the flame was steady, and so, almost, were {their} hands.
+      By then, {their} hands were nearly as steady as the flame.
   again:
     scene: { room: kitchen, pose: hold, mood: calm, prop: flower }
     simple: |

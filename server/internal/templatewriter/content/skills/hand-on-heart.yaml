@@ -23,7 +23,7 @@ pages:
     rich: |
       {hero} rested one hand over {their} heart and left it there.
       [young] Something in there was bumping about like a bird in a box.
-      [else] It could pass for fixing {their} shirt, and underneath, things were pounding.
+      [else] No one else could tell how hard it was pounding.
       Bit by bit the warmth soaked through, and {their} chest began to soften.
       + {they} did not ask the {feeling} to leave or to explain itself.
       {they} took three slow breaths and felt the hand rise with each one.

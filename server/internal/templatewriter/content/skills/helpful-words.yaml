@@ -2,8 +2,8 @@ pages:
   recall:
     scene: { pose: think, mood: worried }
     simple: |
-      {hero} knew you can swap your words.
-      “All is great!” {they} tried.
+      {hero} needed some better words to think.
+      “It’s all great!” {they} tried.
       But that was not true.
       + So it did not stick.
     rich: |
@@ -16,17 +16,17 @@ pages:
   steps:
     scene: { pose: think, mood: determined }
     simple: |
-      {hero} caught a thought: “{thought}.”
-      {they} chose kind, true words instead.
-      + They felt good to hold.
-      “I can try,” {they} said, three times, steadier.
+      {hero} caught the thought, “{thought}.”
+      {they} swapped it for something kind and true.
+      + The new words felt good to hold.
+      Three times {they} said, “I can try.”
     rich: |
       {hero} caught the thought that kept going by: “{thought}.”
       It was like a stone in a shoe, and it hurt with each pass.
       {they} shook it out and looked for words that were both kind and true.
       + They did not have to be shiny, so long as they would hold {their} weight.
       [young] “This is hard, and I can try,” {they} said to {themself}, three times.
-      [else] “This is hard, and I can take the next bit,” {they} told {themself}, three times.
+      [else] “This is hard, and I can start,” {they} told {themself}, three times.
       + The first time it was only words, and the second time it was a maybe.
       By the third time, it sounded like {their} own voice.
   again:

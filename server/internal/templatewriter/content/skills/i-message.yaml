@@ -2,9 +2,9 @@ pages:
   recall:
     scene: { pose: think, mood: frustrated }
     simple: |
-      {hero} knew to start with “I.”
+      Start with “I,” {hero}’s class had learned.
       “I think it all stinks,” {they} tried.
-      That had no feeling in it.
+      That did not tell what was wrong.
       + It did not ask for a thing.
     rich: |
       {hero}’s class had once learned that a hard talk goes better if it starts with “I.”
@@ -16,35 +16,35 @@ pages:
   steps:
     scene: { pose: stand, mood: determined }
     simple: |
-      {hero} took a breath and calmly faced {adult}.
-      “I feel {feeling} about {trouble}.”
-      “I need a chance to try, please.”
-      + {adult} nodded and made room.
+      {hero} took a breath and spoke calmly.
+      “I feel {feeling} about {trouble}.
+      Please help me try,” {they} told {adult}.
+      + The words were like a small bridge.
     rich: |
       {hero} took a breath and dug down to where {their} calm voice was kept.
       “I feel a lot of {feeling},” {they} told {adult}.
       “It started with {trouble}, and it keeps growing.”
-      + Each sentence was like a plank, laid down across the gap between them.
+      Each sentence was like a plank, laid down across a gap.
       [young] “I need you to stay close while I try something, please.”
       [else] “I need a chance to work on it, with some backup.”
       “That’s very clear, and you’ve got it,” said {adult}.
       + {they} had not blamed anyone, so there was nothing to argue with.
-      The words had made a small bridge, and it held.
+      + The words had made a small bridge, and it held.
   again:
     scene: { room: playground, pose: stand, mood: calm }
     simple: |
       One day, a girl talked over {hero}.
-      “I feel cross when I get cut off.”
-      “Please let me finish,” {they} said.
+      “I feel mad when I get cut off.
+      Please let me finish,” {they} said.
       + And she did.
     rich: |
       Days later, a girl in {hero}’s group talked over {them} for the third time.
       “You never shut up” was right on the tip of {their} tongue.
       + {they} could already hear the argument that would follow.
       “I feel annoyed when I get cut off, and I need to finish,” {they} said.
-      She blinked, with her mouth still half open.
+      The girl blinked, with her mouth still half open.
       + It seemed that she truly had not noticed.
-      “Sorry,” she said, “go on about the volcano.”
+      “Sorry,” came the answer, “go on about the volcano.”
 report:
   summaries:
     - "{hero} practiced how to say it with “I”: take a breath, name the feeling, say what happened and ask for what is needed."

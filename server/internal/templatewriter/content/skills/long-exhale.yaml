@@ -28,7 +28,7 @@ pages:
       [young] {they} did it three times, and each thread pulled a bit of the {feeling} loose.
       [else] {they} did it three times, without a sound, and felt the {feeling} lose a few stitches.
       + Nothing about {trouble} had changed, of course.
-      But {their} heart had taken the hint and slowed down.
+      {their} heart had taken the hint and slowed down.
   again:
     scene: { room: playground, pose: breathe, mood: determined, prop: ball }
     simple: |

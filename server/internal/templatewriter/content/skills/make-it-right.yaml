@@ -2,9 +2,9 @@ pages:
   recall:
     scene: { pose: think, mood: sad }
     simple: |
-      {hero} had once helped mend a torn book.
-      “Sorry for all of it,” {they} mumbled now.
-      That was too much tape.
+      {hero} had once taped up a torn book.
+      “Sorry for everything,” {they} mumbled now.
+      That was like taping the whole book shut.
       + First you have to find the rip.
     rich: |
       {hero} had once helped the librarian mend a torn book.
@@ -16,8 +16,8 @@ pages:
   steps:
     scene: { pose: think, mood: determined }
     simple: |
-      {hero} thought about what happened and who was hurt.
-      “I’m sorry for any part that was mine.”
+      {hero} thought about who was hurt, and how.
+      {they} saved “sorry” for just {their} own part.
       + The rest was not {their} fault.
       To help, {they} could {step}.
     rich: |
@@ -35,16 +35,16 @@ pages:
     simple: |
       One day, {hero} bumped a boy’s art.
       “I’m sorry I did that, can I help?”
-      They fixed it with four hands.
+      Four hands fixed it fast.
       + Now it had an extra cloud.
     rich: |
       The next week, {hero}’s sleeve dragged right across a boy’s wet poster.
       This time the rip was easy to find.
       “I’m sorry I smeared it, when you’d worked so hard,” {they} said.
       “I could fix the letters, if you want.”
-      + The boy stayed cross for a minute, which he was entitled to do.
+      + The boy stayed mad for a minute, which he was entitled to do.
       + {hero} waited without adding any excuses.
-      Then he slid the jar of brushes over.
+      Then the boy slid the jar of brushes over.
 report:
   summaries:
     - "{hero} practiced how to make it right: say what happened and who was hurt, own only your part and offer one thing that would help."

@@ -2,10 +2,10 @@ pages:
   recall:
     scene: { pose: think, mood: worried }
     simple: |
-      {hero} knew that names can help.
+      {hero} looked for the feeling’s name.
       “I feel bad,” {they} tried.
-      But that name was too baggy.
-      + It could fit anything.
+      But “bad” was too baggy to fit.
+      + It could mean almost anything.
     rich: |
       {hero} had once been scared of a shape in the dark, until it turned out to be a coat.
       Things got smaller when you knew what they were called.
@@ -33,9 +33,9 @@ pages:
     scene: { room: kitchen, pose: think, mood: calm }
     simple: |
       One day, rain spoiled {hero}’s plans.
-      “This one is called let down,” {they} said.
-      By lunch, it had changed.
-      + The new one was called hungry.
+      “This feeling is called glum,” {they} said.
+      By noon, it had changed to hungry.
+      + {they} knew what to do about that.
     rich: |
       That weekend, rain washed out a plan that {hero} had been counting on.
       Something heavy slid down into {their} stomach.

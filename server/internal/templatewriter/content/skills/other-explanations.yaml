@@ -2,13 +2,13 @@ pages:
   recall:
     scene: { pose: think, mood: worried }
     simple: |
-      {hero} knew the maybe game.
-      “Maybe it’s all awful,” {they} tried.
+      {hero} tried to think of a maybe.
+      “Maybe it’s all awful,” {they} said.
       That was the same old guess!
       + {they} needed some new ones.
     rich: |
       A science teacher had once passed {hero}’s class a sealed box that rattled.
-      No one could open it until they had made three different guesses.
+      It stayed shut until there were three different guesses.
       + The first guess had been marbles, and the answer had been macaroni.
       {hero} tried that now, in a hurry.
       “Maybe it’s bad, or maybe it’s really bad,” {they} thought.
@@ -18,14 +18,14 @@ pages:
     scene: { pose: think, mood: calm }
     simple: |
       {hero}’s first guess was, “{thought}.”
-      “Maybe I’m just upset, or maybe there’s more.”
+      Maybe not, or maybe things could change.
       + Now there were three guesses.
       The last one fit, and felt lighter.
     rich: |
       {hero} noticed {their} first guess, which was “{thought}.”
       It had grabbed the only chair, so {they} pulled up two more.
-      “Maybe it just looks that way because the {feeling} is so loud.”
-      “Or maybe there’s a part of this that I can’t see from here.”
+      “Maybe it seems that way because the {feeling} is so loud.
+      Or maybe this can change in a way that I can’t see yet.”
       + {they} looked along the row and gave each of them a fair hearing.
       + The first guess seemed much less sure of itself with company.
       [young] The last maybe fit best, and it made {them} want to find out.
@@ -35,15 +35,15 @@ pages:
     simple: |
       One day, a boy did not wave back.
       “Maybe he can’t see me,” {hero} thought.
-      {they} asked, and he had lost his glasses!
-      + They found them on his hat.
+      It turned out he had lost his glasses!
+      + They were on top of his hat.
     rich: |
-      A few days later, {hero} waved to a boy from class, and he stared right through {them}.
+      A few days later, {hero} waved to a boy from class, and got no wave back.
       “He’s mad at me,” said the first guess.
       But maybe he was lost in thought, or maybe the sun was in his eyes.
       + With three answers to choose from, it seemed simplest to ask.
       + {they} went closer and said hello.
-      “Oh, it’s you,” he said, “and have you seen my glasses?”
+      “Oh, it’s you,” said the boy, “and have you seen my glasses?”
 report:
   summaries:
     - "{hero} practiced asking “What else could be true?”: noticing a first guess, adding two more that start with “maybe” and choosing the one that fits."

@@ -2,9 +2,9 @@ pages:
   recall:
     scene: { pose: think, mood: frustrated }
     simple: |
-      {hero} knew a small, strong word.
-      {they} mumbled it very fast.
-      The “can’t” was much louder.
+      {hero}’s teacher loved the word “yet.”
+      {hero} mumbled it very fast.
+      But “I can’t” was much louder.
       + The small word needed its turn.
     rich: |
       One of {hero}’s teachers kept a three-letter word taped above the door.
@@ -17,9 +17,9 @@ pages:
     scene: { pose: think, mood: determined }
     simple: |
       “I can’t handle this,” {hero} thought.
-      Then {they} added one word: “Yet.”
+      Then {they} said, “I can’t handle this yet.”
       + It was like a door left open.
-      {they} could try to {step}.
+      Next, {they} could try to {step}.
     rich: |
       “I can’t handle this,” {hero} heard {themself} think, and it shut like a door.
       {they} went back and said it again, with one more word on the end.
@@ -42,7 +42,7 @@ pages:
       “You dropped a word,” said {hero}, and handed her the “yet.”
       + She repeated the whole sentence suspiciously, to see what it did.
       + Then she stuck out her tongue and started over.
-      Her next bow had one huge ear and one tiny one, and it held.
+      The girl’s next bow had one huge ear and one tiny one, and it held.
 report:
   summaries:
     - "{hero} practiced the power of yet: catching an “I can’t,” adding “yet” and choosing one thing to try next."

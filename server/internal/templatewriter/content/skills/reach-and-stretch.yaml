@@ -22,27 +22,27 @@ pages:
       Now there was more room inside.
     rich: |
       [young] {hero} reached up as high as felt good, as if to pat a cloud.
-      [else] {hero} reached up as high as felt good, like anyone who had been still too long.
+      [else] {hero} reached up as high as felt good, as if just waking up.
       {they} leaned slowly to one side, and felt {their} ribs spread like a fan.
       Then {they} leaned the other way, so that side would not be left out.
       + Something between {their} shoulders gave a small, grateful click.
       As {they} breathed out, {their} arms came down as slowly as snow.
-      + {they} seemed to be slightly taller than before.
-      The {feeling} was the same size, but it had a bigger person around it.
+      + {they} had not noticed how small {they} had folded {themself}.
+      The {feeling} was the same size, but {they} felt bigger.
   again:
     scene: { room: bedroom, pose: cheer, mood: happy }
     simple: |
       One gray day, {hero} woke up grumpy.
       {they} reached up and leaned both ways.
       Outside, a cat did the same.
-      + Then they both went to find breakfast.
+      + Then both of them went to find breakfast.
     rich: |
       One gray morning soon after, {hero} woke up already in a bad mood.
       Before it could get comfortable, {they} reached for the ceiling.
       {they} leaned toward the door, and then toward the window.
       + The mood slid off a little at each end.
       On the wall outside, a cat was in the middle of the very same stretch.
-      + They finished together, and neither of them hurried.
+      + The two of them finished together, and neither of them hurried.
       It gave {them} a slow blink, as one expert to another.
 report:
   summaries:

@@ -7,8 +7,8 @@ pages:
       But that shared nothing.
       + The {feeling} was still shut in.
     rich: |
-      A lunch cook had once shown {hero} why she left the pot lid open a crack.
-      “Shut it tight and it boils over, and people are the same,” she had said.
+      A lunch cook had once shown {hero} why a pot lid stays open a crack.
+      “Shut it tight and it boils over, and people are the same,” the cook had said.
       + A thin ribbon of steam had been curling out of the gap.
       {hero} opened {their} mouth to let some out now.
       “I’m fine,” {they} said, which was just more lid.
@@ -27,23 +27,23 @@ pages:
       [else] “I feel a lot of {feeling}, more than it looks like.”
       + It was only a few words, and {they} said most of them to {their} sleeve.
       {adult} did not try to fix it, and just said, “That makes sense to me.”
-      + They stayed like that for a moment, with nobody hurrying.
+      + The two of them stayed like that for a moment, with nobody hurrying.
       It was like opening a window one inch in a stuffy room.
       {hero} could feel the cool air coming in.
   again:
     scene: { room: playground, pose: sit, mood: calm }
     simple: |
-      One day, a girl sat very quiet.
+      One day, a girl sat very still.
       “You can talk to me,” said {hero}.
-      “I miss my old dog,” she said.
-      + {they} scooted close and listened.
+      “I feel sad today,” said the girl.
+      + {hero} scooted close and listened.
     rich: |
       The next week, {hero} saw a classmate picking at the same leaf all through recess.
-      “I’m fine,” she said, and {they} knew that lid very well.
+      “I’m fine,” said the girl, but {hero} knew that lid very well.
       “Okay, but you can talk to me if you want,” {they} said.
       + {they} sat down nearby and found a leaf of {their} own.
       + For quite a long time, nothing happened at all.
-      “I’m kind of sad today,” she said at last, and {hero} stayed to hear why.
+      “I’m kind of sad today,” the girl said at last, and {hero} stayed to hear why.
 report:
   summaries:
     - "{hero} practiced how to share the feeling: choose a good listener, ask “Can I talk to you?” and say how it feels, even in a few words."

@@ -2,9 +2,9 @@ pages:
   recall:
     scene: { pose: think, mood: worried }
     simple: |
-      {hero} thought of the class turtle.
+      Turtles tuck in to rest, {hero} thought.
       {they} gave one quick shrug.
-      Not much changed.
+      {their} neck was still stiff.
       + A turtle would not rush like that.
     rich: |
       {hero} had once spent a whole rainy recess watching the school turtle.
@@ -16,16 +16,16 @@ pages:
   steps:
     scene: { pose: breathe, mood: calm }
     simple: |
-      {hero} lifted {their} shoulders up like a shell.
-      One, two, three, {they} held them there.
-      + It was snug inside.
-      {they} breathed out, and down they dropped, lighter.
+      {hero} lifted {their} shoulders like a turtle.
+      {they} held for three, then let them drop.
+      + Out came {their} head, nice and slow.
+      A long breath took some tightness away.
     rich: |
       {hero} lifted {their} shoulders slowly, all the way up toward {their} ears.
       [young] {they} stayed snug in that shell for one, two, three.
       [else] {they} held them there for three, like a turtle that was not taking calls.
       Then {they} breathed out and let them drop.
-      They sank a good inch lower than where they had started.
+      Both sank a good inch lower than before.
       + That inch must have been where {they} had been keeping the {feeling}.
       + {their} neck felt longer, and even {their} teeth had let go of each other.
       It was still a hard moment, but {they} had {their} head out and could look around.

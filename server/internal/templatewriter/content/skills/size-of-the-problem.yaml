@@ -16,10 +16,10 @@ pages:
   steps:
     scene: { pose: think, mood: calm, prop: box }
     simple: |
-      Was {trouble} a small, medium or big problem?
-      One part was small, so {hero} could try it.
-      + It was like one light box.
-      Big parts could go to {adult}.
+      Was {hero}’s problem small, medium or big?
+      The small part was to {step}.
+      + That was one box {they} could lift.
+      {adult} could help with the big parts.
     rich: |
       “My problem is about {trouble},” {hero} told {themself}, and set it down to look.
       Was it small, medium or big?

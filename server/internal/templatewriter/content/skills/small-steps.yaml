@@ -19,13 +19,13 @@ pages:
       The big thing was {trouble}.
       {hero} broke it into small steps.
       + It snapped like a cracker.
-      First, {they} would just {step}.
+      First, {they} would {step}.
     rich: |
       {hero} gave the big thing its name, which was {trouble}.
       Then {they} snapped it into small steps, like a bar of chocolate.
       There was a piece for now, a piece for later and a piece for some other day.
       + Any piece that still made {their} stomach drop got snapped again.
-      The first was only to {step}.
+      The first piece was to {step}.
       + The other pieces tried to get {their} attention, but it was not their turn.
       [young] It was so little that even the {feeling} could not cover it up.
       [else] {they} would do that and only that, which the {feeling} could hardly object to.

@@ -2,10 +2,10 @@ pages:
   recall:
     scene: { pose: think, mood: frustrated }
     simple: |
-      {hero} thought of the lemon trick.
-      {they} made fists and kept them shut.
+      In gym, {hero} had squeezed pretend lemons.
+      {they} made fists now, and kept them shut.
       That just felt tighter.
-      + The trick had a second half.
+      + There was a second half to it.
     rich: |
       The gym teacher had once taught {hero}’s class a trick with pretend lemons.
       It was for times when your body felt like one big knot.

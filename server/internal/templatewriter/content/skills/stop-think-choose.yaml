@@ -2,10 +2,10 @@ pages:
   recall:
     scene: { pose: think, mood: frustrated }
     simple: |
-      {hero} knew the traffic light trick.
-      But {they} went right to green.
-      The {feeling} nearly drove off with {them}.
-      + Red had to come first.
+      Stop, think, choose, {hero} had learned.
+      But {they} zoomed right past the stop.
+      The {feeling} was still driving.
+      + The red light had to come first.
     rich: |
       There was a paper traffic light on the wall of {hero}’s first classroom.
       Red was for stop, yellow was for think, and green was for choose.
@@ -18,8 +18,8 @@ pages:
     simple: |
       {hero} stopped, took a breath and thought.
       {they} could stay stuck, or {step}.
-      + It was like two roads.
-      {they} chose the safe, kind one.
+      + It was like a fork in the road.
+      {they} chose the second way, safe and kind.
     rich: |
       {hero} stopped everything, hands and mouth included, and took one breath.
       In that small gap, {they} thought of two things {they} could do.

@@ -16,17 +16,17 @@ pages:
   steps:
     scene: { pose: breathe, mood: calm }
     simple: |
-      The {feeling} was getting too big.
-      “I need a break,” {hero} told {adult}.
+      {hero} felt the {feeling} getting too big.
+      “I need a break,” {they} told {adult}.
       + It was like setting down a full bag.
-      After a few quiet breaths, {they} came back ready.
+      {they} rested, breathed and came back ready.
     rich: |
-      {hero} noticed the {feeling} rising, like a bath with the tap left on.
+      {hero} noticed the {feeling} rising, like a bath with the faucet left on.
       [young] “I need a break, please,” {they} said, and {adult} nodded.
       [else] {they} caught {adult}’s eye and said, “I need a break.”
       {they} found a quiet spot and rested for a few slow breaths.
       + For that one minute, nobody needed {them} to decide or explain anything.
-      With the tap off, the water sank an inch.
+      With the faucet off, the water sank an inch.
       + It was tempting to stay there for the rest of the day.
       But a break has two ends, so {they} came back to try again.
   again:

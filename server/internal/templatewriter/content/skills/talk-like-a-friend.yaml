@@ -28,7 +28,7 @@ pages:
       [else] {they} would say, “That’s a lot to deal with, and I’m not going anywhere.”
       So {they} said it to {themself}, in the same voice, word for word.
       + It felt a little awkward for the first few words.
-      It was like finding that the coat {they} always lent out also fit {them}.
+      The warm coat {they} always lent out fit {them} too.
   again:
     scene: { room: kitchen, pose: stand, mood: calm, prop: egg }
     simple: |

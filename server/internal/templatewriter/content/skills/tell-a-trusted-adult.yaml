@@ -8,7 +8,7 @@ pages:
       + A hint was not enough.
     rich: |
       The school nurse had a sign that said, “If it’s too heavy, get a bigger person.”
-      It was about boxes, but she had told {hero} it went for other things too.
+      It was about boxes, but the nurse had told {hero} it went for other things too.
       + She said that she had never once been sorry to be fetched.
       {they} turned toward {adult} and got as far as “Um.”
       Then “never mind” jumped out ahead of the rest.
@@ -16,19 +16,19 @@ pages:
   steps:
     scene: { pose: stand, mood: determined }
     simple: |
-      {hero} trusted {adult}, and said, “I need you.”
+      {hero} went to {adult}, a grown-up {they} trusted.
       {they} told what happened and how it felt.
-      + If need be, {they} would tell one more adult.
+      + “I’m glad you told me,” said {adult}.
       Now two people held it, not one.
     rich: |
       {hero} chose an adult {they} trusted, and that was {adult}.
       “I need to tell you something,” {they} said, before {they} could stop.
       {they} told the main part of what had happened, and about the {feeling} too.
       + It came out in the wrong order, and that did not seem to matter.
-      “I’m glad you told me, and if I can’t help, we’ll tell someone who can.”
+      “If I can’t help, we’ll tell someone who can,” said {adult}.
       [young] It was like when a big person takes the other handle of the bag.
       [else] It weighed the same, but now someone had the other end of it.
-      + “You get a say in what happens next,” {adult} added.
+      + “I’m glad you told me, and you get a say in what happens next.”
   again:
     scene: { room: playground, pose: wave, mood: determined }
     simple: |

@@ -2,7 +2,7 @@ pages:
   recall:
     scene: { pose: think, mood: worried }
     simple: |
-      {hero} tried to be brave all at once.
+      {hero} wished {they} felt brave.
       {they} tried to be brave for always.
       That was far too long.
       + No one has that much.
@@ -16,7 +16,7 @@ pages:
   steps:
     scene: { pose: stand, mood: determined }
     simple: |
-      {hero} chose to {step}.
+      {hero} made a small plan: {step}.
       “I can be brave for ten seconds.”
       + That was just a spoonful of brave.
       Three, two, one, and {they} began.
@@ -24,8 +24,8 @@ pages:
       {hero} chose one small, safe thing to do, which was to {step}.
       “I can be brave for ten seconds,” {they} told {themself}.
       [young] That was just one spoonful of brave, and {they} did have a spoonful.
-      [else] That was about as long as one match burns, and one match can start a stove.
-      The {feeling} could come along, and it could say what it liked at second eleven.
+      [else] That was shorter than most ads, and {they} had sat through plenty of those.
+      The {feeling} could come along, and have its say at second eleven.
       + {they} did not have to feel ready, or even look ready.
       + {they} only had to be already started when the time ran out.
       Three, {they} counted, two, one, and {they} began.

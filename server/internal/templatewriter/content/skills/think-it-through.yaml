@@ -2,8 +2,8 @@ pages:
   recall:
     scene: { pose: think, mood: worried }
     simple: |
-      {hero} could play movies in {their} head.
-      {they} stopped this one at the hard part.
+      {hero} played a movie of it in {their} head.
+      But {they} stopped at the hard part.
       That was no help.
       + {they} had to see the end.
     rich: |
@@ -17,12 +17,12 @@ pages:
     scene: { pose: think, mood: determined }
     simple: |
       Should {hero} {step}, or not?
-      {they} pictured what would happen next, both ways.
-      + One way stayed stuck, and one got better.
-      {they} picked the end that felt good.
+      {they} pictured both, like two short movies.
+      + One stayed stuck, and one got better.
+      {they} picked the ending that felt good.
     rich: |
       {hero} named the choice, which was to {step} or not to.
-      First {they} pictured doing it, and let the movie run to see what happened next.
+      First {they} pictured doing it, and watched what happened next.
       It had a hard part near the start, but by bedtime that {hero} could breathe.
       Then {they} ran the other one, where {they} did not.
       + It began more comfortably, {they} had to admit.

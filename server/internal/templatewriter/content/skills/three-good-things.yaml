@@ -7,7 +7,7 @@ pages:
       But {they} had not looked yet.
       + Small ones would count, too.
     rich: |
-      The crossing guard near {hero}’s school collected good things, three a day.
+      The mail carrier on {hero}’s street collected good things, three a day.
       “I look hardest on the rotten days,” she had once said.
       + One of hers had been a pigeon with a whole bagel.
       {hero} took a quick look for something wonderful and came up with zero.
@@ -16,10 +16,10 @@ pages:
   steps:
     scene: { pose: think, mood: calm, prop: star }
     simple: |
-      {hero} counted three good things on {their} fingers.
-      Warm socks, a joke, a kind thing {they} did.
+      {hero} put up three fingers for good things.
+      {they} thought of sun, soup and a joke.
       + They were like three small lights.
-      {they} breathed in the best one and felt warmer.
+      One slow breath of sun felt warm.
     rich: |
       {hero} held up three fingers and found something good for each.
       [favorite] The first was {favorite}, and the second was a joke.

@@ -2,13 +2,13 @@ pages:
   recall:
     scene: { pose: think, mood: worried }
     simple: |
-      {hero} knew that ideas come in threes.
-      {they} grabbed the first one.
+      {hero} needed an idea.
+      {they} grabbed the first one that came.
       It was “give up.”
-      + Two more were still in there.
+      + There had to be two more in there.
     rich: |
       An inventor had once visited {hero}’s school with a box of things that did not work.
-      “Ideas are like pancakes, and the first one is mostly a mess,” she had said.
+      “Ideas are like pancakes, and the first one is mostly a mess,” the inventor had said.
       + She never let herself stop before she had three.
       {hero} grabbed {their} first one now, and it was “give up.”
       It was burnt on both sides.
@@ -16,17 +16,17 @@ pages:
   steps:
     scene: { pose: think, mood: determined }
     simple: |
-      “My problem is about {trouble},” {hero} thought.
-      Hide, move to Mars, or {step}?
-      + Mars made {them} smile a bit.
-      {they} picked the third idea to try.
+      {hero}’s problem was about {trouble}.
+      {they} could hide, go to Mars, or {step}.
+      + Mars was a bit far.
+      {they} picked idea three.
     rich: |
-      {hero} put the problem in one sentence: “I’m stuck about {trouble}.”
-      Then {they} went fishing for three ideas, and threw none of them back.
+      {hero} named the problem: “I don’t know what to do about {trouble}.”
+      Then {they} went fishing for three ideas, silly or not.
       [young] One was to live under a blanket, and two was to move to the moon.
-      [else] One was to do nothing forever, and two was a new life in Iceland.
+      [else] One was to do nothing forever, and two was to move to Iceland.
       + The second was so silly that it jiggled something loose.
-      Idea three came up more slowly, and it was to {step}.
+      The third tug on the line was to {step}.
       + It was smaller than the others, but it needed no luggage.
       {they} picked that one to try first, and the {feeling} eased its grip.
   again:

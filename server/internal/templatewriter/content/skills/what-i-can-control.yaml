@@ -2,10 +2,10 @@ pages:
   recall:
     scene: { pose: think, mood: frustrated }
     simple: |
-      {hero} knew the circle trick.
-      {they} stuffed all of it in.
+      {hero} tried to fix it all in {their} head.
+      {they} tried to fix other people, too.
       It was far too much to hold.
-      + Some things did not go there.
+      + Some things were not {their} job.
     rich: |
       On a rained-out field day, the coach had drawn a circle on her hand for {hero}.
       “My mood goes in here, and the sky does not,” she had said.
@@ -17,17 +17,17 @@ pages:
     scene: { pose: hold, mood: calm }
     simple: |
       {hero} traced a circle on one palm.
-      What other people did stayed outside.
-      + That was not up to {them}.
+      Things {they} could not change stayed outside.
+      + That left a lot more room.
       Inside went one job: {step}.
     rich: |
       {hero} traced a circle on {their} palm, about the size of a cookie.
       What had already happened was not up to {them}, so it stayed outside.
       So did what other people thought, and what they might do next.
       + {they} still cared about those things, but caring did not make them fit.
-      That left room inside for one thing that was up to {them}: to {step}.
+      Inside went one thing that was up to {them}: {step}.
       + {they} pressed it into the middle with {their} thumb.
-      [young] {they} closed {their} fingers, and it was just the right size to carry.
+      [young] {they} closed {their} fingers, and it was just right to carry.
       [else] It was not much, but when {they} closed {their} hand, it all fit.
   again:
     scene: { room: playground, pose: hold, mood: calm, prop: umbrella }

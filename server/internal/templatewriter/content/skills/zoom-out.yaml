@@ -2,10 +2,10 @@ pages:
   recall:
     scene: { pose: think, mood: worried }
     simple: |
-      {hero} knew things look small from up high.
+      {hero} wanted the {feeling} to look small.
       “Who cares?” {they} tried.
       But {they} did care.
-      + {they} needed a real bird’s view.
+      + Things only look small from far away.
     rich: |
       From the top of a tall building, {hero} had once covered a whole bus with {their} thumb.
       {they} wondered if that could be done with the {feeling}.
@@ -16,10 +16,10 @@ pages:
   steps:
     scene: { pose: think, mood: calm, prop: kite }
     simple: |
-      {hero} pictured it all from the sky.
-      Next week, it might feel less big.
+      {hero} pictured looking down like a bird.
+      Would this feel so big next week?
       + There was so much more down there.
-      And {their} warm bed would still be good.
+      The park would still be there, and good.
     rich: |
       [young] {hero} pictured rising like a bird, until {they} could see the whole town.
       [else] {hero} pictured the map zooming out, until it held the whole town.

@@ -1,6 +1,6 @@
 young:
   titles: ["{hero} and the Heavy What-If", "{hero} Brings the Rain", "One Line for {hero}"]
-  slots: { adult: Ms. Okafor, feeling: worry, trouble: the class play, thought: I will forget it all, step: say just the first word }
+  slots: { adult: Ms. Okafor, feeling: worry, trouble: the class play, thought: I will forget it all, step: say one word }
   problem:
     scene: { room: classroom, pose: stand, mood: worried, prop: umbrella }
     simple: |
@@ -76,18 +76,18 @@ young:
       Up they grew, all six of them, and the tallest one sneezed.
 older:
   titles: ["{hero} and the Folded Form", "Two Nights at Pine Lake", "{hero}’s List of What-Ifs"]
-  slots: { adult: Mr. Reyes, feeling: worry, trouble: the class trip, thought: I won’t be able to handle it, step: ask one question }
+  slots: { adult: Mr. Reyes, feeling: worry, trouble: the class trip, thought: I can’t last two nights, step: ask one question }
   problem:
     scene: { room: classroom, pose: sit, mood: worried, prop: letter }
     simple: |
       {hero} wanted to go on the class trip.
-      But it meant two nights far from home.
-      “Forms are due today,” said {their} teacher, {adult}.
+      But two nights away felt scary.
+      “Forms, please,” said {their} teacher, {adult}.
       + {hero}’s form was still in {their} bag.
     rich: |
       The class trip to Pine Lake meant canoes, a campfire and two nights away.
       {hero} had wanted to go ever since {they} first heard of it.
-      Then, late one night, {they} had wondered what would happen if {they} couldn’t sleep there.
+      Then one night {they} had thought, what if I can’t sleep there?
       + That question had invited several of its relatives, and none of them had left.
       Now the signed form had been in {their} bag for nine days.
       + It had been folded so often that it was starting to tear.
@@ -98,10 +98,10 @@ older:
       {hero} listed all that could go wrong.
       “Camp sounds dull,” {they} told the class.
       + It was not true at all.
-      So the cabin list went right past {them}.
+      So the sign-up list went right past {them}.
     rich: |
-      {hero} tried to get ahead of the worry by listing all that could go wrong.
-      By the time {they} reached number twelve, the bus had left {them} in the woods.
+      To get ahead of the worry, {hero} listed what could go wrong.
+      By number twelve, the bus had left {them} in the woods.
       + Every answer {they} came up with seemed to hatch two more questions.
       “Which cabin do you want?” asked the girl at the next desk.
       “I might skip it, since it sounds kind of dull,” {hero} said.
@@ -149,7 +149,7 @@ older:
       “Is anyone else still up?” whispered a voice from the next bunk.
       They traded bad jokes until one of them stopped answering.
       + The other eleven things on the list never showed up.
-      In the morning, two yawning people pushed the first canoe out into the mist.
+      At dawn, two yawning people pushed the first canoe into the mist.
 report:
   summaries:
     - "We read a story in which {hero} had a worry about {trouble} that kept growing. Avoiding it made it bigger, and one small step made it easier to carry."
