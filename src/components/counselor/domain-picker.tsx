@@ -6,7 +6,7 @@ import { domainIds, domains, type DomainId } from '@/data/sel-catalog';
 import { useLayout } from '@/hooks/use-layout';
 
 /** Below this width, in points per unit of text scale, "Relationship" overflows one of three tiles. */
-const MIN_THREE_COLUMN_WIDTH = 350;
+const MIN_THREE_COLUMN_WIDTH = 360;
 
 interface DomainPickerProps {
   value: DomainId;

@@ -27,7 +27,7 @@ export function ReadingLevelOverride({
       <Text variant="caption" color="mutedText">
         {override
           ? `For this story only. The profile stays at ${getOptionLabel(readingLevelOptions, profileLevel)}.`
-          : 'From the student’s profile. You can change it for this story.'}
+          : 'From the student’s profile.'}
       </Text>
     </View>
   );

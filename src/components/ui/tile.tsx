@@ -37,7 +37,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.xs,
     paddingVertical: 10,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 6,
     borderRadius: radii.md,
   },
   check: { position: 'absolute', top: spacing.sm, right: spacing.sm },
