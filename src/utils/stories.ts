@@ -6,6 +6,7 @@ export function getCoverScene({ scenes }: Pick<Story, 'scenes'>): Scene | undefi
   const isCheerful = (scene: Scene) =>
     ['happy', 'calm'].includes(scene.heroes[0]?.mood ?? '') && scene.heroes[0]?.pose !== 'sleep';
   return (
+    scenes.find((scene) => scene.companion?.expression === 'happy' && isCheerful(scene)) ??
     scenes.find((scene) => scene.companion && isCheerful(scene)) ??
     scenes.find((scene) => scene.companion) ??
     scenes.findLast(isCheerful) ??

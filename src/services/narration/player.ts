@@ -2,6 +2,7 @@ import { createAudioPlayer, type AudioPlayer, type AudioStatus } from 'expo-audi
 
 import { getErrorMessage } from '@/services/api/api-error';
 import type { Story } from '@/services/api/types';
+import { watchHeadphoneDisconnection } from '@/services/narration/audio-output';
 import { configureAudioSession, getLockScreenMetadata } from '@/services/narration/audio-session';
 import { loadNarration } from '@/services/narration/load-narration';
 import { removeStoryAudio, useSavedAudioStore } from '@/services/narration/saved-audio';
@@ -70,8 +71,11 @@ export async function seekToPosition(positionMs: number): Promise<void> {
   if (!current?.player) return;
   setPosition(current.story, positionMs);
   current.pendingSeekCount += 1;
-  await current.player.seekTo(positionMs / 1000, 0, 0);
-  current.pendingSeekCount -= 1;
+  try {
+    await current.player.seekTo(positionMs / 1000, 0, 0);
+  } finally {
+    current.pendingSeekCount -= 1;
+  }
 }
 
 /** Moves the narration to a page that the user turned to. It does nothing for another story. */
@@ -92,7 +96,7 @@ function resumePlayer(player: AudioPlayer): void {
 
 /** Pauses the audio, or cancels its preparation. */
 export function pauseNarration(): void {
-  if (!playback?.player) return stopNarration();
+  if (!playback?.player || usePlayerStore.getState().status === 'preparing') return stopNarration();
   playback.player.pause();
   usePlayerStore.setState({ status: 'paused' });
 }
@@ -131,7 +135,7 @@ function openAudio(current: Playback, uri: string): void {
   const subscription = player.addListener('playbackStatusUpdate', (status) =>
     handleStatus(current, player, status),
   );
-  current.cleanups.push(() => {
+  current.cleanups.push(watchHeadphoneDisconnection(pauseNarration), () => {
     subscription.remove();
     player.pause();
     player.clearLockScreenControls();
@@ -148,6 +152,8 @@ function changeVoice(story: Story): void {
 
 function watchStores(current: Playback): void {
   const { story } = current;
+  // Not the listener's previous state: a restart subscribes during the notification, and receives it too.
+  const initialVoice = useSettingsStore.getState().narrationVoice;
   current.cleanups.push(
     useTokenStore.subscribe(({ token }) => token === null && stopNarration()),
     useLibraryStore.subscribe(() => !isStoryInLibrary(story.id) && stopNarration()),
@@ -156,7 +162,7 @@ function watchStores(current: Playback): void {
       if (!(story.id in voices) && !hasFailed) stopNarration();
     }),
     useSettingsStore.subscribe(({ narrationRate, narrationVoice }, previous) => {
-      if (narrationVoice !== previous.narrationVoice) changeVoice(story);
+      if (narrationVoice !== initialVoice) changeVoice(story);
       else if (narrationRate !== previous.narrationRate)
         current.player?.setPlaybackRate(narrationRate, 'high');
     }),

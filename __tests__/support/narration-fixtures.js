@@ -1,0 +1,25 @@
+/** The timings of `buildStory`'s title and two pages, two seconds a sentence. */
+export const buildNarration = (overrides) => ({
+  voice: 'standard',
+  status: 'ready',
+  durationMs: 10_000,
+  timings: [
+    [-1, 'Mila and the Sleepy Giant'],
+    [0, 'Mila was almost asleep.'],
+    [0, 'Then something went thump.'],
+    [1, 'Mila lifted her lantern.'],
+    [1, 'Up went a long neck.'],
+  ].map(([pageIndex, text], index) => ({
+    pageIndex,
+    text,
+    startMs: index * 2000,
+    endMs: index * 2000 + 1500,
+  })),
+  ...overrides,
+});
+
+export const CREATE_NARRATION_ROUTE = 'POST /stories/story-1/audio';
+
+export const narrationRoutes = {
+  [CREATE_NARRATION_ROUTE]: ({ body }) => buildNarration({ voice: body.voice }),
+};

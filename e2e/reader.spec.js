@@ -1,0 +1,158 @@
+const { execFileSync } = require('node:child_process');
+
+const { createAccount, readMailbox } = require('./support/account');
+const {
+  chooseMenuItem,
+  getOpenPageText,
+  lockWithNewPin,
+  openStory,
+  turnPages,
+} = require('./support/reader');
+const { expect, getVisibleText, pressButton, test: baseTest } = require('./support/test');
+
+const test = baseTest.extend({
+  heroName: ['Mila', { option: true }],
+
+  /** A Short story that is open at its cover. */
+  reading: [
+    async ({ page, openApp, heroName }, provide) => {
+      const account = await createAccount();
+      const child = await account.addChild({ name: heroName });
+      const story = await account.addStory({ childId: child.id, setting: 'Bedtime' });
+      await openApp(account);
+      await openStory(page, story);
+      await provide({ account, story });
+    },
+    { auto: true },
+  ],
+});
+
+const getButton = (page, name) => page.getByRole('button', { name, exact: true });
+const expectOpenPage = (page, label) => expect(getOpenPageText(page, label)).toBeVisible();
+const enterPin = (page, pin) => page.getByLabel('PIN', { exact: true }).fill(pin);
+
+async function expectAudioToAdvance(page) {
+  const getPosition = async () =>
+    Number(await page.getByRole('slider').getAttribute('aria-valuenow'));
+  await expect(getButton(page, 'Pause')).toBeVisible();
+  const startPosition = await getPosition();
+  await expect.poll(getPosition).toBeGreaterThan(startPosition);
+}
+
+test('acceptance 5: narration plays, and plays again in airplane mode', async ({
+  page,
+  reading: { story },
+}) => {
+  await pressButton(page, 'Play');
+  await expectAudioToAdvance(page);
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Stop narration');
+  await page.reload();
+  await expect(getVisibleText(page, 'Audio saved')).toBeVisible();
+
+  await page.context().setOffline(true);
+  await openStory(page, story);
+  await pressButton(page, 'Play');
+  await expectAudioToAdvance(page);
+});
+
+test('narration turns the pages', async ({ page }) => {
+  await pressButton(page, 'Play');
+  await expectOpenPage(page, 'Page 1 of 5');
+});
+
+test('dragging the seek bar moves to the last page', async ({ page }) => {
+  await pressButton(page, 'Play');
+  await pressButton(page, 'Pause');
+  const { x, y, width, height } = await page.getByRole('slider').boundingBox();
+  await page.mouse.move(x + 10, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + width * 0.92, y + height / 2, { steps: 5 });
+  await page.mouse.up();
+  await expectOpenPage(page, 'Page 5 of 5');
+});
+
+test('a page follows the finger and turns on release', async ({ page, reading: { story } }) => {
+  const title = page.getByRole('heading', { name: story.title });
+  const { x: restingX } = await title.boundingBox();
+  await page.mouse.move(340, 300);
+  await page.mouse.down();
+  await page.mouse.move(100, 300, { steps: 12 });
+  await expect.poll(async () => (await title.boundingBox()).x).toBeLessThan(restingX - 150);
+  await page.mouse.up();
+  await expectOpenPage(page, 'Page 1 of 5');
+});
+
+test('a story resumes at its page after a relaunch', async ({ page, reading: { story } }) => {
+  await turnPages(page, 3);
+  await expectOpenPage(page, 'Page 3 of 5');
+  await page.reload();
+  await openStory(page, story);
+  await expectOpenPage(page, 'Page 3 of 5');
+});
+
+test('"Another like this" opens a new story', async ({ page, reading: { story } }) => {
+  await turnPages(page, 6);
+  await pressButton(page, 'Another like this');
+  await expect(page.getByRole('heading', { level: 1, name: 'Mila' })).not.toHaveText(story.title);
+  await expect(getButton(page, 'Previous page')).toBeDisabled();
+});
+
+test('a content flag reaches the server', async ({ page }) => {
+  await chooseMenuItem(page, 'Report this story');
+  await page.getByRole('radio', { name: 'It’s frightening' }).click();
+  await pressButton(page, 'Send report');
+  await expect(getVisibleText(page, 'Thank you for telling us')).toBeVisible();
+});
+
+for (const heroName of ['Zoë', 'Дарья', '<b>Al</b>']) {
+  test.describe(`the book of ${heroName}`, () => {
+    test.use({ heroName });
+
+    test('has a cover and five sheets that name the hero', async ({ page }) => {
+      const download = page.waitForEvent('download', { timeout: 90_000 });
+      await chooseMenuItem(page, 'Share as a book');
+      const text = execFileSync('pdftotext', [await (await download).path(), '-']).toString();
+      const sheets = text.split('\f').slice(0, -1);
+      expect(sheets.map((sheet) => sheet.includes(heroName))).toEqual(Array(6).fill(true));
+    });
+  });
+}
+
+test.describe('Hand to child', () => {
+  test.beforeEach(({ page }) => lockWithNewPin(page, '2468'));
+
+  test('holds across a relaunch until the PIN is entered', async ({ page }) => {
+    await page.reload();
+    await pressButton(page, 'Unlock');
+    await expect(page.getByRole('tab', { includeHidden: true })).toHaveCount(0);
+    await enterPin(page, '2468');
+    await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+  });
+
+  test('keeps the delay of five wrong tries across a relaunch', async ({ page }) => {
+    await page.clock.setFixedTime(Date.now());
+    await pressButton(page, 'Unlock');
+    for (let attempt = 1; attempt < 5; attempt += 1) {
+      await enterPin(page, '0000');
+      await expect(page.getByLabel('PIN', { exact: true })).toHaveValue('');
+    }
+    await enterPin(page, '0000');
+    await expect(getVisibleText(page, 'Too many wrong tries.')).toBeVisible();
+    await page.reload();
+    await pressButton(page, 'Unlock');
+    await expect(getVisibleText(page, 'Too many wrong tries.')).toBeVisible();
+  });
+
+  test('is reset by signing in again', async ({ page, reading: { account } }) => {
+    await pressButton(page, 'Unlock');
+    await pressButton(page, 'Forgot your PIN?');
+    await pressButton(page, 'Sign in again');
+    await page.getByLabel(/email/i).and(page.getByRole('textbox')).fill(account.email);
+    await pressButton(page, 'Email me a code');
+    const codeField = page.getByLabel('6-digit code');
+    await expect(codeField).toBeAttached();
+    await codeField.fill((await readMailbox(account.email)).code);
+    await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+  });
+});
