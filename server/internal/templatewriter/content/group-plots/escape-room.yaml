@@ -8,7 +8,7 @@ refrain: Piece by piece
 join_in: Everyone knocks three times on a knee or a table, once for each word of “Piece by piece.”
 departure:
   simple: |
-    Then {land} dared them to beat its escape room.
+    Then they tried {land}’s escape room.
   rich: |
     That was when the dare came, from the only escape room in {land}.
     + Nine hundred teams had tried it, and all had asked to be let out.
@@ -18,9 +18,9 @@ pages:
     scene: { place: 1, pose: think, mood: determined, companion: happy, prop: key }
     simple: |
       “Find four letters,” said {companion} the {companion.kind}.
-      + The clock on the wall began to tick.
+      + No team had ever gotten out.
       {team} found an L in a boot.
-      [interest] {team} knew {interest}, and won a P.
+      [interest] A quiz on {interest} won {team} a P.
       [else] {team} cracked a safe and got a P.
     rich: |
       “Find the four-letter word,” said the host, {a companion.kind} named {companion}.
@@ -61,11 +61,11 @@ pages:
   - length: short
     scene: { place: 2, pose: stand, mood: frustrated, companion: sleepy, prop: key }
     simple: |
-      {team} dug up a U and one more L.
+      {team} dug up a U and an L.
       + Five minutes were left on the clock.
-      [funny] {team} shoved the door and called it names.
-      [else] {team} shoved the door, hard.
-      It held, and no one shared clues.
+      [funny] {team} pushed the door and begged.
+      [else] {team} pushed the door, hard.
+      No luck, and no one shared clues.
     rich: |
       {team} fished a U and a second L out of a fake plant.
       By now they all had theories, and they were all explaining them at once.
@@ -105,10 +105,10 @@ pages:
   - length: short
     scene: { place: 3, pose: hold, mood: surprised, companion: happy, prop: letter }
     simple: |
-      “{refrain},” said {team}, “all clues on the table.”
-      {team} slid them into a row.
+      “{refrain},” said {team}, “let’s share.”
+      {team} lined up the letters.
       + There was just one way they fit.
-      “{refrain},” they said, and read it: PULL.
+      “{refrain},” they chanted, and read PULL.
     rich: |
       “{refrain},” said {team}, “so put it all on the table.”
       They took turns, and for once each voice got the room to itself.
@@ -160,7 +160,7 @@ pages:
       + It had run out nine years ago, but they were proud of it anyway.
 return:
   simple: |
-    One small tug, and they were out.
+    They strolled back, the first team ever to pull.
   rich: |
     {hero} strolled out as the first team ever to beat the room.
     + Reporters begged to know how they had done it.

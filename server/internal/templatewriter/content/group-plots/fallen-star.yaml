@@ -17,10 +17,10 @@ pages:
   - length: short
     scene: { place: 1, pose: hold, mood: worried, companion: worried, prop: star }
     simple: |
-      {team} dusted off its points.
+      {team} picked it up.
       + It was as warm as a bun.
-      {team} asked {companion} the {companion.kind} for help.
-      “I want to go back up,” sniffed the star.
+      {team} fetched {companion} the {companion.kind}.
+      “I want my bed,” it sniffed.
     rich: |
       {a companion.kind} named {companion} pointed to a glow at {place1}.
       {team} lifted out a baby star and dusted off its points.
@@ -64,7 +64,7 @@ pages:
       [funny] {team} put a sofa on top.
       [else] {team} put a stool on top.
       + It was the best tower ever.
-      “I can’t jump that high!” said the star.
+      But the star’s hops were too small.
     rich: |
       [interest] {team} built a tower of boxes and big books about {interest}.
       [else] {team} built a tower of boxes, baskets, and tubs.
@@ -78,7 +78,7 @@ pages:
     scene: { place: 2, pose: sit, mood: sad, companion: worried, prop: star }
     simple: |
       The star’s light grew dim.
-      “My hops are too small,” it said.
+      “I will never get home,” it said.
       + Way up high, its bed looked so far.
       {team} held it close and hummed.
     rich: |
@@ -106,9 +106,9 @@ pages:
     scene: { place: 3, pose: hold, mood: determined, companion: happy, prop: blocks }
     simple: |
       “Small hops need stairs,” said {team}.
-      “{refrain},” said {team}, stacking steps.
+      “{refrain},” said {team}, stacking.
       + Hop went the star, and hop again.
-      “{refrain},” they sang, and it hopped home.
+      “{refrain},” it sang, hopping home.
     rich: |
       “We don’t need a bigger hop,” said {team}, “we need stairs!”
       They took the tower down and gave each thing a new place.
@@ -122,7 +122,7 @@ pages:
       But its bed was still one hop away.
       + And there were no more things to stack!
       {team} sent up one last, soft hat.
-      “{refrain},” and in it went.
+      “{refrain},” it squeaked, and in it went.
     rich: |
       But its own bed was one hop higher, and they had run out of things.
       {team} looked under {companion}, and there was nothing left at all.
@@ -160,7 +160,7 @@ pages:
       + {companion} promised to put a gate on the top step.
 return:
   simple: |
-    It winked, and lit their whole way back.
+    The star lit their way back.
   rich: |
     Safe in its bed, the baby star shone as hard as it could.
     + It made a thin silver path, just wide enough for a line of children.

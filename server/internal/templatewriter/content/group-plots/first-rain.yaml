@@ -8,7 +8,7 @@ refrain: Little by little
 join_in: Everyone makes rain, tapping one finger on a palm, then two, then all, and says “Little by little.”
 departure:
   simple: |
-    Then a dry wind swept {hero} to {land}.
+    Then a dry wind swept them to {land}.
   rich: |
     That was when a dry, dusty wind came in and tugged at every sleeve.
     + It seemed to be asking for help, in the only way it could.
@@ -17,14 +17,14 @@ pages:
   - length: short
     scene: { place: 1, pose: stand, mood: surprised, companion: worried, prop: flower }
     simple: |
-      {team} met {companion}, {a companion.kind} with dry plants.
-      {team} spotted a brand new cloud.
+      {team} met {companion}, a thirsty {companion.kind}.
+      {team} spotted a new cloud.
       + It was hiding, but not very well.
       “I don’t know how to rain,” it said.
     rich: |
       {team} found {a companion.kind} named {companion} fanning a limp flower.
       “We sent for a cloud,” {companion.they} said, “but I think it’s new.”
-      + “It came with the tag still on, and it has not said a word.”
+      + It had come with the tag still on, and had not let go of one drop.
       {team} spotted it, trying to hide behind {tall}.
       “It’s my first day,” said the cloud, “and I don’t know how to rain.”
       + It was so full of water that it sloshed when it spoke.
@@ -59,11 +59,11 @@ pages:
   - length: short
     scene: { place: 2, pose: cheer, mood: worried, companion: worried, prop: umbrella }
     simple: |
-      [calm] {team} said, “Try a nice, big storm.”
-      [else] {team} cheered, “Do a great big storm!”
+      [calm] {team} said, “Try a big storm.”
+      [else] {team} cheered, “Do a big storm!”
       {team} held up an umbrella.
       + They all looked up and waited.
-      But the cloud shrank, for storms are so big.
+      But the scared cloud just shrank.
     rich: |
       [calm] “Just picture a nice, big storm,” said {team}, to be kind.
       [else] “Go for it, give us a huge storm!” cheered {team}.
@@ -103,11 +103,11 @@ pages:
   - length: short
     scene: { place: 3, pose: sit, mood: happy, companion: happy, prop: umbrella }
     simple: |
-      [interest] “We learned {interest} that way: {refrain},” said {team}.
+      [interest] “Start small, like learning about {interest},” said {team}.
       [else] “Try just one drop,” said {team}.
-      “{refrain},” tapped {team}, and plip!
+      {team} tapped, “{refrain},” and plip!
       + Two fingers tapped, and two drops fell.
-      “{refrain},” they all tapped, and down it poured.
+      “{refrain},” they all tapped, and it poured!
     rich: |
       [interest] “We learned about {interest} one thing at a time,” said {team}.
       [else] “No one does a million, so just do one,” said {team}.
@@ -147,7 +147,7 @@ pages:
   - length: medium
     scene: { place: 3, pose: hold, mood: happy, companion: happy, prop: flower }
     simple: |
-      Up stood the plants, one by one.
+      Up stood the dry plants, one by one.
       {team} heard them gulp and sigh.
       + {companion} gave each leaf a kiss.
       “I made that mud,” said the proud cloud.
@@ -160,7 +160,7 @@ pages:
       + It asked if it could come back on Friday and try some drizzle.
 return:
   simple: |
-    The proud cloud made a rainbow to ride back.
+    Then they rode its first rainbow back.
   rich: |
     Then, without being taught at all, the cloud made a rainbow.
     + It did one color at a time, and it only had to redo the green.

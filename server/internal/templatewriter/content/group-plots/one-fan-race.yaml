@@ -17,9 +17,9 @@ pages:
   - length: short
     scene: { place: 1, pose: stand, mood: surprised, companion: worried, prop: trophy }
     simple: |
-      The big race was over, the stands empty.
+      The race was over, the fans gone.
       + Even the judges had gone home.
-      {team} saw one last {companion.kind} on the track.
+      But {team} saw one {companion.kind} still going.
       {team} read the name tag: {companion}.
     rich: |
       The Great Race had ended hours ago, and the stands were empty.
@@ -61,10 +61,10 @@ pages:
     simple: |
       [funny] {team} yelled like a goat on a slide.
       [else] {team} yelled from the top row.
-      [interest] {team} made up a chant about {interest}.
+      [interest] {team} chanted about {interest}.
       [else] {team} clapped from the far side.
       + The huge stands ate the sound.
-      It was too thin, and {companion} stopped.
+      {companion} heard nothing, and stopped.
     rich: |
       They spread out to fill the place, and {team} yelled from the top row.
       [interest] Far across the stands, {team} tried a chant about {interest}.
@@ -105,10 +105,10 @@ pages:
   - length: short
     scene: { place: 3, pose: cheer, mood: determined, companion: happy }
     simple: |
-      {team} planned a wave that never ends.
-      “{refrain},” yelled {team}, rushing ahead to wave again.
+      {team} planned an endless stadium wave.
+      “{refrain},” yelled {team}, racing ahead.
       + To {companion}, the crowd went on for miles.
-      “{refrain},” they roared, right up to the line.
+      “{refrain},” they roared, and {companion} finished!
     rich: |
       {team} laid out the plan, which was one wave that never ran out.
       You threw up your arms, ducked behind the rest, and popped up at the front.
@@ -124,9 +124,9 @@ pages:
       + No one had the breath to speak.
       {team} took off a fake beard.
     rich: |
-      “What a crowd,” gasped {companion}, “there must have been thousands of you!”
-      “And I have never seen so many twins in my life.”
-      + “There was one family that I must have passed thirty times.”
+      “What a crowd,” gasped {companion}, “there must have been thousands of you!
+      And I have never seen so many twins in my life.”
+      + {companion.they} had passed one family at least thirty times.
       {team} had been swapping hats on each pass, and kept a straight face.
       {team} quietly peeled off a beard made out of mop.
       + The rest of them lay across the seats, trying to breathe.
@@ -136,12 +136,12 @@ pages:
       {team} made a medal from a lid.
       {team} asked for a speech.
       + {companion} looked a bit lost.
-      “I don’t often get medals at work,” said {companion}.
+      “I’ve never had a medal at work,” {companion.they} said.
     rich: |
       {team} had made a medal out of a lid, and hung it on {companion}.
       {team} held out a microphone and asked for a few words.
       + “I came close to quitting,” {companion} said, “until I heard all of you.”
-      “And at what point did you know that you would finish the race?”
+      They asked at what point {companion} had known the race could be finished.
       {companion} blinked at them and said, “I don’t get asked that much at work.”
       + In the silence, they all noticed a smell of warm cheese.
   - length: long
@@ -149,7 +149,7 @@ pages:
     simple: |
       {companion} took out a slip and squinted.
       “I’ve been trying to find Gate Nine.”
-      + “All these people kept running with me.”
+      + It had been a long, long day.
       {team} pointed up at a big nine.
     rich: |
       {companion} pulled out a crumpled slip and squinted at it.
@@ -160,7 +160,7 @@ pages:
       + It was, in its way, still a course record.
 return:
   simple: |
-    “What race?” said {companion}, “I just brought your pizza.”
+    “What race?” said {companion}, “here’s your pizza to go.”
   rich: |
     “What race?” said {companion}, opening a box, “I’m just here with the pizza.”
     + No one had ordered one, but it seemed wrong to say so after all that.

@@ -8,7 +8,7 @@ refrain: Ready when you are
 join_in: Everyone cups a pretend egg, leans in close, and whispers “Ready when you are.”
 departure:
   simple: |
-    Then news came from {land}: an egg was due!
+    Then {land} called: an egg was due!
   rich: |
     Just then, a card came from {land}, with a speckled egg on it.
     + The date had been crossed out and changed five times.
@@ -17,14 +17,14 @@ pages:
   - length: short
     scene: { place: 1, pose: stand, mood: surprised, companion: worried, prop: egg }
     simple: |
-      {companion} the {companion.kind} had kept it warm for weeks.
+      {companion} the {companion.kind} had waited for weeks.
       {team} knocked on the shell.
       + Tip, tap, is someone home?
       {team} heard it say, “No.”
     rich: |
       At {place1}, {a companion.kind} named {companion} was keeping the egg warm.
       “I found it weeks ago,” {companion.they} said, “and it will not come out.”
-      + “I have knitted it nine hats, and I don’t even know its shape.”
+      + {companion.they} had knitted it nine hats, in nine shapes, just in case.
       {team} knocked on the shell and asked if anyone was in.
       {team} put an ear to it and heard the egg say, “No.”
       + After a moment it added, “Thank you,” for it was a polite egg.
@@ -32,8 +32,8 @@ pages:
     scene: { place: 1, pose: hold, mood: happy, companion: worried, prop: basket }
     simple: |
       {team} set out some {food}.
-      “Yum, yum, come and get some!”
-      + They all made loud munching sounds.
+      They called, “Yum, yum, come and get some!”
+      + Munch, munch, munch, went {companion}.
       “Slide it under the door,” said the egg.
     rich: |
       {team} set out a dish of {food}, right next to the shell.
@@ -92,9 +92,9 @@ pages:
     scene: { place: 3, pose: think, mood: calm, companion: worried, prop: egg }
     simple: |
       “What is it like in there?” asked {team}.
-      “Warm and soft and still,” said the egg.
-      + “No one tells me to hurry up.”
-      “Is there any of that out there?”
+      The egg said, “It’s warm and soft and still.
+      + No one tells me to hurry up.
+      Is there any of that out there?”
     rich: |
       Then {team} asked something that no one had thought to ask.
       “What is it like in there, and what do you like about it?”
@@ -105,7 +105,7 @@ pages:
   - length: short
     scene: { place: 3, pose: sit, mood: calm, companion: happy, prop: egg }
     simple: |
-      “Let’s be as soft as a nest,” said {team}.
+      “Let’s be soft, and wait,” said {team}.
       “{refrain},” whispered {team}.
       + They sat in a ring and did not rush.
       “{refrain},” they all whispered, and crick, crack!
@@ -160,7 +160,7 @@ pages:
       + Far away, the {crowd} began taking their dishes off the shelves.
 return:
   simple: |
-    “HELLO!” boomed a wee chick, and blew them back.
+    The tiny chick boomed “HELLO” and blew them back!
   rich: |
     “HELLO, I AM READY NOW!” boomed the tiny new chick.
     + It turned out that the shell had been keeping most of the noise in.

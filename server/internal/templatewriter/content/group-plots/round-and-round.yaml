@@ -8,7 +8,7 @@ refrain: Come along, come along
 join_in: Everyone pats their knees like marching feet and sings “Come along, come along.”
 departure:
   simple: |
-    Then, pit, pat, some tracks led them to {land}.
+    Then footprints led them to {land}.
   rich: |
     Just then, there came a far-off sound of pit, pat, pit, pat.
     + It did not get nearer, and it did not go away.
@@ -19,15 +19,15 @@ pages:
     simple: |
       {team} saw {crowd} marching by.
       {team} asked where they were going.
-      + Pit, pat, pit, pat, on they went.
-      “To a picnic, but it’s taking days!”
+      + They had been on their way for days.
+      “To a picnic,” puffed {companion} the {companion.kind}.
     rich: |
       At {place1}, {team} saw a long line of {crowd} going by.
       In the middle was {a companion.kind} named {companion}, with a basket.
       + They all looked worn out, but they kept very nicely in step.
       “Where are you off to?” asked {team}, keeping up.
       “To a picnic,” puffed {companion}, “and we’ve been on our way for three days.”
-      + “It must be a very good one, to be so far away.”
+      + Everyone felt that it must be a very good one, to be so far away.
   - length: medium
     scene: { place: 1, pose: walk, mood: surprised, companion: worried, prop: basket }
     simple: |
@@ -59,7 +59,7 @@ pages:
   - length: short
     scene: { place: 1, pose: walk, mood: frustrated, companion: worried }
     simple: |
-      {team} joined in and passed {a boulder}.
+      {team} joined, and went past {a boulder}.
       [funny] {team} said hello to it six times.
       [else] {team} passed it again, and again.
       + Was that the very same {boulder}?
@@ -103,9 +103,9 @@ pages:
   - length: short
     scene: { place: 2, pose: walk, mood: happy, companion: happy, prop: kite }
     simple: |
-      “{refrain},” called {team}, “we’ll go first!”
-      [interest] {team} led off, singing about {interest}.
-      [else] {team} led off with a song.
+      “{refrain},” called {team}, stepping out.
+      [interest] {team} led the way, and sang of {interest}.
+      [else] {team} led the way with a song.
       + The ring came undone like a bow.
       “{refrain},” sang one long, straight line.
     rich: |
@@ -160,7 +160,7 @@ pages:
       + After that, it all went down very nicely.
 return:
   simple: |
-    They led it to the picnic, then marched back.
+    They found the picnic, then marched back.
   rich: |
     When the picnic was all gone, {hero} lined up to go.
     + They checked that they had one front and one back, with a gap between.

@@ -8,7 +8,7 @@ refrain: Here we are
 join_in: Everyone cups their hands, calls “Here we are,” then cups an ear and whispers it back.
 departure:
   simple: |
-    Then a note came: {land} had lost its echo.
+    Then news came: {land} had lost its echo.
   rich: |
     Just then, a note slid in that said, “Lost, one echo, please help.”
     + It said so only once, which showed how bad things were.
@@ -61,11 +61,11 @@ pages:
   - length: short
     scene: { place: 2, pose: cheer, mood: frustrated, companion: worried, prop: drum }
     simple: |
-      {team} banged a drum, on and on.
+      {team} drummed, on and on.
       [interest] {team} yelled all about {interest}.
       [else] {team} sang a song with no end.
       + What a lot of noise they made!
-      “{refrain},” they all called, but no echo came.
+      “{refrain},” they shouted, without a stop.
     rich: |
       To tempt it out, {team} beat a drum without a break.
       [interest] {team} shouted facts about {interest}, which no echo could resist.
@@ -106,9 +106,9 @@ pages:
     scene: { place: 3, pose: sit, mood: calm, companion: happy }
     simple: |
       “It needs a turn,” said {team}.
-      {team} called, “{refrain},” and they all hushed.
-      + They waited, and they waited some more.
-      “{refrain},” said a small, glad voice.
+      {team} called, “{refrain},” and waited.
+      + Not one of them made a peep.
+      “{refrain},” said the happy echo.
     rich: |
       “It isn’t lost,” said {team}, “it just can’t get a turn.”
       So {team} called, “{refrain},” one time, and stopped.

@@ -19,7 +19,7 @@ pages:
     simple: |
       “My film has no sound!” wailed {companion} the {companion.kind}.
       + The seats were full, and it was time.
-      {team} grabbed a tray, for thunder.
+      {team} made thunder with a tray.
       [funny] {team} took on the burps.
       [else] {team} took on the footsteps.
     rich: |
@@ -47,10 +47,10 @@ pages:
   - length: short
     scene: { place: 2, pose: hold, mood: worried, companion: worried, prop: drum }
     simple: |
-      But from backstage, they could not see.
+      But from backstage, they saw nothing.
       {team} made a door go neigh.
       + The king sat down and went quack.
-      [interest] {team} guessed wrong, with sounds from {interest}.
+      [interest] {team} filled in with facts on {interest}.
       [else] {team} made a hug go crash.
     rich: |
       The trouble was that from back there, no one could see the film.
@@ -82,9 +82,9 @@ pages:
       {team} asked how long they had.
       The big scene was two minutes off.
     rich: |
-      “Let’s just stop it,” said {companion}, “before we get to the ending.”
-      “I made that part for my grandma, and she’s in the third row.”
-      + “I can stand it if they laugh at the rest, but not at that.”
+      “Let’s just stop it,” said {companion}, “before we get to the ending.
+      I made that part for my grandma, and she’s in the third row.”
+      + {companion.they} could stand to hear the rest laughed at, but not that.
       {team} put down the tray and asked how long they had.
       It was two minutes, and {team} said that two was plenty.
       + This was not true, but it was the right thing to say.
@@ -105,10 +105,10 @@ pages:
   - length: short
     scene: { place: 3, pose: cheer, mood: determined, companion: happy, prop: drum }
     simple: |
-      {team} made the tray a mirror, and signaled.
-      “{refrain},” said {team}, and nailed the storm.
+      {team} used the tray as a mirror.
+      “{refrain},” said {team}, nailing the storm.
       + Each door, hoof, and drip was spot on.
-      “{refrain},” they all mouthed, to the very end.
+      “{refrain},” they mouthed, as each sound hit.
     rich: |
       {team} used the tray as a mirror and gave signals, arms wide, then snap.
       Lightning flashed, the arms closed, and the thunder hit dead on.
@@ -160,7 +160,7 @@ pages:
       + They said that they would have to check their calendar.
 return:
   simple: |
-    That year, the film won Best Sound.
+    They came back with the prize for Best Sound.
   rich: |
     The film won just one award that year, and it was for Best Sound.
     + The trophy was smaller than the tray, and much less useful.

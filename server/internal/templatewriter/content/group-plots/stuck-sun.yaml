@@ -8,7 +8,7 @@ refrain: All together now
 join_in: Everyone grabs a pretend rope, leans back, and calls “All together now!”
 departure:
   simple: |
-    Then {land} called, for the sun was stuck!
+    Then {land} called: the sun was stuck!
   rich: |
     Just then, a call came in from {land}, where the sun was stuck.
     + It had come up halfway, squeaked, and refused to go an inch more.
@@ -17,9 +17,9 @@ pages:
   - length: short
     scene: { place: 1, pose: hold, mood: determined, companion: worried, prop: rope }
     simple: |
-      {companion} the {companion.kind} had a long rope.
+      {companion} the {companion.kind} brought a rope.
       + “No sun, no lunch,” {companion.they} said.
-      {team} threw it around the sun.
+      {team} lassoed the sun.
       [funny] {team} tied a big, floppy bow.
       [else] {team} tied a good, tight knot.
     rich: |
@@ -92,7 +92,7 @@ pages:
       Then they all sighed at the same time.
       + Whoosh went that one big breath.
       {team} saw the rope jump.
-      “It’s the same time that does it!”
+      “We have to pull as one!” they cried.
     rich: |
       Then, by pure chance, the whole line sighed and slumped back at once.
       + It was not even a pull, just a lot of tired people leaning.
@@ -103,9 +103,9 @@ pages:
   - length: short
     scene: { place: 3, pose: hold, mood: determined, companion: happy, prop: rope }
     simple: |
-      [interest] {team} made a pulling song about {interest}.
+      [interest] {team} made a song about {interest}.
       [else] {team} made up a pulling song.
-      “{refrain},” sang {team}, and it moved!
+      “{refrain},” sang {team}, pulling.
       + Creak went the rope, and creak went the sun.
       “{refrain},” they all sang, and POP!
     rich: |
@@ -160,7 +160,7 @@ pages:
       + Overhead, the sun took its time and enjoyed the whole trip.
 return:
   simple: |
-    Up came a sunbeam to slide them back.
+    The sun’s first beam slid them back.
   rich: |
     By way of thanks, the sun let down one long, warm beam.
     + It was as smooth as a slide, with room for the whole group.

@@ -8,7 +8,7 @@ refrain: No hurry, no worry
 join_in: Everyone rolls their hands fast, then freezes like a statue and says “No hurry, no worry.”
 departure:
   simple: |
-    Then something zoomed by and spun them to {land}.
+    Then a whirl spun them to {land}.
   rich: |
     All at once, something zoomed by so fast that it had no shape.
     + It left behind a smell of burnt toast and lost keys.
@@ -21,7 +21,7 @@ pages:
       + It whirled around and tipped things over.
       {team} ducked as it whizzed by.
       [funny] {team} caught some flying underpants.
-      [else] {team} caught the hats it blew off.
+      [else] {team} caught the flying hats.
     rich: |
       “Look out, there’s a Hurry loose!” cried {a companion.kind} named {companion}.
       It was a small, dusty whirl, and it made all it touched go too fast.
@@ -62,7 +62,7 @@ pages:
     scene: { place: 2, pose: walk, mood: frustrated, companion: worried }
     simple: |
       {team} chased it, and it grew.
-      {team} yelled, “Quick, quick,” and it grew more!
+      {team} yelled, “Quick,” and it doubled!
       + Soon it was as big as a house.
       The more they rushed, the more it spun.
     rich: |
@@ -103,9 +103,9 @@ pages:
   - length: short
     scene: { place: 3, pose: breathe, mood: calm, companion: happy }
     simple: |
-      [interest] {team} froze, and thought of {interest}.
+      [interest] {team} froze and thought about {interest}.
       [else] {team} had an idea, and froze.
-      “{refrain},” said {team}, as still as stone.
+      “{refrain},” said {team}, stone still.
       + Not one nose twitched, and not one toe.
       “{refrain},” they breathed, and it stopped.
     rich: |
@@ -160,7 +160,7 @@ pages:
       + All around them, {land} went back to one day at a time.
 return:
   simple: |
-    It curled up, purring, and they tiptoed back.
+    It purred, and they tiptoed back.
   rich: |
     The Hurry curled up, tucked in its tail, and began to purr.
     + It has been known as the Dawdle ever since.

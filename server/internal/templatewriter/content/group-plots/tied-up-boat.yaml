@@ -8,7 +8,7 @@ refrain: Steady as we go
 join_in: Everyone rows with pretend oars, forward and back, chanting “Steady as we go.”
 departure:
   simple: |
-    Then a flying boat needed rowers in {land}.
+    Then {land}’s flying boat needed rowers.
   rich: |
     A ship’s bell rang, and a voice called, “Crew wanted, must have elbows!”
     + That sounded like a job that they could do.
@@ -17,7 +17,7 @@ pages:
   - length: short
     scene: { place: 1, pose: wave, mood: happy, companion: worried, prop: map }
     simple: |
-      {companion} the {companion.kind} was off on a first trip.
+      It was {companion} the {companion.kind}’s first trip.
       + “I can’t wait,” {companion.they} said, with a gulp.
       [interest] {team} packed books on {interest}.
       [else] {team} packed the {food}.
@@ -47,10 +47,10 @@ pages:
   - length: short
     scene: { place: 1, pose: hold, mood: frustrated, companion: worried, prop: rope }
     simple: |
-      [brave] {team} rowed hard and fast, but got nowhere.
+      [brave] {team} rowed hard, but got nowhere.
       [else] {team} rowed and rowed, but got nowhere.
-      {team} found a rope, tied to {companion}’s house.
-      + It had a great big knot in it.
+      {team} found the boat tied to a house.
+      + The rope had nine big knots.
       “I can’t leave my home,” said {companion}.
     rich: |
       [brave] {team} rowed like a storm, but the boat did not move an inch.
@@ -106,7 +106,7 @@ pages:
     scene: { place: 2, pose: hold, mood: determined, companion: happy, prop: rope }
     simple: |
       “Then let’s bring it,” said {team}.
-      “{refrain},” called {team}, with long, slow strokes.
+      “{refrain},” called {team}, rowing.
       + The house gave a creak and a hop.
       “{refrain},” they sang, and the house came too!
     rich: |
@@ -160,7 +160,7 @@ pages:
       + {companion.they} tied it on again for the ride down, but with only one knot.
 return:
   simple: |
-    {companion} rowed them back, feeling right at home.
+    {companion} rowed them back, house and all.
   rich: |
     The captain dropped the crew off at their very own door.
     + They all had pink in their hair, and a good ache in their arms.

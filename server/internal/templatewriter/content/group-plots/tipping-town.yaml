@@ -17,15 +17,15 @@ pages:
   - length: short
     scene: { place: 1, pose: stand, mood: surprised, companion: worried, prop: ball }
     simple: |
-      “The whole town tilts,” said Mayor {companion}, {a companion.kind}.
-      + It sat on one point, like a plate on a stick.
+      “We’re tipping!” cried Mayor {companion}, {a companion.kind}.
+      + The town sat on one point, like a seesaw.
       [funny] {team} caught a runaway toilet.
       [else] {team} caught a runaway bench.
-      {team} checked the slope with a ball.
+      {team} measured the town’s tilt.
     rich: |
       The mayor, {a companion.kind} named {companion}, was hanging on to a lamppost.
       “The whole place sits on one point,” {companion.they} said, “and it has started to tip.”
-      + “It was a cheap spot to build, and now we know why.”
+      + It had been a very cheap spot to build, and now they knew why.
       [funny] {team} flagged down a passing bathtub, with someone still in it.
       [else] {team} stopped a piano that was on its way out of town.
       {team} set down a ball and timed how fast it left.
@@ -48,9 +48,9 @@ pages:
     scene: { place: 2, pose: walk, mood: worried, companion: worried }
     simple: |
       {team} led a rush to the high side.
-      Wham, that made it the low side!
+      Wham, it tipped the other way!
       + All the soup in town changed bowls.
-      {team} led a rush back, which was worse.
+      {team} led them back, which was worse.
     rich: |
       The fix seemed clear, so {team} led a rush to the high side.
       The whole town came too, and the high side became the low side.
@@ -82,7 +82,7 @@ pages:
     rich: |
       “I have not stopped fixing it for a week,” said {companion}.
       “Each time it moves, I do something huge, and then it moves more.”
-      + “I feel as if the inside of my head is doing the same thing.”
+      + The inside of the mayor’s head seemed to be doing the same thing.
       {team} made room on a step and got the mayor to sit down.
       {team} passed along some {food} that happened to be sliding by.
       + For a minute they just chewed, and watched the horizon go up and down.
@@ -104,7 +104,7 @@ pages:
     scene: { place: 3, pose: breathe, mood: calm, companion: happy }
     simple: |
       “Spread out, sit, and lean,” said {team}.
-      [interest] “{refrain},” said {team}, and chatted about {interest}.
+      [interest] “{refrain},” said {team}, dreaming of {interest}.
       [else] “{refrain},” said {team}, leaning an inch.
       + Each swing was less than the last.
       “{refrain},” they all breathed, and it was.
@@ -160,7 +160,7 @@ pages:
       + Even so, they could not leave without one more look.
 return:
   simple: |
-    A heavy prize had tipped it: Most Stable Town.
+    They came back laughing: a Most Stable Town trophy had tipped it.
   rich: |
     It had all been caused by the weight of a trophy for Most Stable Town.
     + The judges were due to come again in the spring.

@@ -8,7 +8,7 @@ refrain: Nice and slow
 join_in: Everyone cups a pretend bowl, says “Nice and slow,” and blows one long, soft breath.
 departure:
   simple: |
-    Then a curl of steam led them to {land}.
+    Then some steam led them to {land}.
   rich: |
     Just then, a curl of steam drifted by and tickled every nose.
     + It bent itself into a finger and said, without words, “This way.”
@@ -18,7 +18,7 @@ pages:
     scene: { place: 1, pose: stand, mood: surprised, companion: worried }
     simple: |
       {team} found a huge bowl of soup.
-      {team} met {companion}, a cross {companion.kind}.
+      {team} met {companion}, a grumpy {companion.kind}.
       + Puff, puff, puff went the steam.
       “It’s too hot!” wailed {companion}.
     rich: |
@@ -59,7 +59,7 @@ pages:
   - length: short
     scene: { place: 1, pose: cheer, mood: surprised, companion: worried }
     simple: |
-      {team} blew on it, hard and fast.
+      {team} blew hard and fast.
       [funny] Splosh, a wave hit {companion} on the bottom!
       [else] Splosh, a big wave flew out!
       + And the rest was just as hot.
@@ -71,7 +71,7 @@ pages:
       [funny] A wave rose up and slopped all over {companion}’s best hat.
       [else] A wave rose up, ran across the bowl, and slopped over the side.
       {team} mopped up the puddle, but the rest was as hot as ever.
-      + All that huffing had only made it cross.
+      + All that huffing had only made it grumpy.
   - length: long
     scene: { place: 1, pose: sit, mood: worried, companion: worried }
     simple: |
@@ -104,10 +104,10 @@ pages:
     scene: { place: 1, pose: breathe, mood: calm, companion: happy }
     simple: |
       “{refrain},” said {team}, and blew softly.
-      [interest] {team} blew the steam into pictures of {interest}.
+      [interest] {team} blew steam pictures of {interest}.
       [else] {team} blew the steam into rings.
       + In came the air, and out it went.
-      “{refrain},” they all blew, till it was just right.
+      “{refrain},” they all blew, and it cooled.
     rich: |
       “{refrain},” said {team}, and let out one long, soft breath.
       [interest] {team} blew so gently that the steam made pictures of {interest}.
@@ -160,7 +160,7 @@ pages:
       + The {crowd}, who had seen this before, put up their umbrellas.
 return:
   simple: |
-    “It’s not soup, it’s my bath!” said {companion}.
+    “Not soup, my bath!” cheered {companion}, splashing them back.
   rich: |
     “What a perfect bath!” cried {companion}, and jumped right in.
     + Up flew the water, and up flew one yellow rubber duck.

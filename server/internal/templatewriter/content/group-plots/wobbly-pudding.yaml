@@ -17,7 +17,7 @@ pages:
   - length: short
     scene: { place: 1, pose: stand, mood: surprised, companion: worried, prop: cake }
     simple: |
-      {companion} the {companion.kind} had made a huge pudding.
+      {companion} the {companion.kind} had a huge pudding.
       + It shook if you so much as looked at it.
       {team} read the tag: “For the Queen.”
       [interest] {team} added a flag about {interest}.
@@ -61,9 +61,9 @@ pages:
   - length: short
     scene: { place: 2, pose: hold, mood: worried, companion: worried, prop: cake }
     simple: |
-      [funny] {team} set off with it, wibble, wobble, blurp!
-      [else] {team} set off with it, wibble, wobble!
-      Each step made it slip and slide.
+      [funny] {team} carried it, wibble, blurp!
+      [else] {team} carried it, wibble, wobble!
+      Each step made it slip.
       + Over it leaned, more and more.
       {team} saved it just in time.
     rich: |
@@ -83,7 +83,7 @@ pages:
       Far off, the Queen’s bell rang.
     rich: |
       “I should have made crackers,” groaned {companion}, “since crackers keep still.”
-      + “I stirred that thing for nine days, and I sang to it at night.”
+      + {companion.they} had stirred that thing for nine days, and had sung to it at night.
       “No one ever cheered for a cracker,” said {team}.
       Far off, a bell rang to say that the Queen had sat down.
       {team} measured the way, and it was still a hundred steps.
@@ -105,10 +105,10 @@ pages:
   - length: short
     scene: { place: 3, pose: hold, mood: determined, companion: happy, prop: cake }
     simple: |
-      “Let’s keep still and pass it,” said {team}.
+      “Let’s pass it along,” said {team}.
       “{refrain},” said {team}, handing it on.
       + The line went on and on, like a long snake.
-      “{refrain},” they all said, right up to the Queen.
+      “{refrain},” they said, and it got there.
     rich: |
       “What if we keep still, and just the pudding goes?” said {team}.
       They made a line, and those at the back kept joining the front.
@@ -160,7 +160,7 @@ pages:
       + {companion} opened {companion.their} mouth, thought for a bit, and shut it again.
 return:
   simple: |
-    “Nice bed!” said the tiny Queen, and bounced.
+    “My new bed!” squealed the tiny Queen, bouncing them back.
   rich: |
     “My new bed!” cried the Queen, who was a flea, and she bounced for joy.
     + She said that it beat her old mattress by a mile.

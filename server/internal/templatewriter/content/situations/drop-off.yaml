@@ -28,7 +28,7 @@ openings:
       The hall was very quiet.
     rich: |
       It was drop-off time, and {hero} {was} not ready for the goodbye.
-      {they} held on to {their} grown-up’s sleeve with every finger.
+      {they} held on to {their} {grown-up’s sleeve/grown-ups’ sleeves} with every finger.
       + The day ahead looked very long from this end of it.
       For a moment, nobody in the doorway moved at all.
   - ages: older
@@ -46,22 +46,22 @@ openings:
     scene: { room: classroom, pose: wave, mood: sad }
     simple: |
       {hero} waved goodbye at the window.
-      + {their} grown-up would be back, but not yet.
+      + {their} {grown-up/grown-ups} would be back, but not yet.
       {they} kept one hand on the glass.
     rich: |
       {hero} waved at the window until there was no one left to wave to.
-      {their} grown-up would come back later, but later felt a long way off.
+      {their} {grown-up/grown-ups} would come back later, but later felt a long way off.
       + Behind {them}, the room was starting its day, and {they} could not turn around.
       {they} watched a small patch of breath fade slowly from the glass.
   - ages: any
     scene: { room: playground, pose: stand, mood: worried, prop: backpack }
     simple: |
       “Can’t you stay?” asked {hero} at the gate.
-      + “I’ll be back,” said {their} grown-up, “I always am.”
+      + “I’ll be back,” said {their} {grown-up/grown-ups}, “I always am.”
       {they} looked at the big front door.
     rich: |
       “Couldn’t you stay, just for today?” asked {hero} at the gate.
-      {their} grown-up smiled and promised to be back at the usual time.
+      {their} {grown-up/grown-ups} smiled and promised to be back at the usual time.
       + It was a good promise, but it was not the same as staying.
       {they} looked at the front door, and {their} {stomach/stomachs} went tight.
   - ages: any
@@ -81,7 +81,7 @@ echoes:
     simple: |
       {hero} wished for one more hug.
     rich: |
-      {hero} wished {their} grown-up were there to say what to do.
+      {hero} wished {their} {grown-up/grown-ups} were there to say what to do.
   - ages: any
     simple: |
       {hero} felt wobbly, like at goodbye time.
@@ -117,14 +117,14 @@ endings:
       + There was a free seat by the crayons.
       {they} sat and drew a gift for pickup time.
     rich: |
-      {hero} still missed {their} grown-up, but there was room for other things too.
+      {hero} still missed {their} {grown-up/grown-ups}, but there was room for other things too.
       There was a free seat, for one, and a stack of clean paper.
       + A day went faster with something in it.
       “{refrain},” {they} said, and began a drawing to hand over at pickup.
   - ages: any
     scene: { room: classroom, pose: walk, mood: calm }
     simple: |
-      A kind voice called, “Come on in, {hero}.”
+      “Come on in,” a kind voice told {hero}.
       + {they} sent one last wave to the door.
       “{refrain},” {they} said, and came in.
     rich: |

@@ -23,7 +23,7 @@ openings:
     simple: |
       It was group time, and {hero} had the wiggles.
       + It was so hard to sit and listen!
-      Then the whole room went hush.
+      All at once, the room went hush.
     rich: |
       It was group time, and {hero} {was} trying hard to listen.
       [young] But the rug had a loose thread, and the window had a bird in it.
@@ -69,7 +69,7 @@ openings:
     simple: |
       At group time, {hero} could not hear a thing.
       + All the voices talked at once.
-      Then one small chime rang, and all was still.
+      One small chime rang, and all was still.
     rich: |
       Group time had begun, and every voice in the room was going at once.
       {hero} wanted to hear what was planned, but it was lost in the noise.

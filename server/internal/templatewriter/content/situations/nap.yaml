@@ -96,7 +96,7 @@ endings:
   - ages: any
     scene: { room: classroom, pose: sleep, mood: sleepy, prop: blanket }
     simple: |
-      “{refrain},” breathed {hero}, under the blanket.
+      “{refrain},” breathed {hero}, under the {blanket/blankets}.
       + All the wiggles had gone home.
       And {they} had a long, warm nap.
     rich: |
