@@ -22,12 +22,12 @@ pages:
       With two heads, it felt less stuck.
     rich: |
       {hero} felt around for the hard part, as if hunting for the end of the tape.
-      It was not all of {trouble}, just knowing how to start.
+      It was not the whole thing, just knowing how to start.
       {they} chose {adult}, who was near and did not rush people.
       “I’m stuck on what to do first, so can you help me?” {they} asked.
       + It came out croaky, but it came out.
-      [young] “I’d love to, so what is one little thing that might work?” said {adult}.
-      [else] “Sure, so what’s the smallest thing that might work?” said {adult}.
+      [young] “Of course, and what is one little thing you could try?” asked {adult}.
+      [else] “Sure, and what’s the smallest thing that might work?” asked {adult}.
       + It was a much easier question than the one {they} had been asking {themself}.
       With two of them picking at it, a corner began to lift.
   again:

@@ -28,7 +28,7 @@ pages:
       After a few breaths, that rung felt almost like the floor.
       + The top was still a long way up, but it was not today’s job.
       [young] The next rung was to {step}, and now {they} could reach it.
-      [else] One rung up was to {step}, and from here that was in reach.
+      [else] From here {they} could reach the next rung: {step}.
   again:
     scene: { room: playground, pose: cheer, mood: happy }
     simple: |

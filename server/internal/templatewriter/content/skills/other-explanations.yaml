@@ -20,7 +20,7 @@ pages:
       {hero}’s first guess was, “{thought}.”
       Maybe not, or maybe things could change.
       + Now there were three guesses.
-      The last one fit, and felt lighter.
+      That second maybe felt a lot lighter.
     rich: |
       {hero} noticed {their} first guess, which was “{thought}.”
       It had grabbed the only chair, so {they} pulled up two more.

@@ -28,7 +28,7 @@ pages:
       The small one on top was to {step}, and {they} could try that {themself}.
       + It was not exactly light, but it had handles.
       Any box too big for one kid would go to {adult}.
-      + That was not cheating, just how big things get moved.
+      + That is simply how big things get moved.
       It helped not to have to lift it all at once.
   again:
     scene: { room: classroom, pose: stand, mood: happy }

@@ -25,10 +25,10 @@ pages:
       “I need to tell you something,” {they} said, before {they} could stop.
       {they} told the main part of what had happened, and about the {feeling} too.
       + It came out in the wrong order, and that did not seem to matter.
-      “If I can’t help, we’ll tell someone who can,” said {adult}.
+      “I’m glad you told me,” said {adult}.
+      “If I can’t help, we’ll tell someone who can.”
       [young] It was like when a big person takes the other handle of the bag.
       [else] It weighed the same, but now someone had the other end of it.
-      + “I’m glad you told me, and you get a say in what happens next.”
   again:
     scene: { room: playground, pose: wave, mood: determined }
     simple: |

@@ -21,9 +21,9 @@ pages:
       + One stayed stuck, and one got better.
       {they} picked the ending that felt good.
     rich: |
-      {hero} named the choice, which was to {step} or not to.
+      {hero} named the choice: {step}, or don’t.
       First {they} pictured doing it, and watched what happened next.
-      It had a hard part near the start, but by bedtime that {hero} could breathe.
+      It had a hard part near the start, but by bedtime that part was over.
       Then {they} ran the other one, where {they} did not.
       + It began more comfortably, {they} had to admit.
       [young] In that one, the {feeling} came home too and hogged the whole pillow.
