@@ -1,6 +1,6 @@
 const skills = require('../src/data/coping-skills.json');
 const { createAccount } = require('./support/account');
-const { createCounselor, FRIENDSHIP, WORRY } = require('./support/counselor');
+const { ANGER, createCounselor, WORRY } = require('./support/counselor');
 const { expect, getVisibleText, openTab, pressButton, test } = require('./support/test');
 
 const getRadios = (page, groupName) =>
@@ -57,7 +57,7 @@ test('acceptance 9: a student and a theme filter leave their stories, ordered by
   await addSession(amir, { ...WORRY, title: 'Session B', sessionDate: '2026-10-12' });
   await addSession(amir, { ...WORRY, title: 'Session A', sessionDate: '2026-11-30' });
   await addSession(amir, { ...WORRY, title: 'Session C', sessionDate: '2026-09-07' });
-  await addSession(amir, { ...FRIENDSHIP, title: 'Session X' });
+  await addSession(amir, { ...ANGER, title: 'Session X' });
   await addSession(zoe, { ...WORRY, title: 'Session Y' });
   await openApp(counselor);
   await openTab(page, 'Library');

@@ -1,5 +1,5 @@
 const { createAccount } = require('../support/account');
-const { createCounselor, FRIENDSHIP, openReport, WORRY } = require('../support/counselor');
+const { ANGER, createCounselor, openReport, WORRY } = require('../support/counselor');
 const { expect, getVisibleText, openTab, pressButton, test } = require('../support/test');
 
 const LONGEST_NAME = 'Maximiliana-Josephine Featherstonehaughs';
@@ -33,7 +33,7 @@ test('Session Library and student page', async ({ page, openApp, checkScreen }) 
   const { amir, zoe, addSession } = counselor;
   await addSession(amir, { ...WORRY, sessionDate: '2026-11-30' });
   await addSession(amir, WORRY);
-  await addSession(amir, FRIENDSHIP);
+  await addSession(amir, ANGER);
   await addSession(zoe, WORRY);
   await openApp(counselor);
   await openTab(page, 'Library');

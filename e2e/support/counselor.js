@@ -5,7 +5,7 @@ const { createAccount } = require('./account');
 const { openTab, pressButton } = require('./test');
 
 const WORRY = { themeId: 'big-worries', skillId: 'belly-breathing' };
-const FRIENDSHIP = { themeId: 'making-friends', skillId: 'five-senses' };
+const ANGER = { themeId: 'cooling-anger', skillId: 'squeeze-and-release' };
 
 /** A counselor with the students `amir` and `zoe`. */
 async function createCounselor({ plan } = { plan: 'counselor_pro' }) {
@@ -53,4 +53,4 @@ async function sharePdf(page) {
   return { bytes, fileName: download.suggestedFilename(), pageTexts };
 }
 
-module.exports = { createCounselor, FRIENDSHIP, openReport, sharePdf, WORRY };
+module.exports = { ANGER, createCounselor, openReport, sharePdf, WORRY };

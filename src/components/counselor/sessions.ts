@@ -1,4 +1,4 @@
-import { findSkill, findTheme, type Skill } from '@/data/sel-catalog';
+import { findSkill, findTheme, themes, type Skill } from '@/data/sel-catalog';
 import type { Child } from '@/services/api/types';
 import type { StorySummary } from '@/store/library-store';
 
@@ -17,7 +17,13 @@ export interface SkillPractice {
 export const FORMER_STUDENT_ID = 'former-students';
 export const FORMER_STUDENTS_LABEL = 'Former students';
 
-const titleCollator = new Intl.Collator();
+// Ranked once, because a collator call for each comparison would dominate the grouping.
+const themeRanks = new Map<string | undefined, number>(
+  [...themes]
+    .sort((first, second) => first.title.localeCompare(second.title))
+    .map(({ id }, rank) => [id, rank]),
+);
+const getThemeRank = (themeId: string | undefined) => themeRanks.get(themeId) ?? themes.length;
 
 export function getStudentId({ childIds }: StorySummary): string {
   return childIds[0] ?? FORMER_STUDENT_ID;
@@ -53,7 +59,7 @@ function createStudentRows(student: Child | undefined, sessions: StorySummary[])
   if (sessions.length === 0) return [];
   const studentId = student?.id ?? FORMER_STUDENT_ID;
   const themeRows = [...groupBy(sortSessions(sessions), ({ themeId }) => themeId)]
-    .sort(([first], [second]) => titleCollator.compare(getThemeTitle(first), getThemeTitle(second)))
+    .sort(([first], [second]) => getThemeRank(first) - getThemeRank(second))
     .flatMap(([themeId, themeSessions]): SessionRow[] => [
       { type: 'theme', key: `${studentId}/${themeId}`, themeId },
       ...themeSessions.map((summary) => ({ type: 'session' as const, key: summary.id, summary })),

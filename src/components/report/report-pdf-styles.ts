@@ -1,6 +1,6 @@
-import { fixedColors, lightPalette } from '@/constants/theme';
+import { fixedColors, fonts, lightPalette } from '@/constants/theme';
 
-export const REPORT_STYLES = `
+const REPORT_STYLES = `
   .report { font-size: 11pt; line-height: 1.42; }
   .masthead {
     display: flex;
@@ -26,4 +26,20 @@ export const REPORT_STYLES = `
   .report li + li { margin-top: 0.03in; }
   .report li::marker { color: ${lightPalette.accent}; }
   .report-footer { margin-top: 0.16in; font-size: 9.5pt; text-align: center; }
+  .sheet:last-child::after {
+    content: 'The end';
+    display: block;
+    padding-top: 0.25in;
+    font: 16pt ${fonts.serif}, serif;
+    text-align: center;
+    color: ${lightPalette.accent};
+  }
 `;
+
+/** Story pages of up to this length fit beside their picture in type that a young child can read. */
+const MAX_LARGE_TYPE_PAGE_LENGTH = 260;
+
+export function getReportStyles(storyPages: string[]): string {
+  const hasShortPages = storyPages.every((page) => page.length <= MAX_LARGE_TYPE_PAGE_LENGTH);
+  return `${REPORT_STYLES} .story-row { font-size: ${hasShortPages ? 15 : 12}pt; }`;
+}

@@ -5,7 +5,7 @@ import { renderDocument } from '@/components/pdf/pdf-document';
 import { createPdfFileName } from '@/components/pdf/pdf-file-name';
 import { renderCompactPages, renderPicture } from '@/components/pdf/story-pages';
 import type { ReportContent } from '@/components/report/report-content';
-import { REPORT_STYLES } from '@/components/report/report-pdf-styles';
+import { getReportStyles } from '@/components/report/report-pdf-styles';
 import { pictogramImages, type PictogramName } from '@/constants/pictogram-images';
 import { skillCategories, type Skill } from '@/data/sel-catalog';
 import { getServices } from '@/services/services';
@@ -13,7 +13,7 @@ import { getStoryDirectory } from '@/services/story-files';
 import { getCoverScene } from '@/utils/stories';
 
 /** With more text than this in summary, questions and tip, the questions and tip get their own sheet. */
-const MAX_SINGLE_SHEET_LENGTH = 1100;
+const MAX_SINGLE_SHEET_LENGTH = 1000;
 
 async function renderTitle(pictogram: PictogramName, title: string): Promise<Html> {
   const dataUri = await getServices().documents.getAssetDataUri(pictogramImages[pictogram]);
@@ -91,7 +91,7 @@ async function renderReport(content: ReportContent, title: string): Promise<stri
   return renderDocument({
     title,
     body: html`${reportSheets}${storySheets}`,
-    styles: REPORT_STYLES,
+    styles: getReportStyles(story.pages),
   });
 }
 
