@@ -6,6 +6,7 @@ const {
   getOpenPageText,
   lockWithNewPin,
   openStory,
+  startNarration,
   turnPages,
 } = require('./support/reader');
 const { expect, getVisibleText, pressButton, test: baseTest } = require('./support/test');
@@ -34,7 +35,6 @@ const enterPin = (page, pin) => page.getByLabel('PIN', { exact: true }).fill(pin
 async function expectAudioToAdvance(page) {
   const getPosition = async () =>
     Number(await page.getByRole('slider').getAttribute('aria-valuenow'));
-  await expect(getButton(page, 'Pause')).toBeVisible();
   const startPosition = await getPosition();
   await expect.poll(getPosition).toBeGreaterThan(startPosition);
 }
@@ -43,7 +43,7 @@ test('acceptance 5: narration plays, and plays again in airplane mode', async ({
   page,
   reading: { story },
 }) => {
-  await pressButton(page, 'Play');
+  await startNarration(page);
   await expectAudioToAdvance(page);
   await pressButton(page, 'Close');
   await pressButton(page, 'Stop narration');
@@ -52,17 +52,17 @@ test('acceptance 5: narration plays, and plays again in airplane mode', async ({
 
   await page.context().setOffline(true);
   await openStory(page, story);
-  await pressButton(page, 'Play');
+  await startNarration(page);
   await expectAudioToAdvance(page);
 });
 
 test('narration turns the pages', async ({ page }) => {
-  await pressButton(page, 'Play');
+  await startNarration(page);
   await expectOpenPage(page, 'Page 1 of 5');
 });
 
 test('dragging the seek bar moves to the last page', async ({ page }) => {
-  await pressButton(page, 'Play');
+  await startNarration(page);
   await pressButton(page, 'Pause');
   const { x, y, width, height } = await page.getByRole('slider').boundingBox();
   await page.mouse.move(x + 10, y + height / 2);
@@ -81,6 +81,15 @@ test('a page follows the finger and turns on release', async ({ page, reading: {
   await expect.poll(async () => (await title.boundingBox()).x).toBeLessThan(restingX - 150);
   await page.mouse.up();
   await expectOpenPage(page, 'Page 1 of 5');
+});
+
+test('a tablet in landscape shows the picture beside the text', async ({ page }) => {
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await turnPages(page, 1);
+  const getLabelX = async () => (await getOpenPageText(page, 'Page 1 of 5').boundingBox()).x;
+  const getPictureWidth = async () => (await page.getByRole('img').last().boundingBox()).width;
+  await expect.poll(getPictureWidth).toBe(590);
+  expect(await getLabelX()).toBeGreaterThan(590);
 });
 
 test('a story resumes at its page after a relaunch', async ({ page, reading: { story } }) => {

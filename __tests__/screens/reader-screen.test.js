@@ -85,6 +85,11 @@ describe('pages', () => {
     expect(screen.getAllByText(/^Text \d+/, { includeHiddenElements: true })).toHaveLength(3);
   });
 
+  it('stay left to right when they start with an Arabic name', async () => {
+    await renderReader({ story: { pages: ['“محمد, wake up!”'] }, pageNumber: 1 });
+    await expectText('\u200e“محمد, wake up!”');
+  });
+
   it('show the join-in cue in circle time', async () => {
     await renderReader({ story: { joinInCue: 'Stomp twice.' }, pageNumber: 1 });
     await pressButton('Circle time');

@@ -1,5 +1,11 @@
 const { createAccount } = require('../support/account');
-const { chooseMenuItem, lockWithNewPin, openStory, turnPages } = require('../support/reader');
+const {
+  chooseMenuItem,
+  lockWithNewPin,
+  openStory,
+  startNarration,
+  turnPages,
+} = require('../support/reader');
 const { expect, pressButton, test } = require('../support/test');
 
 const closeSheet = (page) =>
@@ -17,7 +23,7 @@ test('reader pages', async ({ page, openApp, checkScreen }) => {
   await openChildStory({ page, openApp });
   await checkScreen('reader-cover');
   await turnPages(page, 2);
-  await pressButton(page, 'Play');
+  await startNarration(page);
   await pressButton(page, 'Pause');
   await checkScreen('reader-narration');
   await pressButton(page, 'Close');

@@ -1,5 +1,7 @@
 const { expect, pressButton } = require('./test');
 
+const SYNTHESIS_TIMEOUT_MS = 90_000;
+
 /** Opens a story from the shelf on Home. */
 async function openStory(page, { title }) {
   await page.getByRole('button', { name: title }).first().click();
@@ -8,6 +10,12 @@ async function openStory(page, { title }) {
 
 async function turnPages(page, turnCount) {
   for (let turn = 0; turn < turnCount; turn += 1) await pressButton(page, 'Next page');
+}
+
+/** Presses Play and waits for sound, which on a first Play includes the speech synthesis. */
+async function startNarration(page) {
+  await pressButton(page, 'Play');
+  await page.getByRole('button', { name: 'Pause' }).waitFor({ timeout: SYNTHESIS_TIMEOUT_MS });
 }
 
 async function chooseMenuItem(page, label) {
@@ -26,4 +34,11 @@ async function lockWithNewPin(page, pin) {
   await expect(page.getByRole('button', { name: 'Unlock' })).toBeVisible();
 }
 
-module.exports = { chooseMenuItem, getOpenPageText, lockWithNewPin, openStory, turnPages };
+module.exports = {
+  chooseMenuItem,
+  getOpenPageText,
+  lockWithNewPin,
+  openStory,
+  startNarration,
+  turnPages,
+};

@@ -103,6 +103,7 @@ export const textStyles = {
   timestamp: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 19, maxScale: 1.3 },
   tab: { fontFamily: fonts.bold, fontSize: 12, lineHeight: 16, maxScale: 1.15 },
   display: { fontFamily: fonts.serif, fontSize: 30, lineHeight: 38, maxScale: 1.3 },
+  largeDisplay: { fontFamily: fonts.serif, fontSize: 44, lineHeight: 54, maxScale: 1.3 },
   storyTitle: { fontFamily: fonts.serif, fontSize: 22, lineHeight: 28, maxScale: 1.6 },
   coverTitle: { fontFamily: fonts.serif, fontSize: 15, lineHeight: 19, maxScale: 2 },
 } as const;

@@ -39,3 +39,14 @@ export function joinNames(names: string[]): string {
 export function getFirstWord(text: string): string {
   return normalizeText(text).split(' ')[0] ?? '';
 }
+
+const RIGHT_TO_LEFT_START = /^\P{L}*[\u0590-\u08ff]/u;
+
+/** A left-to-right mark for English text that starts with an Arabic or Hebrew name, which would reverse it. */
+export function getDirectionMark(text: string): string {
+  return RIGHT_TO_LEFT_START.test(text) ? '\u200e' : '';
+}
+
+export function addDirectionMark(text: string): string {
+  return getDirectionMark(text) + text;
+}

@@ -14,6 +14,7 @@ import { useHasSavedAudio } from '@/services/narration/saved-audio';
 import type { StorySummary } from '@/store/library-store';
 import { formatRelativeDay } from '@/utils/dates';
 import { getCoverScene, getHeroLabel } from '@/utils/stories';
+import { addDirectionMark } from '@/utils/text';
 
 export const COVER_ASPECT_RATIO = 0.82;
 
@@ -61,7 +62,7 @@ export const BookCover = memo(function BookCover({ summary }: { summary: StorySu
         )}
       </View>
       <Text variant="coverTitle" numberOfLines={3}>
-        {summary.title}
+        {addDirectionMark(summary.title)}
       </Text>
       <Text variant="caption" color="mutedText" numberOfLines={2}>
         {captionParts.join(' · ')}

@@ -14,6 +14,7 @@ import { useTheme } from '@/hooks/use-theme';
 import type { Story } from '@/services/api/types';
 import { stopNarration } from '@/services/narration/player';
 import { usePlayerStore, type PlayerState } from '@/store/player-store';
+import { addDirectionMark } from '@/utils/text';
 
 function getStatusText(story: Story, { status, pageNumber, sleepTimer }: PlayerState): string {
   if (status === 'preparing') return PREPARING_MESSAGE;
@@ -42,7 +43,7 @@ function NowPlaying({ story }: { story: Story }) {
         </View>
         <View style={styles.text}>
           <Text variant="control" numberOfLines={1}>
-            {title}
+            {addDirectionMark(title)}
           </Text>
           <Text variant="tab" color="mutedText" numberOfLines={1}>
             {statusText}

@@ -29,9 +29,9 @@ const BASE_STYLES = `
 
   .book-page { text-align: center; }
   .book-page .picture { width: 88%; margin: 0 auto 0.3in; }
-  .book-page .story-text { text-align: start; width: 88%; margin: 0 auto 0.15in; }
+  .book-page .story-text { text-align: start; width: 88%; min-height: 2.7in; margin: 0 auto 0.1in; }
   .book-cover .picture { width: 100%; margin: 0.3in 0; }
-  .book-cover h1 { margin-bottom: 0.1in; }
+  .book-cover h1 { margin-bottom: 0.1in; text-wrap: balance; }
 
   .story-row { display: flex; align-items: center; padding-top: 0.25in; break-inside: avoid; }
   .story-row .picture { flex: none; width: 2.5in; margin-right: 0.3in; }

@@ -15,7 +15,7 @@ export async function renderPictureBook(story: Story): Promise<string> {
   const body = html`<section class="sheet book-page book-cover">
       <p class="overline">A Fablelamp story</p>
       ${coverPicture}
-      <h1 dir="auto">${story.title}</h1>
+      <h1>${story.title}</h1>
       <p class="muted">${getDedication(story)}</p>
       ${story.joinInCue && html`<p><strong>Join in:</strong> ${story.joinInCue}</p>`}
     </section>

@@ -7,10 +7,10 @@ export type PrintedStory = Pick<Story, 'title' | 'pages' | 'scenes' | 'heroes'>;
 
 const ROWS_PER_SHEET = 3;
 const BOOK_FONT_SIZES_PT: Record<ReadingLevel, number> = {
-  pre_reader: 20,
-  early: 17,
-  developing: 14,
-  fluent: 12,
+  pre_reader: 22,
+  early: 19,
+  developing: 16,
+  fluent: 13,
 };
 
 /** A square picture with rounded corners, as wide as the `.picture` rule of its context allows. */
@@ -34,7 +34,7 @@ export async function renderBookPages(story: Story): Promise<Html> {
     (text, index) =>
       html`<section class="sheet book-page">
         ${pictures[index]}
-        <p class="story-text" dir="ltr" style="font-size: ${fontSize}pt">${text}</p>
+        <p class="story-text" style="font-size: ${fontSize}pt">${text}</p>
         <p class="overline">${index + 1}</p>
       </section>`,
   )}`;

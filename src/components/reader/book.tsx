@@ -11,6 +11,7 @@ import { ReaderControls } from '@/components/reader/reader-controls';
 import { getPageLabel, getPageScene } from '@/components/reader/reader-layout';
 import { TextPage } from '@/components/reader/text-page';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useLayout } from '@/hooks/use-layout';
 import { usePageNumber } from '@/hooks/use-page-number';
 import { useTheme } from '@/hooks/use-theme';
 import type { Story } from '@/services/api/types';
@@ -37,6 +38,7 @@ export function Book({
   children,
 }: PropsWithChildren<BookProps>) {
   const { colors } = useTheme();
+  const { isLandscape, isTablet } = useLayout();
   const isFocused = useIsFocused();
   const hasSleepTimer = usePlayerStore(({ sleepTimer }) => sleepTimer !== null);
   const { pageNumber, turnToPage } = usePageNumber(story);
@@ -66,7 +68,7 @@ export function Book({
       <ReaderControls
         story={story}
         pageNumber={pageNumber}
-        isCompact={isCircleTime}
+        isCompact={isCircleTime || (isLandscape && !isTablet)}
         onTurn={turnToPage}
       />
     </View>

@@ -3,15 +3,23 @@ import { memo } from 'react';
 import { JoinInCue } from '@/components/reader/join-in-cue';
 import { PageFrame, type PageProps } from '@/components/reader/page-frame';
 import { Text } from '@/components/ui/text';
+import { useLayout } from '@/hooks/use-layout';
 import { getDedication } from '@/utils/stories';
-import { formatCount } from '@/utils/text';
+import { addDirectionMark, formatCount } from '@/utils/text';
 
 export const CoverPage = memo(function CoverPage(props: PageProps) {
   const { story } = props;
+  const { isTablet } = useLayout();
   return (
     <PageFrame {...props} hasLargePicture>
-      <Text role="heading" aria-level={1} variant="display" color="pageText" isCentered>
-        {story.title}
+      <Text
+        role="heading"
+        aria-level={1}
+        variant={isTablet ? 'largeDisplay' : 'display'}
+        color="pageText"
+        isCentered
+      >
+        {addDirectionMark(story.title)}
       </Text>
       <Text color="mutedText" isCentered>
         {getDedication(story)} · {formatCount(story.pages.length, 'page')}

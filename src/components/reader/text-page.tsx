@@ -11,6 +11,7 @@ import { useLayout } from '@/hooks/use-layout';
 import { useStoryTextStyle } from '@/hooks/use-story-text-style';
 import { findSentenceIndex, findSentenceRange } from '@/services/narration/timings';
 import { usePlayerStore } from '@/store/player-store';
+import { addDirectionMark, getDirectionMark } from '@/utils/text';
 
 /** The part of `text` that is being read aloud. It changes once a sentence, on that page only. */
 function useSpokenRange(storyId: string, pageNumber: number, text: string) {
@@ -43,7 +44,7 @@ export const TextPage = memo(function TextPage({
       <View style={styles.header}>
         {!hasLargeText && (
           <Text variant="coverTitle" color="mutedText" numberOfLines={1} style={styles.title}>
-            {story.title}
+            {addDirectionMark(story.title)}
           </Text>
         )}
         <Text variant="caption" color="mutedText">
@@ -51,6 +52,7 @@ export const TextPage = memo(function TextPage({
         </Text>
       </View>
       <Text color="pageText" style={textStyle}>
+        {getDirectionMark(text)}
         {range ? (
           <>
             {text.slice(0, range.start)}
