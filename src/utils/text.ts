@@ -37,7 +37,7 @@ export function joinNames(names: string[]): string {
 }
 
 export function getFirstWord(text: string): string {
-  return normalizeText(text).split(' ')[0] ?? '';
+  return normalizeText(text).split(' ')[0]?.replace(/,+$/, '') ?? '';
 }
 
 const RIGHT_TO_LEFT_START = /^\P{L}*[\u0590-\u08ff]/u;

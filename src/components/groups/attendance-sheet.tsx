@@ -27,8 +27,8 @@ export function AttendanceSheet({ group, onClose }: { group: Group; onClose: () 
       footer={<Button label="Done" onPress={onClose} />}
     >
       <Text color="mutedText" aria-live="polite">
-        {presentMembers.length} of {members.length} here. Tap anyone who is away. Tomorrow everyone
-        is back in.
+        {presentMembers.length} of {members.length} here. Tap anyone who is away. This resets
+        tomorrow.
       </Text>
       <Grid columnCount={hasLargeText ? 3 : 4}>
         {members.map((child) => {
@@ -47,7 +47,7 @@ export function AttendanceSheet({ group, onClose }: { group: Group; onClose: () 
                   <HeroAvatar hero={convertToHero(child)} size={AVATAR_SIZE} />
                 </View>
               </ChoiceCircle>
-              <Text variant="captionBold" isCentered numberOfLines={2} style={styles.name}>
+              <Text variant="captionBold" isCentered numberOfLines={1} style={styles.name}>
                 {child.name}
               </Text>
               {!isPresent && (
@@ -59,20 +59,19 @@ export function AttendanceSheet({ group, onClose }: { group: Group; onClose: () 
           );
         })}
       </Grid>
-      {presentMembers.length < members.length && (
-        <Button
-          variant="link"
-          label="Everyone is here"
-          onPress={() => setAttendance(group.childIds, true)}
-        />
-      )}
+      <Button
+        variant="link"
+        label="Everyone is here"
+        onPress={() => setAttendance(group.childIds, true)}
+        isDisabled={presentMembers.length === members.length}
+      />
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
   // Leaves room for "Away", so that a tap does not move the other children.
-  member: { minHeight: 100, alignItems: 'center', marginBottom: -spacing.sm },
+  member: { minHeight: 104, alignItems: 'center', marginBottom: -spacing.sm },
   absentAvatar: { opacity: 0.35 },
   name: { maxWidth: '100%' },
 });

@@ -1,22 +1,12 @@
-import { useMemo } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { AgeStepper } from '@/components/profile/age-stepper';
 import type { ChildValues } from '@/components/profile/child-form';
 import { HeroNameNotice } from '@/components/profile/hero-name-notice';
-import { SceneView } from '@/components/scene/scene-view';
+import { HeroPreview } from '@/components/profile/hero-preview';
 import { FormTextField } from '@/components/ui/form-text-field';
-import { dayScene } from '@/constants/sample-scenes';
-import { radii, spacing } from '@/constants/theme';
-import type { Scene } from '@/services/api/types';
-
-const PREVIEW_SCENE: Scene = {
-  ...dayScene,
-  framing: 'close',
-  companion: undefined,
-  description: 'The hero, as stories will draw them.',
-};
+import { spacing } from '@/constants/theme';
 
 interface IdentityFieldsProps {
   control: Control<ChildValues>;
@@ -30,15 +20,11 @@ export function IdentityFields({ control, childId, onAgeChange }: IdentityFields
   const age = useWatch({ control, name: 'age' });
   const appearance = useWatch({ control, name: 'appearance' });
   const { field: keepsWholeName } = useController({ control, name: 'keepsWholeName' });
-  const heroes = useMemo(
-    () => [{ childId, age, appearance: appearance ?? undefined }],
-    [childId, age, appearance],
-  );
 
   return (
     <>
       <View style={styles.row}>
-        <SceneView scene={PREVIEW_SCENE} heroes={heroes} style={styles.preview} />
+        <HeroPreview hero={{ childId, age, appearance: appearance ?? undefined }} />
         <View style={styles.fields}>
           <FormTextField
             control={control}
@@ -62,6 +48,5 @@ export function IdentityFields({ control, childId, onAgeChange }: IdentityFields
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.lg },
-  preview: { flex: 4, minHeight: 168, borderRadius: radii.lg },
   fields: { flex: 5.5, gap: spacing.sm },
 });

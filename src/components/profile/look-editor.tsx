@@ -71,7 +71,12 @@ export function LookEditor({ control }: { control: Control<ChildValues> }) {
         onChange={setPart}
       />
       {part === 'Skin' && (
-        <LookOptionRow label="Skin tone" options={skinTones} {...getRowProps('skinTone')} />
+        <LookOptionRow
+          isWrapped
+          label="Skin tone"
+          options={skinTones}
+          {...getRowProps('skinTone')}
+        />
       )}
       {part === 'Hair' && (
         <>
@@ -91,6 +96,7 @@ export function LookEditor({ control }: { control: Control<ChildValues> }) {
       )}
       {part === 'Clothes' && (
         <LookOptionRow
+          isWrapped
           label="Clothing color"
           options={clothingColors}
           {...getRowProps('clothingColor')}

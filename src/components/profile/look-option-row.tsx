@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ChoiceCircle } from '@/components/profile/choice-circle';
+import { Grid } from '@/components/ui/grid';
 import { Touchable } from '@/components/ui/touchable';
 import { radii, sizes, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
@@ -13,6 +14,8 @@ interface LookOptionRowProps {
   onSelect: (id: string) => void;
   /** Replaces the color swatch. */
   renderOption?: (id: string) => ReactNode;
+  /** Shows every option at once, in two rows. Otherwise one row scrolls. */
+  isWrapped?: boolean;
 }
 
 export function LookOptionRow({
@@ -21,9 +24,36 @@ export function LookOptionRow({
   selectedId,
   onSelect,
   renderOption,
+  isWrapped,
 }: LookOptionRowProps) {
   const { colors } = useTheme();
-  return (
+  const buttons = options.map((option) => (
+    <Touchable
+      key={option.id}
+      role="radio"
+      aria-label={option.label}
+      aria-checked={option.id === selectedId}
+      onPress={() => onSelect(option.id)}
+      style={styles.option}
+    >
+      <ChoiceCircle isSelected={option.id === selectedId}>
+        {renderOption?.(option.id) ?? (
+          <View
+            style={[
+              styles.swatch,
+              { backgroundColor: option.color, borderColor: colors.cardBorder },
+            ]}
+          />
+        )}
+      </ChoiceCircle>
+    </Touchable>
+  ));
+
+  return isWrapped ? (
+    <Grid role="radiogroup" aria-label={label} columnCount={Math.ceil(options.length / 2)} gap={0}>
+      {buttons}
+    </Grid>
+  ) : (
     <ScrollView
       horizontal
       role="radiogroup"
@@ -33,33 +63,16 @@ export function LookOptionRow({
       style={styles.row}
       contentContainerStyle={styles.content}
     >
-      {options.map((option) => (
-        <Touchable
-          key={option.id}
-          role="radio"
-          aria-label={option.label}
-          aria-checked={option.id === selectedId}
-          onPress={() => onSelect(option.id)}
-        >
-          <ChoiceCircle isSelected={option.id === selectedId}>
-            {renderOption?.(option.id) ?? (
-              <View
-                style={[
-                  styles.swatch,
-                  { backgroundColor: option.color, borderColor: colors.cardBorder },
-                ]}
-              />
-            )}
-          </ChoiceCircle>
-        </Touchable>
-      ))}
+      {buttons}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexGrow: 0, marginHorizontal: -spacing.screenMargin },
-  content: { paddingHorizontal: spacing.lg, gap: 2 },
+  content: { paddingHorizontal: spacing.lg, gap: spacing.xs },
+  // The padding keeps the check mark inside the scroll view's bounds.
+  option: { alignItems: 'center', paddingBottom: 2 },
   swatch: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { getDayOfYear } from 'date-fns';
 import { useMemo, useState } from 'react';
 
 import { MomentSheet } from '@/components/builder/moment-sheet';
@@ -9,7 +10,7 @@ import { HomeCard } from '@/components/home/home-card';
 import { CardLinkRow } from '@/components/provider/card-link-row';
 import { GroupSwitcher } from '@/components/provider/group-switcher';
 import { getRoomMoments } from '@/components/provider/room-moments';
-import { roomScene } from '@/components/provider/room-scene';
+import { roomScene, rotateByDay } from '@/components/provider/room-scene';
 import { Button } from '@/components/ui/button';
 import { Grid } from '@/components/ui/grid';
 import { Notice } from '@/components/ui/notice';
@@ -32,7 +33,11 @@ export function GroupCard({ group, now, onQuickStory }: GroupCardProps) {
   const isOnline = useIsOnline();
   const attendance = useAttendance(group);
   const { presentMembers } = attendance;
-  const heroes = useMemo(() => presentMembers.map(convertToHero), [presentMembers]);
+  const dayOfYear = getDayOfYear(now);
+  const heroes = useMemo(
+    () => rotateByDay(presentMembers, dayOfYear).map(convertToHero),
+    [presentMembers, dayOfYear],
+  );
   const { createStory, isCreating, error } = useCreateStory();
   const [lastSetting, setLastSetting] = useState('');
   const [openSheet, setOpenSheet] = useState<'attendance' | 'moments' | null>(null);

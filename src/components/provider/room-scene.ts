@@ -21,6 +21,12 @@ export const sampleRoomHeroes = [
   createFigure({ skinTone: 'deep_brown', hairStyle: 'coils', clothingColor: 'blue' }),
 ];
 
+/** Starts further down the list each day, so that every child gets into the picture. */
+export function rotateByDay<Member>(members: Member[], dayOfYear: number): Member[] {
+  const startIndex = members.length > POSES.length ? dayOfYear % members.length : 0;
+  return [...members.slice(startIndex), ...members.slice(0, startIndex)];
+}
+
 /** Draws the first four of whichever heroes it is given. */
 export const roomScene: Scene = {
   ...dayScene,

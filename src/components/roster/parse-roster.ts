@@ -12,6 +12,7 @@ import { limits } from '@/constants/limits';
 import { countCharacters, normalizeText } from '@/utils/text';
 
 const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+const FULL_WIDTH_DIGIT = /[０-９]/g;
 const LINE_BREAK = /\r\n|[\r\v\u2028\u2029]/g;
 /** A heading that introduces the list without naming the group. */
 const GENERIC_HEADING =
@@ -31,12 +32,12 @@ export type RosterResult =
   | { kind: 'question'; exampleParts: string[] }
   | { kind: 'error'; message: string };
 
-const canBeOneChild = (line: RosterLine) => line.parts.length > 1 && !line.isEnumeration;
+const canBeOneChild = (line: RosterLine) => line.parts.length > 1 && line.childCount !== 'several';
 
 /** Returns a line whose parts may be columns of one child, if the whole text has that shape. */
 function findAmbiguousLine(lines: RosterLine[]): RosterLine | undefined {
   const example = lines.find(canBeOneChild);
-  if (!example) return undefined;
+  if (!example || example.childCount === 'one') return example;
   const similarCount = lines.filter(
     (line) => canBeOneChild(line) && line.parts.length === example.parts.length,
   ).length;
@@ -54,7 +55,10 @@ function selectParts(line: RosterLine, choice: FirstNameChoice): RosterPart[] {
 }
 
 function readRoster(text: string, choice: FirstNameChoice | undefined, now: Date): RosterResult {
-  const plainText = text.replace(INVISIBLE_CHARACTERS, '').replace(LINE_BREAK, '\n');
+  const plainText = text
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(LINE_BREAK, '\n')
+    .replace(FULL_WIDTH_DIGIT, (digit) => digit.normalize('NFKC'));
   const { lines, headings, ignoredTexts } = readTable(plainText, now) ?? readList(plainText);
   const ambiguousLine = choice === undefined && findAmbiguousLine(lines);
   if (ambiguousLine)
@@ -74,7 +78,7 @@ function readRoster(text: string, choice: FirstNameChoice | undefined, now: Date
       `That’s ${parts.length} names, and ${limits.maxGroupSize} fit at a time. Remove ${parts.length - limits.maxGroupSize}, and add those afterwards.`,
     );
 
-  const titles = headings.map((heading) => normalizeText(heading).replace(/^[#\s]+|:$/g, ''));
+  const titles = headings.map((heading) => normalizeText(heading).replace(/^[#\s]+|[:,;]+$/g, ''));
   const groupName = titles.find(
     (title) => !GENERIC_HEADING.test(title) && countCharacters(title) <= limits.nameLength,
   );

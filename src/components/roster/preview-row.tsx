@@ -12,6 +12,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { OptionSheet } from '@/components/ui/option-sheet';
 import { Text } from '@/components/ui/text';
 import { limits } from '@/constants/limits';
+import { getOptionLabel, readingLevelOptions } from '@/constants/story-options';
 import { spacing } from '@/constants/theme';
 import { useLayout } from '@/hooks/use-layout';
 import { useChild } from '@/store/profile-store';
@@ -42,6 +43,9 @@ export const PreviewRow = memo(function PreviewRow({ control, index, onRemove }:
   const existingChild = useChild(existingId.value ?? undefined);
   const [isAgeSheetOpen, setIsAgeSheetOpen] = useState(false);
   const age = ownAge.value ?? sharedAge;
+  const details = [getOptionLabel(readingLevelOptions, row.readingLevel), row.studentRef]
+    .filter(Boolean)
+    .join(' · ');
   const hero = existingChild
     ? { ...existingChild, childId: existingChild.id }
     : { childId: row.newChildId, age };
@@ -93,6 +97,11 @@ export const PreviewRow = memo(function PreviewRow({ control, index, onRemove }:
           style={styles.removeButton}
         />
       </View>
+      {!existingChild && details !== '' && (
+        <Text variant="caption" color="mutedText">
+          {details}
+        </Text>
+      )}
       {!existingChild && (
         <HeroNameNotice
           name={row.name}

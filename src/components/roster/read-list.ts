@@ -1,7 +1,9 @@
 import { splitTrailingAge } from '@/components/roster/roster-age';
 import {
   hasLetterOrDigit,
+  isEmptyCell,
   isTotalLine,
+  removeDecoration,
   type RosterContent,
   type RosterLine,
   type RosterPart,
@@ -15,15 +17,17 @@ const CHECKBOX = /\[[ x]?\]/gi;
 /** A list number such as "1." or "#2", also in the middle of a line. */
 const LIST_NUMBER = /(^|\s)(\(?\d{1,2}[.)]|#\d{1,2})\s*(?=\p{L})/gu;
 const LEADING_MARKER = /^[^\p{L}\p{N}]*(\d{1,2}[\s:-]+(?=\p{L})|[a-z][.)]\s(?=\p{Lu}))?/u;
-const DECORATION = /[\p{So}\ufe0f\u{1f3fb}-\u{1f3ff}]\u200d?|[*_"“”]/gu;
 const BRACKETED_TEXT = /\s*[([（]([^)\]）]*)[)\]）]/g;
 /** A lower-case remark after a capitalized name, as in "Mila - no nuts". */
 const DASHED_REMARK = /^(\p{Lu}.*?)(?: [-–—]|:) (?!aged? ?\d)(\p{Ll}[^,;]*)$/u;
 const LABEL = /^([^:：]*\p{L}[^:：]*)[:：](?!\s*(?:aged? ?)?\d+(?![.)]\s*\p{L}|\d))(.*)$/u;
 const TITLE_WORD =
-  /\b(room|class(room)?|group|grade|roster|register|list|attendance|kindergarten|preschool|pre-k|toddlers|names?|children|kids|students)\b/i;
+  /\b(room|class(room)?|group|grade|roster|register|list|report|attendance|kindergarten|preschool|pre-k|toddlers|names?|children|kids|students)\b/i;
 const COURTESY =
   /^((hi|hello|hey|good morning)( all| everyone| team| there)?|thanks|thank you)\W*$/i;
+/** A code fence, a spreadsheet's separator hint, or a date above the names. */
+const METADATA =
+  /^(```\w*|sep=.|#.*:.*\d|\d{1,4}([./-]\d{1,4}){2}|(mon|tues|wednes|thurs|fri)day\b.*\d.*)$/i;
 const CONJUNCTION = /\s(?:and|&|\+)\s/i;
 const CELL_SEPARATOR =
   /[\t,;|•、，；،]|\s[-–—·]\s|(?:^|\s)(?:and|&|\+)\s|(?<=\p{L}{2})\s?\/\s?(?=\p{L})/iu;
@@ -47,7 +51,7 @@ function readCells(text: string, line: SourceLine, ignoredTexts: string[]): Rost
     .replace(/(\d),(5\b)/g, '$1.$2')
     .split(CELL_SEPARATOR)
     .map(normalizeText)
-    .filter(hasLetterOrDigit);
+    .filter((cell) => hasLetterOrDigit(cell) && !isEmptyCell(cell));
   const parts: RosterPart[] = [];
   for (const [cellIndex, cell] of cells.entries()) {
     const { text: name, age } = splitTrailingAge(cell);
@@ -59,11 +63,14 @@ function readCells(text: string, line: SourceLine, ignoredTexts: string[]): Rost
     else parts.push({ name, age });
   }
   const hasSeveralAges = parts.filter(({ age }) => age !== undefined).length > 1;
-  return { ...line, parts, isEnumeration: hasSeveralAges || CONJUNCTION.test(text) };
+  const childCount = hasSeveralAges || CONJUNCTION.test(text) ? 'several' : 'unknown';
+  return { ...line, parts, childCount };
 }
 
 function isTitle(text: string): boolean {
-  return TITLE_WORD.test(text) && !/[,;]/.test(text) && !LABEL.test(text);
+  const isMarkdownHeading = /^#+ /.test(text);
+  const isSingleCell = !/[,;\t]/.test(text.replace(/[,;]+$/, ''));
+  return isMarkdownHeading || (TITLE_WORD.test(text) && isSingleCell && !LABEL.test(text));
 }
 
 /** Reads names typed in a note or a message, or spreadsheet rows without a header. */
@@ -71,17 +78,17 @@ export function readList(text: string): RosterContent {
   const content: RosterContent = { lines: [], headings: [], ignoredTexts: [] };
   for (const [lineIndex, sourceText] of text.split('\n').entries()) {
     const line = { lineNumber: lineIndex + 1, text: sourceText };
-    const plainText = sourceText
+    const plainText = removeDecoration(sourceText)
       .replace(CHAT_PREFIX, '')
       .replace(CHECKBOX, '')
-      .replace(DECORATION, '')
+
       .trim();
     if (!hasLetterOrDigit(plainText)) continue;
-    if (isTotalLine(plainText) || COURTESY.test(plainText)) {
+    if (isTotalLine(plainText) || COURTESY.test(plainText) || METADATA.test(plainText)) {
       content.ignoredTexts.push(plainText);
       continue;
     }
-    if (isTitle(plainText) && !/\S\t+\S/.test(plainText)) {
+    if (isTitle(plainText)) {
       content.headings.push(plainText);
       continue;
     }

@@ -4,7 +4,9 @@ import { getAgeFromBirthDate, splitTrailingAge } from '@/components/roster/roste
 import {
   createLineError,
   hasLetterOrDigit,
+  isEmptyCell,
   isTotalLine,
+  removeDecoration,
   type RosterContent,
   type RosterLine,
   type SourceLine,
@@ -14,7 +16,6 @@ import { foldText, normalizeText } from '@/utils/text';
 
 const DELIMITERS = ['\t', ';', '|', ','];
 const ALIGNMENT_SPACES = / {2,}/g;
-const EMPTY_CELL = /^(-+|\?|#?n\/?a|null|none|unknown)$/i;
 
 /** Matched against a header cell's letters, in lower case and without "child’s" or "student". */
 const COLUMN_PATTERNS = {
@@ -42,8 +43,14 @@ function findColumnIndex(headerCells: string[], column: ColumnName): number {
 }
 
 function isHeaderRow(cells: string[]): boolean {
-  const nameColumns = ['preferredName', 'firstName', 'fullName'] as const;
-  return cells.length > 1 && nameColumns.some((column) => findColumnIndex(cells, column) >= 0);
+  const countColumns = (columns: ColumnName[]) =>
+    columns.filter((column) => findColumnIndex(cells, column) >= 0).length;
+  const hasNameColumn = countColumns(['preferredName', 'firstName', 'fullName']) > 0;
+  // Without a name column the rows are refused, and never read as a list of children.
+  return (
+    cells.length > 1 &&
+    (hasNameColumn || countColumns(['lastName', 'birthDate', 'readingLevel']) > 0)
+  );
 }
 
 function readAge(getCell: CellReader, line: SourceLine, now: Date): number | undefined {
@@ -64,8 +71,10 @@ function readRow(getCell: CellReader, line: SourceLine, now: Date): RosterLine {
     )?.value,
     studentRef: getCell('studentRef') || undefined,
   };
+  if (!firstName && getCell('fullName') === '')
+    throw createLineError(line, 'there’s nothing in a “First name” or “Name” column.');
   const names = firstName ? [firstName] : getCell('fullName').split(',');
-  return { ...line, isEnumeration: false, parts: names.map((name) => ({ ...details, name })) };
+  return { ...line, childCount: 'one', parts: names.map((name) => ({ ...details, name })) };
 }
 
 function readRows(rows: string[][], headerIndex: number, now: Date): RosterContent {
@@ -76,18 +85,27 @@ function readRows(rows: string[][], headerIndex: number, now: Date): RosterConte
     const line = { lineNumber: nextLineNumber, text: normalizeText(cells.join(' ')) };
     // A quoted cell can span lines.
     nextLineNumber += cells.join('').split('\n').length;
-    const getCell: CellReader = (column) =>
-      normalizeText(cells[findColumnIndex(headerCells, column)] ?? '').replace(EMPTY_CELL, '');
+    const getCell: CellReader = (column) => {
+      const cell = normalizeText(
+        removeDecoration(cells[findColumnIndex(headerCells, column)] ?? ''),
+      );
+      return isEmptyCell(cell) ? '' : cell;
+    };
 
     if (!hasLetterOrDigit(line.text) || cells.join() === headerCells.join()) continue;
     if (rowIndex < headerIndex) content.headings.push(line.text);
     else if (isTotalLine(line.text)) content.ignoredTexts.push(line.text);
-    else content.lines.push(readRow(getCell, line, now));
+    else {
+      const row = readRow(getCell, line, now);
+      content.lines.push(row);
+      if (getCell('birthDate') !== '' && row.parts[0]?.age === undefined)
+        content.ignoredTexts.push(`the unclear birth date ${getCell('birthDate')}`);
+    }
   }
   return content;
 }
 
-/** Reads a spreadsheet's rows. Returns null unless `text` has a header row with a name column. */
+/** Reads a spreadsheet's rows. Returns null unless `text` has a header row. */
 export function readTable(text: string, now: Date): RosterContent | null {
   const layouts = [
     ...DELIMITERS.map((delimiter) => ({ text, delimiter })),

@@ -114,3 +114,14 @@ export function convertToRosterInput(values: RosterValues, groups: Group[]): Ros
   const group = { name, childIds: getMemberIds(values, groups) };
   return { children, group: { id: existingGroup?.id ?? values.newGroupId, group } };
 }
+
+/** Maps a field of the request, such as "children.3.child.name", to the form's field. */
+export function findFormField(
+  requestField: string,
+  { rows }: RosterValues,
+): `rows.${number}.name` | 'groupName' | 'root' {
+  const [part, childIndex] = requestField.split('.');
+  if (part === 'group') return 'groupName';
+  const row = rows.filter(({ existingChildId }) => existingChildId === null)[Number(childIndex)];
+  return row ? `rows.${rows.indexOf(row)}.name` : 'root';
+}

@@ -2,6 +2,8 @@ import type { ReadingLevel } from '@/services/api/types';
 import { normalizeText } from '@/utils/text';
 
 const MAX_QUOTED_LENGTH = 40;
+/** Emoji, Markdown emphasis and quotation marks. */
+const DECORATION = /[\p{So}\ufe0f\u{1f3fb}-\u{1f3ff}]\u200d?|[*_"“”]/gu;
 
 export interface RosterEntry {
   name: string;
@@ -22,8 +24,8 @@ export interface SourceLine {
 
 export interface RosterLine extends SourceLine {
   parts: RosterPart[];
-  /** True when `parts` can only be separate children, as in "Mila and Theo". */
-  isEnumeration: boolean;
+  /** "Mila and Theo" holds `several` children, a table row `one`, and "Novak, Mila" is `unknown`. */
+  childCount: 'one' | 'several' | 'unknown';
 }
 
 export interface RosterContent {
@@ -47,6 +49,14 @@ export function createLineError({ lineNumber, text }: SourceLine, problem: strin
 
 export function hasLetterOrDigit(text: string): boolean {
   return /[\p{L}\p{N}]/u.test(text);
+}
+
+export function removeDecoration(text: string): string {
+  return text.replace(DECORATION, '');
+}
+
+export function isEmptyCell(text: string): boolean {
+  return /^(-+|\?|#?n\/a|null|none|unknown)$/i.test(text);
 }
 
 export function isTotalLine(text: string): boolean {

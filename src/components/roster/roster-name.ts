@@ -14,9 +14,7 @@ function capitalizeName(name: string): string {
   if (!hasUniformCase || INITIALS_PATTERN.test(name)) return name;
   return name
     .toLowerCase()
-    .replace(/(^|[ .-]|^\p{L}['’])(\p{L})/gu, (_, prefix: string, letter: string) => {
-      return prefix.toUpperCase() + letter.toUpperCase();
-    });
+    .replace(/(?<=^|[ .-]|^\p{L}['’])\p{L}/gu, (letter) => letter.toUpperCase());
 }
 
 /** Tidies the name's case and punctuation, and throws when it cannot be a child's name. */

@@ -11,6 +11,7 @@ import {
   convertToRosterInput,
   convertToRosterValues,
   createRosterSchema,
+  findFormField,
   type RosterValues,
 } from '@/components/roster/roster-form';
 import { SharedFields } from '@/components/roster/shared-fields';
@@ -19,12 +20,12 @@ import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { spacing } from '@/constants/theme';
+import { convertToApiError } from '@/services/api/api-error';
 import { submitEdit } from '@/services/sync/edit-queue';
 import { selectMode, useAccountStore } from '@/store/account-store';
 import { setLastGroup } from '@/store/attendance-store';
 import { showDialog } from '@/store/dialog-store';
 import { useProfileStore } from '@/store/profile-store';
-import { setServerErrors } from '@/utils/forms';
 import { formatCount } from '@/utils/text';
 
 interface RosterPreviewProps {
@@ -58,7 +59,14 @@ export function RosterPreview({ roster, onEditText, onSaved }: RosterPreviewProp
       if (input.group) setLastGroup(input.group.id);
       onSaved();
     } catch (error) {
-      setServerErrors(form, error);
+      const { message, fields } = convertToApiError(error);
+      form.setError('root', { message });
+      for (const [field, fieldMessage] of Object.entries(fields))
+        form.setError(
+          findFormField(field, values),
+          { message: fieldMessage },
+          { shouldFocus: true },
+        );
     }
   });
 
