@@ -66,7 +66,7 @@ export function CodeScreen({
       <View style={styles.intro}>
         <SpotImage name="mail" size={132} />
         <Text color="mutedText" isCentered>
-          Enter the 6-digit code, or tap the link, that we sent to
+          We sent a 6-digit code and a link to
         </Text>
         <Text variant="label" isCentered style={styles.email}>
           {email}

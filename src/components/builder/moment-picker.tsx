@@ -69,7 +69,7 @@ export function MomentPicker({
             multiline
             autoFocus
             placeholder="Nervous about the dentist tomorrow, loves whales"
-            hint={`Only you see these words. ${countCharacters(setting)} of ${limits.settingLength}`}
+            hint={`The story won’t quote you. ${countCharacters(setting)} of ${limits.settingLength}`}
           />
           <SettingMatch text={setting} />
         </>
