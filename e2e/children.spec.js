@@ -1,6 +1,6 @@
 const { createAccount } = require('./support/account');
-const { expect, getVisibleText, openTab, pressButton, test } = require('./support/test');
 const { apiUrl } = require('./support/environment');
+const { expect, getVisibleText, openTab, pressButton, test } = require('./support/test');
 
 const listChildren = async (account) => (await account.call('GET', '/children')).items;
 const getChildRow = (page, name) => page.getByRole('button', { name: new RegExp(`^${name}, Age`) });

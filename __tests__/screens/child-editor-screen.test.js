@@ -130,6 +130,12 @@ it('shows the server’s field error and keeps the text', async () => {
   expect(screen.getByLabelText('A favorite thing')).toHaveDisplayValue('swords');
 });
 
+it('opens the safety screen for text that suggests danger', async () => {
+  const { getRoute } = await renderEditor({ saveReply: buildErrorReply(422, 'safety_concern') });
+  pressButton('Save');
+  await waitFor(() => expect(getRoute().name).toBe('Safety'));
+});
+
 it('saves under a new id after another device deleted the profile', async () => {
   const editor = await renderEditor({ saveReply: buildErrorReply(410, 'deleted') });
   pressButton('Save');

@@ -27,12 +27,23 @@ import { normalizeText } from '@/utils/text';
 
 const DEFAULT_AGE = 5;
 
-async function saveFirstChild({ name, age, interests }: BuilderValues): Promise<string> {
+async function saveFirstChild({
+  name,
+  age,
+  appearance,
+  interests,
+}: BuilderValues): Promise<string> {
   const id = randomUUID();
   await submitEdit({
     type: 'saveChild',
     id,
-    child: { name, age, interests, readingLevel: suggestReadingLevel(age) },
+    child: {
+      name,
+      age,
+      appearance: appearance ?? undefined,
+      interests,
+      readingLevel: suggestReadingLevel(age),
+    },
   });
   return id;
 }
@@ -55,6 +66,7 @@ export function BuilderScreen({ route: { params } }: ScreenProps<'Builder'>) {
       isFirstChild: !initialChildId,
       name: '',
       age: DEFAULT_AGE,
+      appearance: null,
       interests: [],
       moment: presets[0].label,
       setting: '',

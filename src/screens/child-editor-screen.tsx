@@ -22,6 +22,7 @@ import { Screen } from '@/components/ui/screen';
 import { useEditorExit } from '@/hooks/use-editor-exit';
 import { useRecordSave } from '@/hooks/use-record-save';
 import type { ScreenProps } from '@/navigation/routes';
+import { convertToApiError } from '@/services/api/api-error';
 import type { Child, ReadingLevel } from '@/services/api/types';
 import { queueEdit } from '@/services/sync/edit-queue';
 import { selectMode, useAccountStore } from '@/store/account-store';
@@ -45,7 +46,10 @@ export function ChildEditorScreen({ navigation, route: { params } }: ScreenProps
     setValue,
     formState: { errors, isDirty, isSubmitting },
   } = form;
-  const readingLevel = useWatch({ control, name: 'readingLevel' });
+  const [age, appearance, readingLevel] = useWatch({
+    control,
+    name: ['age', 'appearance', 'readingLevel'],
+  });
   const asksForPronunciation = useWatch({ control, name: 'name', compute: needsPronunciation });
   const exitEditor = useEditorExit(isDirty);
 
@@ -64,7 +68,8 @@ export function ChildEditorScreen({ navigation, route: { params } }: ScreenProps
       await saveRecord({ type: 'saveChild', id: recordId, child: convertToChildInput(values) });
       exitEditor();
     } catch (error) {
-      setServerErrors(form, error);
+      if (convertToApiError(error).code === 'safety_concern') navigation.navigate('Safety');
+      else setServerErrors(form, error);
     }
   });
 
@@ -105,7 +110,11 @@ export function ChildEditorScreen({ navigation, route: { params } }: ScreenProps
     >
       <IdentityFields control={control} childId={recordId} onAgeChange={changeAge} />
       {asksForPronunciation && pronunciationField}
-      <LookEditor control={control} />
+      <LookEditor
+        appearance={appearance}
+        age={age}
+        onChange={(value) => form.setValue('appearance', value, { shouldDirty: true })}
+      />
       {isCounselorMode && (
         <FormTextField
           control={control}

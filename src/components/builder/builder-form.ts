@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { limits } from '@/constants/limits';
+import type { Appearance } from '@/services/api/types';
 import { createTextSchema } from '@/utils/text';
 
 /** `moment` while the user's own words in `setting` are the story's setting. */
@@ -12,10 +13,11 @@ export const builderSchema = z
       .array(z.string())
       .max(limits.maxGroupSize, `A story has room for ${limits.maxGroupSize} heroes.`),
     groupId: z.string().optional(),
-    /** With no profile yet, `name`, `age` and `interests` describe the first child. */
+    /** With no profile yet, `name`, `age`, `appearance` and `interests` describe the first child. */
     isFirstChild: z.boolean(),
     name: createTextSchema(limits.nameLength),
     age: z.number(),
+    appearance: z.custom<Appearance>().nullable(),
     interests: z.array(z.string()).max(limits.interestCount, `Pick up to ${limits.interestCount}.`),
     moment: z.string(),
     setting: z.string(),

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useController, useWatch, type Control } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import {
@@ -10,7 +9,6 @@ import {
   skinTones,
 } from '@/components/hero/appearance-options';
 import { HeroAvatar } from '@/components/hero/hero-avatar';
-import type { ChildValues } from '@/components/profile/child-form';
 import { LookOptionRow } from '@/components/profile/look-option-row';
 import { Button } from '@/components/ui/button';
 import { Chip, ChipRow } from '@/components/ui/chip';
@@ -31,11 +29,14 @@ const EXTRAS = [
   { key: 'wheelchair', label: 'Wheelchair' },
 ] as const;
 
-export function LookEditor({ control }: { control: Control<ChildValues> }) {
-  const {
-    field: { value: appearance, onChange },
-  } = useController({ control, name: 'appearance' });
-  const age = useWatch({ control, name: 'age' });
+interface LookEditorProps {
+  /** Null for the animal hero. */
+  appearance: Appearance | null;
+  age: number;
+  onChange: (appearance: Appearance | null) => void;
+}
+
+export function LookEditor({ appearance, age, onChange }: LookEditorProps) {
   const [part, setPart] = useState('Skin');
   const mergeAppearance = (changes: Partial<Appearance>) => ({
     ...(appearance ?? defaultAppearance),

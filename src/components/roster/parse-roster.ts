@@ -16,7 +16,7 @@ const FULL_WIDTH_DIGIT = /[０-９]/g;
 const LINE_BREAK = /\r\n|[\r\v\u2028\u2029]/g;
 /** A heading that introduces the list without naming the group. */
 const GENERIC_HEADING =
-  /^(\w+ )?(names?|children|child|kids|students?|roster|list|attendance)$|\b(today|here|have|are|is|export(ed)?|report)\b|[!?=]/i;
+  /^(\w+ )?(names?|children|child|kids|students?|roster|list|attendance)$|\b((mon|tues|wednes|thurs|fri)day|absent|present|today|here|have|are|is|export(ed)?|report)\b|[!?=]/i;
 
 /** Which part of a line such as "Novak, Mila" is the first name, or `all` if each is a child. */
 export type FirstNameChoice = number | 'all';

@@ -120,7 +120,7 @@ export function readTable(text: string, now: Date): RosterContent | null {
     // An unclosed quotation mark would hide the rows that follow it inside one cell.
     const brokenRowIndex = errors[0]?.row;
     if (brokenRowIndex !== undefined) {
-      const line = { lineNumber: brokenRowIndex + 1, text: rows[brokenRowIndex]?.join(' ') ?? '' };
+      const line = { lineNumber: brokenRowIndex + 1, text: text.split('\n')[brokenRowIndex] ?? '' };
       throw createLineError(line, 'a quotation mark is out of place. Remove it.');
     }
     return readRows(rows, headerIndex, now);
