@@ -1,5 +1,6 @@
 import { OptionRow } from '@/components/ui/option-row';
 import type { PictogramName } from '@/constants/pictogram-images';
+import { useLayout } from '@/hooks/use-layout';
 
 interface CatalogRowProps {
   label: string;
@@ -11,7 +12,9 @@ interface CatalogRowProps {
 }
 
 /** A theme or a skill. A locked one is a button, because it opens the Paywall and selects nothing. */
-export function CatalogRow({ isLocked, isSelected, ...props }: CatalogRowProps) {
+export function CatalogRow({ isLocked, isSelected, pictogram, ...rest }: CatalogRowProps) {
+  const { hasLargeText } = useLayout();
+  const props = { ...rest, pictogram: hasLargeText ? undefined : pictogram };
   if (!isLocked) return <OptionRow {...props} isSelected={isSelected} />;
   return (
     <OptionRow

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getThemeTitle } from '@/components/counselor/sessions';
@@ -23,11 +23,14 @@ const THUMBNAIL_SIZE = 64;
 function Thumbnail({ storyId }: { storyId: string }) {
   const { colors } = useTheme();
   const { story } = useStory(storyId);
-  const coverScene = story && getCoverScene(story);
+  const closeUp = useMemo(() => {
+    const coverScene = story && getCoverScene(story);
+    return coverScene && { ...coverScene, framing: 'close' };
+  }, [story]);
   return (
     <View aria-hidden style={[styles.thumbnail, { backgroundColor: colors.cardBorder }]}>
-      {coverScene && (
-        <SceneView scene={coverScene} heroes={story.heroes} style={StyleSheet.absoluteFill} />
+      {story && closeUp && (
+        <SceneView scene={closeUp} heroes={story.heroes} style={StyleSheet.absoluteFill} />
       )}
     </View>
   );

@@ -79,7 +79,7 @@ export function StudentPicker({
           }}
           onClose={closeSheet}
           footer={
-            <Button variant="secondary" icon="add" label="Add a new student" onPress={addStudent} />
+            <Button variant="secondary" icon="add" label="New student" onPress={addStudent} />
           }
         />
       )}

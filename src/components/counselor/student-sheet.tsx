@@ -7,6 +7,7 @@ import { searchListProps, SearchSheet } from '@/components/counselor/search-shee
 import { HeroAvatar } from '@/components/hero/hero-avatar';
 import { EmptyState } from '@/components/ui/empty-state';
 import { OptionRow } from '@/components/ui/option-row';
+import { useLayout } from '@/hooks/use-layout';
 import type { Child } from '@/services/api/types';
 import { convertToHero } from '@/utils/children';
 
@@ -26,6 +27,7 @@ export function StudentSheet({
   footer,
 }: StudentSheetProps) {
   const [query, setQuery] = useState('');
+  const { hasLargeText } = useLayout();
   const isSearching = query !== '';
 
   return (
@@ -44,7 +46,7 @@ export function StudentSheet({
           <OptionRow
             label={student.name}
             description={describeStudent(student)}
-            leading={<HeroAvatar hero={convertToHero(student)} size={40} />}
+            leading={!hasLargeText && <HeroAvatar hero={convertToHero(student)} size={40} />}
             isSelected={student.id === selectedId}
             onPress={() => onSelect(student.id)}
           />
