@@ -11,6 +11,8 @@ import (
 	"net/http/httptest"
 	"os"
 	"os/exec"
+	"slices"
+	"strings"
 	"testing"
 	"time"
 
@@ -24,7 +26,7 @@ import (
 const testSampleRate = 24000
 
 // requirePrograms never skips in CI, which installs the programs.
-func requirePrograms(t *testing.T, programs ...string) {
+func requirePrograms(t testing.TB, programs ...string) {
 	err := checkPrograms(programs...)
 	if err != nil && os.Getenv("CI") == "" {
 		t.Skip(err)
@@ -32,7 +34,7 @@ func requirePrograms(t *testing.T, programs ...string) {
 	require.NoError(t, err)
 }
 
-func newFlite(t *testing.T) *Narrator {
+func newFlite(t testing.TB) *Narrator {
 	requirePrograms(t, fliteProgram, lameProgram)
 	flite, err := NewFlite()
 	require.NoError(t, err)
@@ -179,5 +181,28 @@ func TestParseWAVRejectsOtherAudio(t *testing.T) {
 	} {
 		_, err := parseWAV(audio)
 		assert.ErrorContains(t, err, message)
+	}
+}
+
+func BenchmarkFlite(b *testing.B) {
+	const fluentSentence = "He found the square window in the classroom door and followed its edge."
+	for _, story := range []struct {
+		name          string
+		sentence      string
+		sentenceCount int
+	}{
+		{"short_pre_reader", "Mila lifted her lantern up high.", 15},
+		{"short_fluent", fluentSentence, 35},
+		{"long_fluent", fluentSentence, 96},
+	} {
+		b.Run(story.name, func(b *testing.B) {
+			flite := newFlite(b)
+			script := slices.Repeat([]narration.Utterance{{Text: story.sentence, Pause: 400 * time.Millisecond}}, story.sentenceCount)
+			for b.Loop() {
+				_, err := flite.Narrate(b.Context(), narration.StandardVoiceID, script)
+				require.NoError(b, err)
+			}
+			b.ReportMetric(float64(story.sentenceCount*len(strings.Fields(story.sentence))), "words")
+		})
 	}
 }

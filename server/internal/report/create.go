@@ -13,7 +13,6 @@ import (
 	"fablelamp/server/internal/account"
 	"fablelamp/server/internal/apperror"
 	"fablelamp/server/internal/moderation"
-	"fablelamp/server/internal/profile"
 	"fablelamp/server/internal/story"
 	"fablelamp/server/internal/writing"
 )
@@ -39,17 +38,16 @@ func (service *Service) CreateReport(ctx context.Context, user account.User, sto
 	if session.Mode != story.CounselorMode {
 		return Report{}, errNotCounselorStory
 	}
-	db := service.DB.WithContext(ctx)
 	var current Report
 	if session.ReportID != nil {
-		if current, err = findReport(db, user.ID, *session.ReportID); err != nil || !shouldRegenerate {
+		if current, err = service.GetReport(ctx, user.ID, *session.ReportID); err != nil || !shouldRegenerate {
 			return current, err
 		}
 	}
 	if user.GetPlan(service.Now()) != account.CounselorPro {
 		return Report{}, errPlanRequired
 	}
-	request, err := buildRequest(db, session)
+	request, err := service.buildRequest(ctx, session)
 	if err != nil {
 		return Report{}, err
 	}
@@ -82,16 +80,14 @@ func (service *Service) CreateReport(ctx context.Context, user account.User, sto
 }
 
 // buildRequest omits the note and the title, which a counselor may have changed to anything.
-func buildRequest(db *gorm.DB, session story.Story) (writing.ReportRequest, error) {
-	names, err := profile.FindNames(db, session.OwnerID)
-	if err != nil {
-		return writing.ReportRequest{}, err
-	}
-	hero := session.Heroes[0]
+func (service *Service) buildRequest(ctx context.Context, session story.Story) (writing.ReportRequest, error) {
+	student := session.Heroes[0]
+	hero := writing.Hero{FirstName: student.Name, Pronouns: student.Pronouns}
+	privateTerms, err := service.Stories.FindPrivateTerms(ctx, session.OwnerID,
+		writing.Request{Heroes: []writing.Hero{hero}, Session: &writing.Session{ThemeID: session.ThemeID, SkillID: session.SkillID}})
 	return writing.ReportRequest{
-		Hero: writing.Hero{FirstName: hero.Name, Pronouns: hero.Pronouns}, Age: hero.Age,
-		ThemeID: session.ThemeID, SkillID: session.SkillID, Pages: session.Pages, PrivateTerms: names.PrivateTerms,
-	}, nil
+		Hero: hero, Age: student.Age, ThemeID: session.ThemeID, SkillID: session.SkillID, Pages: session.Pages, PrivateTerms: privateTerms,
+	}, err
 }
 
 func (service *Service) writeText(ctx context.Context, request writing.ReportRequest, previous writing.ReportText) (text writing.ReportText, revision int, err error) {
