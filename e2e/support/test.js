@@ -20,6 +20,17 @@ function seedStorage(page, entries) {
   }, entries);
 }
 
+function waitForImages(page) {
+  return page.waitForFunction(() =>
+    [...document.images].every(
+      (image) =>
+        image.complete ||
+        image.getBoundingClientRect().top > innerHeight ||
+        !image.checkVisibility(),
+    ),
+  );
+}
+
 const test = baseTest.extend({
   savesScreenshots: [false, { option: true }],
   textScale: [1, { option: true }],
@@ -53,6 +64,7 @@ const test = baseTest.extend({
         for (const viewport of savesScreenshots ? VIEWPORTS : VIEWPORTS.slice(-1)) {
           await page.setViewportSize(viewport);
           await page.waitForTimeout(SETTLE_MS);
+          if (savesScreenshots) await waitForImages(page);
           if (savesScreenshots)
             await page.screenshot({
               path: `screenshots/${viewport.width}-${colorScheme}-${textScale * 100}/${name}.png`,

@@ -53,9 +53,9 @@ export function ChildEditorScreen({ navigation, route: { params } }: ScreenProps
   const asksForPronunciation = useWatch({ control, name: 'name', compute: needsPronunciation });
   const exitEditor = useEditorExit(isDirty);
 
-  function changeAge(age: number) {
-    setValue('age', age, { shouldDirty: true });
-    if (!isLevelChosen) setValue('readingLevel', suggestReadingLevel(age));
+  function changeAge(newAge: number) {
+    setValue('age', newAge, { shouldDirty: true });
+    if (!isLevelChosen) setValue('readingLevel', suggestReadingLevel(newAge));
   }
 
   function chooseLevel(level: ReadingLevel) {
@@ -113,7 +113,7 @@ export function ChildEditorScreen({ navigation, route: { params } }: ScreenProps
       <LookEditor
         appearance={appearance}
         age={age}
-        onChange={(value) => form.setValue('appearance', value, { shouldDirty: true })}
+        onChange={(value) => setValue('appearance', value, { shouldDirty: true })}
       />
       {isCounselorMode && (
         <FormTextField

@@ -1,11 +1,12 @@
 import { LegalLinks } from '@/components/account/legal-links';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { z } from 'zod';
 
 import { Button } from '@/components/ui/button';
+import { FormScrollView } from '@/components/ui/form-scroll-view';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { Notice } from '@/components/ui/notice';
 import { OptionRow } from '@/components/ui/option-row';
@@ -55,7 +56,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
       behavior="padding"
       style={[styles.screen, { backgroundColor: colors.background[2] }]}
     >
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrollContent}>
+      <FormScrollView contentContainerStyle={styles.scrollContent}>
         <WelcomeArt />
         <View style={styles.column}>
           <View style={styles.pitch}>
@@ -77,34 +78,34 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
             ))}
           </View>
         </View>
-      </ScrollView>
 
-      <View style={[styles.column, styles.form, { paddingBottom: insets.bottom }]}>
-        {hasExpired && !errors.root && (
-          <Notice message="Please sign in again. Your changes are safe on this phone." />
-        )}
-        <Notice
-          kind="error"
-          message={errors.root?.message}
-          action={{ label: 'Retry', onPress: sendCode }}
-        />
-        <FormTextField
-          control={form.control}
-          name="email"
-          label="Your email"
-          isLabelHidden
-          placeholder="Your email"
-          icon="mail-outline"
-          inputMode="email"
-          autoComplete="email"
-          autoCapitalize="none"
-          autoCorrect={false}
-          enterKeyHint="send"
-          onSubmitEditing={() => sendCode()}
-        />
-        <Button label="Email me a code" isLoading={isSubmitting} onPress={sendCode} />
-        <LegalLinks />
-      </View>
+        <View style={[styles.column, styles.form, { paddingBottom: insets.bottom }]}>
+          {hasExpired && !errors.root && (
+            <Notice message="Please sign in again. Your changes are safe on this phone." />
+          )}
+          <Notice
+            kind="error"
+            message={errors.root?.message}
+            action={{ label: 'Retry', onPress: sendCode }}
+          />
+          <FormTextField
+            control={form.control}
+            name="email"
+            label="Your email"
+            isLabelHidden
+            placeholder="Your email"
+            icon="mail-outline"
+            inputMode="email"
+            autoComplete="email"
+            autoCapitalize="none"
+            autoCorrect={false}
+            enterKeyHint="send"
+            onSubmitEditing={() => sendCode()}
+          />
+          <Button label="Email me a code" isLoading={isSubmitting} onPress={sendCode} />
+          <LegalLinks />
+        </View>
+      </FormScrollView>
     </KeyboardAvoidingView>
   );
 }

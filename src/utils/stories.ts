@@ -1,17 +1,24 @@
 import type { Scene, Story } from '@/services/api/types';
 import { joinNames } from '@/utils/text';
 
-/** The happiest picture of the adventure, since the first page is an everyday room. */
+const isCheerful = ({ heroes: [hero] }: Scene) =>
+  ['happy', 'calm'].includes(hero?.mood ?? '') && hero?.pose !== 'sleep';
+
+/** A picture of the adventure with everyone smiling, since the first page is an everyday room. */
 export function getCoverScene({ scenes }: Pick<Story, 'scenes'>): Scene | undefined {
-  const isCheerful = (scene: Scene) =>
-    ['happy', 'calm'].includes(scene.heroes[0]?.mood ?? '') && scene.heroes[0]?.pose !== 'sleep';
-  return (
-    scenes.find((scene) => scene.companion?.expression === 'happy' && isCheerful(scene)) ??
-    scenes.find((scene) => scene.companion && isCheerful(scene)) ??
-    scenes.find((scene) => scene.companion) ??
-    scenes.findLast(isCheerful) ??
-    scenes[0]
+  const adventureScenes = scenes.filter((scene) => scene.companion);
+  const cheerfulScene = adventureScenes.find(
+    (scene) => scene.companion?.expression === 'happy' && isCheerful(scene),
   );
+  const [firstScene] = adventureScenes;
+  if (cheerfulScene) return cheerfulScene;
+  if (!firstScene?.companion) return scenes.findLast(isCheerful) ?? scenes[0];
+  return {
+    ...firstScene,
+    heroes: firstScene.heroes.map((hero) => ({ ...hero, pose: 'wave', mood: 'happy' })),
+    companion: { ...firstScene.companion, expression: 'happy' },
+    description: 'The cover picture, with everyone smiling.',
+  };
 }
 
 /** "Mila", "Mila and Theo", "14 children" or "The whole room". */

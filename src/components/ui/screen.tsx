@@ -1,9 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { use, type PropsWithChildren, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FormScrollView } from '@/components/ui/form-scroll-view';
 import { IconButton } from '@/components/ui/icon-button';
 import { OfflineBanner } from '@/components/ui/offline-banner';
 import { Sky } from '@/components/ui/sky';
@@ -80,13 +81,9 @@ export function Screen({
         {hasOwnScroll ? (
           <View style={[columnStyle, styles.fill]}>{children}</View>
         ) : (
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[columnStyle, styles.content]}
-          >
+          <FormScrollView contentContainerStyle={[columnStyle, styles.content]}>
             {children}
-          </ScrollView>
+          </FormScrollView>
         )}
 
         {footer ? <View style={[styles.column, styles.footer]}>{footer}</View> : null}

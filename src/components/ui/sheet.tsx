@@ -1,8 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FormScrollView } from '@/components/ui/form-scroll-view';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { durations, fixedColors, radii, sizes, spacing } from '@/constants/theme';
@@ -78,13 +79,7 @@ export function Sheet({
           {hasOwnScroll ? (
             children
           ) : (
-            <ScrollView
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </ScrollView>
+            <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
           )}
           {footer ? <View style={styles.content}>{footer}</View> : null}
         </Animated.View>
