@@ -2,9 +2,11 @@ package main
 
 import (
 	"context"
+	"fmt"
 	"io"
 	"log/slog"
 
+	"github.com/redis/go-redis/v9"
 	"golang.org/x/sync/errgroup"
 
 	"fablelamp/server/internal/app"
@@ -20,6 +22,7 @@ func runReplica(ctx context.Context, variables map[string]string, logOutput io.W
 		return err
 	}
 	logger := logging.NewLogger(slog.NewJSONHandler(logOutput, &slog.HandlerOptions{Level: settings.LogLevel}))
+	redis.SetLogger(redisLogger{logger})
 	speechNarrator, err := narrator.New(settings.Speech)
 	if err != nil {
 		return err
@@ -59,4 +62,13 @@ func serveAPI(ctx context.Context, replica *app.App) error {
 
 func runWorker(ctx context.Context, replica *app.App) error {
 	return replica.RunWorker(ctx)
+}
+
+// redisLogger keeps the Redis client's messages in the structured log.
+type redisLogger struct {
+	logger *slog.Logger
+}
+
+func (adapter redisLogger) Printf(ctx context.Context, format string, values ...any) {
+	adapter.logger.WarnContext(ctx, fmt.Sprintf(format, values...), "component", "redis")
 }

@@ -7,8 +7,6 @@ import (
 	"log/slog"
 	"net/netip"
 	"time"
-
-	"github.com/caarlos0/env/v11"
 )
 
 // Config is the configuration of the API and the worker.
@@ -103,11 +101,11 @@ type Limits struct {
 
 // Load parses and validates variables. Its error names each variable that is missing or invalid.
 func Load(variables map[string]string) (Config, error) {
-	loaded, err := env.ParseAsWithOptions[Config](env.Options{Environment: variables})
-	if err != nil {
-		return Config{}, fmt.Errorf("invalid configuration: %w", err)
+	loaded, err := parseVariables[Config](variables)
+	if err == nil {
+		err = errors.Join(loaded.findProblems()...)
 	}
-	if err := errors.Join(loaded.findProblems()...); err != nil {
+	if err != nil {
 		return Config{}, fmt.Errorf("invalid configuration: %w", err)
 	}
 	return loaded, nil
@@ -115,5 +113,5 @@ func Load(variables map[string]string) (Config, error) {
 
 // LoadDatabase parses only the variables that the operator subcommands need.
 func LoadDatabase(variables map[string]string) (Database, error) {
-	return env.ParseAsWithOptions[Database](env.Options{Environment: variables})
+	return parseVariables[Database](variables)
 }

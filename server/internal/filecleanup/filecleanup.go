@@ -3,6 +3,7 @@ package filecleanup
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"time"
 
@@ -46,10 +47,10 @@ type Service struct {
 
 // DeleteDueFiles makes one attempt at a batch of due deletions. Replicas may call it at once.
 func (service *Service) DeleteDueFiles(ctx context.Context) error {
-	db, now := service.DB.WithContext(ctx), service.Now()
+	now := service.Now()
 	var deletions []fileDeletion
 	// Postponing the rows first makes a failure or a crash retry after retryDelay.
-	err := db.Raw(`
+	err := service.DB.WithContext(ctx).Raw(`
 		UPDATE file_deletions SET next_attempt_at = ?
 		WHERE key_prefix IN (
 			SELECT key_prefix FROM file_deletions WHERE next_attempt_at <= ?
@@ -58,18 +59,20 @@ func (service *Service) DeleteDueFiles(ctx context.Context) error {
 	if err != nil {
 		return fmt.Errorf("claim file deletions: %w", err)
 	}
+	var failures []error
 	for _, deletion := range deletions {
-		if err := service.Store.DeleteObjects(ctx, deletion.KeyPrefix); err != nil {
-			return err
-		}
-		if now.Before(deletion.FinalAttemptAt) {
-			err = db.Model(&deletion).Update("next_attempt_at", deletion.FinalAttemptAt).Error
-		} else {
-			err = db.Delete(&deletion).Error
-		}
-		if err != nil {
-			return fmt.Errorf("record deletion of %s: %w", deletion.KeyPrefix, err)
-		}
+		failures = append(failures, service.attemptDeletion(ctx, deletion, now))
 	}
-	return nil
+	return errors.Join(failures...)
+}
+
+func (service *Service) attemptDeletion(ctx context.Context, deletion fileDeletion, startedAt time.Time) error {
+	if err := service.Store.DeleteObjects(ctx, deletion.KeyPrefix); err != nil {
+		return err
+	}
+	db := service.DB.WithContext(ctx)
+	if startedAt.Before(deletion.FinalAttemptAt) {
+		return db.Model(&deletion).Update("next_attempt_at", deletion.FinalAttemptAt).Error
+	}
+	return db.Delete(&deletion).Error
 }

@@ -46,6 +46,7 @@ func encodeReport(source report.Report) api.ParentReport {
 		Summary:   source.Summary,
 		Questions: source.Questions[:],
 		HomeTip:   source.HomeTip,
+		IsEdited:  source.IsEdited,
 		PdfKey:    omitZero(source.PDFKey),
 		CreatedAt: source.CreatedAt.UTC(),
 	}

@@ -78,7 +78,8 @@ func (server *Server) NewRouter(middleware ...gin.HandlerFunc) (*gin.Engine, err
 		HandlerErrorFunc:         server.WriteError,
 		ResponseErrorHandlerFunc: server.WriteError,
 	})
-	group := engine.Group("", routes.storeRoute, server.recordRequest, server.checkAccess, server.readBody, server.validateRequest)
+	group := engine.Group("", routes.storeRoute, server.recordRequest, server.checkAccess, server.readBody,
+		server.validateRequest, server.pruneBody)
 	api.RegisterHandlersWithOptions(group, handler, api.GinServerOptions{
 		ErrorHandler: func(c *gin.Context, err error, _ int) { writeMalformedRequest(c, err) },
 	})

@@ -90,6 +90,9 @@ func FindChildren(tx *gorm.DB, ownerID uuid.UUID, childIDs []uuid.UUID) ([]Child
 }
 
 func saveChild(tx *gorm.DB, ownerID uuid.UUID, edit ChildEdit, now time.Time) (Child, error) {
+	if edit.ID == uuid.Nil {
+		return Child{}, ErrChildNotFound
+	}
 	details, err := prepareDetails(edit.Details)
 	if err != nil {
 		return Child{}, err

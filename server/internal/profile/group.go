@@ -71,6 +71,9 @@ func preloadMembers(db *gorm.DB) *gorm.DB {
 }
 
 func saveGroup(tx *gorm.DB, ownerID uuid.UUID, edit GroupEdit, now time.Time) (Group, error) {
+	if edit.ID == uuid.Nil {
+		return Group{}, ErrGroupNotFound
+	}
 	edit.Name = validation.NormalizeLine(edit.Name)
 	if err := validation.CheckStruct(edit); err != nil {
 		return Group{}, err

@@ -44,10 +44,13 @@ func (service *Service) ListGroups(ctx context.Context, ownerID uuid.UUID) ([]Gr
 	return groups, err
 }
 
-// ClampEditTime returns editedAt, or now when editedAt is nil or in the future.
+// ClampEditTime returns editedAt limited to the range from 1970 to now, or now when editedAt is nil.
 func ClampEditTime(editedAt *time.Time, now time.Time) time.Time {
 	if editedAt == nil || editedAt.After(now) {
 		return now
+	}
+	if epoch := time.Unix(0, 0); editedAt.Before(epoch) {
+		return epoch
 	}
 	return *editedAt
 }

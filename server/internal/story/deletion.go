@@ -25,14 +25,11 @@ func (service *Service) DeleteStory(ctx context.Context, ownerID, storyID uuid.U
 // DeleteChild deletes a profile, and deletes or unlinks every story that has the child as a hero.
 func (service *Service) DeleteChild(ctx context.Context, ownerID, childID uuid.UUID, shouldDeleteStories bool) error {
 	return account.RunLocked(ctx, service.DB, ownerID, func(tx *gorm.DB, _ account.User) error {
-		storyIDs := whereHasHero(selectStoryIDs(tx, ownerID), childID)
-		var err error
+		releaseStories := markUnlinked
 		if shouldDeleteStories {
-			_, err = service.deleteStories(tx, ownerID, storyIDs)
-		} else {
-			err = markUnlinked(tx, ownerID, storyIDs)
+			releaseStories = service.deleteStoriesWithFlags
 		}
-		if err != nil {
+		if err := releaseStories(tx, ownerID, whereHasHero(selectStoryIDs(tx, ownerID), childID)); err != nil {
 			return err
 		}
 		if err := deleteHistories(tx, ownerID, childID); err != nil {
@@ -67,6 +64,15 @@ func markUnlinked(tx *gorm.DB, ownerID uuid.UUID, storyIDs *gorm.DB) error {
 		return err
 	}
 	return tx.Exec("UPDATE stories SET change_number = ?, input = input - 'note' WHERE id IN (?)", changeNumber, storyIDs).Error
+}
+
+// deleteStoriesWithFlags also deletes the copies of the text that content flags hold.
+func (service *Service) deleteStoriesWithFlags(tx *gorm.DB, ownerID uuid.UUID, storyIDs *gorm.DB) error {
+	if err := tx.Exec("DELETE FROM content_flags WHERE story_id IN (?)", storyIDs).Error; err != nil {
+		return err
+	}
+	_, err := service.deleteStories(tx, ownerID, storyIDs)
+	return err
 }
 
 func (service *Service) deleteStories(tx *gorm.DB, ownerID uuid.UUID, storyIDs *gorm.DB) (deletedCount int, err error) {

@@ -58,7 +58,14 @@ func (history *storyHistory) hasGainedPlot(plotID string, earlier writing.Histor
 	return plotID != "" && slices.Contains(history.PlotIDs, plotID) && !slices.Contains(earlier.PlotIDs, plotID)
 }
 
-// deleteHistories deletes the histories of a child or a group, whose titles hold first names.
+// deleteHistories deletes the histories of a child or a group, because titles hold first names.
+// A child's groups lose their titles and keep their rotation.
 func deleteHistories(tx *gorm.DB, ownerID, profileID uuid.UUID) error {
+	err := tx.Exec(`
+		UPDATE story_histories SET titles = '[]'
+		WHERE owner_id = ? AND history_key IN (SELECT group_id::text FROM group_members WHERE child_id = ?)`, ownerID, profileID).Error
+	if err != nil {
+		return err
+	}
 	return tx.Delete(&storyHistory{}, "owner_id = ? AND strpos(history_key, ?) > 0", ownerID, profileID.String()).Error
 }

@@ -180,3 +180,19 @@ func TestAnotherAccountCannotReplaceOrDeleteChild(t *testing.T) {
 
 	assert.Equal(t, []api.Child{child}, listChildren(owner))
 }
+
+func TestEditTimeBefore1970IsClamped(t *testing.T) {
+	t.Parallel()
+	client := startAPI(t).SignUp(account.Free)
+
+	client.CreateChild(object{"editedAt": "0000-01-01T00:00:00+14:00"})
+
+	assert.Equal(t, time.Unix(0, 0).UTC(), listChildren(client)[0].UpdatedAt)
+}
+
+func TestFieldNameInAnotherCaseIsIgnored(t *testing.T) {
+	t.Parallel()
+	child := startAPI(t).SignUp(account.Free).CreateChild(object{"FRIENDS": buildItems(7)})
+
+	assert.Empty(t, child.Friends)
+}

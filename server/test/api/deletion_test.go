@@ -1,6 +1,7 @@
 package api_test
 
 import (
+	"context"
 	"fmt"
 	"net/http"
 	"slices"
@@ -10,10 +11,12 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"fablelamp/server/dev/fake"
 	"fablelamp/server/internal/account"
 	"fablelamp/server/internal/api"
 	"fablelamp/server/internal/filecleanup"
 	"fablelamp/server/internal/story"
+	"fablelamp/server/internal/writing"
 	"fablelamp/server/test/testserver"
 )
 
@@ -72,10 +75,15 @@ func TestDeletingChildWithStoriesDeletesEveryStoryThatNamesThem(t *testing.T) {
 
 func TestDeletingChildWithStoriesLeavesTheirNameNowhere(t *testing.T) {
 	t.Parallel()
-	server := testserver.Start(t, testserver.Options{})
+	server := startWithWriter(t, &recordingWriter{write: func(_ context.Context, request writing.Request, _ int) (writing.Draft, error) {
+		draft := fake.BuildFixedDraft(request)
+		draft.Title = request.Heroes[0].FirstName
+		return draft, nil
+	}})
 	client := server.SignUp(account.Pro)
 	child := client.CreateChild(object{"name": "Quillon"})
-	client.CreateReadyStory(object{"childId": child.ID})
+	flagged := client.CreateReadyStory(object{"childId": child.ID})
+	client.Send("POST", getStoryPath(flagged.ID)+"/flag", object{"reason": "other"}).RequireStatus(http.StatusNoContent)
 	client.CreateReadyStory(object{"groupId": client.CreateGroup(child, client.CreateChild(nil)).ID})
 
 	client.Send("DELETE", "/children/"+child.ID.String()+"?stories=delete", nil).RequireStatus(http.StatusNoContent)
