@@ -1098,13 +1098,14 @@ components:
         regenerate: { type: boolean }
     ParentReport:
       type: object
-      required: [id, storyId, summary, questions, homeTip, createdAt]
+      required: [id, storyId, summary, questions, homeTip, isEdited, createdAt]
       properties:
         id: { type: string, format: uuid }
         storyId: { type: string, format: uuid }
         summary: { type: string }
         questions: { type: array, items: { type: string }, minItems: 3, maxItems: 3 }
         homeTip: { type: string }
+        isEdited: { type: boolean, description: Whether Regenerate would discard an edit }
         pdfKey: { type: string }
         createdAt: { type: string, format: date-time }
     ReportPatch:

@@ -73,7 +73,7 @@ func (service *Service) CreateReport(ctx context.Context, user account.User, sto
 		if saved, err = findReport(tx, user.ID, *session.ReportID); err != nil || !shouldRegenerate {
 			return err
 		}
-		saved.Revision = revision
+		saved.Revision, saved.IsEdited = revision, false
 		return service.replaceText(tx, &saved, text)
 	})
 	return saved, err

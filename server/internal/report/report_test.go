@@ -52,7 +52,7 @@ func TestSecondRequestKeepsAnEdit(t *testing.T) {
 	fixture := startFixture(t)
 	expected, path := fixture.createReport()
 	fixture.Send("PATCH", path, object{"summary": "  We had a good talk. "}).RequireStatus(http.StatusOK)
-	expected.Summary = "We had a good talk."
+	expected.Summary, expected.IsEdited = "We had a good talk.", true
 
 	report, _ := fixture.createReport()
 
@@ -70,6 +70,16 @@ func TestEachRegenerationChangesTheTextUnderTheSameID(t *testing.T) {
 		assert.NotEqual(t, previous, report)
 		previous = report
 	}
+}
+
+func TestRegenerationClearsIsEdited(t *testing.T) {
+	fixture := startFixture(t)
+	_, path := fixture.createReport()
+	fixture.Send("PATCH", path, object{"summary": "We had a good talk."}).RequireStatus(http.StatusOK)
+
+	fixture.regenerate().RequireStatus(http.StatusOK)
+
+	assert.False(t, fixture.getReport(path).IsEdited)
 }
 
 func TestFailedRegenerationKeepsTheReport(t *testing.T) {

@@ -29,6 +29,7 @@ type Report struct {
 	Summary   string
 	Questions [3]string `gorm:"serializer:json"`
 	HomeTip   string
+	IsEdited  bool
 	// PDFKey is empty until the app uploads a PDF of the current text.
 	PDFKey    string `gorm:"column:pdf_key"`
 	Revision  int
@@ -82,6 +83,7 @@ func (service *Service) UpdateReport(ctx context.Context, ownerID, reportID uuid
 		if err != nil {
 			return err
 		}
+		report.IsEdited = true
 		return service.replaceText(tx, &report, text)
 	})
 	return report, err
