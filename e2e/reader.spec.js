@@ -32,6 +32,13 @@ const getButton = (page, name) => page.getByRole('button', { name, exact: true }
 const expectOpenPage = (page, label) => expect(getOpenPageText(page, label)).toBeVisible();
 const enterPin = (page, pin) => page.getByLabel('PIN', { exact: true }).fill(pin);
 
+/** Drags most of a page's width to the left, and keeps the finger down. */
+async function dragPage(page) {
+  await page.mouse.move(340, 300);
+  await page.mouse.down();
+  await page.mouse.move(100, 300, { steps: 12 });
+}
+
 async function expectAudioToAdvance(page) {
   const getPosition = async () =>
     Number(await page.getByRole('slider').getAttribute('aria-valuenow'));
@@ -75,10 +82,18 @@ test('dragging the seek bar moves to the last page', async ({ page }) => {
 test('a page follows the finger and turns on release', async ({ page, reading: { story } }) => {
   const title = page.getByRole('heading', { name: story.title });
   const { x: restingX } = await title.boundingBox();
-  await page.mouse.move(340, 300);
-  await page.mouse.down();
-  await page.mouse.move(100, 300, { steps: 12 });
+  await dragPage(page);
   await expect.poll(async () => (await title.boundingBox()).x).toBeLessThan(restingX - 150);
+  await page.mouse.up();
+  await expectOpenPage(page, 'Page 1 of 5');
+});
+
+test('a page stays in position under reduced motion', async ({ page, reading: { story } }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  const title = page.getByRole('heading', { name: story.title });
+  const restingBox = await title.boundingBox();
+  await dragPage(page);
+  expect(await title.boundingBox()).toEqual(restingBox);
   await page.mouse.up();
   await expectOpenPage(page, 'Page 1 of 5');
 });

@@ -5,7 +5,7 @@ import { PageFrame, type PageProps } from '@/components/reader/page-frame';
 import { Text } from '@/components/ui/text';
 import { useLayout } from '@/hooks/use-layout';
 import { getDedication } from '@/utils/stories';
-import { addDirectionMark, formatCount } from '@/utils/text';
+import { addDirectionMark } from '@/utils/text';
 
 export const CoverPage = memo(function CoverPage(props: PageProps) {
   const { story } = props;
@@ -22,7 +22,7 @@ export const CoverPage = memo(function CoverPage(props: PageProps) {
         {addDirectionMark(story.title)}
       </Text>
       <Text color="mutedText" isCentered>
-        {getDedication(story)} · {formatCount(story.pages.length, 'page')}
+        {getDedication(story)} · {story.pages.length}&nbsp;pages
       </Text>
       {story.joinInCue ? <JoinInCue cue={story.joinInCue} /> : null}
     </PageFrame>

@@ -57,7 +57,7 @@ export function PageFrame({
 
   const minFraction =
     hasLargePicture && !hasLargeText ? MIN_LARGE_PICTURE_HEIGHT : MIN_PICTURE_HEIGHT;
-  const maxFraction = hasLargePicture ? MAX_LARGE_PICTURE_HEIGHT : MAX_PICTURE_HEIGHT;
+  const maxFraction = hasLargePicture || isTablet ? MAX_LARGE_PICTURE_HEIGHT : MAX_PICTURE_HEIGHT;
   const pictureStyle = isLandscape
     ? { flex: hasLargePicture ? 1.3 : 1 }
     : { flexGrow: 1, flexBasis: height * minFraction, maxHeight: height * maxFraction };

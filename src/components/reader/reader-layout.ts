@@ -8,7 +8,7 @@ const STORY_TEXT_STYLES: Record<ReadingLevel, { fontSize: number; lineHeight: nu
   developing: { fontSize: 20, lineHeight: 32 },
   fluent: { fontSize: 19, lineHeight: 30 },
 };
-const TABLET_SCALE = 1.25;
+const TABLET_SCALE = 1.3;
 const CIRCLE_TIME_SCALE = 1.25;
 // Beyond this, a long word no longer fits one line of a 320 pt screen.
 const MAX_PHONE_SCALE = 2.4;

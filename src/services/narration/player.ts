@@ -82,8 +82,10 @@ export async function seekToPosition(positionMs: number): Promise<void> {
 export function seekToPage(storyId: string, pageNumber: number): void {
   if (playback?.story.id !== storyId) return;
   const { story, player } = playback;
-  const { narration } = usePlayerStore.getState();
-  if (pageNumber === getClosingPageNumber(story)) finishNarration(story);
+  const { narration, status } = usePlayerStore.getState();
+  // Reading on dismisses the error, which would otherwise take room from every page.
+  if (status === 'failed') stopNarration();
+  else if (pageNumber === getClosingPageNumber(story)) finishNarration(story);
   else if (player && narration) void seekToPosition(getPageStartMs(narration, pageNumber));
   else setPageNumber(story, pageNumber);
 }
