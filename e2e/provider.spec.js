@@ -48,7 +48,7 @@ test('a pasted spreadsheet becomes profiles and the group on Home', async ({ pag
   await expect(getVisibleText(page, '1 child')).toBeVisible();
   await pressButton(page, 'Paste a roster');
   await page
-    .getByLabel('Names')
+    .getByRole('textbox', { name: 'Names' })
     .fill('Sunflower Room\nName\tAge\nNovak, Mila\t4\nBrandt, Theo\t3\nHaddad, Amir\t5');
   await pressButton(page, 'Preview');
   await pressButton(page, 'Mila');

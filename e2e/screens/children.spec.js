@@ -72,14 +72,16 @@ test('roster paste', async ({ page, openApp, checkScreen }) => {
   await openTab(page, 'Children');
   await expect(page.getByText('1 group')).toBeVisible();
   await pressButton(page, 'Paste a roster');
-  await page.getByLabel('Names').fill('Owls:\nNoor, 4\ndana@example.com');
+  await page.getByRole('textbox', { name: 'Names' }).fill('Owls:\nNoor, 4\ndana@example.com');
   await pressButton(page, 'Preview');
   await checkScreen('roster-error');
   await page
-    .getByLabel('Names')
+    .getByRole('textbox', { name: 'Names' })
     .fill('Owls:\nAli, Noor, 4\nNovak, Mila\nRuiz, María José (no nuts)');
   await pressButton(page, 'Preview');
   await checkScreen('roster-question');
   await pressButton(page, 'Noor');
   await checkScreen('roster-preview');
+  await page.getByRole('button', { name: 'Keep the whole name' }).scrollIntoViewIfNeeded();
+  await checkScreen('roster-preview-rows');
 });

@@ -64,7 +64,7 @@ export function GroupEditorScreen({ route: { params } }: ScreenProps<'GroupEdito
 
   return (
     <Screen
-      title={group?.name ?? 'New group'}
+      title={group ? 'Edit group' : 'New group'}
       hasOwnScroll
       headerAction={
         group && (

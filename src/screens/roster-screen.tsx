@@ -44,11 +44,14 @@ export function RosterScreen({ route: { params } }: ScreenProps<'Roster'>) {
       title="Paste a roster"
       footer={<Button label="Preview" onPress={() => previewRoster()} />}
     >
-      <Text color="mutedText">
-        Copy names from a note, a message or a spreadsheet. You’ll check them before anything is
-        saved.
-      </Text>
-      <FieldError message={result?.message} />
+      {result ? (
+        <FieldError message={result.message} />
+      ) : (
+        <Text color="mutedText">
+          Copy names from a note, a message or a spreadsheet. You’ll check them before anything is
+          saved.
+        </Text>
+      )}
       <TextField
         label="Names"
         multiline

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { HeroAvatar } from '@/components/hero/hero-avatar';
 import { OptionRow } from '@/components/ui/option-row';
 import { getOptionLabel, readingLevelOptions } from '@/constants/story-options';
+import { useLayout } from '@/hooks/use-layout';
 import type { Child } from '@/services/api/types';
 import { convertToHero } from '@/utils/children';
 
@@ -22,6 +23,7 @@ export const ChildRow = memo(function ChildRow({
   isSelected,
   showsStudentRef,
 }: ChildRowProps) {
+  const { hasLargeText } = useLayout();
   const details = [
     `Age ${child.age}`,
     getOptionLabel(readingLevelOptions, child.readingLevel),
@@ -32,7 +34,7 @@ export const ChildRow = memo(function ChildRow({
       role="checkbox"
       label={child.name}
       description={details.filter(Boolean).join(' · ')}
-      leading={<HeroAvatar hero={convertToHero(child)} size={AVATAR_SIZE} />}
+      leading={!hasLargeText && <HeroAvatar hero={convertToHero(child)} size={AVATAR_SIZE} />}
       isSelected={isSelected}
       onPress={() => onPress(child.id)}
     />

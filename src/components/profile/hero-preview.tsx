@@ -35,7 +35,7 @@ export function HeroPreview({ hero }: { hero: HeroIdentity }) {
 
 const styles = StyleSheet.create({
   frame: {
-    flex: 4,
+    flexGrow: 1,
     minHeight: 168,
     alignItems: 'center',
     justifyContent: 'flex-end',

@@ -7,6 +7,7 @@ import { HeroNameNotice } from '@/components/profile/hero-name-notice';
 import { HeroPreview } from '@/components/profile/hero-preview';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { spacing } from '@/constants/theme';
+import { useLayout } from '@/hooks/use-layout';
 
 interface IdentityFieldsProps {
   control: Control<ChildValues>;
@@ -16,6 +17,7 @@ interface IdentityFieldsProps {
 
 /** The hero's live picture, the name and the age. */
 export function IdentityFields({ control, childId, onAgeChange }: IdentityFieldsProps) {
+  const { hasLargeText } = useLayout();
   const name = useWatch({ control, name: 'name' });
   const age = useWatch({ control, name: 'age' });
   const appearance = useWatch({ control, name: 'appearance' });
@@ -23,9 +25,11 @@ export function IdentityFields({ control, childId, onAgeChange }: IdentityFields
 
   return (
     <>
-      <View style={styles.row}>
-        <HeroPreview hero={{ childId, age, appearance: appearance ?? undefined }} />
-        <View style={styles.fields}>
+      <View style={hasLargeText ? styles.stack : styles.row}>
+        <View style={!hasLargeText && styles.previewColumn}>
+          <HeroPreview hero={{ childId, age, appearance: appearance ?? undefined }} />
+        </View>
+        <View style={[styles.fields, !hasLargeText && styles.fieldColumn]}>
           <FormTextField
             control={control}
             name="name"
@@ -48,5 +52,9 @@ export function IdentityFields({ control, childId, onAgeChange }: IdentityFields
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.lg },
-  fields: { flex: 5.5, gap: spacing.sm },
+  // Reversed, so that the picture stays next to the look editor below it.
+  stack: { flexDirection: 'column-reverse', gap: spacing.lg },
+  previewColumn: { flex: 4 },
+  fieldColumn: { flex: 5.5 },
+  fields: { gap: spacing.sm },
 });

@@ -15,7 +15,6 @@ import { Chip, ChipRow } from '@/components/ui/chip';
 import { Section } from '@/components/ui/section';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Text } from '@/components/ui/text';
-import { spacing } from '@/constants/theme';
 import type { Appearance } from '@/services/api/types';
 
 const HAIR_STYLE_AVATAR_SIZE = 56;
@@ -120,4 +119,6 @@ export function LookEditor({ appearance, age, onChange }: LookEditorProps) {
   );
 }
 
-const styles = StyleSheet.create({ link: { marginVertical: -11, marginRight: -spacing.sm } });
+const styles = StyleSheet.create({
+  link: { flexShrink: 1, marginVertical: -11, paddingHorizontal: 0 },
+});

@@ -20,5 +20,5 @@ export function FieldError({ message }: { message?: string }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.xs },
-  message: { flex: 1 },
+  message: { flex: 1, minWidth: 0 },
 });
