@@ -30,7 +30,8 @@ export type StackParams = {
   /** `draft` reopens an edit that the server rejected. */
   ChildEditor: { childId?: string; draft?: ChildInput } | undefined;
   GroupEditor: { groupId?: string; draft?: GroupInput } | undefined;
-  Roster: { text?: string } | undefined;
+  /** `age` is the starting age of names that have none. */
+  Roster: { text?: string; age?: number } | undefined;
   Student: { childId: string };
   Paywall: { reason: PaywallReason };
 };

@@ -30,7 +30,14 @@ export function RosterScreen({ route: { params } }: ScreenProps<'Roster'>) {
   }
 
   if (result?.kind === 'roster')
-    return <RosterPreview roster={result} onEditText={editText} onSaved={exitEditor} />;
+    return (
+      <RosterPreview
+        roster={result}
+        initialAge={params?.age}
+        onEditText={editText}
+        onSaved={exitEditor}
+      />
+    );
   if (result?.kind === 'question') {
     return (
       <Screen title="Check the roster">

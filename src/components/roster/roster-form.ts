@@ -67,10 +67,11 @@ interface RosterContext {
   children: Child[];
   isCounselorMode: boolean;
   isProvider: boolean;
+  initialAge?: number;
 }
 
 export function convertToRosterValues(roster: Roster, context: RosterContext): RosterValues {
-  const { children, isCounselorMode, isProvider } = context;
+  const { children, isCounselorMode, isProvider, initialAge = DEFAULT_AGE } = context;
   const matches = matchChildren(roster.entries, children);
   const expectsGroup = isProvider || roster.groupName !== undefined;
   return {
@@ -84,7 +85,7 @@ export function convertToRosterValues(roster: Roster, context: RosterContext): R
       studentRef:
         isCounselorMode && countCharacters(studentRef) <= limits.studentRefLength ? studentRef : '',
     })),
-    sharedAge: roster.entries.find(({ age }) => age !== undefined)?.age ?? DEFAULT_AGE,
+    sharedAge: roster.entries.find(({ age }) => age !== undefined)?.age ?? initialAge,
     sharedLevel: null,
     savesGroup: !isCounselorMode && expectsGroup && roster.entries.length >= limits.minGroupSize,
     newGroupId: randomUUID(),

@@ -30,17 +30,18 @@ import { formatCount } from '@/utils/text';
 
 interface RosterPreviewProps {
   roster: Roster;
+  initialAge?: number;
   onEditText: () => void;
   onSaved: () => void;
 }
 
-export function RosterPreview({ roster, onEditText, onSaved }: RosterPreviewProps) {
+export function RosterPreview({ roster, initialAge, onEditText, onSaved }: RosterPreviewProps) {
   const isCounselorMode = useAccountStore(selectMode) === 'counselor';
   const isProvider = useAccountStore((state) => state.user?.role === 'provider');
   const children = useProfileStore((state) => state.children);
   const groups = useProfileStore((state) => state.groups);
   const [defaultValues] = useState(() =>
-    convertToRosterValues(roster, { children, isCounselorMode, isProvider }),
+    convertToRosterValues(roster, { children, isCounselorMode, isProvider, initialAge }),
   );
   const form = useForm<RosterValues>({
     resolver: zodResolver(createRosterSchema(groups)),
