@@ -124,7 +124,7 @@ describe('the closing page', () => {
     const heroes = ['Ivy', 'Theo'].map((name) => ({ name, age: 4 }));
     const { getRoute } = await renderClosingPage({ story: { heroes } });
     await pressButton('Save as a group');
-    expect(getRoute()).toMatchObject({ name: 'Roster', params: { text: 'Ivy\nTheo' } });
+    expect(getRoute()).toMatchObject({ name: 'Roster', params: { text: 'Ivy\nTheo', age: 4 } });
   });
 });
 

@@ -43,6 +43,25 @@ test('reader page of a fluent reader', async ({ page, openApp, checkScreen }) =>
   await checkScreen('reader-narration-failed');
 });
 
+test('reader loading and error', async ({ page, openApp, checkScreen }) => {
+  await openChildStory({ page, openApp });
+  await lockWithNewPin(page, '2468');
+  // The lock reopens the story at the next launch, which now has neither a file nor a reply for it.
+  const heldRoutes = [];
+  await page.route('**/stories/*', (route) => heldRoutes.push(route));
+  const session = await page.context().newCDPSession(page);
+  await session.send('Storage.clearDataForOrigin', {
+    origin: new URL(page.url()).origin,
+    storageTypes: 'indexeddb',
+  });
+  await page.reload();
+  await expect(page.getByRole('progressbar', { name: 'Opening the story' })).toBeVisible();
+  await checkScreen('reader-loading');
+  await Promise.all(heldRoutes.map((route) => route.abort()));
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await checkScreen('reader-error');
+});
+
 test('reader sheets', async ({ page, openApp, checkScreen }) => {
   await openChildStory({ page, openApp });
   await pressButton(page, 'More');

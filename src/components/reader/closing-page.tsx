@@ -40,7 +40,12 @@ function NextStoryActions({ story }: { story: Story }) {
           variant="secondary"
           icon="people"
           label="Save as a group"
-          onPress={() => navigation.navigate('Roster', { text: typedNames.join('\n') })}
+          onPress={() =>
+            navigation.navigate('Roster', {
+              text: typedNames.join('\n'),
+              age: story.heroes[0]?.age,
+            })
+          }
         />
       )}
     </>
