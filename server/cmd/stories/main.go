@@ -11,7 +11,7 @@ import (
 
 const contentDirectory = "internal/templatewriter/content"
 
-var errUsage = errors.New("usage: stories check [file...] | stories sample [flags] | stories match text...")
+var errUsage = errors.New("usage: stories check [file...] | stories sample [flags] | stories match [text...]")
 
 func main() {
 	if err := run(os.Args[1:], contentDirectory, os.Stdout); err != nil {

@@ -1,7 +1,6 @@
 package app
 
 import (
-	"fmt"
 	"time"
 
 	"fablelamp/server/internal/config"
@@ -26,7 +25,7 @@ type Adapters struct {
 func NewAdapters(settings config.LLM, narrator narration.Narrator) (Adapters, error) {
 	templateWriter, err := templatewriter.New()
 	if err != nil {
-		return Adapters{}, fmt.Errorf("load story content: %w", err)
+		return Adapters{}, err
 	}
 	adapters := Adapters{
 		StoryWriter: templateWriter, Moderator: moderation.New(nil), TemplateWriter: templateWriter, Narrator: narrator,

@@ -70,7 +70,7 @@ func (writer *Writer) chooseSituation(story *story, matchedID string) (library.S
 		situation, _ := writer.content.FindSituation(id)
 		story.conditions = baseConditions
 		if situation.IsNight {
-			story.conditions = append(baseConditions, library.NightCondition)
+			story.conditions = append(story.conditions, library.NightCondition)
 		}
 		variants := library.GroupByKind(filter(situation.Parts(story.ageBand), func(part library.Part) bool { return story.allowsParts(part) }))
 		if len(variants[library.OpeningPart]) > 0 && len(variants[library.EchoPart]) > 0 && len(variants[library.EndingPart]) > 0 {

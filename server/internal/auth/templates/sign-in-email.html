@@ -5,7 +5,7 @@
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Your Fablelamp code</title>
   </head>
-  <body style="margin: 0; background: #0b1240; font-family: 'Trebuchet MS', Helvetica, Arial, sans-serif">
+  <body style="margin: 0; background: #141e63; font-family: 'Trebuchet MS', Helvetica, Arial, sans-serif">
     <table role="presentation" width="100%" cellpadding="0" cellspacing="0" style="background: #141e63">
       <tr>
         <td align="center" style="padding: 36px 16px">
