@@ -1,7 +1,7 @@
-const skills = require('../src/data/coping-skills.json');
 const { createAccount } = require('./support/account');
 const { ANGER, createCounselor, WORRY } = require('./support/counselor');
 const { expect, openTab, pressButton, test } = require('./support/test');
+const skills = require('../src/data/coping-skills.json');
 
 const getRadios = (page, groupName) =>
   page.getByRole('radiogroup', { name: groupName, exact: true }).getByRole('radio');

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { Button } from '@/components/ui/button';
 import { SessionLibraryScreen } from '@/screens/session-library-screen';
 import { ApiError } from '@/services/api/api-error';
-import { Button } from '@/components/ui/button';
 import { queueEdit } from '@/services/sync/edit-queue';
 import { useSyncStore } from '@/services/sync/sync';
 import { useEditQueueStore } from '@/store/edit-queue-store';
@@ -24,11 +24,13 @@ const sessions = [
   buildSession({ id: 'zoe-1', title: 'Path of Zoë', student: zoe }),
 ];
 
+function FakeDatePicker({ onChange }) {
+  return <Button label="March 9" onPress={() => onChange(new Date(2026, 2, 9, 23, 30))} />;
+}
+
 async function renderLibrary(stories = sessions) {
   const { services } = await setUpSignedIn({ ...PRO_COUNSELOR, children: [amir, zoe], stories });
-  services.DatePicker = ({ onChange }) => (
-    <Button label="March 9" onPress={() => onChange(new Date(2026, 2, 9, 23, 30))} />
-  );
+  services.DatePicker = FakeDatePicker;
   return renderScreen(SessionLibraryScreen);
 }
 

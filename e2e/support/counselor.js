@@ -1,5 +1,5 @@
-const { extractText } = require('unpdf');
 const { readFile } = require('node:fs/promises');
+const { extractText } = require('unpdf');
 
 const { createAccount } = require('./account');
 const { openTab, pressButton } = require('./test');
