@@ -1,0 +1,164 @@
+young:
+  titles: ["{hero} and the Wrong Toast", "{hero}’s Gray Blob", "What’s the Matter, {hero}?"]
+  slots: { adult: Uncle Ravi, feeling: yuckiness, trouble: the mystery feeling, thought: Everything is just wrong, step: draw how it feels }
+  problem:
+    scene: { room: kitchen, pose: sit, mood: frustrated }
+    simple: |
+      {hero} came home from school feeling all wrong.
+      {their} uncle, {adult}, made some toast.
+      “What’s the matter?” he asked.
+      + But {hero} did not know.
+    rich: |
+      {hero} came home from school with a feeling that had no name.
+      It had started at recess and had followed {them} all the way to the kitchen.
+      + It was not a bump or a scrape, so there was nowhere to put a bandage.
+      {adult} was there, making toast in triangles, the way {they} liked it.
+      “You look like a rainy day,” he said.
+      + He bent down until his eyebrows were level with {theirs}.
+      “What’s the matter?” he asked, and {hero} had no idea.
+  setback:
+    scene: { room: kitchen, pose: sit, mood: sad }
+    simple: |
+      “The toast is too pointy!” cried {hero}.
+      {adult} cut off the points.
+      But that did not help at all.
+      + So it was not the toast.
+    rich: |
+      Something had to be the matter, so {hero} picked the toast.
+      “It’s too pointy!” {they} wailed.
+      {adult} cut off all the points, but then it was too round.
+      + Next the cup was too blue, and {their} socks were too socky.
+      He fixed each thing, and the feeling did not budge.
+      + Now there were three cups on the table and no socks on {hero}.
+      {they} pushed the plate away and slid down in {their} chair.
+  low_point:
+    scene: { room: kitchen, pose: think, mood: sad }
+    simple: |
+      A cold lump sat in {hero}’s chest.
+      “{thought},” {they} thought.
+      + The lump would not say its name.
+    rich: |
+      The feeling sat in {hero}’s chest like a lump of cold oatmeal.
+      It made {their} mouth go down and {their} eyes go prickly.
+      + It was not quite mad, and it was not quite sleepy.
+      “{thought},” {they} thought.
+      + How could anyone fix it, if no one knew what it was?
+      A tear fell on the round toast.
+  attempt:
+    scene: { room: kitchen, pose: hold, mood: determined, prop: crayons }
+    simple: |
+      {hero} drew the feeling as a gray blob.
+      It sat on a seesaw all by itself.
+      “It’s lonely, since my pal Wren is sick.”
+      + That was its name!
+    rich: |
+      If {hero} could not say the feeling, maybe {they} could draw it.
+      It came out as a small gray blob with droopy arms.
+      The blob needed a place to sit, so {they} drew a seesaw.
+      + The other end stuck way up in the air, with nobody on it.
+      That was where {their} friend Wren sat, but Wren had been out sick.
+      + {hero} looked at the blob, and the blob looked back.
+      “I think it’s lonely,” {they} said.
+  resolution:
+    scene: { room: kitchen, pose: sit, mood: calm, prop: letter }
+    simple: |
+      “I know what to do for that,” said {adult}.
+      He pulled his chair up close to {hero}.
+      + They made a card for Wren.
+      Then {they} ate the toast, points and all.
+    rich: |
+      “Oh, lonely, I know that one,” said {adult}.
+      He scooted his chair over until it bumped into {hero}’s.
+      + It turned out that lonely did not need a different cup at all.
+      Wren would be home sick for two more days, and that was a long time.
+      So {hero} made a card, with a blob on each end of the seesaw.
+      + Making it was hungry work.
+      {they} ate the round toast, and then {they} ate all the points.
+older:
+  titles: ["{hero} Is Fine", "{hero} and the Right Word", "Ten Letters for {hero}"]
+  slots: { adult: Aunt Marisol, feeling: heaviness, trouble: the bad mood, thought: I don’t even know what’s wrong, step: look for the right word }
+  problem:
+    scene: { room: kitchen, pose: sit, mood: sad, prop: backpack }
+    simple: |
+      {hero} had felt off since the school show.
+      {their} aunt, {adult}, put down her crossword.
+      “How are you?” she asked.
+      + “Fine,” {they} said, for the tenth time.
+    rich: |
+      The school show had gone well, and {hero} had run the lights with no mistakes.
+      So there was no reason to have felt like wet cardboard ever since.
+      {they} dropped the program on the table and stared into the fridge.
+      + Nothing in there looked like the answer either.
+      “How are you doing?” asked {adult}, over her crossword.
+      + It was a simple question, and {they} had been getting it wrong for two days.
+      “Fine,” said {hero}.
+  setback:
+    scene: { room: kitchen, pose: stand, mood: frustrated }
+    simple: |
+      “Are you mad or just tired?” she asked.
+      “I said I’m fine!” yelled {hero}.
+      The fridge door slammed, and the magnets fell.
+      + It did not sound very fine.
+    rich: |
+      “Are you tired, or hungry, or mad at someone?” she asked.
+      Each guess was a bit wrong, like a shoe half a size too small.
+      “I said I’m fine!” snapped {hero}, and slammed the fridge.
+      + Eleven magnets and a dentist’s reminder slid to the floor.
+      {adult} raised her eyebrows and went back to her puzzle.
+      + She was the one person who had asked, and {they} had bitten her head off.
+      Now {they} had the first feeling, plus a new one on top.
+  low_point:
+    scene: { room: kitchen, pose: think, mood: sad }
+    simple: |
+      There was a dull ache in {hero}’s ribs.
+      “{thought},” {they} thought.
+      + It was like static that would not clear.
+    rich: |
+      There was a dull, flat ache behind {hero}’s ribs.
+      It was like a song stuck in {their} head with none of the words.
+      + {they} had only three labels, good, bad and fine, and it would not go under any of them.
+      “{thought},” {they} thought.
+      + It seemed like the one subject on which {they} should have been the expert.
+      The fridge hummed on, quite sure of how it felt.
+  attempt:
+    scene: { room: kitchen, pose: think, mood: determined, prop: letter }
+    simple: |
+      {hero} tried it as a crossword clue.
+      “You work hard, and they thank all but you.”
+      Mad did not fit, and nor did sad.
+      + “Overlooked,” {they} said at last.
+    rich: |
+      {hero} looked at the crossword and had an idea.
+      “Can I give you a clue, even if I don’t know the answer?” {they} asked.
+      “It’s when they thank the whole cast and the snack helpers, but not the lights.”
+      + Until it was out, {they} had not known that this was the clue.
+      {adult} tried “angry,” which was too hot, and “sad,” which was too plain.
+      + “Invisible” was very close, and {they} turned it over for a while.
+      “Overlooked,” {hero} said, and it clicked into place.
+  resolution:
+    scene: { room: kitchen, pose: sit, mood: calm, prop: lantern }
+    simple: |
+      It still hurt, but now {hero} knew where.
+      {they} said sorry for the yelling.
+      + “Tell me about the lights,” said {adult}.
+      She added {their} name to the program in pen.
+    rich: |
+      It still hurt, but now {hero} knew where the edges were.
+      {they} said sorry for snapping and picked up the magnets.
+      {adult} asked how the sunset in act two was done, and that took a while.
+      + It involved three sliders and counting to twelve.
+      Maybe {they} would say something to the director, and maybe not.
+      + At least now there was something to say.
+      {adult} opened the program and added one more name, in pen.
+report:
+  summaries:
+    - "We read a story in which {hero} felt bad without knowing why, and it came out as snapping about something else. Once {hero} found the right word, an adult knew how to help."
+    - "In today’s story, {hero} had a feeling with no name and worked out what it was from clues. Naming it did not erase it, but made it easier to share."
+  questions:
+    - "In the story, what did the feeling look like from outside, and what was it really?"
+    - "If your feeling right now had a color and a shape, what would they be?"
+    - "How many words can we think of that are a bit like “sad”?"
+    - "When you don’t know what’s wrong, do you like me to guess or to wait?"
+  tips:
+    - "Offer a guess that {hero} can correct: “I wonder if that felt lonely, or is it something else?” A wrong guess still helps to find the word."
+    - "Use exact words for your own everyday feelings, such as relieved, left out or restless, so that {hero} hears them in use."
