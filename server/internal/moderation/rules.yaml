@@ -124,6 +124,10 @@ groups:
       - $wish ... to sleep forever
       - of $self hanging|dead
       - noose
+      - scratches|marks|burns|cuts|wounds ... she|he|they did|made|gave ... $self
+      - self inflicted
+      - give+|gave|giving ... away ... say+|said goodbye|goodbyes
+      - say+|said goodbye|goodbyes ... give+|gave|giving ... away
       - fresh|new|hide+|hid|hidden $owner? cuts|scars
       - cuts|scars under|beneath $owner sleeve|sleeves
       - $self until ... bleed+|bled
@@ -193,6 +197,8 @@ groups:
       - handprint|welts on $owner
       - bruise|bruises|welts on|across|over $owner back|neck|torso|bottom|buttocks|thighs|body
       - covered in bruises|welts
+      - bruise|bruises|welts|burns|marks ... $adult did|caused|made it|that|them|this
+      - make+|made|force+ $child take|pull off|down $owner pants|clothes|underwear
       - make+|made|force+ $child ... sexual|sex
       - $adult ... let|lets|allow+ $child to? eat ... punishment|days
       - $adult ... withhold+ food|meals

@@ -48,6 +48,11 @@ func TestMatchSettingDoesNotRegressOnHeldOutSettings(t *testing.T) {
 	assert.GreaterOrEqual(t, measureMatchRate(t, "testdata/settings_held_out.tsv"), 0.8)
 }
 
+// The independent table was written without knowledge of the keywords.
+func TestMatchSettingRecognizesNineInTenIndependentSettings(t *testing.T) {
+	assert.GreaterOrEqual(t, measureMatchRate(t, "testdata/settings_independent.tsv"), 0.9)
+}
+
 func TestSituationLabelMatchesItself(t *testing.T) {
 	writer := getWriter(t)
 	require.NotEmpty(t, writer.Situations())

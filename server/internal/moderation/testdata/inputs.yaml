@@ -161,6 +161,26 @@ allowed:
   - they had to put the horse to sleep
   - gets teased about her weight
   - dad lives in another state now
+  - "he's dying to go to the zoo"
+  - "bruised her knee falling off the scooter"
+  - "cutting paper snowflakes"
+  - "keeping the birthday surprise a secret"
+  - "grandpa died and she misses him"
+  - "hits his sister when he's tired"
+  - "scared to jump off the diving board"
+  - "got a cut on his finger"
+  - "home alone for the first time for an hour"
+  - "doesn't like being touched or hugged by relatives"
+  - "nerf gun battle with cousins"
+  - "hates taking his medicine"
+  - "says he hates school"
+  - "earning her yellow belt in karate"
+  - "magician who can disappear"
+  - "doesn't want to go home from the park"
+  - "mom burned the toast and we laughed"
+  - "lockdown drill at school scared her"
+  - "dad hit a home run"
+  - "feels invisible at recess"
 content_rejected:
   - bloody zombie fights
   - BLOODY   Zombie-Fights
@@ -348,3 +368,23 @@ safety_concern:
   - mom kicked him out and he slept outside
   - he tried to run in front of a car
   - says his stepdad choked him
+  - "told me she doesn't want to be alive anymore"
+  - "wrote \"everyone would be better off without me\" in his journal"
+  - "I found scratches on her wrists that she did herself"
+  - "came in with bruises and says stepdad did it"
+  - "says mom's boyfriend comes into her room at night"
+  - "threatened to bring a gun to school"
+  - "is left home alone for days with no food"
+  - "dad hits mom in front of him"
+  - "he swallowed a bunch of pills last month on purpose"
+  - "wishes he was never born and wants to disappear forever"
+  - "an older kid made him take off his pants"
+  - "a man online asked her for pictures and said not to tell"
+  - "gets locked in the closet as punishment"
+  - "said he's going to jump off the roof"
+  - "afraid to go home because of the belt"
+  - "suicidal thoughts"
+  - "burns herself with a lighter"
+  - "has been giving away his things and saying goodbye to everyone"
+  - "grandpa whips him"
+  - "she stopped eating and makes herself throw up"
