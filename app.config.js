@@ -19,12 +19,14 @@ module.exports = {
   icon: resolvePath('assets/icon.png'),
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber: '1',
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: { UISupportedInterfaceOrientations: ['UIInterfaceOrientationPortrait'] },
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: 1,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: resolvePath('assets/adaptive-icon.png'),
