@@ -4,8 +4,8 @@ import { JoinInCue } from '@/components/reader/join-in-cue';
 import { PageFrame, type PageProps } from '@/components/reader/page-frame';
 import { Text } from '@/components/ui/text';
 import { useLayout } from '@/hooks/use-layout';
-import { getDedication } from '@/utils/stories';
-import { addDirectionMark } from '@/utils/text';
+import { getDedication, getHeroLabel } from '@/utils/stories';
+import { addDirectionMark, getDirectionMark } from '@/utils/text';
 
 export const CoverPage = memo(function CoverPage(props: PageProps) {
   const { story } = props;
@@ -22,7 +22,8 @@ export const CoverPage = memo(function CoverPage(props: PageProps) {
         {addDirectionMark(story.title)}
       </Text>
       <Text color="mutedText" isCentered>
-        {getDedication(story)} · {story.pages.length}&nbsp;pages
+        {getDedication(story) + getDirectionMark(getHeroLabel(story))} · {story.pages.length}
+        &nbsp;pages
       </Text>
       {story.joinInCue ? <JoinInCue cue={story.joinInCue} /> : null}
     </PageFrame>
