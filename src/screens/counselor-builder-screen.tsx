@@ -22,14 +22,21 @@ import { useAddedChild } from '@/hooks/use-added-child';
 import { useCreateStory } from '@/hooks/use-create-story';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import type { ScreenProps } from '@/navigation/routes';
+import { useAccountStore } from '@/store/account-store';
 import { useChild, useProfileStore } from '@/store/profile-store';
 import { setServerErrors } from '@/utils/forms';
+
+const NOTE_HINTS = {
+  llm: 'It guides the story, and is never quoted there or in the Parent Report.',
+  template: 'Never quoted in the story or the Parent Report. The theme and skill decide the plot.',
+};
 
 export function CounselorBuilderScreen({ route: { params } }: ScreenProps<'CounselorBuilder'>) {
   // Among several students none is preselected, because the next student can see this screen.
   const onlyStudentId = useProfileStore(({ children }) =>
     children.length === 1 ? children[0]?.id : undefined,
   );
+  const storyWriter = useAccountStore((state) => state.user?.storyWriter ?? 'template');
   const [isStudentSheetOpen, setIsStudentSheetOpen] = useState(false);
   const { createStory } = useCreateStory();
   const form = useForm<CounselorValues>({
@@ -110,7 +117,7 @@ export function CounselorBuilderScreen({ route: { params } }: ScreenProps<'Couns
         name="note"
         label="Situation note (optional)"
         placeholder="For example: dreads reading aloud"
-        hint="Never quoted in the story or the Parent Report."
+        hint={NOTE_HINTS[storyWriter]}
         multiline
       />
       {student && (
