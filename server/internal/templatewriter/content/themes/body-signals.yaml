@@ -5,22 +5,22 @@ young:
     scene: { room: living_room, pose: stand, mood: worried, prop: balloon }
     simple: |
       {hero} was at a big, loud party.
-      {their} shoulders crept up to {their} ears.
+      Up crept {their} shoulders, and {their} tummy knotted.
       “Having fun?” asked {adult}, who lived there.
       + {hero} said yes, but {their} tummy said no.
     rich: |
       {hero} had been waiting all week for Zeke’s birthday party.
       It had twelve children, twelve horns and a dog who barked at balloons.
       Soon {hero}’s shoulders began to creep up toward {their} ears.
-      + Then {their} tummy tied itself in a small, hard knot.
+      Then {their} tummy tied itself in a small, hard knot.
       “Having fun?” asked {adult}, who was Zeke’s mom.
       + It was a party, so {they} supposed that {they} must be.
-      {they} nodded, as well as a person can with no neck.
+      + {they} nodded, as well as a person can with no neck.
   setback:
     scene: { room: living_room, pose: stand, mood: frustrated, prop: balloon }
     simple: |
       {hero} tried more chips and more games.
-      The knot in {their} tummy grew.
+      The knot just grew.
       Pop went a balloon, and {they} burst into tears.
       + {they} did not even know why.
     rich: |
@@ -63,9 +63,9 @@ young:
     scene: { room: kitchen, pose: sit, mood: happy, prop: cake }
     simple: |
       {hero} missed one game and helped with the candles.
-      Then {they} went back in for cake.
-      + When {their} shoulders crept up, {they} took a break.
-      This time, the dog came too.
+      Then {they} went back for cake.
+      + Soon the horns began to toot.
+      At the next loud part, {they} took a break.
     rich: |
       {adult} took {hero} to the kitchen, where only the clock was talking.
       {they} missed one game, but {they} got to poke the candles into the cake.
@@ -132,21 +132,21 @@ older:
       “Could you read me the times from your log?” {they} asked {adult}.
       All four visits were on a Tuesday, at about 10:40.
       + No food on earth could tell time that well.
-      Tuesday at 10:45 was when each trumpet had to play alone.
+      Tuesday at 10:45 was band, when each trumpet took a solo.
       + A month ago, {they} had cracked a high note and had laughed along with everyone else.
-      “I thought I was over that, but I guess my stomach isn’t,” {they} said.
+      “I thought I didn’t mind that, but my stomach does,” {they} said.
   resolution:
     scene: { room: classroom, pose: sit, mood: calm, prop: drum }
     simple: |
       “Nerves can really hurt,” said {adult}.
       She helped {hero} ask to play with a partner.
-      + The next week, the ache was small.
-      After band, {they} ate three tacos.
+      + The ache did not leave, but it shrank.
+      Next Tuesday, {they} stayed for all of band.
     rich: |
       “Nerves can make a real ache, and I still want to hear when it hurts,” said {adult}.
       She went along while {hero} talked to the band teacher.
-      He agreed that {they} could play first for a while, and skip the waiting.
-      + It had never occurred to him that the waiting was the worst part.
+      For a while, {they} would get to play first and skip the waiting.
+      + It had never occurred to the teacher that the waiting was the worst part.
       The next Tuesday, the twist showed up right on time, but smaller.
       + “I know, I know,” {hero} told it, and picked up the trumpet.
       At lunch, {they} got back in line for the tacos.

@@ -6,14 +6,14 @@ young:
     simple: |
       {hero} built a zoo out of blocks.
       “Come see!” {they} called to {their} teacher, {adult}.
-      Then a boy named Gus drove through it.
+      Then a boy named Fitz drove through it.
       + His truck took out the whole bear house.
     rich: |
       {hero} had spent all of choice time building a zoo out of blocks.
       It had a bear house, a snake house and a bathroom for the goats.
       + The roof alone had taken four tries.
       “Come and see!” {they} called to {their} teacher, {adult}.
-      But a boy named Gus got there first, backing up a toy truck.
+      But a boy named Fitz got there first, backing up a toy truck.
       + He was even making the beeping noise.
       The zoo came down with a long, loud clatter.
   setback:
@@ -21,14 +21,14 @@ young:
     simple: |
       {hero} roared and threw a block.
       It knocked down the last good wall.
-      Gus hid behind his truck.
+      Fitz hid behind his truck.
       + The anger was still just as hot.
     rich: |
       The anger shot up through {hero} like hot soup boiling over.
       {they} roared, grabbed a block and threw it at the floor.
       + For one second, that felt exactly right.
       The block bounced and knocked down the only wall left.
-      Now the goats had no bathroom, and Gus was hiding behind his truck.
+      Now the goats had no bathroom, and Fitz was hiding behind his truck.
       + The whole room had gone quiet, even the hamster.
       There was one more block in {hero}’s hand.
   low_point:
@@ -48,14 +48,14 @@ young:
     scene: { room: classroom, pose: stand, mood: determined, prop: car }
     simple: |
       {hero} set the blocks down softly.
-      “I’m mad, Gus, because I worked so hard.”
-      + “My truck had no room,” said Gus.
+      “I’m mad, Fitz, because I worked so hard.”
+      + “My truck had no room,” said Fitz.
       Then {hero} said, “This zoo needs a road.”
     rich: |
       {hero} set the block down on the rug, where it could not fly.
-      “I’m mad, Gus, because I worked on that for so long,” {they} said.
+      “I’m mad, Fitz, because I worked on that for so long,” {they} said.
       + It came out growly, but it came out in words.
-      “I’m sorry, my truck had no room,” said Gus in a small voice.
+      “I’m sorry, my truck had no room,” said Fitz in a small voice.
       {hero} looked, and it was true that the zoo had filled the whole rug.
       + Real zoos had trucks, or how would the bears get their lunch?
       “Then the next one needs a road,” {they} said.
@@ -63,17 +63,17 @@ young:
     scene: { room: classroom, pose: cheer, mood: happy, prop: blocks }
     simple: |
       {hero} still missed the first zoo.
-      But Gus helped build a new one.
+      But Fitz helped build a new one.
       + {adult} came to see it.
       Beep, beep, in came a truck full of goats!
     rich: |
-      “Sorry I threw that,” {hero} said, and Gus came out to help.
+      “Sorry I threw that,” {hero} said, and Fitz came out to help.
       There was only time to build half a zoo before lunch.
       + {they} still missed the first one, especially the roof.
       But this one had a wide road right down the middle.
       {adult} came to see it and paid one button to get in.
       + He asked to be shown the bathroom first.
-      Then, very slowly, Gus backed up with a truck full of goats.
+      Then, very slowly, Fitz backed up with a truck full of goats.
 older:
   titles: ["{hero} and the Ripped Poster", "{hero} Doesn’t Say It", "{hero} and the Great Juice Flood"]
   slots: { adult: Ms. Varga, feeling: anger, trouble: the ruined poster, thought: Nobody cares how hard I worked, step: say what I need }
@@ -103,7 +103,7 @@ older:
       It was the word “relax” that did it.
       {hero} yanked the poster away so hard that the wet corner tore off.
       + A chair went over too, with a bang that turned every head.
-      “Wow, calm down,” said Dev, which has never once worked on anyone.
+      Dev said to calm down, which has never once worked on anyone.
       {hero} knew just what to say to make him feel two inches tall.
       + It was something he had told {them} in private, last spring.
       The words were lined up and ready to go.
@@ -140,11 +140,11 @@ older:
     simple: |
       {adult} gave {hero} and Dev one more day.
       {hero} stayed a bit mad until lunch.
-      + Dev taped up the rip.
-      By the stain, he wrote “Flood Zone.”
+      + The rip got a neat strip of tape.
+      By the stain, Dev wrote “Flood Zone.”
     rich: |
       {adult} heard both sides and gave the pair one more day.
-      {hero} picked up the chair and stayed mad until about two o’clock.
+      {hero} said sorry for the rip and stayed mad until about two o’clock.
       + The thing from last spring stayed private, and {they} {were} glad of that.
       Dev gave up his lunch break to mend the rip, which still showed.
       + It turned out that he really was good with tape.

@@ -6,29 +6,29 @@ young:
     simple: |
       “Count the ducks,” said {hero}’s teacher, {adult}.
       The ducks were all in a jumble.
-      Next to {them}, Opal was done.
+      Next to {them}, Enid was done.
       + Her page was very easy to see.
     rich: |
       “Count the ducks in each pond,” said {hero}’s teacher, {adult}.
       The ducks were not in a row, but swimming all over the place.
       {hero} got seven, and then five, and then nine.
       + It was hard to know which ducks {they} had already met.
-      In the next chair, Opal was writing neat, fat numbers.
-      + Opal’s papers always came back with a smiley face.
+      In the next chair, Enid was writing neat, fat numbers.
+      + Enid’s papers always came back with a smiley face.
       Her page was right there, with nothing on top of it.
   setback:
     scene: { room: classroom, pose: sit, mood: surprised, prop: letter }
     simple: |
-      {hero} copied every mark on Opal’s page.
+      {hero} copied every mark on Enid’s page.
       {they} even copied the part at the top.
-      “Why does yours say Opal?” asked Opal.
+      “Why does yours say Enid?” asked Enid.
       + {adult} was coming down the row.
     rich: |
       {hero} let {their} eyes slide over, and copied the first number.
       It was so quick that {they} copied all the rest.
       To be safe, {they} copied the letters at the top as well.
       + It was the neatest paper {they} had ever made.
-      “Why does yours say Opal?” asked Opal.
+      “Why does yours say Enid?” asked Enid.
       + She was not mad yet, only puzzled.
       {adult} was one table away, and coming closer.
   low_point:
@@ -40,7 +40,7 @@ young:
     rich: |
       {hero} felt all wrong, as if {they} had put on someone else’s coat.
       The page was full, but {they} felt empty.
-      + If it got a smiley face, the face would really be smiling at Opal.
+      + If it got a smiley face, the face would really be smiling at Enid.
       {they} thought about doing it over, all by {themself}.
       “{thought},” {they} thought.
       + The ducks were just as jumbled up as before.
@@ -52,7 +52,7 @@ young:
       Now no duck got two turns.
       + There were six hats!
     rich: |
-      “These are Opal’s numbers, because I keep losing my ducks,” {hero} told {adult}.
+      “These are Enid’s numbers, because I keep losing my ducks,” {hero} told {adult}.
       He thanked {them} for saying so and got out a fresh page.
       {hero} wished there were some way to tell the counted ducks apart.
       + The trouble was that they were all dressed alike.
@@ -65,13 +65,13 @@ young:
       {hero} did just three ponds, but they were {theirs}.
       {they} put {their} own name on top.
       + {adult} drew a smiley in a hat.
-      “Can I use your hat trick?” asked Opal.
+      “Can I use your hat trick?” asked Enid.
     rich: |
       {hero} only got through three ponds, and one was off by a duck.
       “Now I can see how you think, and that’s what I wanted,” said {adult}.
       {they} wrote {their} own name at the top, big and a bit uphill.
       + It came back with a smiley face, and the face had a hat on.
-      Opal leaned over to look at the last pond, which had twelve ducks.
+      Enid leaned over to look at the last pond, which had twelve ducks.
       + It turned out that she had been stuck on that one for ages.
       “Will you teach me the hat way?” she asked.
 older:
@@ -80,7 +80,7 @@ older:
   problem:
     scene: { room: classroom, pose: sit, mood: worried, prop: letter }
     simple: |
-      {hero} had to write a poem about a place.
+      {hero} had to write a poem.
       “Due at the bell,” said {their} teacher, {adult}.
       {they} had crossed out every line.
       + A website could write one in two seconds.
@@ -104,7 +104,7 @@ older:
       {they} changed two words and typed {their} name on top.
       “Whoa, you wrote that?” said {their} friend Luz, leaning over.
       + She said that it should go in the school magazine, and that she would tell them herself.
-      “What does gossamer mean?”
+      “What does gossamer mean?” she asked.
       + It was in there twice.
       “It’s a kind of soap,” said {hero}.
   low_point:
@@ -140,8 +140,8 @@ older:
     simple: |
       {hero} lost a few points for being late.
       The poem was short, bumpy and all {theirs}.
-      + {adult} said that she could hear {them} in it.
-      At the bottom she wrote, “I know that dryer.”
+      + It did not even rhyme.
+      “I know that dryer,” {adult} wrote on it.
     rich: |
       {adult} gave {them} the day, minus the usual points for lateness.
       She said that getting stuck was a reason to come and find her.

@@ -72,8 +72,8 @@ young:
       {their} ears stayed warm for about three more pages.
       + Nell whispered that she had once done one at a wedding.
       By the end of the book, all anyone could talk about was honey.
-      + {adult} closed the cover and asked everyone to line up quietly.
-      Then he let out a hiccup like a squeaky toy.
+      + The class lined up at the door, as quietly as it could.
+      Then {adult} let out a hiccup like a squeaky toy.
 older:
   titles: ["{hero} and the Flying Spaghetti", "{hero} Takes a Bow", "{hero}’s Eleven Minutes of Fame"]
   slots: { adult: Mr. Dudek, feeling: embarrassment, trouble: the dropped tray, thought: No one will ever forget this, step: look up }
@@ -133,13 +133,13 @@ older:
       If {they} had not kept track of that person, who was keeping track of {them}?
       + {they} raised {their} eyes, an inch at a time.
       Most of the room had gone back to its own lunch.
-      + Only the slow clapper was still at it, and he was looking tired.
-      {hero} gave him a small bow and asked {adult} for a rag.
+      + One table had already moved on to arguing about a pudding.
+      {hero} gave the slow clapper a small bow and asked {adult} for a rag.
   resolution:
     scene: { room: classroom, pose: sit, mood: calm, prop: pizza }
     simple: |
       “Third one this week,” said {adult}.
-      One kid called {hero} Noodles until Friday.
+      One kid teased {hero} until Friday.
       + Then he forgot.
       When the next tray fell, {they} brought the napkins.
     rich: |

@@ -10,7 +10,7 @@ young:
       + {they} tapped one, just to be sure.
     rich: |
       {hero}’s friend Zuri came to school in shoes that lit up.
-      With each step, they blinked red, then blue, then green.
+      With each step, the heels blinked red, then blue, then green.
       “Now those are some shoes,” said {adult}, the playground teacher.
       + A whole parade of children followed her around, watching her feet.
       {hero} had asked for that very same kind, and the answer had been no.
@@ -65,7 +65,7 @@ young:
       The whole tunnel lit up!
       {hero} still wished for those shoes.
       + {adult} peeked in to see the show.
-      But the lights made {their} old ones blink too.
+      Then Zuri’s lights made {their} old ones glow.
     rich: |
       Inside the tunnel, {hero} clapped a beat and Zuri stomped.
       The walls flashed like a fire truck’s birthday party.
@@ -140,8 +140,8 @@ older:
     simple: |
       “I learned by copying you,” said Jun.
       {hero} still wanted that front page.
-      + {they} began a new strip that day.
-      {they} slid the first draft over to Jun.
+      + {they} had an idea for it, too.
+      {they} drew a new strip and showed Jun first.
     rich: |
       “That really stung,” said Jun, and he let it sit there a while.
       Then he said he had learned to draw faces by copying {hero}’s.
@@ -149,7 +149,7 @@ older:
       It still pinched when {adult} pinned the front page to the wall.
       {hero} wanted the next one, and told Jun so.
       + “Come and get it,” said Jun.
-      {they} held out a hand and asked for the good pen back.
+      {they} pulled out a clean sheet and left the third panel silent.
 report:
   summaries:
     - "We read a story in which a friend had something that {hero} badly wanted. Putting it down did not help, and telling the friend the truth did."

@@ -6,8 +6,8 @@ young:
     simple: |
       The class hamster was lost.
       “Has anyone seen him?” asked the teacher, {adult}.
-      {hero} had, but {they} felt too shy to say.
-      + He was asleep in a rain boot.
+      {hero} had seen him climb into a boot.
+      + The words would not come out.
     rich: |
       {hero} talked all day at home, but at school {they} mostly watched.
       That is how {they} came to see where the class hamster went.
@@ -19,7 +19,7 @@ young:
   setback:
     scene: { room: classroom, pose: sit, mood: worried }
     simple: |
-      {hero} stared hard at the boot.
+      Too shy to speak, {hero} just stared.
       But no one can hear a stare.
       It was almost time to put boots on.
       + The hamster did not know that.
@@ -68,8 +68,8 @@ young:
       {adult} let {them} carry him to his cage.
     rich: |
       {adult} tipped the boot, and out slid Biscuit with crumbs on his face.
-      She asked if {hero} wanted to tell the class, and {they} shook {their} head.
-      That was fine, she said, and she let {them} carry him back instead.
+      “Do you want to tell the class?” she asked, but {hero} shook {their} head.
+      That was fine, and {they} got to carry him back instead.
       + His heart was going very fast, so {they} held him close and did not rush.
       By the cage, a boy named Arlo asked, “How did you know?”
       + It was just one boy, and he was quite near.
@@ -97,14 +97,14 @@ older:
     simple: |
       {hero} waited for just the right gap.
       It came and went while {they} practiced.
-      “Why are you so quiet?” asked a boy named Felix.
+      “Why are you so quiet?” asked a boy named Ellery.
       + That made it ten times as hard.
     rich: |
       {hero} polished the sentence in {their} head and waited for a gap.
       It was like trying to get into a jump rope turned by six people.
       A gap came, but {they} {were} still fixing one word, and it closed.
       + By the next one, the talk had moved on to whether the dog was real.
-      Then a boy named Felix turned and said, “Why are you always so quiet?”
+      Then a boy named Ellery turned and said, “Why are you always so quiet?”
       + No one has ever become less quiet by being asked that.
       {hero} shrugged and slid the book off the table.
   low_point:
@@ -138,18 +138,18 @@ older:
   resolution:
     scene: { room: classroom, pose: sit, mood: happy, prop: book }
     simple: |
-      “Whoa,” said Felix, and the club went wild.
+      “Whoa,” said Ellery, and the club went wild.
       {hero} did not speak again that day.
       + {adult} smiled and did not make a fuss.
-      Next week, Felix asked, “What did we miss?”
+      Next week, Ellery asked {them}, “What did we miss?”
     rich: |
-      There was a pause, and then Felix yelled, “The coat!”
+      There was a pause, and then Ellery yelled, “The coat!”
       The club argued about it for the rest of the hour.
       {hero} did not say much else, and did not feel the need to.
       + {adult} made no fuss at all, apart from setting a second mystery by {their} elbow.
       The next week, {their} heart still sped up when the talking began.
-      + But partway through, Felix flapped his arms until the others stopped.
-      “Hang on,” he said, “{hero} has a page marked.”
+      + But partway through, someone flapped both arms until the others stopped.
+      “Hang on,” said Ellery, “{hero} has a page marked.”
 report:
   summaries:
     - "We read a story in which {hero} noticed something important and found it hard to say. {hero} came up with a quiet way to be heard, without having to become a loud person."

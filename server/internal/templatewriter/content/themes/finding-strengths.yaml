@@ -10,9 +10,9 @@ young:
       + {their} star stayed blank.
     rich: |
       “Draw something you’re good at,” said the teacher, {adult}, handing out paper stars.
-      Lulu could whistle, and Ben could count to a hundred.
+      Lulu could whistle, and Tobin could count to a hundred.
       + A girl at the next table could turn her eyelids inside out.
-      {hero} found Lulu’s marker cap for her, and then Ben’s glasses.
+      {hero} found Lulu’s marker cap for her, and then Tobin’s glasses.
       After that, {they} sat and looked at {their} star.
       + It had five points and nothing in the middle.
       {they} could not think of one thing.
@@ -25,7 +25,7 @@ young:
       + The rest were going up on the wall.
     rich: |
       {hero} decided to get good at something right away.
-      {they} tried counting like Ben, but fell off at twenty-nine.
+      {they} tried counting like Tobin, but fell off at twenty-nine.
       {they} tried to whistle like Lulu, and blew as hard as {they} could.
       + It made no sound, but it did make a light rain.
       Now the star was empty and also a bit wet.
@@ -87,7 +87,7 @@ older:
     rich: |
       The yearbook form had one line left, and it said, “Known for.”
       “A few words will do,” said {hero}’s homeroom teacher, {adult}.
-      Priya put swimming, and Cole put drums, without even stopping to think.
+      {their} friends Anjali and Corwin put swimming and drums, without stopping to think.
       + Both of them seemed to have been issued a thing at birth.
       {hero} had tried the flute, chess and half a season of soccer.
       + {they} had been perfectly okay at all three.
@@ -96,13 +96,13 @@ older:
     scene: { room: classroom, pose: sit, mood: sad, prop: letter }
     simple: |
       {hero} wrote “Nothing” as a joke.
-      {their} friend Cole laughed a bit too hard.
+      {their} friend Corwin laughed a bit too hard.
       It stopped feeling like a joke.
       + And it was in pen.
     rich: |
       {hero} went for a laugh and wrote, “Being present.”
-      {they} showed it to Cole, hoping he would say that it was not true.
-      “Ha, that’s perfect,” said Cole, and he passed it to Priya.
+      {they} showed it to Corwin, hoping he would say that it was not true.
+      “Ha, that’s perfect,” said Corwin, and he passed it to Anjali.
       + He meant that it was funny, but that was not how it landed.
       The form came back with a thumbprint on it.
       + It would be printed under {their} face, in a book that people kept for fifty years.
@@ -124,14 +124,14 @@ older:
     scene: { room: classroom, pose: think, mood: determined, prop: book }
     simple: |
       {hero} thought of what friends came to {them} for.
-      “Can you explain this?” they would ask.
+      It was always, “Can you explain this?”
       It came up again and again.
       + {they} had never thought of it as a skill.
     rich: |
       {hero} tried a new question: what did people come to {them} for?
       {they} flipped through {their} notebook, and the edges were full of clues.
-      There was the pizza {they} had drawn to get Cole through fractions.
-      + There was the Civil War as a family argument, made for Priya on the bus.
+      There was the pizza {they} had drawn to get Corwin through fractions.
+      + There was the Civil War as a family argument, made for Anjali on the bus.
       Week after week, someone said, “Wait, can you explain it?”
       + It had never felt like a talent, because it had never felt hard.
       {they} asked {adult} for a fresh form.
@@ -141,15 +141,15 @@ older:
       {hero} wrote, “Making things make sense.”
       There was still no prize for it.
       + “That’s my whole job,” said {adult}.
-      Then Cole leaned over with his math.
+      Then Corwin leaned over with his math.
     rich: |
       On the new form, {hero} wrote, “Making things make sense.”
       There would never be a pep rally for it, and that was still a pity.
       “It took me years of college to learn that,” said {adult}.
       + She added that the sixth grade could use a tutor, if {they} ever felt like it.
-      Cole read the line and said, “Well, yeah,” as if it were old news.
+      Corwin read the line and said, “Well, yeah,” as if it were old news.
       + Then he frowned at his own form and turned it over.
-      “Wait, what does this part on the back mean?” he asked.
+      “Wait, can you explain this part on the back?” he asked.
 report:
   summaries:
     - "We read a story in which everyone else seemed to have a talent and {hero} could not think of one. By looking at what people ask {them} for, {hero} found a quiet strength."

@@ -131,9 +131,9 @@ older:
       A good first line was out of reach, so {hero} aimed for the worst one.
       “Bikes have wheels, which is nice,” {they} typed.
       It was terrible, and it had taken six seconds.
-      + {they} added, “Before that, people just had to stay where they were.”
-      That was not even true, and {they} opened a book to check what was.
-      + The first bikes, it turned out, had no pedals at all.
+      + But the page was not blank anymore, and a bad line begs to be fixed.
+      {they} opened a book and found that the first bikes had no pedals.
+      + People had just scooted along in top hats, hoping for the best.
       That was too strange to leave out, so {they} typed it in.
   resolution:
     scene: { room: classroom, pose: hold, mood: calm, prop: letter }
@@ -144,8 +144,8 @@ older:
       The bad line was the last thing {they} cut.
     rich: |
       By five o’clock, {hero} had one lumpy page.
-      “I wasn’t almost there,” {they} admitted to {adult}.
-      “I had a hunch,” he said, and helped split the rest over two days.
+      “I wasn’t almost there,” {they} admitted.
+      “I had a hunch,” said {adult}, who helped split the rest over two days.
       + They were not enjoyable days, but the weight was gone from {their} chest.
       The essay went in on Friday, half a page short and on time.
       + Just before printing, {they} spotted something at the very top.

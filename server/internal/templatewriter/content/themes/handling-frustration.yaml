@@ -49,8 +49,8 @@ young:
     simple: |
       {hero} laid the coat flat and looked.
       The zipper had a mouth, like a fish.
-      + It had to eat the whole pin.
-      {they} fed it all the way, click.
+      + It looked hungry.
+      {they} fed it the pin, all the way.
     rich: |
       {hero} spread the coat on the floor, where {they} could see it right side up.
       Up close, the zipper had a little mouth, like a fish.
@@ -125,8 +125,8 @@ older:
     simple: |
       {hero} chose to test just one move.
       “Go straight” made the robot curve left.
-      So {they} flipped it and checked the wheels.
-      + One was jammed with a long hair.
+      + So {they} flipped it over.
+      One wheel was jammed with fuzz!
     rich: |
       {hero} undid the six changes and gave up on the maze for now.
       {they} would ask the robot to do just one thing, and watch.

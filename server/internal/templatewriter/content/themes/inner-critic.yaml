@@ -73,14 +73,14 @@ young:
       + Off on a fence, very small, {they} added a crow.
       {adult} clipped the picture up to dry and asked if the horse had a name.
       + {hero} thought about it and began to grin.
-      “Potato,” {they} said, “and he’s very fast.”
+      “Potato,” said {hero}, “and he’s very fast.”
 older:
   titles: ["{hero} and the Commentator", "{hero} Takes the Mic", "Live From {hero}’s Head"]
   slots: { adult: Coach Nakamura, feeling: shame, trouble: the missed serves, thought: I always mess everything up, step: say only the facts }
   problem:
     scene: { room: playground, pose: hold, mood: worried, prop: ball }
     simple: |
-      “Ten serves each,” said the volleyball coach, {adult}.
+      “Ten serves each,” said {adult} at volleyball.
       {hero}’s first one hit the net.
       “Useless,” said the voice in {their} head.
       + It called each move, like a sports show.
@@ -100,8 +100,8 @@ older:
       “You’re so useless!” {they} said out loud.
       + A new girl thought it was meant for her.
     rich: |
-      {hero} figured that if he got harsh enough, {they} would shape up.
-      So {they} turned him up, and {their} arm went as stiff as a plank.
+      {hero} figured that enough insults would make {them} shape up.
+      So {they} turned the announcer up, and {their} arm went as stiff as a plank.
       The second serve went over, but the next three did not.
       + One of them hit the water cooler, which was not even on that side.
       “You’re hopeless, just quit,” {they} said, and this time it was out loud.
@@ -129,7 +129,7 @@ older:
       + “That toss was low,” it said.
     rich: |
       “That was for me, I’d never say that to you,” {hero} told Tess.
-      “Why is it okay for you, then?” she asked, and {they} had no answer.
+      “Why is it okay for you, then?” asked Tess, and {hero} had no answer.
       For all his talk, the announcer had never once given a useful tip.
       + He had also failed to mention the serve that went in.
       {hero} decided to put a second person in the booth, one who stuck to facts.

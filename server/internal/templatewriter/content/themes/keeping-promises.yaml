@@ -6,7 +6,7 @@ young:
     simple: |
       {hero} made a pinky promise to play bakery with Hugo.
       Then {their} teacher, {adult}, got out the big bubbles.
-      They were as big as dogs!
+      Some were as big as dogs!
       + No one had said there would be bubbles.
     rich: |
       At snack, {hero} had promised to come to Hugo’s mud bakery at recess.
@@ -72,41 +72,41 @@ young:
       {they} pretended to eat three slices and paid with an acorn.
       + Hugo put the acorn in a special place, because it was his first one.
       {their} pinky felt loose and comfortable again.
-      + Just before the bell, one last little bubble came drifting over the grass.
-      It landed right on top of the cake, like a cherry.
+      + Across the grass, the bucket was being rinsed and put away.
+      Then one last little bubble drifted over and landed on the cake, like a cherry.
 older:
   titles: ["{hero} and the Better Offer", "{hero}’s Saturday", "{hero} Said Ten O’Clock"]
   slots: { adult: Aunt Rosalind, feeling: guilt, trouble: the Saturday promise, thought: I’ll be left out of everything, step: send an honest answer }
   problem:
     scene: { room: kitchen, pose: sit, mood: surprised, prop: letter }
     simple: |
-      {hero} had promised to help at Ezra’s yard sale.
+      {hero} had promised to help at Lyle’s yard sale.
       Then came a free ticket to the water park.
-      “Both on Saturday?” asked {their} aunt, {adult}.
+      “Both on Saturday?” asked {adult}.
       + They were even at the same time.
     rich: |
-      Weeks ago, {hero} had promised to help {their} friend Ezra run a yard sale.
+      Weeks ago, {hero} had promised to help {their} friend Lyle run a yard sale.
       He was raising money for camp, and he could not make change to save his life.
-      Then, on Friday night, a message came from Jade.
-      + Jade had never messaged {them} before, except once by accident.
+      Then, on Friday night, a message came from Tamsin.
+      + Tamsin had never messaged {them} before, except once by accident.
       She had one spare ticket to the water park, for Saturday at ten.
       + It was the one with the slide that went through a shark tank.
       “Isn’t that the day of the sale?” asked {adult}, drying a pan.
   setback:
     scene: { room: kitchen, pose: sit, mood: worried }
     simple: |
-      “I feel sick,” {hero} wrote to Ezra.
+      “I feel sick,” {hero} wrote to Lyle.
       “Oh no, I’ll bring you soup,” he wrote back.
-      He sent a photo of two name tags.
-      + One said “{hero}, Manager.”
+      He had set out two chairs for the sale.
+      + One had a sign that said “Manager.”
     rich: |
-      {hero} told Jade “probably” and then started laying the groundwork.
-      “Feeling kind of sick, not sure about tomorrow,” {they} wrote to Ezra.
+      {hero} told Tamsin “probably” and then started laying the groundwork.
+      “Feeling kind of sick, not sure about tomorrow,” {they} wrote to Lyle.
       “Oh no, I’ll bring you soup after,” he wrote back at once.
       + So now {they} would need to be home by four, dry, and coughing.
       Then he sent a photo of the table, all set up with two chairs.
-      + There were two name tags as well, and he had used a ruler.
-      One of them said “{hero}, Head of Money.”
+      + He had made name tags as well, and he had used a ruler.
+      The tag on one chair said “{hero}, Head of Money.”
   low_point:
     scene: { room: kitchen, pose: think, mood: sad }
     simple: |
@@ -116,23 +116,23 @@ older:
     rich: |
       Now {hero} really did feel a bit sick.
       {their} chest was being pulled two ways, like a wishbone.
-      + People like Jade did not ask twice, and on Monday there would be jokes {they} did not get.
+      + People like Tamsin did not ask twice, and on Monday there would be jokes {they} did not get.
       “{thought},” {they} thought.
       + It seemed unfair to be bound by someone from three weeks ago, even if that someone was {them}.
       {they} zoomed in on the second chair.
   attempt:
     scene: { room: kitchen, pose: hold, mood: determined }
     simple: |
-      {hero} pictured Ezra with one empty chair.
+      {hero} pictured Lyle with one empty chair.
       {they} said no thanks to the ticket.
-      Then {they} told Ezra the truth.
+      Then {they} told Lyle the truth.
       + “I’m not sick, and I’ll be there.”
     rich: |
       {hero} tried a test: which day could {they} tell the truth about on Monday?
       Only one of them did not need a fake cough.
-      “I really want to, but I promised someone, so please ask again,” {they} wrote to Jade.
+      “I really want to, but I promised someone, so please ask again,” {they} wrote to Tamsin.
       + {they} read it aloud to {adult} and pressed Send with {their} eyes shut.
-      The message to Ezra was harder.
+      The message to Lyle was harder.
       + {they} could have just made a miraculous recovery, and he would never have known.
       “I’m not sick, I got another offer and I wobbled, but I’ll be there.”
   resolution:
@@ -140,14 +140,14 @@ older:
     simple: |
       The sale was hot and slow.
       The water park photos stung {hero} a bit.
-      + “Thanks for picking me,” said Ezra.
-      Then he got out the hose.
+      + But the cash box filled up.
+      Then Lyle grinned and got out the hose.
     rich: |
-      The sale was hot and slow, and Ezra was a bit quiet for the first hour.
+      The sale was hot and slow, and Lyle was a bit quiet for the first hour.
       The water park photos came in around noon, and it looked just as good as {hero} had feared.
-      But {they} stopped Ezra from selling a bike for two dollars.
+      But {they} stopped Lyle from selling a bike for two dollars.
       + By three o’clock, the cash box held most of a week at camp.
-      “I know what you skipped,” he said, and he went around the side of the house.
+      “I know what you skipped,” said Lyle, and he went around the side of the house.
       + {hero} heard a squeak, and then a long hiss.
       He came back with a tarp, some dish soap and the hose.
 report:

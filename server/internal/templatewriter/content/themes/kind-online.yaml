@@ -4,7 +4,7 @@ young:
   problem:
     scene: { room: living_room, pose: sit, mood: happy, prop: crayons }
     simple: |
-      {hero} had a turn on {their} uncle’s tablet.
+      {hero} had a turn on the tablet.
       “Your cousin Tia sent a drawing,” said {adult}.
       {hero} found the sticker button.
       + One sticker was a stinky trash can.
@@ -55,10 +55,10 @@ young:
       {hero} looked through all the stickers, but none of them said the right thing.
       This was a job for a whole face.
       {they} showed {adult} the trash cans and asked, “Can we call her?”
-      + Tia came on the screen with a pink nose and wet eyelashes.
-      “I liked the noise, but it looked mean, and I’m sorry,” {they} said.
-      + “I worked on it all morning,” said Tia.
-      “I know, and it looks just like you,” said {hero}.
+      Tia came on the screen with a runny nose and wet eyelashes.
+      + “I worked on it all morning,” she said.
+      + It was much harder to see than the little crying face.
+      “That was mean, and I’m sorry, and I love your drawing,” said {hero}.
   resolution:
     scene: { room: living_room, pose: sit, mood: happy, prop: star }
     simple: |
@@ -80,9 +80,9 @@ older:
   problem:
     scene: { room: kitchen, pose: sit, mood: happy }
     simple: |
-      {hero} had a photo of Wes in mid-sneeze.
+      {hero} had a photo of {their} classmate Wes sneezing.
       {they} put it in the class chat with a joke.
-      “What’s so funny?” asked {their} aunt, {adult}.
+      “What’s so funny?” asked {adult}.
       + Twelve kids had laughed so far.
     rich: |
       In {hero}’s field trip photos, there was one of a classmate, Wes, in mid-sneeze.
@@ -105,8 +105,8 @@ older:
       “Relax, it’s just a joke,” {hero} typed, mostly to convince {themself}.
       + That got six more laughs, and the others took it as a green light.
       The next picture was not about the sneeze at all, but about Wes.
-      + A small gray line appeared underneath it.
-      It said that Wes had left the chat.
+      + It came from someone who had never said a word to him.
+      Then a small gray line said that Wes had left the chat.
   low_point:
     scene: { room: kitchen, pose: think, mood: sad }
     simple: |
@@ -140,16 +140,16 @@ older:
     simple: |
       Most kids took theirs down, but not all.
       {adult} helped {hero} tell the school.
-      + Wes stayed away for a week.
-      Then he sent {them} one joke, about a duck.
+      + For a week, Wes kept away.
+      At last, Wes sent {them} a duck joke.
     rich: |
       “Okay,” said Wes, and he hung up.
       Most people deleted their copies, but {hero} would never be sure about all.
       {adult} helped {them} write to the teacher, so someone would look out for Wes.
       + He did not rejoin the chat, and for a week he looked past {them} in the hall.
-      On the next trip, {they} got a great shot of him with a goose.
-      + This time {they} turned the screen around and asked first.
-      Wes studied it and said, “That one you can post.”
+      On the next trip, {they} got a great shot of Wes with a goose.
+      + The goose appeared to be giving him advice.
+      This time {hero} asked first, and Wes said, “That one you can post.”
 report:
   summaries:
     - "We read a story in which {hero} sent something that seemed funny and hurt the person on the other side of the screen. {hero} told an adult and apologized out loud."

@@ -20,16 +20,16 @@ young:
     scene: { room: classroom, pose: sit, mood: sad, prop: book }
     simple: |
       “Done!” said {hero}, but it was not true.
-      “What’s the first one?” asked a boy named Eli.
+      “What’s the first one?” asked a boy named Linus.
       {they} had to guess, and the guess was wrong.
       + {they} put {their} head down.
     rich: |
       {hero} was tired of being last, so {they} said, “Done!” too.
       It felt nice for about as long as a blink.
-      “Wasn’t the first one funny?” asked Eli, the boy beside {them}.
+      “Wasn’t the first one funny?” asked Linus, the boy beside {them}.
       + There was no picture on the page to give a hint.
       “Yes, I like pancakes,” {hero} guessed.
-      + Eli looked at the page and then at {them}.
+      + Linus looked at the page and then at {them}.
       “It doesn’t say pancakes,” he said.
   low_point:
     scene: { room: classroom, pose: think, mood: sad }
@@ -68,11 +68,11 @@ young:
       The whole page said, “Pig in wig.”
     rich: |
       “Now I know how to teach you better,” said {adult}.
-      She said they would work on it each day, just the two of them and the blocks.
+      “We’ll work on it each day, just you and me and the blocks.”
       {hero} was still the last one done, by quite a lot.
       + But when {they} said “Done,” it was true.
       {they} lined up all three words and read them straight across.
-      + Eli had been right about it being funny.
+      + Linus had been right about it being funny.
       “Pig in wig,” {they} read, and laughed until {they} got the hiccups.
 older:
   titles: ["{hero} and the Early Page Turn", "{hero} Takes the Long Way", "Two Pages Behind: {hero}"]
@@ -96,7 +96,7 @@ older:
     scene: { room: classroom, pose: sit, mood: frustrated, prop: book }
     simple: |
       {hero} turned the page when the rest did.
-      “So what did you think?” asked {their} partner, Lena.
+      “So what did you think?” asked {their} partner, Marit.
       “It was boring,” {they} said.
       + She gave {them} an odd look.
     rich: |
@@ -104,7 +104,7 @@ older:
       {they} even added a thoughtful nod now and then.
       The act took so much care that {they} read nothing at all.
       + It was a fine performance, and it had been running since third grade.
-      “Could you believe that ending?” asked {their} partner, Lena.
+      “Could you believe that ending?” asked {their} partner, Marit.
       + Her eyes were red around the edges.
       “It was kind of boring,” said {hero}, and she stared.
   low_point:
@@ -134,22 +134,22 @@ older:
       + {they} had expected the sentence to weigh more.
       “Could I try hearing it while I follow along?”
       + He did not sigh, or use the gentle voice that {they} had been dreading.
-      “I’m glad you told me,” he said, and dug out some headphones.
+      “I’m glad you told me,” said {adult}, digging out some headphones.
   resolution:
     scene: { room: classroom, pose: sit, mood: happy, prop: book }
     simple: |
       {adult} set up help with reading, too.
       It still took {hero} more time than most.
-      + But {they} caught things that Lena had missed.
-      “Not the cook!” {they} yelled at the last page.
+      + But {they} caught things that Marit had missed.
+      At the twist, {they} gasped out loud.
     rich: |
       {adult} also set up time with a reading coach, twice a week.
       It was hard work, and print did not turn easy.
       But with the voice in {their} ears, {hero} could see the whole ship.
-      + {they} noticed that the captain never once answered a question, which Lena had missed.
+      + {they} noticed that the captain never once answered a question, which Marit had missed.
       {they} reached the end of the chapter a day after the rest of the class.
       + The room was perfectly silent at the time.
-      “Not the cook!” {they} cried, and Lena yelled, “I know!”
+      “Not the cook!” {they} cried, and Marit yelled, “I know!”
 report:
   summaries:
     - "We read a story in which reading took {hero} longer than it took classmates. {hero} stopped pretending to keep up and suggested a way of working that fit better."

@@ -4,7 +4,7 @@ young:
   problem:
     scene: { room: living_room, pose: sit, mood: surprised, prop: box }
     simple: |
-      {hero} played the frog game with {their} aunt, {adult}.
+      {hero} played the frog game with {adult}.
       {their} frog was one hop from the pond.
       Then it slid back, and cousin Kip won.
       + Kip was only three.
@@ -65,7 +65,7 @@ young:
       They all played again, and {adult} won.
       {hero} still did not like to lose.
       + But the board stayed flat.
-      {they} made up a mud slide dance with Kip.
+      So {they} taught Kip a silly losing dance.
     rich: |
       Kip finished his cheer, and then he helped {hero} find the frogs.
       They all played again, and this time {adult} won.
@@ -76,13 +76,13 @@ young:
       Soon all three of them were doing the Mud Slide on the rug.
 older:
   titles: ["{hero} and the Last Point", "{hero} Comes Back to the Table", "Eleven to Nine for {hero}"]
-  slots: { adult: Coach Imani, feeling: disappointment, trouble: the final match, thought: All that practice was for nothing, step: go and shake hands }
+  slots: { adult: Coach Okoro, feeling: disappointment, trouble: the final match, thought: All that practice was for nothing, step: go and shake hands }
   problem:
     scene: { room: playground, pose: stand, mood: surprised, prop: ball }
     simple: |
       {hero} had trained for months for the ping-pong final.
-      {their} coach, {adult}, kept score.
-      {they} led by four and still lost.
+      {adult} kept score.
+      {hero} led by four and still lost.
       + The last ball just nicked the edge.
     rich: |
       {hero} had practiced for the ping-pong final every lunch since fall.
@@ -105,7 +105,7 @@ older:
       {they} tossed the paddle at {their} bag and went off to the far bench.
       + It missed the bag, so even that went badly.
       Behind {them}, the clapping thinned out and stopped.
-      + Two younger kids, who copied everything {hero} did, were watching closely.
+      + The two youngest club members, who copied everything {hero} did, were watching closely.
       Anders looked at his hand and put it in his pocket.
   low_point:
     scene: { room: playground, pose: sit, mood: sad }
@@ -128,7 +128,7 @@ older:
       + It was hard to say.
       “How do you do that spin?” {they} asked.
     rich: |
-      On about the tenth replay, {hero} noticed something.
+      {hero} went back over the last few points and noticed something.
       Anders had used the same serve three times, so it could not be luck.
       And if it was not luck, it could be learned.
       + That did not make the trip back across the yard any shorter.

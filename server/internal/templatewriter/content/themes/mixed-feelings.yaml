@@ -91,7 +91,7 @@ older:
       + {they} even lifted the page, in case there was more on the back.
       {their} best friend, Yara, was not on it.
       + Trying out had been her idea, and she had already planned who got the window seat.
-      She was reading it too, right over {their} shoulder.
+      And Yara was reading it too, right over {their} shoulder.
   setback:
     scene: { room: classroom, pose: stand, mood: worried, prop: letter }
     simple: |
@@ -133,19 +133,19 @@ older:
       {they} caught up with Yara at the door.
       + {they} had a sentence ready with “but” in the middle, and swapped it for “and.”
       “I lied, I’m really happy I got in, and I hate that you didn’t.”
-      + “It’s not half and half, either.”
-      “It’s all of both,” {they} said.
+      + Yara stopped with one arm in her coat.
+      “It’s not half and half, it’s all of both,” {they} said.
   resolution:
     scene: { room: classroom, pose: hold, mood: calm, prop: letter }
     simple: |
       “I’m proud of you and mad,” said Yara.
       She ate lunch away from {hero} for two days.
-      + Then she came back.
-      She sent snacks for the bus, with one bite gone.
+      + They were long days.
+      Then she left {them} a cookie, minus one bite.
     rich: |
       “Well, I’m proud of you, and I can’t look at you,” said Yara.
       {hero} said that seemed fair.
-      She ate lunch at another table for two days, and they were long ones.
+      Yara ate lunch at another table for two days, and they were long ones.
       + On the third, she sat down and said that {their} high notes needed work.
       On the morning of the tour, there was a huge cookie in {hero}’s locker.
       + The note said, “Have the best time, and also I hope it rains.”

@@ -5,7 +5,7 @@ young:
     scene: { room: kitchen, pose: sit, mood: frustrated }
     simple: |
       {hero} came home from school feeling all wrong.
-      {their} uncle, {adult}, made some toast.
+      {adult} was there, making toast.
       “What’s the matter?” he asked.
       + But {hero} did not know.
     rich: |
@@ -13,9 +13,9 @@ young:
       It had started at recess and had followed {them} all the way to the kitchen.
       + It was not a bump or a scrape, so there was nowhere to put a bandage.
       {adult} was there, making toast in triangles, the way {they} liked it.
-      “You look like a rainy day,” he said.
+      “You look like a rainy day, so what’s the matter?” he asked.
       + He bent down until his eyebrows were level with {theirs}.
-      “What’s the matter?” he asked, and {hero} had no idea.
+      {hero} had no idea.
   setback:
     scene: { room: kitchen, pose: sit, mood: sad }
     simple: |
@@ -49,28 +49,28 @@ young:
     simple: |
       {hero} drew the feeling as a gray blob.
       It sat on a seesaw all by itself.
-      “It’s lonely, since my pal Wren is sick.”
+      “It’s lonely, since my pal Posy is sick.”
       + That was its name!
     rich: |
       If {hero} could not say the feeling, maybe {they} could draw it.
       It came out as a small gray blob with droopy arms.
       The blob needed a place to sit, so {they} drew a seesaw.
-      + The other end stuck way up in the air, with nobody on it.
-      That was where {their} friend Wren sat, but Wren had been out sick.
+      + The blob’s end went straight down into the dirt.
+      The other end was for {their} friend Posy, but Posy had been out sick.
       + {hero} looked at the blob, and the blob looked back.
       “I think it’s lonely,” {they} said.
   resolution:
     scene: { room: kitchen, pose: sit, mood: calm, prop: letter }
     simple: |
       “I know what to do for that,” said {adult}.
-      He pulled his chair up close to {hero}.
-      + They made a card for Wren.
-      Then {they} ate the toast, points and all.
+      He pulled his chair up close.
+      + The two of them made Posy a card.
+      Then {hero} ate the toast, points and all.
     rich: |
       “Oh, lonely, I know that one,” said {adult}.
       He scooted his chair over until it bumped into {hero}’s.
       + It turned out that lonely did not need a different cup at all.
-      Wren would be home sick for two more days, and that was a long time.
+      Posy would be home sick for two more days, and that was a long time.
       So {hero} made a card, with a blob on each end of the seesaw.
       + Making it was hungry work.
       {they} ate the round toast, and then {they} ate all the points.
@@ -81,7 +81,7 @@ older:
     scene: { room: kitchen, pose: sit, mood: sad, prop: backpack }
     simple: |
       {hero} had felt off since the school show.
-      {their} aunt, {adult}, put down her crossword.
+      {adult} put down her crossword.
       “How are you?” she asked.
       + “Fine,” {they} said, for the tenth time.
     rich: |
@@ -106,7 +106,7 @@ older:
       + Eleven magnets and a dentist’s reminder slid to the floor.
       {adult} raised her eyebrows and went back to her puzzle.
       + She was the one person who had asked, and {they} had bitten her head off.
-      Now {they} had the first feeling, plus a new one on top.
+      Now {hero} had the first feeling, plus a new one on top.
   low_point:
     scene: { room: kitchen, pose: think, mood: sad }
     simple: |
@@ -124,9 +124,9 @@ older:
     scene: { room: kitchen, pose: think, mood: determined, prop: letter }
     simple: |
       {hero} tried it as a crossword clue.
-      “You work hard, and they thank all but you.”
-      Mad did not fit, and nor did sad.
-      + “Overlooked,” {they} said at last.
+      “I ran the lights, and no one thanked me.”
+      + Mad did not fit, and neither did sad.
+      The word that fit was “overlooked.”
     rich: |
       {hero} looked at the crossword and had an idea.
       “Can I give you a clue, even if I don’t know the answer?” {they} asked.
@@ -140,8 +140,8 @@ older:
     simple: |
       It still hurt, but now {hero} knew where.
       {they} said sorry for the yelling.
-      + “Tell me about the lights,” said {adult}.
-      She added {their} name to the program in pen.
+      + Then {they} told all about the lights.
+      {adult} added {their} name to the program in pen.
     rich: |
       It still hurt, but now {hero} knew where the edges were.
       {they} said sorry for snapping and picked up the magnets.

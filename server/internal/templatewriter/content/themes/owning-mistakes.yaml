@@ -4,7 +4,7 @@ young:
   problem:
     scene: { room: living_room, pose: sit, mood: surprised, prop: paintbrush }
     simple: |
-      “Paint stays on the table,” said {hero}’s aunt, {adult}.
+      “Paint stays on the table,” said {adult}.
       {hero} moved it to the rug for just a bit.
       Glug went the blue.
       + It made a puddle as big as a pie.
@@ -26,9 +26,9 @@ young:
     rich: |
       {hero} put a pillow on the puddle, and then there was a blue pillow.
       “What happened here?” asked {adult}.
-      “The cat did it,” {they} said, before {they} had even planned to.
+      “The cat did it,” said {hero}, before {they} had even planned to.
       + The cat had been asleep the entire time.
-      So he was carried to the hall, and the door was shut.
+      So the cat was carried to the hall, and the door was shut.
       + He could not understand it, and he said so over and over.
       One paw came feeling under the door, as clean as snow.
   low_point:
@@ -65,8 +65,8 @@ young:
     simple: |
       “I’m sad for the rug, but I love you,” said {adult}.
       {hero} scrubbed, and a pale spot stayed.
-      + {they} told the cat sorry.
-      He curled up right on the spot.
+      + It looked like a small pond.
+      The cat curled up right on it.
     rich: |
       “I’m sad about the rug, and I’m proud of you,” said {adult}.
       The paints went up on the shelf for the rest of the day.
@@ -83,30 +83,30 @@ older:
     simple: |
       {hero}’s team had grown beans for a month.
       Now all the plants were dead.
-      “Who had Friday?” asked {their} science teacher, {adult}.
-      + {hero} had, and {they} had forgotten to water.
+      “Who forgot to water?” asked {their} science teacher, {adult}.
+      + It had been {hero}’s day.
     rich: |
       {hero}’s team had been growing beans for the science fair for a month.
       After the long weekend, all twelve plants lay flat, like cooked noodles.
       “Who was meant to water on Friday?” asked the science teacher, {adult}.
-      + The chart said Owen, in Owen’s own handwriting.
-      But {hero} had traded days with Owen, and then had gone straight home.
+      + The watering chart was taped to the wall, in four colors of ink.
+      {hero} had traded with a teammate, Desmond, and then had forgotten all about it.
       + {they} had remembered on Sunday night, in the shower, and had hoped that beans were tough.
-      Owen was at the dentist until ten.
+      Desmond was at the dentist until ten.
   setback:
     scene: { room: classroom, pose: stand, mood: worried, prop: letter }
     simple: |
-      “The chart says Owen,” said {hero}.
-      That was true, but the two had swapped days.
+      “The chart says Desmond,” said {hero}.
+      But {they} had swapped days with him.
       “He’s off the team,” said {their} partner Carmen.
-      + Owen was not there to speak up.
+      + Desmond was not there to speak up.
     rich: |
-      “Well, the chart says Owen,” said {hero}, which was true.
+      “Well, the chart says Desmond,” said {hero}, which was true.
       {they} added that the heat had been on very high, which was also true.
       It was amazing what you could build out of true things.
       + {they} had hoped that the blame would just drift off and land on nobody.
       “That’s it, he’s off the team,” said Carmen, who had named each plant.
-      + She said that she should have known, because Owen lost everything.
+      + She said that she should have known, because Desmond lost everything.
       She uncapped a marker and reached for his name on the poster.
   low_point:
     scene: { room: classroom, pose: think, mood: sad }
@@ -126,13 +126,13 @@ older:
     scene: { room: classroom, pose: stand, mood: determined, prop: flower }
     simple: |
       “Stop, it was my day, and I forgot,” said {hero}.
-      “I let you blame Owen, and I’m sorry.”
+      “I let you blame Desmond, and I’m sorry.”
       Then {they} saw one green stem.
       + “What if we test which ones come back?”
     rich: |
       “Stop, we traded, and it was my day,” said {hero}.
       Three good excuses came up {their} throat, and {they} swallowed them all.
-      “I forgot, and then I let you think it was Owen, which is worse.”
+      “I forgot, and then I let you think it was Desmond, which is worse.”
       + Nobody said that it was okay, because it was not yet.
       {they} bent over the tray and saw that a few stems were still green.
       + All of those were in the cups with the darker soil.
@@ -141,17 +141,17 @@ older:
     scene: { room: classroom, pose: hold, mood: calm, prop: flower }
     simple: |
       The team was mad for two days.
-      {hero} told Owen too, and watered each day.
+      {hero} told Desmond too, and watered each day.
       + {adult} said that good labs report their slips.
       On day five, one bean stood up.
     rich: |
       Carmen did not speak to {hero} until Thursday.
-      Owen, when {they} told him, said “Not cool” through a numb lip.
+      Desmond, when {they} told him, said “Not cool” through a numb lip.
       {adult} had {them} write it all up under “Sources of Error.”
       + She said that every honest lab report in the world has that section.
       {hero} came in early each day, and eight of the plants stayed dead.
       + {they} had set two alarms, and had written “beans” on {their} hand as well.
-      On the sixth morning, Carmen grabbed {their} sleeve and said, “Gerald’s standing up.”
+      On the sixth morning, Carmen grabbed {their} sleeve and said, “Look, Gerald the bean is standing up.”
 report:
   summaries:
     - "We read a story in which {hero} made an ordinary mistake and let someone else take the blame. Then {hero} spoke up and helped with the repair."

@@ -146,7 +146,7 @@ older:
       But at lunch, two kids said thanks.
     rich: |
       At two o’clock, three books fell, not quite together.
-      {adult} said, “Bless you,” and went on with his triangle.
+      {adult} said, “Bless you,” and went on with the lesson.
       Dante called {hero} boring and was cool to {them} for a week.
       + It stung, and {they} spent some of that week wondering if it had been worth it.
       But in the hall, two people said they had been hoping someone would do that.

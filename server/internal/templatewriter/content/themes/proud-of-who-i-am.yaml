@@ -4,7 +4,7 @@ young:
   problem:
     scene: { room: classroom, pose: stand, mood: happy, prop: cake }
     simple: |
-      “Let’s sing for Milo’s birthday,” said the teacher, {adult}.
+      “Let’s sing for Cosmo’s birthday,” said the teacher, {adult}.
       {hero} sang the song from home, with the claps.
       But the class sang a different one.
       + They all turned to look.
@@ -12,19 +12,19 @@ young:
       In {hero}’s home, there was a special song for birthdays.
       It was very old, and it had three claps and a big shout at the end.
       + {they} had heard it every year of {their} life and thought that everybody had.
-      “It’s Milo’s birthday, so let’s sing,” said {their} teacher, {adult}.
+      “It’s Cosmo’s birthday, so let’s sing,” said {their} teacher, {adult}.
       {hero} started right in, good and loud, claps and all.
       + {they} had gotten all the way to the shout before {they} noticed.
       The rest of the class was singing something else.
   setback:
     scene: { room: classroom, pose: sit, mood: sad, prop: cake }
     simple: |
-      “That’s not how it goes,” said Milo.
+      “That’s not how it goes,” said Cosmo.
       “I know, it’s a dumb song,” said {hero}.
       Saying that felt even worse.
       + It was {their} best song.
     rich: |
-      “That’s not how it goes,” said Milo, from under his paper crown.
+      “That’s not how it goes,” said Cosmo, from under his paper crown.
       Two children giggled, and one did the claps in a silly way.
       “I know, it’s just a dumb song,” said {hero}.
       + {they} even giggled a little too, to be on the right side.
@@ -49,15 +49,15 @@ young:
     simple: |
       “It’s not dumb,” said {hero}.
       “At my home, we sing it to people we like.”
-      “You can have two songs, Milo.”
+      “You can have two songs, Cosmo.”
       + {they} showed him where to clap.
     rich: |
       {hero} thought about how no one is ever sorry to get two presents.
-      “It’s not dumb, I said that wrong,” {they} told Milo.
+      “It’s not dumb, I said that wrong,” {they} told Cosmo.
       “It’s how it goes at my home, and we only sing it to people we like.”
       + {their} voice was small at first, but it stood up straight.
       “You can have two songs, if you want.”
-      + Milo had not known that this was allowed.
+      + Cosmo had not known that this was allowed.
       {hero} brought {their} hands back out and showed him where the claps went.
   resolution:
     scene: { room: classroom, pose: cheer, mood: happy, prop: cake }
@@ -69,7 +69,7 @@ young:
     rich: |
       {adult} asked {hero} to lead, and {they} took it nice and slow.
       Most of the class clapped in the wrong place, and one boy did not join in.
-      But the shout at the end was so big that the crown fell off Milo.
+      But the shout at the end was so big that the crown fell off Cosmo.
       + Then a girl named Oksana said that at her house, they pull your ears.
       {hero} could hardly wait to tell about it at home.
       + {they} hummed all through cupcakes, with no hiding.
@@ -145,7 +145,7 @@ older:
     rich: |
       {adult} had a quiet word with Bryce, who came back and mumbled a sorry.
       He did not want a taste, and {hero} found that {they} did not need him to.
-      But Ana, across the table, had been watching the tin.
+      But Dalia, across the table, had been watching the tin.
       + She said that she had been eating her grandmother’s fish cakes on the bus since fourth grade.
       She tried a bite, shut her eyes and asked what the sour part was.
       + “Family secret,” said {hero}, and enjoyed saying it.

@@ -4,14 +4,14 @@ young:
   problem:
     scene: { room: classroom, pose: hold, mood: surprised, prop: box }
     simple: |
-      {hero} saw a tiny fox in Remy’s cubby.
+      {hero} saw a tiny fox in Barnaby’s cubby.
       {their} teacher, {adult}, was mixing paint.
       The fox fit just right in {their} hand.
       + It fit in {their} pocket, too.
     rich: |
-      A boy named Remy had a toy fox no bigger than a grape.
+      A boy named Barnaby had a toy fox no bigger than a grape.
       It had fuzzy ears, and {hero} had loved it since Monday.
-      Now it was all alone in Remy’s cubby, and the teacher, {adult}, was mixing paint.
+      Now it was all alone in Barnaby’s cubby, and the teacher, {adult}, was mixing paint.
       + It seemed to be looking right at {them}.
       {hero} only meant to hold it for a second.
       + It fit {their} hand so well that it was hard to believe it was someone else’s.
@@ -19,16 +19,16 @@ young:
   setback:
     scene: { room: classroom, pose: stand, mood: worried }
     simple: |
-      “My fox is gone!” cried Remy.
+      “My fox is gone!” cried Barnaby.
       {hero} pushed it down deep and helped him look.
-      Remy looked in the trash and began to sob.
+      Barnaby looked in the trash and began to sob.
       + The pocket felt very lumpy.
     rich: |
       {hero} soon found that {they} could not play with the fox.
       {they} could not even look at it, because someone might see.
-      Then Remy cried, “Where’s Pip?”
+      Then Barnaby cried, “Where’s Pip?”
       + {hero} pushed the fox down deeper and helped look under the rug.
-      Remy looked in his boots, and then all through the trash.
+      Barnaby looked in his boots, and then all through the trash.
       + He said that Pip came from his grandpa and did not like the dark.
       He sat down by the cubbies and began to sob.
   low_point:
@@ -43,37 +43,37 @@ young:
       + Wanting it had been a lot more fun than having it.
       “{thought},” {they} thought.
       + It was very dark in that pocket, down among the crumbs.
-      {they} could hear Remy’s hiccups from across the room.
+      {they} could hear Barnaby’s hiccups from across the room.
   attempt:
     scene: { room: classroom, pose: hold, mood: determined }
     simple: |
-      {hero} thought the fox must miss Remy too.
+      {hero} thought the fox must miss Barnaby too.
       {they} held it out in both hands.
       “I took him, and I’m sorry.”
       + “I should have asked.”
     rich: |
       {hero} thought of how {they} would feel in a strange pocket.
       {they} would want someone to take {them} straight home.
-      {they} could drop the fox on the floor, but then Remy would think he had lost him.
-      + He would always be scared of losing him again.
-      So {they} picked off the lint and held him out in both hands.
+      {they} could drop the fox on the floor, but that would be one more trick.
+      + Barnaby would think that it had all been his own fault.
+      So {hero} picked off the lint and held Pip out in both hands.
       + {adult} came and stood close by.
       “He wasn’t lost, I took him, and I’m sorry,” {they} said.
   resolution:
     scene: { room: classroom, pose: sit, mood: happy, prop: blocks }
     simple: |
-      Remy did not share the fox that day.
+      Barnaby did not share the fox that day.
       The next day, {hero} built a tiny den and asked.
       + {adult} said asking was a good start.
-      “He can visit till snack,” said Remy.
+      “He can visit till snack,” said Barnaby.
     rich: |
-      Remy grabbed Pip and would not let {hero} near him all day.
+      Barnaby grabbed Pip and would not let {hero} near him all day.
       “Giving it back was hard, and you did it,” said {adult}.
       {hero}’s pocket felt so light that {they} kept patting it.
       + {they} still wanted a fox, so she helped {them} write it on a wish list.
       Later that week, {they} built a tiny den and asked if Pip would like to see it.
-      + Remy checked the roof carefully, and then he checked the bed.
-      “He can visit until snack,” he said.
+      + Barnaby checked the roof carefully, and then he checked the bed.
+      “He can visit until snack,” said Barnaby.
 older:
   titles: ["{hero} and the Deep Blue", "{hero} Was Going to Ask", "{hero} and the Empty Slot"]
   slots: { adult: Mr. Oyelaran, feeling: guilt, trouble: the borrowed marker, thought: She’ll think I’m a thief, step: hand it back in person }
@@ -81,22 +81,22 @@ older:
     scene: { room: classroom, pose: sit, mood: calm, prop: crayons }
     simple: |
       {hero}’s art needed a good blue.
-      A classmate, Sasha, had left her markers out.
+      A classmate, Ilse, had left her markers out.
       The art teacher, {adult}, was at the sink.
       + She would say yes, {they} thought, so why ask?
     rich: |
       The school’s markers had all been drying out for years.
-      But a classmate, Sasha, had her own set, the kind that real artists use.
+      But a classmate, Ilse, had her own set, the kind that real artists use.
       Today she had left it on the table while she went to a lesson.
       + There were twenty-four of them, in order, like a rainbow with a zipper.
       {hero} had a whole sky to fill, and the art teacher, {adult}, was at the sink.
       + It was not taking, {they} reasoned, if she would probably have said yes.
-      {they} slid out the deep blue.
+      {hero} slid out the deep blue.
   setback:
     scene: { room: classroom, pose: hold, mood: worried, prop: crayons }
     simple: |
       {hero} used up all her blue.
-      Sasha came back, so {they} hid it.
+      Ilse came back, so {they} hid it.
       “I saved all summer for these,” she said.
       + She stared at the empty slot.
     rich: |
@@ -104,7 +104,7 @@ older:
       Near the far shore, the marker squeaked and ran dry.
       The door opened, and {they} shoved it up {their} sleeve.
       + It was not a plan so much as a twitch.
-      Sasha saw the empty slot at once and began to search the floor.
+      Ilse saw the empty slot at once and began to search the floor.
       + She told the table that she had walked dogs all summer to buy that set.
       “I need that one for my contest piece,” she said.
   low_point:
@@ -123,14 +123,14 @@ older:
   attempt:
     scene: { room: classroom, pose: hold, mood: determined, prop: crayons }
     simple: |
-      {hero} put the marker in Sasha’s hand.
+      {hero} put the marker in Ilse’s hand.
       “I took it and used it up, and I’m sorry.”
       “I’ll get you a new one by Friday.”
       + {they} did not add a “but.”
     rich: |
       {hero} could let it roll under the table and be found.
-      That would give Sasha back a marker, but it would not give her any blue.
-      {they} shook it out of {their} sleeve and handed it to her.
+      That would give Ilse back a marker, but it would not give her any blue.
+      {hero} shook it out of {their} sleeve and handed it over.
       + “I thought you wouldn’t mind” was right there, but that had been hers to decide.
       “I took it without asking and used it up, and I’m sorry,” {they} said.
       + Then {they} turned the barrel over and copied the color number onto {their} hand.
@@ -138,18 +138,18 @@ older:
   resolution:
     scene: { room: classroom, pose: sit, mood: calm, prop: paintbrush }
     simple: |
-      “I would have said no,” said Sasha.
+      “I would have said no,” said Ilse.
       {hero} did chores to pay for a new one.
       + {adult} helped find the right blue.
       Weeks later {they} asked, and she lent the green.
     rich: |
-      “I would have said no, actually,” said Sasha, and she zipped the case.
+      “I would have said no, actually,” said Ilse, and she zipped the case.
       {adult} tracked down the marker, which cost a shocking seven dollars.
       {hero} earned it by scrubbing a neighbor’s trash cans, and had it there by Friday.
-      + Sasha tested it on her thumb and nodded, but she kept the case in her lap after that.
-      Three weeks later {they} needed some grass, and this time {they} asked.
+      + Ilse tested it on her thumb and nodded, but she kept the case in her lap after that.
+      Three weeks later {they} had a lawn to color, and this time {they} asked.
       + She looked at {them}, and then at the size of the field.
-      “Edges only,” she said, and rolled the green across.
+      “Edges only,” said Ilse, and rolled the green across.
 report:
   summaries:
     - "We read a story in which {hero} took something tempting without asking, then saw what it meant to its owner. {hero} gave it back in person and made amends."

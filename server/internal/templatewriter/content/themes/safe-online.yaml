@@ -6,8 +6,8 @@ young:
     simple: |
       {hero} was watching a bunny show.
       {their} sitter, {adult}, was making soup.
-      Then a new video came on by itself.
-      + It had the same bunny, but it felt wrong.
+      Then a yucky video came on.
+      + It said, “Don’t tell.”
     rich: |
       {hero} was watching a bunny show while {their} sitter, {adult}, made soup.
       When it ended, a shiny picture popped up, and {they} tapped it.
@@ -65,7 +65,7 @@ young:
       “It’s not your fault, and I’m glad you told.”
       {adult} shut it off and hugged {hero}.
       + He fixed it so no more would pop up.
-      Then they fed soup to a toy bunny.
+      Then he made a nice bunny from a napkin.
     rich: |
       “You are not in trouble, and you did just right,” said {adult}.
       He said that some people make bad copies of good shows, and that is not a child’s fault.
@@ -73,7 +73,7 @@ young:
       + It took him two pairs of glasses.
       {hero} thought of the video again at supper, and told him that too.
       + It got a little smaller each time {they} said it.
-      He folded a napkin into a good bunny, and it hopped over to try the soup.
+      {adult} folded a napkin into a good bunny, and it hopped over to try the soup.
 older:
   titles: ["{hero} and the Friendly Stranger", "{hero} Takes a Screenshot", "{hero} Adds It Up"]
   slots: { adult: Uncle Marek, feeling: worry, trouble: the strange messages, thought: It’s my fault for chatting, step: show an adult the chat }
@@ -82,11 +82,11 @@ older:
     simple: |
       A player named Comet gave {hero} gifts online.
       Now Comet asked, “What school do you go to?”
-      {their} uncle, {adult}, was in the next room.
+      {adult} was in the next room.
       + “Don’t tell anyone we talk,” Comet added.
     rich: |
       For three weeks, {hero} had teamed up in a game with a player called Comet.
-      Comet was the same age, liked all the same things and gave {them} rare gear.
+      Comet claimed to be the same age, liked the same things and gave {them} rare gear.
       + Comet’s microphone was always broken, but that could happen to anyone.
       Tonight, while {adult} fixed a lamp in the next room, a private message came.
       “What school do you go to, and can you send a photo?”
@@ -145,11 +145,11 @@ older:
     rich: |
       “None of this is your fault, and you’re not in trouble,” said {adult}.
       He said that people who do this practice at it, and fool adults too.
-      Together they reported Comet, blocked the name and shut off chat from strangers.
+      He helped {them} report Comet, block the name and shut off chat from strangers.
       + {hero} felt shaky for a few days, and even missed the friend {they} had thought {they} had.
       {hero} kept the game, but was now short one teammate.
-      + On Saturday, a new request appeared from someone called LampGuy.
-      “That’s me,” called {adult} from the couch, “and how do I jump?”
+      + {they} doubted that anyone else would want the job.
+      On Saturday, {adult} picked up the spare controller and asked, “How do I jump?”
 report:
   summaries:
     - "We read a story in which something on a screen felt wrong to {hero} and asked to be kept secret. {hero} showed a trusted adult, who helped and did not blame."

@@ -5,7 +5,7 @@ young:
     scene: { room: living_room, pose: sit, mood: happy, prop: car }
     simple: |
       {hero} was watching the digger show.
-      “Last one, then the park,” said {their} aunt, {adult}.
+      “Last one, then the park,” said {adult}.
       But when it ended, a new one began.
       + It did that all by itself.
     rich: |
@@ -56,7 +56,7 @@ young:
       Poor Dot had been digging all day with no nap.
       Someone would have to be the boss and put her to bed.
       + “I want to do the button myself,” {they} told {adult}.
-      “Good night, Dot, I’ll finish the hole,” {they} said, and pressed it.
+      “Good night, Dot, I’ll finish the hole,” {they} said, and pressed the button.
       + The screen went black, and there was {their} own face, looking surprised.
       {they} tucked the tablet in under a dish towel.
   resolution:
@@ -81,7 +81,7 @@ older:
     scene: { room: bedroom, pose: sit, mood: determined }
     simple: |
       {hero} sat down to play one quick round.
-      “We make pizza at six,” said {their} aunt, {adult}.
+      “We make pizza at six,” said {adult}.
       The pizza had been {hero}’s own idea.
       + Then, somehow, it was half past.
     rich: |
@@ -89,7 +89,7 @@ older:
       The dough needed an hour to rise, so {they} sat down for one quick match.
       {they} lost, and no one can stop on a loss.
       + Then {they} won, and it would be silly to stop on a win.
-      After that, a chest was only two matches from opening.
+      After that, a prize chest was only two matches from opening.
       + Outside the window, someone turned the daylight off.
       “The dough’s ready when you are,” called {adult}.
   setback:
@@ -147,9 +147,9 @@ older:
       For ten minutes, {hero}’s thumbs itched and the kitchen seemed very dull.
       Then it wore off, somewhere around the sauce.
       + {adult} admitted that she had the same problem with the news, and they agreed to share the oven timer.
-      It was too late for the movie they had planned, so that would have to wait.
-      + There was still time, however, to learn how to toss a crust.
-      {hero}’s first try went up, spun twice and landed on the lamp.
+      It was too late for a movie afterward, so that would have to wait.
+      + There was still time, however, to show off.
+      {hero} tossed the first crust, which spun twice and landed on the lamp.
 report:
   summaries:
     - "We read a story in which “just one more” never felt like enough. {hero} noticed that the screen was made not to end, and chose a stopping point."

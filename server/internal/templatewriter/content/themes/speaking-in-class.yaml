@@ -48,17 +48,17 @@ young:
     scene: { room: classroom, pose: hold, mood: determined, prop: box }
     simple: |
       {hero} picked just one face, way in back.
-      It was Sam, who liked bugs.
-      “Snails have teeth, Sam,” {they} said.
+      It was Ansel, who liked bugs.
+      “Snails have teeth, Ansel,” {they} said.
       + “They have lots and lots.”
     rich: |
       {hero} could not talk to a whole class, but {they} could talk to one person.
-      Way in the back sat Sam, who always moved worms off the path.
-      {they} opened the box and looked at Sam and no one else.
-      + To get all the way to Sam, the words would have to be fairly big.
-      “Sam, a snail has thousands of teeth,” {they} said.
+      Way in the back sat Ansel, who always moved worms off the path.
+      {they} opened the box and looked at Ansel and no one else.
+      + To get all the way to Ansel, the words would have to be fairly big.
+      “Ansel, a snail has thousands of teeth,” {they} said.
       + It came out wobbly, like a wagon with a bad wheel.
-      On its way to Sam, it went past all the other ears too.
+      On its way to Ansel, it went past all the other ears too.
   resolution:
     scene: { room: classroom, pose: hold, mood: happy, prop: box }
     simple: |
@@ -67,7 +67,7 @@ young:
       + {adult} passed the shell around.
       Bea asked how a snail would brush.
     rich: |
-      “Teeth?” said Sam, and so did half of the class.
+      “Teeth?” said Ansel, and so did half of the class.
       {hero} forgot the other two things, so that was the whole talk.
       {their} heart was still tapping when {they} got back to the rug.
       + {adult} sent the shell around the circle, riding on its sock.
@@ -96,7 +96,7 @@ older:
     scene: { room: classroom, pose: sit, mood: surprised, prop: letter }
     simple: |
       {hero} flipped through the cards too fast.
-      They shot all over the floor.
+      The stack shot all over the floor.
       None of them had numbers.
       + The talk before {theirs} was almost done.
     rich: |
@@ -106,7 +106,7 @@ older:
       + Another had gone under the radiator, where it would be found by future historians.
       It had not crossed {hero}’s mind to number them.
       + The one on top now began with the word “Secondly.”
-      Up front, the canals were drawing to a close.
+      Up front, the talk before {theirs} was drawing to a close.
   low_point:
     scene: { room: classroom, pose: think, mood: worried }
     simple: |
@@ -148,8 +148,8 @@ older:
       But three hands were up, and all of them wanted to know about the cleanup.
       + {they} explained that the harbor stayed brown until summer.
       Back at {their} desk, {they} could still feel {their} pulse in {their} teeth.
-      + The next speaker was gripping her own cards with both hands.
-      “How were you so calm?” she whispered, and {they} showed her {their} shaking fingers.
+      + It had been the longest three minutes of the year, and they were over.
+      “How were you so calm?” whispered the next speaker, so {hero} held up a shaking hand.
 report:
   summaries:
     - "We read a story in which {hero} had something good to say during {trouble} but froze at the thought of being watched. {hero} found one way in and spoke while still nervous."

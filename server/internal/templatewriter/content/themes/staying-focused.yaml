@@ -22,7 +22,7 @@ young:
       {hero} began again, but a shoe squeaked.
       {they} began again, but glue is fun to peel.
       Now just one paint spot was left.
-      + The snake still had three buttons.
+      + The page still had three buttons.
     rich: |
       {hero} started over, but someone’s shoe had a very good squeak.
       {they} started over again, but there was dry glue to peel off {their} thumb.
@@ -63,7 +63,7 @@ young:
     scene: { room: classroom, pose: cheer, mood: happy, prop: paintbrush }
     simple: |
       {hero} had to call it back five times.
-      But the snake got all ten buttons!
+      But {they} got to ten!
       + {adult} held out a brush.
       {they} painted a squirrel with a bagel.
     rich: |
@@ -81,7 +81,7 @@ older:
     scene: { room: kitchen, pose: sit, mood: sleepy, prop: book }
     simple: |
       {hero} had four pages to read on rocks.
-      “Then we’ll watch the game,” said {their} uncle, {adult}.
+      “Then we’ll watch the game,” said {adult}.
       {they} read the same line five times.
       + None of it went in.
     rich: |

@@ -14,8 +14,8 @@ young:
       + It looked like a ball of butter with feet.
       “You can each hold her, but wait until I say,” she said.
       {hero} heard that, and {they} really did mean to wait.
-      + The trouble was that {their} hands had not been listening.
-      They had already started to fizz.
+      + {they} even nodded, to show how well {they} had heard.
+      But {their} hands had not been listening, and had started to fizz.
   setback:
     scene: { room: classroom, pose: sit, mood: worried, prop: box }
     simple: |
@@ -27,10 +27,10 @@ young:
       Before {hero} knew it, both hands had shot into the box.
       The box tipped, the water dish flipped, and the chick ran.
       + She went across the rug like a tiny windup toy.
-      She did not stop until she was far back under the bookshelf.
+      The little thing did not stop until she was far back under the bookshelf.
       “Now no one gets a turn,” said a boy with wet socks.
       + {hero} was the closest, and could just see one yellow fluff.
-      {their} hands were all set to dive in after her.
+      {hero}’s hands were all set to dive in after her.
   low_point:
     scene: { room: classroom, pose: think, mood: sad }
     simple: |
@@ -80,16 +80,16 @@ older:
   problem:
     scene: { room: playground, pose: stand, mood: happy, prop: ball }
     simple: |
-      The team had a surprise party planned for Mateo.
-      “Not one word to him,” said the coach, {adult}.
-      Then Mateo told {hero} that no one cared about him.
+      The team had a surprise party planned for Joaquin.
+      “Not one word to him,” said {adult}.
+      Then Joaquin told {hero} that no one cared about him.
       + He was moving away next week.
     rich: |
-      Mateo was moving away, and the team had planned a surprise party.
+      Joaquin was moving away, and the team had planned a surprise party.
       “Not one word until Friday,” said {adult}, who ran the team.
       {hero} had kept it in for six days, which was a personal best.
       + {their} mouth was quick, and usually people liked that about {them}.
-      Then, at practice, Mateo sat down and picked at the grass.
+      Then, at practice, Joaquin sat down and picked at the grass.
       + He had been quiet all week, and so had everybody around him.
       “I don’t think anyone even cares that I’m going,” he said.
   setback:
@@ -97,7 +97,7 @@ older:
     simple: |
       “Then why did we get a cake?” said {hero}.
       “I mean rake,” {they} added, too late.
-      “What cake?” asked Mateo.
+      “What cake?” asked Joaquin.
       + Ten more words were on their way out.
     rich: |
       “Then why would we order a cake?” said {hero}.
@@ -106,7 +106,7 @@ older:
       “I mean rake,” {they} added, “we ordered a rake.”
       The team captain put her face in her hands.
       + There was still the signed jersey, and the video, and both were rushing toward {hero}’s mouth.
-      “What cake, and what else?” asked Mateo.
+      “What cake, and what else?” asked Joaquin.
   low_point:
     scene: { room: playground, pose: think, mood: sad }
     simple: |
@@ -133,23 +133,23 @@ older:
       The first one was a lie, and the second gave away the gift.
       + The third was about gardening, so that was cut too.
       “People care a lot, and that’s all I’m going to say,” {they} said.
-      + Mateo waited, because with {hero} there had always been more.
+      + Joaquin waited, because with {hero} there had always been more.
       {they} took a very long drink from {their} water bottle.
   resolution:
     scene: { room: classroom, pose: cheer, mood: happy, prop: cake }
     simple: |
       {hero} told the team {they} {were} sorry.
       The cake was no surprise, but the gift was.
-      + Mateo could not say a word.
-      Then he asked where his rake was.
+      + Joaquin could not say a word.
+      “So where’s my rake?” asked Joaquin.
     rich: |
       {hero} said sorry to the captain, who stayed annoyed until Thursday.
-      On Friday, Mateo did a very poor job of acting shocked by the cake.
-      But when {adult} brought out the signed shirt, he did not have to act.
+      On Friday, Joaquin did a very poor job of acting shocked by the cake.
+      But when {adult} brought out a signed shirt, he did not have to act.
       + He held it for a long time, reading every name.
       {hero} thought of a great joke, played it back and saved it for later.
       + It was hard, because it really was a great joke.
-      At last Mateo wiped his eyes and asked, “So where’s my rake?”
+      At last Joaquin wiped his eyes and asked, “So where’s my rake?”
 report:
   summaries:
     - "We read a story in which {hero} acted before thinking, meaning no harm, and had a mess to deal with. The second time, {hero} paused long enough to choose."

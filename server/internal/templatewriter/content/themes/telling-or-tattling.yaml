@@ -6,30 +6,30 @@ young:
     simple: |
       {hero} knew all the rules.
       {they} told the teacher, {adult}, each time one broke.
-      “Max cut in line, and Ivy has two balls!”
+      “Rufus cut in line, and Tansy has two balls!”
       + That made six tells before lunch.
     rich: |
       {hero} knew all the rules and liked it when they were kept.
-      So {they} told {their} teacher, {adult}, when Max cut in line.
-      {they} told her when Ivy took two balls, and when Theo said “booger.”
-      + Then {they} told her that Max was looking at {them}.
+      So {they} told {their} teacher, {adult}, when Rufus cut in line.
+      {they} told her when Tansy took two balls, and when Boone said “booger.”
+      + Then {they} told her that Rufus was looking at {them}.
       “Is anyone hurt?” she asked each time, and no one ever was.
       + She said that those sounded like kid-sized problems.
-      “Tattletale,” said Max, and that one stung.
+      “Tattletale,” said Rufus, and that one stung.
   setback:
     scene: { room: playground, pose: stand, mood: worried, prop: flower }
     simple: |
       “I’ll never tell again,” said {hero}.
-      Then {they} saw Ivy pick wild red berries.
+      Then {they} saw Tansy pick wild red berries.
       She was going to serve them for lunch.
       + {hero} kept {their} lips shut tight.
     rich: |
       “Fine, I’ll never tell anything again,” said {hero}.
       {they} zipped {their} lips and went off behind the playhouse.
-      Ivy was there, picking shiny red berries from a bush by the fence.
+      Tansy was there, picking shiny red berries from a bush by the fence.
       + They were not the kind that comes from a store.
       “It’s soup, and when it’s done we’ll really eat it,” she said.
-      + {hero} shook {their} head hard, but Ivy was not looking.
+      + {hero} shook {their} head hard, but Tansy was not looking.
       She began to set out leaves for bowls.
   low_point:
     scene: { room: playground, pose: think, mood: worried }
@@ -42,21 +42,21 @@ young:
       The other tells had felt itchy, but this one felt cold.
       + It sat way down in {their} tummy and would not be scratched away.
       “{thought},” {they} thought.
-      + If {they} told, Max would say that word again, and maybe Ivy would too.
-      Ivy stirred the soup with a stick.
+      + If {they} told, Rufus would say that word again, and maybe Tansy would too.
+      Tansy stirred the soup with a stick.
   attempt:
     scene: { room: playground, pose: wave, mood: determined }
     simple: |
       Could someone get hurt, {hero} wondered.
       This time, the answer was yes.
-      “Stop, Ivy!” {they} yelled, and called for {adult}.
+      “Stop, Tansy!” {they} yelled, and called for {adult}.
       + “This is a safety tell!”
     rich: |
       {hero} tried asking {themself} the teacher’s question, about someone getting hurt.
       Two balls could not hurt anyone, and neither could a silly word.
       But strange berries could, so this was a different kind of tell.
-      + It was not for getting Ivy into trouble, but for getting her out.
-      “Don’t eat that, Ivy!” {they} shouted.
+      + It was not for getting Tansy into trouble, but for getting her out.
+      “Don’t eat that, Tansy!” {they} shouted.
       + Then {they} made up a name for it, so that no one could mix it up.
       “{adult}, this is a safety tell!”
   resolution:
@@ -65,44 +65,44 @@ young:
       {adult} came fast, and no one ate a berry.
       “Always tell me those,” she said to {hero}.
       + “And if you’re not sure, ask.”
-      When Max cut in line, {they} told Max.
+      When Rufus cut again, {they} just told Rufus.
     rich: |
       {adult} came fast, before anyone had taken a bite.
-      Ivy had to wash her hands twice, and she was mad about her soup.
+      Tansy had to wash her hands twice, and she was mad about her soup.
       “Those could have made her very sick,” {adult} told {hero}.
       + “Always bring me that kind, and if you can’t tell which kind it is, bring it anyway.”
-      On the way inside, Max cut in line again, and {they} took a big breath.
-      + This time {they} turned toward Max instead.
-      “I was here,” {they} said, and Max said, “Oh,” and moved.
+      On the way inside, Rufus cut in line again, and {they} took a big breath.
+      + This time {they} turned toward Rufus instead.
+      “I was here,” {they} said, and Rufus said, “Oh,” and moved.
 older:
   titles: ["{hero} and the Promise Not to Tell", "{hero} and the Thin Ice", "{hero} Knocks on the Door"]
   slots: { adult: Ms. Delacroix, feeling: worry, trouble: a friend’s secret, thought: Telling would make me a snitch, step: tell one adult }
   problem:
     scene: { room: classroom, pose: sit, mood: worried, prop: backpack }
     simple: |
-      {hero}’s friend Kai planned to cross the frozen pond.
+      {hero}’s friend Stellan planned to cross the frozen pond.
       “It’s for a video, so don’t tell,” he said.
-      Their teacher, {adult}, was wiping the board.
+      The teacher, {adult}, was wiping the board.
       + It had been warm all week.
     rich: |
       {hero} was known for being able to keep {their} mouth shut.
-      {they} had said nothing about Kai’s gum, or who drew the mustache on the globe.
-      Now Kai said that after school he would bike across the frozen pond, for a video.
+      {they} had said nothing about Stellan’s gum, or who drew the mustache on the globe.
+      Now Stellan said that after school he would bike across the frozen pond, for a video.
       + He had already thought of the title.
       It had been warm all week, and the roof outside was dripping.
       + The icicles over the door had been gone since Tuesday.
-      “Not a word,” said Kai, with a glance at their teacher, {adult}.
+      “Not a word,” said Stellan, with a glance at the teacher, {adult}.
   setback:
     scene: { room: classroom, pose: sit, mood: frustrated, prop: bike }
     simple: |
       “That ice is too thin,” said {hero}.
-      “Then don’t come, and don’t snitch,” said Kai.
+      “Then don’t come, and don’t snitch,” said Stellan.
       Now he would be out there alone.
       + The last bell was ten minutes off.
     rich: |
       {hero} tried to handle it alone, first with a joke and then with facts.
       “There were ducks swimming in the middle on Sunday,” {they} said.
-      That only made Kai dig in.
+      That only made Stellan dig in.
       + He said that he would go fast, as though ice could be taken by surprise.
       “Fine, don’t come, I’ll prop up the phone,” he said, “just don’t snitch.”
       + So now he would be doing it with nobody there at all.
@@ -112,24 +112,24 @@ older:
     simple: |
       {hero} felt cold right to the bone.
       “{thought},” {they} thought.
-      + Kai had trusted {them} since they were six.
+      + Stellan had trusted {them} since they were six.
     rich: |
       {hero} felt cold all the way through, as if {they} had been in the pond {themself}.
       The gum had weighed nothing, but this secret made it hard to swallow.
-      + Kai had trusted {them} with everything since first grade.
+      + Stellan had trusted {them} with everything since first grade.
       “{thought},” {they} thought.
       + It would probably be fine, and {they} kept getting stuck on “probably.”
       Outside, the roof went drip, drip, drip.
   attempt:
     scene: { room: classroom, pose: stand, mood: determined }
     simple: |
-      {hero} could live with Kai being mad.
-      {they} could not live with Kai being hurt.
+      {hero} could live with Stellan being mad.
+      But not with Stellan getting hurt.
       {they} told {adult} who, where and when.
       + “It’s today, so it can’t wait.”
     rich: |
       {hero} set the two worst endings side by side.
-      In one, Kai never spoke to {them} again, and was fine.
+      In one, Stellan never spoke to {them} again, and was fine.
       {they} could not even look at the other, so that settled it.
       + Telling about the gum would have gotten him into trouble, but this would get him out.
       “This is about someone’s safety, and it’s today,” {they} told {adult}.
@@ -138,16 +138,16 @@ older:
   resolution:
     scene: { room: playground, pose: stand, mood: calm, prop: bike }
     simple: |
-      {adult} called Kai’s dad, who stopped him.
-      Kai ignored {hero} for a week.
+      {adult} called Stellan’s dad, who stopped him.
+      Stellan ignored {hero} for a week.
       + By then, the pond was all water.
       Then he held out a stick of gum.
     rich: |
-      {adult} made a call, and Kai’s dad was waiting at the bike rack.
-      Kai knew who had told, and {hero} did not deny it.
-      For nine days he sat somewhere else, and they were nine bad days.
+      {adult} made a call, and Stellan’s dad was waiting at the bike rack.
+      Stellan knew who had told, and {hero} did not deny it.
+      For nine long days, Stellan sat somewhere else.
       + “You did the right thing, and it’s allowed to feel awful,” {adult} said.
-      On the tenth, he turned up by the pond, where a sled had sunk through the slush.
+      On the tenth, he found {hero} by the pond, which was all water now.
       + He looked at it for a long time, with his hands in his sleeves.
       “I’m still mad,” he said, and he held out a stick of gum.
 report:

@@ -21,11 +21,11 @@ young:
     simple: |
       “He sleeps in my tub,” {hero} added.
       The fib grew and grew.
-      Then Josie gave up her snack apple for him.
+      {their} friend Josie gave up her apple for him.
       + “Can I come meet him?” she asked.
     rich: |
       Everyone had questions, so {hero} had to keep adding more pony.
-      By snack time, he was named Waffles and he slept in the tub.
+      By snack time, the pony was named Waffles and slept in the tub.
       + He was white, although {they} had told one table that he was brown.
       Each new bit made him harder to carry around.
       Then {their} friend Josie held out her apple, the only snack she had.
@@ -48,8 +48,8 @@ young:
     scene: { room: classroom, pose: hold, mood: determined, prop: apple }
     simple: |
       {hero} gave the apple back.
-      “There is no pony, I just wished it.”
-      “I’m sorry, I really just saw a worm.”
+      “Sorry, there is no pony.”
+      “My real news is that I saw a worm.”
       + It was hard, but it was quick.
     rich: |
       {hero} saw that more words would only make more pony.
@@ -91,18 +91,18 @@ older:
       + By now {they} used two different pens, to make it look natural.
       “Best log in the class,” said the music teacher, {adult}.
       + She was the teacher {they} liked most, which did not help.
-      Then she asked {them} to stay after and play the new piece.
+      “Stay after and play me the new piece.”
   setback:
     scene: { room: classroom, pose: hold, mood: worried, prop: letter }
     simple: |
       {hero} played badly and blamed a sore wrist.
-      “Oh no, I pushed you too hard,” she said.
+      “I pushed you too hard,” said {adult}.
       She began a note to {their} home.
       + Now it was two lies.
     rich: |
       It sounded like a gate, so {hero} stopped and said that {their} wrist hurt.
-      “Which one?” she asked, and {they} had to think.
-      {adult} looked truly upset.
+      “Which one?” asked {adult}, and {hero} had to think.
+      The teacher looked truly upset.
       + She said that with all that practice, she should have seen it coming.
       “This is my fault, I pushed you too hard,” she said.
       + She got an ice pack from the little fridge and wrapped it in her own scarf.
@@ -145,7 +145,7 @@ older:
     rich: |
       {adult} was quiet for a while, and that was the worst part.
       “I’m let down, and I’m also glad you stopped me,” she said.
-      The six weeks would not count, and {hero} had to tell them at home.
+      The six weeks would not count, and {hero} had to explain at home.
       + She added that she could do a lot with a true number and nothing with a false one.
       The next log said ten, zero, fifteen, zero and eight, all in the same pen.
       + She read it slowly, all the way across.

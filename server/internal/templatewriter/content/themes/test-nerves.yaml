@@ -71,9 +71,9 @@ young:
       Q stayed hidden, and B and D would not say who was who.
       {adult} turned the clipboard around so that {they} could see.
       + The marks were only dots, and not one of them looked cross.
-      “The dots just tell me what to teach you next,” she said.
-      + Then it was someone else’s turn, and time for snack.
-      {hero} held up a pretzel and shouted, “Hey, it’s a B!”
+      “These marks just tell me what to teach you next,” she said.
+      + Then it was someone else’s turn at the little table.
+      At snack, {hero} held up a pretzel and shouted, “Hey, it’s a B!”
 older:
   titles: ["{hero} and Question One", "{hero} Starts in the Middle", "Forty Minutes for {hero}"]
   slots: { adult: Mr. Haddad, feeling: panic, trouble: the math test, thought: I’m going to fail the whole thing, step: find one easy question }

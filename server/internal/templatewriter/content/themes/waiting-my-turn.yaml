@@ -28,7 +28,7 @@ young:
       So when the trike came by, {they} grabbed the handle and held on.
       + Pia held on too, and the bell gave a sad little clunk.
       “You made me lose count,” said Pia.
-      She looked at her fingers for a long time.
+      Pia looked at her fingers for a long time.
       + She had been on lap four, or possibly lap two.
       “I’ll have to start again at one,” she said.
   low_point:
@@ -55,8 +55,8 @@ young:
       {hero} saw that waiting was worst when there was nothing else in it.
       Then {they} spotted a jump rope that looked a lot like a hose.
       “I’m the gas station, and I’ll count your laps,” {they} called.
-      + Pia pulled up and asked for the strawberry kind.
-      Each time she came around, {hero} filled the tank and called the number.
+      + The trike pulled up, and its driver asked for the strawberry kind.
+      Each time Pia came around, {hero} filled the tank and called the number.
       + There were also tires to check and a pretend window to wash.
       It was such a busy job that lap five came as a surprise.
   resolution:
@@ -82,7 +82,7 @@ older:
     simple: |
       In quiz club, each kid had a turn.
       “No calling out,” said the coach, {adult}.
-      {hero} knew it all, but had to go last.
+      {hero} knew each answer, but was last.
       + The first girl was still thinking.
     rich: |
       In quiz club, the questions went down the table one person at a time.
@@ -97,7 +97,7 @@ older:
     simple: |
       {hero} yelled an answer and lost ten points.
       “That was mine,” said {their} teammate Noor.
-      Her new question was just as easy.
+      Noor got a new one, just as easy.
       + Once more, she began to think.
     rich: |
       “Lima!” said {hero}, so loudly that it came back off the wall.
