@@ -145,9 +145,9 @@ older:
     rich: |
       “None of this is your fault, and you’re not in trouble,” said {adult}.
       He said that people who do this practice at it, and fool adults too.
-      He helped {them} report Comet, block the name and shut off chat from strangers.
-      + {hero} felt shaky for a few days, and even missed the friend {they} had thought {they} had.
-      {hero} kept the game, but was now short one teammate.
+      The two of them reported Comet, blocked the name and shut off chat from strangers.
+      + The shaky feeling lasted a few days, and so did missing a friend who had never been real.
+      {hero} got to keep the game, but was now short one teammate.
       + {they} doubted that anyone else would want the job.
       On Saturday, {adult} picked up the spare controller and asked, “How do I jump?”
 report:
