@@ -9,7 +9,7 @@ export const interestOptions: { value: string; label: string; pictogram: Pictogr
   { value: 'castles', label: 'Castles', pictogram: 'castle' },
   { value: 'farm animals', label: 'Farm', pictogram: 'cow-face' },
   { value: 'robots', label: 'Robots', pictogram: 'robot' },
-  { value: 'music', label: 'Music', pictogram: 'musical-notes' },
+  { value: 'music', label: 'Music', pictogram: 'guitar' },
   { value: 'sports', label: 'Sports', pictogram: 'soccer-ball' },
   { value: 'the forest', label: 'Forest', pictogram: 'evergreen-tree' },
   { value: 'the jungle', label: 'Jungle', pictogram: 'monkey-face' },
