@@ -1,8 +1,8 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 
 import { MiniPlayer } from '@/components/narration/mini-player';
+import { EdgeFade } from '@/components/ui/edge-fade';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -17,7 +17,6 @@ const TAB_ICONS = {
   Library: 'library',
   Settings: 'settings',
 } as const;
-const FADE_HEIGHT = 16;
 
 /** Takes its own room below the screen, so that it never covers content. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
@@ -32,7 +31,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         { backgroundColor: groundColor, paddingBottom: Math.max(insets.bottom, spacing.md) },
       ]}
     >
-      <LinearGradient colors={[`${groundColor}00`, groundColor]} style={styles.fade} />
+      <EdgeFade color={groundColor} />
       <View style={styles.column}>
         <MiniPlayer />
         <View
@@ -83,14 +82,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
 const styles = StyleSheet.create({
   container: { paddingHorizontal: spacing.lg, alignItems: 'center' },
-  fade: {
-    position: 'absolute',
-    top: -FADE_HEIGHT,
-    left: 0,
-    right: 0,
-    height: FADE_HEIGHT,
-    pointerEvents: 'none',
-  },
   column: { width: '100%', maxWidth: sizes.formMaxWidth, gap: spacing.sm },
   bar: { flexDirection: 'row', padding: 6, borderWidth: 1, borderRadius: radii.xl },
   tab: {

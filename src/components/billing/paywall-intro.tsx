@@ -41,5 +41,5 @@ export function PaywallIntro({ reason }: { reason: PaywallReason }) {
 }
 
 const styles = StyleSheet.create({
-  intro: { alignItems: 'center', gap: spacing.xs, marginTop: -spacing.md },
+  intro: { alignItems: 'center', gap: spacing.xs },
 });

@@ -4,12 +4,14 @@ import { use, type PropsWithChildren, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { EdgeFade } from '@/components/ui/edge-fade';
 import { FormScrollView } from '@/components/ui/form-scroll-view';
 import { IconButton } from '@/components/ui/icon-button';
 import { OfflineBanner } from '@/components/ui/offline-banner';
 import { Sky } from '@/components/ui/sky';
 import { Text } from '@/components/ui/text';
 import { sizes, spacing } from '@/constants/theme';
+import { useTheme } from '@/hooks/use-theme';
 
 interface ScreenProps {
   /** A tab's title is large; any other screen's has a back button. */
@@ -35,6 +37,7 @@ export function Screen({
 }: PropsWithChildren<ScreenProps>) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const groundColor = useTheme().colors.background[2];
   const isTab = use(BottomTabBarHeightContext) !== undefined;
   const columnStyle = [
     styles.column,
@@ -86,8 +89,13 @@ export function Screen({
           </FormScrollView>
         )}
 
-        {footer ? <View style={[styles.column, styles.footer]}>{footer}</View> : null}
-        {!isTab && <View style={{ height: insets.bottom }} />}
+        {footer ? (
+          <View style={{ backgroundColor: groundColor }}>
+            <EdgeFade color={groundColor} />
+            <View style={[styles.column, styles.footer]}>{footer}</View>
+          </View>
+        ) : null}
+        {!isTab && <View style={{ height: insets.bottom, backgroundColor: groundColor }} />}
       </KeyboardAvoidingView>
     </View>
   );

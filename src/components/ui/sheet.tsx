@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { EdgeFade } from '@/components/ui/edge-fade';
 import { FormScrollView } from '@/components/ui/form-scroll-view';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
@@ -81,7 +82,12 @@ export function Sheet({
           ) : (
             <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
           )}
-          {footer ? <View style={styles.content}>{footer}</View> : null}
+          {footer ? (
+            <View style={styles.content}>
+              <EdgeFade color={colors.raisedSurface} />
+              {footer}
+            </View>
+          ) : null}
         </Animated.View>
       </KeyboardAvoidingView>
     </Modal>

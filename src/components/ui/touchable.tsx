@@ -18,6 +18,8 @@ export function Touchable({ onPress, style, role = 'button', disabled, ...props 
   const [isPressed, setIsPressed] = useState(false);
   const isMotionReduced = useReducedMotion();
   const pressedOpacity = isPressed ? 0.8 : 1;
+  // A busy control is disabled too, but its label must stay legible.
+  const isDimmed = disabled && !props['aria-busy'];
 
   return (
     <AnimatedPressable
@@ -33,7 +35,7 @@ export function Touchable({ onPress, style, role = 'button', disabled, ...props 
       style={[
         style,
         {
-          opacity: disabled ? 0.5 : pressedOpacity,
+          opacity: isDimmed ? 0.5 : pressedOpacity,
           transform: [{ scale: isPressed && !isMotionReduced ? 0.97 : 1 }],
           transitionProperty: 'transform',
           transitionDuration: durations.press,
