@@ -26,6 +26,8 @@ const MAX_HERO_COUNT = 6;
 const HELMET_LOCATIONS = ['ocean', 'space'];
 const HERO_SCALE_BY_COUNT = [1.33, 1.33, 1.2, 1.1, 1.04, 1, 1];
 const BACK_ROW_Y = -34;
+/** Further back, so that a headboard in the front row hides no face. */
+const SLEEPING_BACK_ROW_Y = -110;
 const FRONT_ROW_Y = 44;
 /** The distance to the next hero, as a fraction of a hero's width. */
 const ONE_ROW_STEP = 0.92;
@@ -179,19 +181,23 @@ export function arrangeCast(scene: Scene, heroes: HeroIdentity[]) {
   const getWidth = () => Math.max(0, ...members.map((member) => member.right));
   let left = 0;
   figures.forEach((figure, index) => {
-    const groundY = hasTwoRows ? (index % 2 === 0 ? FRONT_ROW_Y : BACK_ROW_Y) : 0;
+    const backRowY = figure.pose === 'sleep' ? SLEEPING_BACK_ROW_Y : BACK_ROW_Y;
+    const groundY = hasTwoRows ? (index % 2 === 0 ? FRONT_ROW_Y : backRowY) : 0;
     const member = placeHero(figure, left, groundY, scale, figure === holder ? propId : undefined);
     members.push(member);
     left += (member.right - left) * (hasTwoRows ? TWO_ROW_STEP : ONE_ROW_STEP);
   });
+  const heroesWidth = getWidth();
   if (propId && !holder) {
-    members.push(placeGroundProp(propId, getWidth(), scale));
+    members.push(placeGroundProp(propId, heroesWidth, scale));
   }
   if (companionId) {
     const expression = parseExpression(scene.companion?.expression);
     const gap = figures.length === 1 && !propId ? COMPANION_GAP : 0;
+    // Half of a ground prop overlaps the companion, since a wider cast is drawn smaller.
+    const companionLeft = (heroesWidth + getWidth()) / 2 + gap;
     members.push(
-      placeCompanion(companionId, expression, getWidth() + gap, figures.length > 2 ? 0.8 : 1),
+      placeCompanion(companionId, expression, companionLeft, figures.length > 2 ? 0.8 : 1),
     );
   }
 
