@@ -1,0 +1,157 @@
+young:
+  titles: ["{hero} and the Hat on the Fence", "{hero} Tells It All", "Five Fingers, Five Days"]
+  slots: { adult: Mrs. Adeyemi, feeling: fear, trouble: the hat grabbing, thought: It must be my fault, step: tell the whole story }
+  problem:
+    scene: { room: playground, pose: stand, mood: worried, prop: hat }
+    simple: |
+      Each day, Brock took {hero}’s hat.
+      He called {them} mean names, too.
+      He did it when the teacher, {adult}, turned away.
+      + It was not a game.
+    rich: |
+      {hero} used to love recess, and {they} used to love {their} red hat.
+      But each day now, a boy named Brock took it and hung it on the fence.
+      He called {them} a mean name, too, always the same one.
+      + {hero} had said stop, nice and loud, and he had only laughed.
+      He did it when their teacher, {adult}, was looking the other way.
+      “If you tell, you’re a baby,” he said.
+  setback:
+    scene: { room: playground, pose: sit, mood: sad, prop: backpack }
+    simple: |
+      So {hero} hid the hat in {their} bag.
+      Brock just took a mitten.
+      It had never been about the hat.
+      + {hero} had done nothing wrong.
+    rich: |
+      {hero} thought that if there was no hat, it might all stop.
+      So {they} left it in {their} bag and went out with cold ears.
+      + {they} stayed by the wall and tried to be as plain as a brick.
+      Brock found {them} anyway, and he took a mitten instead.
+      It had never been about the hat, or about anything {hero} did.
+      He ran off, and {hero} was left by the wall with one bare hand.
+  low_point:
+    scene: { room: playground, pose: sit, mood: sad }
+    simple: |
+      {hero}’s tummy hurt, as it did each day.
+      “{thought},” {they} thought.
+      But that was not true.
+      + No one should be treated that way.
+    rich: |
+      {hero}’s tummy hurt, the way it did each morning now.
+      The mean name went around and around in {their} head.
+      + It had even started coming home with {them} at night.
+      “{thought},” {they} thought.
+      That was not true at all, but it is hard to know that by yourself.
+      + Across the yard, the mitten hung on the fence, waving a little.
+  attempt:
+    scene: { room: playground, pose: stand, mood: determined }
+    simple: |
+      {hero} held up five fingers for {adult}.
+      “That’s how many days Brock was mean.”
+      “It’s not your fault, and I will help,” she said.
+      + “This is my job now.”
+    rich: |
+      It was a lot to say, so {hero} let {their} bare hand help.
+      {they} held it up to {adult} and told one day for each finger.
+      + The thumb was the hardest, because that was the part about the name.
+      She got down low and listened to all five.
+      “That is bullying, and it is not your fault,” she said.
+      “I’m so glad you told me, because stopping it is my job.”
+  resolution:
+    scene: { room: playground, pose: cheer, mood: happy, prop: hat }
+    simple: |
+      {adult} spoke to Brock and kept close watch.
+      When he tried once more, {hero} told, and she came.
+      + She checked in each day.
+      Soon the red hat was back on the swings.
+    rich: |
+      {adult} got the mitten down, talked with Brock and called both homes.
+      After that, he had to spend recess where a grown-up could see him.
+      He said the name one more time, so {hero} told again, and she came right away.
+      + Every day she asked how recess had been, and she waited for the answer.
+      It took a while for {hero}’s tummy to believe that it was over.
+      Then one cold day the red hat went out to the swings, and stayed on.
+older:
+  titles: ["{hero} and the List of Dates", "The Long Way to Math", "{hero} Puts It on Paper"]
+  slots: { adult: Mr. Sandoval, feeling: dread, trouble: the hallway stuff, thought: Telling will only make it worse, step: report all of it }
+  problem:
+    scene: { room: classroom, pose: stand, mood: worried, prop: backpack }
+    simple: |
+      For weeks, two kids had picked on {hero}.
+      They mocked {their} voice and shoved {their} books.
+      It was always just outside {adult}’s class.
+      + “It’s just a joke,” they said.
+    rich: |
+      It had started last fall, outside {adult}’s math room.
+      Cole and Bryn would repeat whatever {hero} said, in a stupid voice.
+      Then came the books knocked to the floor, and the posts at night.
+      + Each thing was small enough to sound like nothing if you said it aloud.
+      “We’re just joking,” they said, but it was always the same person’s turn.
+      All {hero} wanted was to get to class like anyone else.
+  setback:
+    scene: { room: classroom, pose: sit, mood: sad, prop: book }
+    simple: |
+      {hero} tried a new way to class.
+      They just waited at the other door.
+      {their} books hit the floor again.
+      + None of this was {their} fault.
+    rich: |
+      {hero} had tried ignoring it, and {they} had tried laughing along.
+      {they} had stopped raising {their} hand, so there would be nothing to copy.
+      Today {they} took the long way, all around the library.
+      + It added four minutes and meant skipping the water fountain.
+      They were waiting at the other door, and {their} binder hit the floor again.
+      {hero} got to {their} desk with a shoe print on {their} homework.
+  low_point:
+    scene: { room: classroom, pose: think, mood: sad }
+    simple: |
+      {hero} was so tired of being on guard.
+      “{thought},” {they} thought.
+      + But silence had not made it stop.
+    rich: |
+      {hero}’s shoulders had been up around {their} ears for weeks.
+      It was tiring to keep track of where two people were at all times.
+      + Sunday nights had begun to feel like the top of a very high slide.
+      “{thought},” {they} thought.
+      + That was exactly what Cole and Bryn were counting on.
+      {they} had made {themself} smaller and smaller, and it had not helped at all.
+  attempt:
+    scene: { room: classroom, pose: hold, mood: determined, prop: letter }
+    simple: |
+      {hero} made a list for {adult}.
+      “This is bullying, and it’s not your fault.”
+      “Let’s plan how to keep you safe,” he said.
+      + He read the list twice.
+    rich: |
+      One thing might sound like nothing, {hero} thought, but a list would not.
+      {they} wrote it all on the back of the homework for {adult}.
+      “I’m scared they’ll find out I told,” {they} said.
+      + He read all fourteen lines, and then he looked at the shoe print.
+      “This is bullying, and nothing you did caused it,” he said.
+      “I have to bring in the principal, but you’ll know each step before we take it.”
+  resolution:
+    scene: { room: classroom, pose: wave, mood: calm }
+    simple: |
+      The school stepped in, and {adult} watched the hall.
+      One more post came, and {hero} showed him.
+      + He dealt with that, too.
+      Weeks later, {they} raised {their} hand in class.
+    rich: |
+      The school called all three homes, and {adult} stood in the hall at each bell.
+      It did not stop all at once, and there was one more post.
+      {hero} saved it and showed him, and it was dealt with that same day.
+      + He checked in every Friday, even after there was nothing new to report.
+      By winter, {hero} was taking the short way to math, with a girl from {their} row.
+      One day {they} knew the answer to number six, and said it in {their} own voice.
+report:
+  summaries:
+    - "We read a story in which {hero} was picked on again and again. The story is clear that it was not {their} fault, and that an adult took charge of stopping it once {hero} told."
+    - "In today’s story, {hero} first tried to avoid being bullied and then told a teacher everything. The teacher believed {them}, acted and kept checking in."
+  questions:
+    - "How is bullying different from a quarrel or a joke that both people enjoy?"
+    - "What made it hard for {hero} to tell in the story?"
+    - "Which adults at school would you go to? Who would be next if the first one did not help?"
+    - "Are there places at school where kids feel less safe?"
+  tips:
+    - "If your child describes bullying, stay calm and say “I believe you, it is not your fault, and I will help.” Avoid advising them to ignore it or fight back."
+    - "Write down dates, places and words, save any messages, and share them with the school. Ask what the plan is and when you will talk again."

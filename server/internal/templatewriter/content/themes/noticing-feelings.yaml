@@ -1,0 +1,156 @@
+young:
+  titles: ["{hero} and the Droopy Shoulders", "Why Won’t Hana Laugh?", "{hero} Takes a Second Look"]
+  slots: { adult: Mr. Ellison, feeling: confusion, trouble: Hana’s quiet day, thought: She doesn’t like me today, step: look closely and ask }
+  problem:
+    scene: { room: classroom, pose: stand, mood: happy }
+    simple: |
+      {hero}’s duck voice always made Hana laugh.
+      But today, she did not look up.
+      Their teacher, {adult}, gave her a soft look.
+      + {hero} did not see that.
+    rich: |
+      {hero} could do a duck voice, and it always made Hana laugh.
+      Once it had made milk come out of her nose.
+      This morning she was in the book corner, with her coat still on.
+      + She had a book on her lap, but she was not turning the pages.
+      Their teacher, {adult}, had just said something soft to her.
+      “Quack, good morning,” said {hero}, and nothing happened.
+  setback:
+    scene: { room: classroom, pose: stand, mood: surprised }
+    simple: |
+      So {hero} quacked louder, right in her ear.
+      “Go away!” cried Hana.
+      She hid inside her hood.
+      + The duck had never failed before.
+    rich: |
+      {hero} thought that the duck must not be loud enough.
+      {they} did it again, with flapping, right next to her ear.
+      + {they} even laid a pretend egg, which {they} had been saving for a special day.
+      “Stop it, and go away!” cried Hana.
+      She pulled her hood strings until only her nose was left.
+      {hero}’s wings came slowly down.
+  low_point:
+    scene: { room: classroom, pose: think, mood: sad }
+    simple: |
+      {hero} felt all mixed up inside.
+      “{thought},” {they} thought.
+      + What had gone wrong?
+    rich: |
+      {hero}’s face felt hot, and {their} tummy did a slow flip.
+      It was the same duck as yesterday, and the same Hana.
+      + It was like pushing the light switch and having the room stay dark.
+      “{thought},” {they} thought.
+      {they} had been so busy being funny that {they} had hardly looked at her.
+      + From inside the hood came one small sniff.
+  attempt:
+    scene: { room: classroom, pose: sit, mood: calm }
+    simple: |
+      {hero} made {their} body droop like Hana’s.
+      Oh, that was how sad felt!
+      “Are you sad?” {they} asked.
+      + The hood nodded.
+    rich: |
+      {hero} took a good look at Hana and tried on her shape.
+      {they} let {their} shoulders droop and tucked {their} chin way down.
+      It did not feel like a mad shape at all.
+      “Are you sad?” {they} asked, in {their} own plain voice.
+      + The hood went up and down.
+      “My grandpa went home on the plane,” said the nose.
+  resolution:
+    scene: { room: classroom, pose: sit, mood: calm, prop: book }
+    simple: |
+      Hana wanted quiet, so {hero} just sat.
+      She stayed sad for a long time.
+      + They looked at a book.
+      At lunch, she said a very small “quack.”
+    rich: |
+      {hero} asked if she wanted alone or together, and she picked together.
+      So they sat, and {they} turned the pages and did no voices at all.
+      + It was harder than the duck, and it took a lot longer.
+      Hana was sad all through the morning, but after a while the hood came off.
+      At lunch she leaned over, not quite smiling.
+      “You can do a small one now,” she said.
+older:
+  titles: ["{hero} and the Face-Down Test", "Two Kinds of Fine", "{hero} Asks Twice"]
+  slots: { adult: Ms. Duarte, feeling: confusion, trouble: Andre’s mood, thought: He must be mad at me, step: ask a second time }
+  problem:
+    scene: { room: classroom, pose: sit, mood: happy }
+    simple: |
+      {hero} got an A on {adult}’s test.
+      {they} turned to tell Andre.
+      “Cool,” he said, in a flat voice.
+      + His test was face down.
+    rich: |
+      When {adult} handed back the tests, {hero} had an A for the first time all year.
+      {they} spun around to show Andre, who could be counted on to make a fuss.
+      He had once given a speech in honor of a good sandwich.
+      “Cool,” said Andre, and he lined up his pencil with the edge of the desk.
+      + His own test was face down, with his arm across it.
+      “You okay?” asked {hero}, and he said that he was fine.
+  setback:
+    scene: { room: classroom, pose: sit, mood: frustrated }
+    simple: |
+      “It was so easy,” {hero} went on.
+      Andre’s jaw went tight.
+      “Do you ever stop?” he snapped.
+      + He turned to the wall.
+    rich: |
+      He had said fine, so {hero} went ahead.
+      “It was so easy, you’d have to try to fail it,” {they} said.
+      + {they} went on to read out the teacher’s comment, in her voice.
+      “Do you ever stop talking?” said Andre.
+      “Wow, sorry for being happy,” said {hero}, and turned back around.
+      The A did not look as good as it had a minute ago.
+  low_point:
+    scene: { room: classroom, pose: think, mood: worried }
+    simple: |
+      {hero} felt stung and lost.
+      “{thought},” {they} thought.
+      + Why did people not just say things?
+    rich: |
+      The back of {hero}’s neck felt tight and hot.
+      {they} had asked, and he had answered, and it had still been a trap.
+      + It would help a lot if people came with subtitles.
+      “{thought},” {they} thought.
+      {they} went through the whole week, looking for what {they} had done.
+      + Behind {them}, a sheet of paper was being folded smaller and smaller.
+  attempt:
+    scene: { room: classroom, pose: think, mood: determined }
+    simple: |
+      {hero} played it back with the sound off.
+      Andre had not looked mad, but crushed.
+      “You seem down, or am I wrong?”
+      + He let out a long sigh.
+    rich: |
+      {hero} tried playing the whole thing back with the sound off.
+      There was the arm over the test, and the eyes that stayed on the desk.
+      + Come to think of it, he had not finished a lunch since Monday.
+      Without the word “fine,” it was not hard to read.
+      “You seem kind of down, but I could be wrong,” {they} said at the bell.
+      “I studied for two weeks, and I got a fifty-one,” said Andre.
+  resolution:
+    scene: { room: playground, pose: sit, mood: calm }
+    simple: |
+      Andre had failed, and did not want tips.
+      {hero} said sorry and stuck around.
+      + They did not talk much.
+      Next day, he said, “Okay, show me that A.”
+    rich: |
+      “I’m sorry I called it easy,” said {hero}.
+      {they} guessed that he would want help studying, and guessed wrong.
+      He wanted to not talk about it, next to someone, so they did that.
+      + It took up most of lunch, and he ate half of {their} chips.
+      Two days later, Andre asked to see the A.
+      He held it up to the light, cleared his throat and began a speech.
+report:
+  summaries:
+    - "We read a story in which {hero} missed the signs that a friend was sad. {hero} looked again, made a guess and checked it by asking."
+    - "In today’s story, {hero} was puzzled about {trouble} and took it personally at first. The friend turned out to be sad about something else and wanted quiet company."
+  questions:
+    - "What clues showed how the friend in the story was feeling?"
+    - "How can you tell when I am tired or sad, even if I do not say so?"
+    - "What do you do when you are upset that other people might not notice?"
+    - "What could you ask when you cannot tell how someone feels?"
+  tips:
+    - "Pause a show or a picture book and guess together how someone feels. Name the clue, and allow more than one answer."
+    - "Faces are not easy for everyone to read, and asking works just as well. Model it for {hero}: “You seem quiet. Did I get that right?”"
