@@ -37,13 +37,19 @@ func runSample(files fs.FS, arguments []string, output io.Writer) error {
 	writer := templatewriter.NewFromLibrary(content)
 	random := rand.New(rand.NewPCG(options.seed, 0))
 	summaries := map[writing.ReadingLevel]levelSummary{}
-	for range options.count {
-		request := options.buildRequest(content, random)
+	var request writing.Request
+	for index := range options.count {
+		if index == 0 || !options.isSeries {
+			request = options.buildRequest(content, random)
+		}
 		draft, err := writer.WriteStory(context.Background(), request)
 		if err != nil {
 			return fmt.Errorf("%w (the check command lists invalid files)", err)
 		}
-		readability := writing.MeasureReadability(strings.Join(draft.Pages, " "), slices.Concat(request.HeroNames(), request.Friends))
+		request.History.StoryCount++
+		request.History.PlotIDs = slices.Insert(request.History.PlotIDs, 0, draft.PlotID)
+		names := slices.Concat(request.HeroNames(), request.Friends, templatewriter.ListTeamPhrases())
+		readability := writing.MeasureReadability(strings.Join(draft.Pages, " "), names)
 		summaries[request.ReadingLevel] = summaries[request.ReadingLevel].add(request.ReadingLevel, readability)
 		if options.isSummaryOnly {
 			continue

@@ -22,7 +22,7 @@ var (
 	sampleInterests = []string{"dinosaurs", "space", "sharks", "foxes", "dragons", "horses", "trucks", "monkeys",
 		"penguins", "soccer", "ballet", "robots", "Minecraft", "baking", noValue}
 	sampleFriends   = []string{"Sam", "Jordan", "Tess", noValue}
-	sampleFavorites = []string{"teddy", "my blue blanket", "pancakes", "Bluey", "purple", noValue}
+	sampleFavorites = []string{"teddy", "my blue blanket", "pancakes", "Bluey", "purple", "my dog", "the beach", noValue}
 )
 
 type sampleOptions struct {
@@ -31,7 +31,7 @@ type sampleOptions struct {
 	themeID, skillID, frameID                                string
 	age, groupSize, count                                    int
 	seed                                                     uint64
-	isSummaryOnly                                            bool
+	isSummaryOnly, isSeries, hasMixedCasts                   bool
 }
 
 func parseSampleOptions(arguments []string, output io.Writer) (sampleOptions, error) {
@@ -57,6 +57,8 @@ func parseSampleOptions(arguments []string, output io.Writer) (sampleOptions, er
 	flags.Uint64Var(&options.seed, "seed", rand.Uint64N(1_000_000), "seed for every unset flag")
 	flags.IntVar(&options.count, "count", 1, "number of stories")
 	flags.BoolVar(&options.isSummaryOnly, "summary", false, "print only the readability summary")
+	flags.BoolVar(&options.isSeries, "series", false, "print the consecutive stories of one new profile")
+	flags.BoolVar(&options.hasMixedCasts, "mixed", false, "give a fifth of the stories co-heroes, and a fifth a group")
 	return options, flags.Parse(arguments)
 }
 
@@ -66,6 +68,9 @@ func (options sampleOptions) isSession() bool {
 
 // buildRequest fills each unset option at random, within what content offers.
 func (options sampleOptions) buildRequest(content library.Library, random *rand.Rand) writing.Request {
+	if options.hasMixedCasts {
+		options = options.chooseCast(random)
+	}
 	age := cmp.Or(options.age, chooseRandom(random, listSupportedAges(content, options)))
 	request := writing.Request{
 		IsGroup:        options.groupSize >= 0 || len(content.Plots) == 0 && !options.isSession(),
@@ -81,6 +86,9 @@ func (options sampleOptions) buildRequest(content library.Library, random *rand.
 		History:        writing.History{StoryCount: random.IntN(1000)},
 		Seed:           random.Uint64(),
 	}
+	if options.isSeries {
+		request.History = writing.History{}
+	}
 	if situation, found := content.FindSituation(request.Setting); found {
 		request.Setting = situation.Label
 	}
@@ -95,6 +103,18 @@ func (options sampleOptions) buildRequest(content library.Library, random *rand.
 		}
 	}
 	return request
+}
+
+// chooseCast returns options with two to four co-heroes, with a group, or unchanged.
+func (options sampleOptions) chooseCast(random *rand.Rand) sampleOptions {
+	switch random.IntN(5) {
+	case 0:
+		start := random.IntN(len(sampleNames) - 4)
+		options.names = strings.Join(sampleNames[start:start+2+random.IntN(3)], ",")
+	case 1:
+		options.groupSize = chooseRandom(random, []int{0, 6, 12, 24})
+	}
+	return options
 }
 
 func (options sampleOptions) chooseNames(random *rand.Rand, isGroup bool) []string {

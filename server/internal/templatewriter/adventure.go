@@ -44,31 +44,44 @@ func (writer *Writer) writeAdventure(request writing.Request) (writing.Draft, er
 
 	chosen := adventure{plot: choosePlot(plots, situation.Need, request), locationID: location.ID}
 	chosen.opening, chosen.echo, chosen.ending = chooseVariants(variants, request)
+	if story.usesBedtimeEnding() {
+		chosen.ending = chosen.plot.BedtimePart()
+	}
+	story.rename = writer.newCharacterRenamer(
+		joinLiteralText(listAllLines(chosen.plot.Parts())), slices.Concat(request.HeroNames(), request.Friends))
 	return story.renderAdventure(chosen), nil
+}
+
+func (story *story) usesBedtimeEnding() bool {
+	return slices.Contains(story.conditions, library.NightCondition) && !usesGroupPlot(story.request)
 }
 
 func (story *story) setCast() {
 	request, names := story.request, story.request.HeroNames()
+	friends := filter(request.Friends, func(friend string) bool { return friend != "" && !containsName(names, friend) })
+	party, helper := joinNames(names...), joinNames(names...)
 	switch {
 	case usesGroupPlot(request):
 		story.conditions = append(story.conditions, library.TeamCondition, library.GroupCondition)
 	case len(names) > 1:
 		story.setNames(library.PartnersSlot, names[1:]...)
-	default:
-		friends := filter(request.Friends, func(friend string) bool { return friend != "" && !containsName(names, friend) })
-		if len(friends) > 0 {
-			story.setNames(library.FriendSlot, pick(friends, request.History.StoryCount))
-		}
+		helper = joinNames(names[1:]...)
+	case len(friends) > 0:
+		friend := pick(friends, request.History.StoryCount)
+		story.setNames(library.FriendSlot, friend)
+		party = joinNames(names[0], parsePronouns(request.Heroes[0]).possessive+" friend "+friend)
+		helper = joinNames(friend)
 	}
+	story.slots[library.PartySlot], story.slots[library.HelperSlot] = party, helper
 }
 
-// chooseSituation sets the night condition and returns the allowed variants of the matched situation.
+// chooseSituation sets the conditions and returns the allowed variants of the matched situation.
 // The default situation replaces one that is unmatched, or that cannot be told without an excluded topic.
 func (writer *Writer) chooseSituation(story *story, matchedID string) (library.Situation, map[library.PartKind][]library.Part, error) {
 	baseConditions := slices.Clip(story.conditions)
 	for _, id := range []string{matchedID, library.DefaultSituationID} {
 		situation, _ := writer.content.FindSituation(id)
-		story.conditions = baseConditions
+		story.conditions = append(baseConditions, situation.ID)
 		if situation.IsNight {
 			story.conditions = append(story.conditions, library.NightCondition)
 		}
@@ -82,14 +95,15 @@ func (writer *Writer) chooseSituation(story *story, matchedID string) (library.S
 
 func (story *story) allowsPlot(plot library.Plot) bool {
 	return plot.Ages.Includes(story.ageBand) &&
-		story.excluded.allows(strings.Join(plot.Topics, " "), plot.Refrain, plot.Title.LiteralText(), plot.JoinIn.LiteralText()) &&
-		story.allowsParts(plot.Parts()...)
+		story.excluded.allows(strings.Join(plot.Topics, " "), plot.Refrain, plot.Feat, plot.Title.LiteralText(), plot.JoinIn.LiteralText()) &&
+		story.allowsParts(plot.Parts()...) && (!story.usesBedtimeEnding() || story.allowsParts(plot.BedtimePart()))
 }
 
 func (story *story) renderAdventure(adventure adventure) writing.Draft {
 	request, plot := story.request, adventure.plot
 	parts := library.FilterParts(plot.Parts(), request.Length)
 	story.slots[library.RefrainSlot] = textblock.Value{Text: plot.Refrain}
+	story.slots[library.FeatSlot] = textblock.Value{Text: plot.Feat}
 
 	resolveForCast := story.newResolver(newCastSubject(request))
 	resolveForLead := resolveForCast
@@ -102,7 +116,7 @@ func (story *story) renderAdventure(adventure adventure) writing.Draft {
 	pages := make([]page, len(parts))
 	for index, part := range parts {
 		var sentences []string
-		for _, line := range story.selectLines(part) {
+		for _, line := range story.selectRenamedLines(part) {
 			if line.IsEcho() {
 				sentences = append(sentences, renderLines(story.selectLines(adventure.echo), resolveForCast))
 			} else {
@@ -113,10 +127,10 @@ func (story *story) renderAdventure(adventure adventure) writing.Draft {
 	}
 	first, last := &pages[0], &pages[len(pages)-1]
 	*first = page{text: renderLines(story.selectLines(adventure.opening), resolveForCast) + " " + first.text, spec: adventure.opening.Scene}
-	*last = page{text: last.text + " " + renderLines(story.selectLines(adventure.ending), resolveForCast), spec: adventure.ending.Scene}
+	*last = page{text: last.text + " " + renderLines(story.selectRenamedLines(adventure.ending), resolveForCast), spec: adventure.ending.Scene}
 
 	draft := story.buildDraft(pages, adventure.locationID)
-	draft.Title = plot.Title.RenderTitle(resolveForCast)
+	draft.Title = mergeTitleList(plot.Title.RenderTitle(resolveForCast), request.HeroNames())
 	draft.PlotID = plot.ID
 	draft.JoinInCue = plot.JoinIn.Render(resolveForCast)
 	return draft
@@ -128,4 +142,12 @@ func mergeNameLists(sentence string, names []string) string {
 		return sentence
 	}
 	return strings.ReplaceAll(sentence, names[0]+" and "+english.JoinList(names[1:]), english.JoinList(names))
+}
+
+// mergeTitleList turns "Mila and Theo and the Giant" into "Mila, Theo, and the Giant".
+func mergeTitleList(title string, names []string) string {
+	if subject, found := strings.CutPrefix(title, english.JoinList(names)+" and "); found && len(names) > 1 {
+		return strings.Join(names, ", ") + ", and " + subject
+	}
+	return title
 }

@@ -3,6 +3,7 @@ package templatewriter_test
 import (
 	"context"
 	"regexp"
+	"slices"
 	"strings"
 	"testing"
 
@@ -11,6 +12,7 @@ import (
 
 	"fablelamp/server/internal/scene"
 	"fablelamp/server/internal/templatewriter"
+	"fablelamp/server/internal/templatewriter/library"
 	"fablelamp/server/internal/writing"
 )
 
@@ -77,6 +79,56 @@ func TestBedtimeStoryIsDrawnAtNightAndEndsInTheBedroom(t *testing.T) {
 		last := draft.Scenes[len(draft.Scenes)-1]
 		assert.Equal(t, []string{"bedroom", scene.Night}, []string{last.Location, last.TimeOfDay})
 	}
+}
+
+func TestFirstCalmBedtimeStoryIsTheSleepyGiant(t *testing.T) {
+	for _, name := range []string{"Mila", "Theo", "Amir", "Sasha"} {
+		request := newRequest()
+		request.Heroes = []writing.Hero{{FirstName: name}}
+
+		assert.Equal(t, name+" and the Sleepy Giant", writeStory(t, request).Title)
+	}
+}
+
+func TestNightStoryEndsWithThePlotsOwnCallback(t *testing.T) {
+	request := newRequest()
+	request.Interests = []string{"dinosaurs"}
+
+	draft := writeStory(t, request)
+
+	assert.Contains(t, draft.Pages[3], "“Good night, toes,”")
+	assert.Contains(t, draft.Pages[4], "“Good night, toes,”")
+}
+
+func TestStoryAboutTheDarkReturnsToItOnTheLastPage(t *testing.T) {
+	request := newRequest()
+	request.Setting = "The dark"
+	for _, draft := range writeSeries(t, request, 12) {
+		assert.Regexp(t, `(?i)\b(dark|light)\b`, draft.Pages[len(draft.Pages)-1], draft.PlotID)
+	}
+}
+
+func TestEveryKindOfFavoriteAppearsInEveryShortStory(t *testing.T) {
+	request := newRequest()
+	for _, favorite := range []string{"stuffed okapi", "hamster", "waffles", "turquoise", "Bluey", "Minecraft"} {
+		request.Favorites = []string{favorite}
+		for _, request.Age = range []int{5, 11} {
+			for _, request.ReadingLevel = range writing.ReadingLevels {
+				for _, draft := range writeSeries(t, request, 12) {
+					assert.Contains(t, joinText(draft), favorite, "%s, %s", draft.PlotID, request.ReadingLevel)
+				}
+			}
+		}
+	}
+}
+
+func TestSideCharacterNeverHasTheHerosName(t *testing.T) {
+	content := getContent(t)
+	index := slices.IndexFunc(content.Plots, func(plot library.Plot) bool { return plot.ID == "one-crumb-cake" })
+	request := newPlotRequest(content, content.Plots[index])
+	request.Heroes = []writing.Hero{{FirstName: "Dot"}}
+
+	assert.Contains(t, joinText(writeStory(t, request)), "my friend Ellis, the bug")
 }
 
 func TestOneOfSixFriendsAppears(t *testing.T) {

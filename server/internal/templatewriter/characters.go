@@ -8,7 +8,6 @@ import (
 	"strings"
 
 	"fablelamp/server/internal/english"
-	"fablelamp/server/internal/templatewriter/library"
 	"fablelamp/server/internal/writing"
 )
 
@@ -25,14 +24,9 @@ var spareNames = strings.Fields(`
 	Ellis Quinn Marlow Arden Sutton Hollis Lennox Darby Linden Winslow Tatum Perry Merritt Greer Larkin Sloan
 	Ainsley Blair Corey Devin Emery Flynn Harley Jessop Kendall Monroe Noel Oakley Paxton`)
 
-// newCharacterRenamer returns a function that replaces each fictional name which a real child has,
-// so that no counselor story seems to be about a classmate.
-func (writer *Writer) newCharacterRenamer(parts []library.Part, scenario library.Scenario, realNames []string) func(string) string {
-	// The slots are placed mid-sentence, as they are in a story.
-	text := joinLiteralText(listAllLines(parts))
-	for _, template := range scenario.Slots {
-		text += "with " + template.LiteralText() + "\n"
-	}
+// newCharacterRenamer returns a function that replaces each fictional name in text which is among realNames,
+// so that no side character seems to be a real child.
+func (writer *Writer) newCharacterRenamer(text string, realNames []string) func(string) string {
 	replacements := map[string]string{}
 	unusedNames := filter(spareNames, func(name string) bool { return !strings.Contains(text, name) })
 	for _, realName := range realNames {
@@ -51,7 +45,7 @@ func (writer *Writer) newCharacterRenamer(parts []library.Part, scenario library
 
 // isCharacterName tells "Mr. Park" from the "He" that starts a sentence. Both are also real surnames.
 func (writer *Writer) isCharacterName(text, name string) bool {
-	if slices.Contains(titleWords, name) || !writing.ContainsTerm(text, name) {
+	if slices.Contains(titleWords, name) || !strings.Contains(text, name) || !writing.ContainsTerm(text, name) {
 		return false
 	}
 	return !writer.lexicon.lowerCaseWords[strings.ToLower(name)] ||

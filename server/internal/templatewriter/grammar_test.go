@@ -5,6 +5,7 @@ import (
 
 	"github.com/stretchr/testify/assert"
 
+	"fablelamp/server/internal/templatewriter/library"
 	"fablelamp/server/internal/writing"
 )
 
@@ -45,8 +46,35 @@ func TestFavoriteBecomesANounPhrase(t *testing.T) {
 		"pancakes": "pancakes", "Pancakes!": "pancakes", "Bluey": "Bluey", "My Little Pony": "My Little Pony",
 		"purple": "purple", "ice cream": "ice cream", "the beach": "the beach", "playing outside": "playing outside",
 		"Mr. Snuggles": "Mr. Snuggles", "Ice cream": "ice cream", "iPad": "her iPad",
+		"Legos": "her legos", "cookie": "cookies", "grandma": "Grandma", "sister": "her sister", "beach": "the beach",
 	} {
-		assert.Equal(t, expected, parseFavorite(text).render(mila))
+		phrase, _ := parseFavorite(text)
+		assert.Equal(t, expected, phrase.render(mila))
+	}
+}
+
+func TestFavoriteHasAKind(t *testing.T) {
+	for expected, texts := range map[string][]string{
+		library.ToyKind:       {"teddy", "my blue blanket", "stuffed giraffe", "Legos", "toy dog"},
+		library.PetKind:       {"my dog", "our cat", "puppy"},
+		library.FoodKind:      {"Pancakes!", "ice cream", "mac and cheese", "cookie"},
+		library.ColorKind:     {"Purple", "light blue", "the color green"},
+		library.CharacterKind: {"Bluey", "grandma", "Peppa Pig", "my big sister"},
+		library.OtherKind:     {"the beach", "Minecraft", "puppies", "baking cookies", "hot dog", "Blue Man Group"},
+	} {
+		for _, text := range texts {
+			_, kind := parseFavorite(text)
+			assert.Equal(t, expected, kind, text)
+		}
+	}
+}
+
+func TestSingularInterestBecomesASubject(t *testing.T) {
+	for text, expected := range map[string]string{
+		"ocean": "the ocean", "Ocean": "the ocean", "the ocean": "the ocean", "dinosaur": "dinosaurs", "Dinos": "dinos",
+		"fire truck": "fire trucks", "Princess": "princesses", "pony": "ponies", "monkey": "monkeys", "space": "space",
+	} {
+		assert.Equal(t, expected, parseInterest(text).render(mila))
 	}
 }
 

@@ -111,7 +111,7 @@ func TestThreeCoHeroesFormOneList(t *testing.T) {
 	request := newRequest()
 	request.Heroes = createMembers(3)
 
-	assert.Empty(t, findMatches(writeAllPlots(t, request), "Member00 and Member01 and"))
+	assert.Empty(t, findMatches(writeAllPlots(t, request), `and Member\d\d and`))
 }
 
 func TestGroupWithoutNamesIsDrawnAsFourChildren(t *testing.T) {

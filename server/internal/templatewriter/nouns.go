@@ -12,18 +12,23 @@ import (
 var (
 	possessives = strings.Fields("my our your her his their")
 	articles    = strings.Fields("a an the")
-	colors      = strings.Fields("red orange yellow green blue purple pink brown black white gold silver teal rainbow")
 	// bareNouns take no determiner.
 	bareNouns = strings.Fields(`
 		art bacon ballet baseball basketball bread broccoli cake candy cereal cheese chess chocolate cream dance
 		football fruit glitter hockey juice karate macaroni math milk mud music nature pasta pizza popcorn rain
 		recess rice science seek slime snow soccer soup space spaghetti sunshine sushi tag tennis toast watermelon yogurt`)
+	// definiteNouns take "the" when they name a subject.
+	definiteNouns = strings.Fields("ocean sea beach forest woods jungle farm zoo moon outdoors park circus weather piano guitar violin")
+	// countNouns take the plural when they name a subject.
+	countNouns = strings.Fields(`
+		airplane alien animal ball bear bike bird boat book bug bunny bus butterfly car castle cat cow digger dino dinosaur
+		dog doll dolphin dragon elephant excavator fairy flower fox frog game horse insect kitten knight lion mermaid monkey
+		owl penguin pirate plane planet pony princess puppy puzzle rabbit robot rocket shark snake sport star superhero tiger
+		tractor train truck turtle unicorn vehicle whale`)
 	// commonWords lose the capital letter that a phone keyboard adds. Any other capitalized word may be a name.
-	commonWords = slices.Concat(colors, bareNouns, keyword.SplitStems(strings.Join(scene.Props, " ")), strings.Fields(`
-		animal bake bear bird blankie board bubble bug build butterfly camp castle color comic cook craft dinosaur
-		dragon draw fairy farm fish garden gymnastic hide horse hug ice insect jungle kitten little lovey magic mermaid ocean
-		paint pancake pirate play princess puppy puzzle rabbit read robot rocket run scooter shark sing skateboard
-		soft sport sticker strawberry stuffed superhero swim swing taco toy tractor train truck unicorn video whale`))
+	commonWords = slices.Concat(colors, shades, foods, bareNouns, definiteNouns, countNouns, keyword.SplitStems(strings.Join(scene.Props, " ")), strings.Fields(`
+		bake blankie board bubble build camp color comic cook craft draw fire fish garden gymnastic hide hug ice little
+		lego lovey magic paint play read run scooter sing skateboard soft sticker stuffed stuffie swim swing toy video`))
 	commonStems = keyword.SplitStems(strings.Join(commonWords, " "))
 )
 
@@ -73,8 +78,8 @@ func (phrase nounPhrase) render(owner subject) string {
 	return phrase.text
 }
 
-// parseInterest keeps the text as typed, apart from its capitalization and a leading "my".
-func parseInterest(text string) nounPhrase {
+// parseNounPhrase keeps the text as typed, apart from its capitalization and a leading "my".
+func parseNounPhrase(text string) nounPhrase {
 	words := strings.Fields(trimPunctuation(text))
 	if len(words) > 1 && slices.Contains(possessives, strings.ToLower(words[0])) && !isTitle(words) {
 		return nounPhrase{text: strings.Join(words[1:], " "), takesPossessive: true}
@@ -85,18 +90,30 @@ func parseInterest(text string) nounPhrase {
 	return nounPhrase{text: strings.Join(words, " ")}
 }
 
-// parseFavorite also gives a singular count noun the determiner that it needs: "teddy" becomes "her teddy".
-func parseFavorite(text string) nounPhrase {
-	phrase := parseInterest(text)
+// parseInterest also turns a known singular noun into a subject: "ocean" becomes "the ocean", and "shark" becomes "sharks".
+func parseInterest(text string) nounPhrase {
+	phrase := parseNounPhrase(text)
 	words := strings.Fields(phrase.text)
-	if len(words) == 0 || phrase.takesPossessive {
+	if len(words) == 0 || phrase.takesPossessive || slices.Contains(articles, words[0]) || !english.StartsInLowerCase(words[0]) {
 		return phrase
 	}
-	firstWord, lastWord := words[0], words[len(words)-1]
-	phrase.takesPossessive = english.StartsInLowerCase(firstWord) && !slices.Contains(articles, firstWord) &&
-		!isGerund(firstWord) && !isGerund(lastWord) && !isPlural(lastWord) &&
-		!slices.Contains(bareNouns, lastWord) && !slices.Contains(colors, lastWord)
+	if len(words) == 1 && slices.Contains(definiteNouns, words[0]) {
+		phrase.text = "the " + phrase.text
+	} else if slices.Contains(countNouns, words[len(words)-1]) {
+		phrase.text = pluralize(phrase.text)
+	}
 	return phrase
+}
+
+// pluralize applies the regular rules, which cover every word of countNouns and foods.
+func pluralize(noun string) string {
+	if stem, found := strings.CutSuffix(noun, "y"); found && !strings.HasSuffix(stem, "e") {
+		return stem + "ies"
+	}
+	if slices.ContainsFunc([]string{"s", "x", "ch", "hero"}, func(suffix string) bool { return strings.HasSuffix(noun, suffix) }) {
+		return noun + "es"
+	}
+	return noun + "s"
 }
 
 func trimPunctuation(text string) string { return strings.TrimRight(text, " .!?,;") }

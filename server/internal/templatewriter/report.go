@@ -26,10 +26,10 @@ func (writer *Writer) WriteReport(ctx context.Context, request writing.ReportReq
 	}
 	story := writer.newStory(writing.Request{Heroes: []writing.Hero{request.Hero}, Age: request.Age})
 	scenario := theme.GetScenario(story.ageBand)
-	rename := writer.newCharacterRenamer(scenario.Parts(), scenario, slices.Concat(story.request.HeroNames(), request.PrivateTerms))
-	resolve := story.newScenarioResolver(scenario, rename)
+	story.rename = writer.newCharacterRenamer(joinScenarioText(scenario.Parts(), scenario), slices.Concat(story.request.HeroNames(), request.PrivateTerms))
+	resolve := story.newScenarioResolver(scenario)
 	render := func(alternatives []textblock.Template, index int) string {
-		return pick(alternatives, index).MapLiterals(rename).Render(resolve)
+		return pick(alternatives, index).MapLiterals(story.rename).Render(resolve)
 	}
 
 	// The skill's alternatives advance twice on every second revision, which gives four combinations in place of two.

@@ -12,8 +12,10 @@ import (
 )
 
 const (
-	needScore = 2
-	toneScore = 1
+	// A plot's first need outranks any other need together with the tone.
+	firstNeedScore = 4
+	needScore      = 2
+	toneScore      = 1
 )
 
 // choosePlot returns the best unused plot or, when all are used, the least recently used one.
@@ -43,7 +45,9 @@ func choosePlot(plots []library.Plot, need string, request writing.Request) libr
 
 func scorePlot(plot library.Plot, need string, tone writing.Tone) int {
 	score := 0
-	if slices.Contains(plot.Needs, need) {
+	if index := slices.Index(plot.Needs, need); index == 0 {
+		score += firstNeedScore
+	} else if index > 0 {
 		score += needScore
 	}
 	if slices.Contains(plot.Tones, tone) {

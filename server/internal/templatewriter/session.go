@@ -29,27 +29,24 @@ func (writer *Writer) writeSessionStory(request writing.Request) (writing.Draft,
 	scenario := theme.GetScenario(story.ageBand)
 	allParts := library.MergeSessionParts(scenario.Parts(), skill.Parts(), frame.Parts())
 
-	rename := writer.newCharacterRenamer(allParts, scenario, slices.Concat(request.HeroNames(), request.Friends, request.PrivateTerms))
-	resolve := story.newScenarioResolver(scenario, rename)
+	story.rename = writer.newCharacterRenamer(
+		joinScenarioText(allParts, scenario), slices.Concat(request.HeroNames(), request.Friends, request.PrivateTerms))
+	resolve := story.newScenarioResolver(scenario)
 
 	var pages []page
 	room := scenario.Problem.Scene.Room
 	for _, part := range library.FilterParts(allParts, request.Length) {
-		lines := story.selectLines(part)
-		for index, line := range lines {
-			lines[index].Template = line.MapLiterals(rename)
-		}
 		spec := part.Scene
 		if spec.Room == "" {
 			spec.Room = room
 		} else if isScenarioPart(scenario, part) {
 			room = spec.Room
 		}
-		pages = append(pages, page{text: renderLines(lines, resolve), spec: spec})
+		pages = append(pages, page{text: renderLines(story.selectRenamedLines(part), resolve), spec: spec})
 	}
 
 	draft := story.buildDraft(pages, "")
-	draft.Title = pick(scenario.Titles, request.History.StoryCount).MapLiterals(rename).RenderTitle(resolve)
+	draft.Title = pick(scenario.Titles, request.History.StoryCount).MapLiterals(story.rename).RenderTitle(resolve)
 	draft.PlotID = theme.ID
 	return draft, nil
 }
@@ -67,12 +64,21 @@ func (writer *Writer) findSessionContent(themeID, skillID string) (library.Theme
 }
 
 // newScenarioResolver returns a resolver for the single hero and the slots of scenario.
-func (story *story) newScenarioResolver(scenario library.Scenario, rename func(string) string) textblock.Resolver {
+func (story *story) newScenarioResolver(scenario library.Scenario) textblock.Resolver {
 	resolve := story.newResolver(newHeroSubject(story.request.Heroes[0]))
 	for slotName, template := range scenario.Slots {
-		story.slots[slotName] = textblock.Value{Text: template.MapLiterals(rename).RenderPhrase(resolve)}
+		story.slots[slotName] = textblock.Value{Text: template.MapLiterals(story.rename).RenderPhrase(resolve)}
 	}
 	return resolve
+}
+
+// joinScenarioText returns the text of parts, followed by the slots of scenario in mid-sentence position.
+func joinScenarioText(parts []library.Part, scenario library.Scenario) string {
+	text := joinLiteralText(listAllLines(parts))
+	for _, template := range scenario.Slots {
+		text += "with " + template.LiteralText() + "\n"
+	}
+	return text
 }
 
 func isScenarioPart(scenario library.Scenario, part library.Part) bool {

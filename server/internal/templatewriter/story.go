@@ -21,6 +21,8 @@ type story struct {
 	phrases map[string]nounPhrase
 	// teams holds the values of the {team} slots that are still to be rendered.
 	teams []textblock.Value
+	// rename replaces each fictional name that a real child has.
+	rename func(string) string
 }
 
 func (writer *Writer) newStory(request writing.Request) *story {
@@ -33,8 +35,13 @@ func (writer *Writer) newStory(request writing.Request) *story {
 		slots:      map[string]textblock.Value{},
 		phrases:    map[string]nounPhrase{},
 	}
+	if request.Length == writing.Short {
+		story.conditions = append(story.conditions, library.ShortCondition)
+	}
 	if favorites := writer.listAllowed(story, request.Favorites); len(favorites) > 0 {
-		story.setPhrase(library.FavoriteSlot, parseFavorite(favorites[0]))
+		phrase, kind := parseFavorite(favorites[0])
+		story.setPhrase(library.FavoriteSlot, phrase)
+		story.conditions = append(story.conditions, kind)
 	}
 	return story
 }
@@ -63,6 +70,14 @@ func (story *story) selectLines(parts ...library.Part) []textblock.Line {
 	var lines []textblock.Line
 	for _, part := range parts {
 		lines = append(lines, part.SelectLines(story.request.ReadingLevel, story.conditions)...)
+	}
+	return lines
+}
+
+func (story *story) selectRenamedLines(part library.Part) []textblock.Line {
+	lines := story.selectLines(part)
+	for index, line := range lines {
+		lines[index].Template = line.MapLiterals(story.rename)
 	}
 	return lines
 }

@@ -2,7 +2,9 @@ package templatewriter
 
 import (
 	"math/rand/v2"
+	"slices"
 
+	"fablelamp/server/internal/english"
 	"fablelamp/server/internal/templatewriter/library"
 	"fablelamp/server/internal/templatewriter/textblock"
 	"fablelamp/server/internal/writing"
@@ -10,10 +12,20 @@ import (
 
 const maxTeamSize = 5
 
-// unnamedTeams stand for the children of a room without names. They are short, to suit Pre-readers.
+// unnamedTeams stand for the children of a room without names.
 var unnamedTeams = []string{
 	"everyone in blue", "everyone in red", "everyone in green", "everyone in stripes", "everyone in socks",
 	"the front row", "the back row", "the left side", "the right side", "everyone with pockets", "the middle row",
+}
+
+// ListTeamPhrases returns each phrase that stands for a list of names, with and without a capital letter.
+// Readability counts one as a single word, like the list that it replaces.
+func ListTeamPhrases() []string {
+	phrases := slices.Clone(unnamedTeams)
+	for _, phrase := range unnamedTeams {
+		phrases = append(phrases, english.Capitalize(phrase))
+	}
+	return phrases
 }
 
 func countTeamSlots(lines []textblock.Line) int {

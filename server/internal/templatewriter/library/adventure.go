@@ -23,11 +23,20 @@ type Plot struct {
 	Topics    []string           `yaml:"topics"`
 	Title     textblock.Template `yaml:"title"`
 	Refrain   string             `yaml:"refrain"`
+	// Feat is what the hero did, as a past-tense verb phrase that daytime endings refer to.
+	Feat string `yaml:"feat"`
 	// JoinIn is set for group plots only.
 	JoinIn    textblock.Template `yaml:"join_in"`
 	Departure Passage            `yaml:"departure"`
 	Pages     []PlotPage         `yaml:"pages"`
 	Return    Passage            `yaml:"return"`
+	// Bedtime replaces the ending of a night situation. Group plots have none.
+	Bedtime Passage `yaml:"bedtime"`
+}
+
+// BedtimePart returns the plot's own ending for a night situation.
+func (plot Plot) BedtimePart() Part {
+	return Part{Passage: plot.Bedtime, Name: "bedtime", Kind: EndingPart}
 }
 
 // PlotPage is a page of a plot.
@@ -38,11 +47,11 @@ type PlotPage struct {
 
 // Parts returns the departure, the pages and the return, in story order.
 func (plot Plot) Parts() []Part {
-	parts := []Part{{Passage: plot.Departure, Name: "departure", Kind: TransitionPart}}
+	parts := []Part{{Passage: plot.Departure, Name: "departure", Kind: DeparturePart}}
 	for index, page := range plot.Pages {
 		parts = append(parts, Part{Passage: page.Passage, Name: fmt.Sprintf("page %d", index+1), MinLength: page.Length})
 	}
-	return append(parts, Part{Passage: plot.Return, Name: "return", Kind: TransitionPart})
+	return append(parts, Part{Passage: plot.Return, Name: "return", Kind: ReturnPart})
 }
 
 // Location fills a plot's slots.

@@ -35,6 +35,9 @@ func (library Library) Parts() []Part {
 	for _, plot := range slices.Concat(library.Plots, library.GroupPlots) {
 		parts = append(parts, plot.Parts()...)
 	}
+	for _, plot := range library.Plots {
+		parts = append(parts, plot.BedtimePart())
+	}
 	for _, situation := range library.Situations {
 		parts = append(parts, situation.Parts(AnyAge)...)
 	}

@@ -78,11 +78,12 @@ type PartKind int
 const (
 	// PagePart is a whole page.
 	PagePart PartKind = iota
-	// OpeningPart and EndingPart share a page with a TransitionPart.
+	// OpeningPart and DeparturePart share the first page.
 	OpeningPart
+	DeparturePart
+	// ReturnPart and EndingPart share the last page.
+	ReturnPart
 	EndingPart
-	// TransitionPart is a plot's departure or return.
-	TransitionPart
 	EchoPart
 )
 
@@ -93,6 +94,11 @@ type Part struct {
 	Kind PartKind
 	// MinLength is the shortest story that includes the part. Empty means every story.
 	MinLength writing.Length
+}
+
+// HasScene reports whether the part decides the illustration of its page.
+func (part Part) HasScene() bool {
+	return part.Kind == PagePart || part.Kind == OpeningPart || part.Kind == EndingPart
 }
 
 // FilterParts returns the parts that a story of the given length includes.

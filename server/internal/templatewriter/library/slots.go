@@ -13,13 +13,33 @@ const (
 	FavoriteCondition = "favorite"
 	InterestCondition = "interest"
 	NightCondition    = "night"
+	// DarkCondition holds in the situation of the same id.
+	DarkCondition  = "the-dark"
+	ShortCondition = "short"
 )
+
+// The kinds of favorite thing. Each is a condition that implies FavoriteCondition.
+const (
+	ToyKind       = "toy"
+	PetKind       = "pet"
+	FoodKind      = "food"
+	ColorKind     = "color"
+	CharacterKind = "character"
+	// OtherKind is any favorite that is not recognized.
+	OtherKind = "other"
+)
+
+// FavoriteKinds lists the kinds of favorite thing.
+var FavoriteKinds = []string{ToyKind, PetKind, FoodKind, ColorKind, CharacterKind, OtherKind}
 
 // The slots that code refers to by name.
 const (
 	HeroSlot      = "hero"
 	PartnersSlot  = "partners"
 	TeamSlot      = "team"
+	PartySlot     = "party"
+	HelperSlot    = "helper"
+	FeatSlot      = "feat"
 	FriendSlot    = "friend"
 	FavoriteSlot  = "favorite"
 	InterestSlot  = "interest"
@@ -41,8 +61,11 @@ var (
 		"hero": "Jo", "they": "she", "them": "her", "their": "her", "theirs": "hers", "themself": "herself",
 		"were": "was", "was": "was",
 	}
-	profileExamples  = map[string]string{"interest": "dinosaurs", "favorite": "her teddy"}
-	plotExamples     = map[string]string{"partners": "Max", "team": "Max", "friend": "Sam", "refrain": "Slow and low"}
+	profileExamples = map[string]string{"interest": "dinosaurs", "favorite": "her teddy"}
+	plotExamples    = map[string]string{
+		"partners": "Max", "team": "Max", "friend": "Sam", "party": "Jo and her friend Sam", "helper": "Sam",
+		"refrain": "Slow and low", "feat": "saved a kite",
+	}
 	scenarioExamples = map[string]string{
 		"adult": "Ms. Lee", "feeling": "worry", "trouble": "the class play",
 		"thought": "I will forget it all", "step": "say just the first line",
@@ -63,8 +86,8 @@ var (
 var (
 	titleSlots     = listKeys(heroExamples, locationExamples)
 	groupPlotSlots = append(listKeys(heroExamples, locationExamples), InterestSlot, RefrainSlot, TeamSlot)
-	situationSlots = append(listKeys(heroExamples, locationExamples, profileExamples), RefrainSlot, FriendSlot)
-	plotSlots      = append(slices.Clone(situationSlots), PartnersSlot)
+	situationSlots = append(listKeys(heroExamples, locationExamples, profileExamples), RefrainSlot, FriendSlot, FeatSlot)
+	plotSlots      = append(slices.Clone(situationSlots), PartnersSlot, PartySlot, HelperSlot)
 	sessionSlots   = listKeys(heroExamples, scenarioExamples, profileExamples)
 	reportSlots    = listKeys(heroExamples, scenarioExamples)
 )

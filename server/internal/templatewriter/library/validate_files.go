@@ -15,6 +15,7 @@ var allAgeBands = []AgeBand{Young, Older, AnyAge}
 
 func validatePlot(reporter *Reporter, plot Plot) {
 	validateAnyPlot(reporter, plot, passageRules{slotNames: plotSlots, scene: placeScene, allowsEcho: true})
+	validateParts(reporter, "", []Part{plot.BedtimePart()}, passageRules{slotNames: situationSlots, scene: roomScene})
 }
 
 func validateGroupPlot(reporter *Reporter, plot Plot) {
@@ -27,6 +28,7 @@ func validateAnyPlot(reporter *Reporter, plot Plot, rules passageRules) {
 	validateEnum(reporter, 0, "tones", writing.Tones, plot.Tones...)
 	validateEnum(reporter, 0, "needs", Needs, plot.Needs...)
 	validatePresence(reporter, "refrain", plot.Refrain)
+	validatePresence(reporter, "feat", plot.Feat)
 	validateTemplate(reporter, "title", plot.Title, titleSlots)
 	for _, page := range plot.Pages {
 		validateEnum(reporter, page.Simple.LineNumber, "length", writing.Lengths, page.Length)

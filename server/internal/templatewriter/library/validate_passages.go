@@ -27,12 +27,12 @@ var knownConditions = listConditions()
 func listConditions() []string {
 	conditions := []string{
 		TeamCondition, GroupCondition, FriendCondition, FavoriteCondition, InterestCondition, NightCondition,
-		string(Young), string(Older),
+		DarkCondition, ShortCondition, string(Young), string(Older),
 	}
 	for _, tone := range writing.Tones {
 		conditions = append(conditions, string(tone))
 	}
-	return append(conditions, scene.LocationIDs...)
+	return slices.Concat(conditions, FavoriteKinds, scene.LocationIDs)
 }
 
 func validateParts(reporter *Reporter, namePrefix string, parts []Part, rules passageRules) {
@@ -45,7 +45,7 @@ func validateParts(reporter *Reporter, namePrefix string, parts []Part, rules pa
 		for _, line := range part.Lines() {
 			validateLine(reporter, name, line, rules)
 		}
-		if part.Kind != TransitionPart && part.Kind != EchoPart {
+		if part.HasScene() {
 			validateScene(reporter, part.Simple.LineNumber, name+" scene", part.Scene, rules.scene)
 		}
 	}
@@ -58,10 +58,16 @@ func validateLine(reporter *Reporter, partName string, line textblock.Line, rule
 		reporter.Report(line.LineNumber, partName, "@echo is allowed only in plots/")
 	}
 	for _, slotName := range line.SlotNames() {
-		if guard, isGuarded := SlotGuards[slotName]; isGuarded && !slices.Contains(line.Conditions, guard) {
+		if guard, isGuarded := SlotGuards[slotName]; isGuarded && !impliesCondition(line.Conditions, guard) {
 			reporter.Report(line.LineNumber, partName, "{%s} needs the condition [%s] on its line", slotName, guard)
 		}
 	}
+}
+
+func impliesCondition(conditions []string, expected string) bool {
+	return slices.ContainsFunc(conditions, func(condition string) bool {
+		return condition == expected || expected == FavoriteCondition && slices.Contains(FavoriteKinds, condition)
+	})
 }
 
 func validateTemplate(reporter *Reporter, partName string, template textblock.Template, allowedSlotNames []string) {

@@ -15,6 +15,8 @@ var (
 	jargonPattern              = regexp.MustCompile(`(?i)\b(casel|coping|self-management|self-regulat\w+|social-emotional|the moral)\b`)
 	// A literal article before a slot is wrong for some value of the slot.
 	articleBeforeSlotPattern = regexp.MustCompile(`\b[Aa]n? \{([a-z.]+)\}`)
+	// The writer merges only "{hero} and {partners}" into one list.
+	unmergedListPattern = regexp.MustCompile(`(\{they\}|\{them\}|\{companion\}|\{team\}) and \{(partners|team|helper)\}|\{(partners|party|helper)\} and \{(hero|companion)\}`)
 )
 
 // checker applies the rules to one file.
@@ -93,6 +95,9 @@ func (checker *checker) checkWording(partName string, templates ...textblock.Tem
 		}
 		if term := jargonPattern.FindString(template.Source); term != "" && partName != reportPartName {
 			checker.Report(template.LineNumber, partName, "%q is therapy vocabulary or a moral", term)
+		}
+		if match := unmergedListPattern.FindString(template.Source); match != "" {
+			checker.Report(template.LineNumber, partName, "%q can give “Mila and Theo and Amir”", match)
 		}
 		if match := articleBeforeSlotPattern.FindStringSubmatch(template.Source); match != nil {
 			checker.Report(template.LineNumber, partName, "write {a %s} in place of %q", match[1], match[0])

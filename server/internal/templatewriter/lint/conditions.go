@@ -15,9 +15,10 @@ func listCombinations(parts []library.Part, band library.AgeBand, includeLocatio
 	dimensions := [][]string{
 		{string(writing.Calm), string(writing.Funny), string(writing.Brave), string(writing.Curious)},
 		{"", library.FriendCondition, library.TeamCondition, library.TeamCondition + " " + library.GroupCondition},
-		{"", library.FavoriteCondition},
+		listFavoriteOptions(),
 		{"", library.InterestCondition},
-		{"", library.NightCondition},
+		{"", library.NightCondition, library.NightCondition + " " + library.DarkCondition},
+		listLengthOptions(parts),
 		listAgeConditions(band),
 	}
 	if includeLocations {
@@ -37,6 +38,22 @@ func listCombinations(parts []library.Part, band library.AgeBand, includeLocatio
 	return combinations
 }
 
+func listFavoriteOptions() []string {
+	options := []string{""}
+	for _, kind := range library.FavoriteKinds {
+		options = append(options, library.FavoriteCondition+" "+kind)
+	}
+	return options
+}
+
+// listLengthOptions omits the short condition when a short story lacks one of parts.
+func listLengthOptions(parts []library.Part) []string {
+	if len(library.FilterParts(parts, writing.Short)) < len(parts) {
+		return []string{""}
+	}
+	return []string{"", library.ShortCondition}
+}
+
 func listAgeConditions(band library.AgeBand) []string {
 	if band == library.AnyAge {
 		return []string{string(library.Young), string(library.Older)}
@@ -49,6 +66,10 @@ func collectConditions(parts []library.Part) []string {
 	for _, part := range parts {
 		for _, line := range part.Lines() {
 			conditions = append(conditions, line.Conditions...)
+			if line.HasSlot(library.FavoriteSlot) {
+				// Every kind needs a line, also one that no line mentions.
+				conditions = append(conditions, library.FavoriteCondition)
+			}
 		}
 	}
 	return conditions

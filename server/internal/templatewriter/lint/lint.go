@@ -9,6 +9,7 @@ import (
 	"fablelamp/server/internal/scene"
 	"fablelamp/server/internal/sel"
 	"fablelamp/server/internal/templatewriter/library"
+	"fablelamp/server/internal/templatewriter/textblock"
 )
 
 const minVariantCount = 4
@@ -70,6 +71,15 @@ func checkLocation(location library.Location) []library.Problem {
 	return checker.Problems
 }
 
+// checkRefrainUse keeps the refrain, which reads as a slogan outside its plot, out of daytime situations.
+func (checker *checker) checkRefrainUse(situation library.Situation, parts []library.Part) {
+	for _, part := range parts {
+		if !situation.IsNight && textblock.CountSlot(part.Lines(), library.RefrainSlot) > 0 {
+			checker.reportOnce(part.Simple.LineNumber, part.Name, nil, "{refrain} is allowed only at night; use {feat} or {companion}")
+		}
+	}
+}
+
 func checkSituation(situation library.Situation) []library.Problem {
 	checker := newChecker(library.SituationDirectory, situation.ID)
 	for _, band := range library.AgeBands {
@@ -81,6 +91,7 @@ func checkSituation(situation library.Situation) []library.Problem {
 				openingCount, echoCount, endingCount, minVariantCount)
 		}
 		checker.checkParts(parts, band)
+		checker.checkRefrainUse(situation, parts)
 		checker.checkSequence(fmt.Sprintf("%s variants", band), parts, band)
 	}
 	return checker.Problems

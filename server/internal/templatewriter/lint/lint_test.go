@@ -69,6 +69,9 @@ func TestPlotRules(t *testing.T) {
 		{"length: medium", "length: long", "a medium story has 5 pages, expected 8"},
 		{"{interest}", "kites", "{interest}: no line contains the slot"},
 		{"{partners}", "Jo", "0 pages contain {partners}"},
+		{"feat: saved a kite", "", "feat: value is missing"},
+		{"[favorite]", "[toy]", "{favorite}: no line contains the slot"},
+		{"{partners}", "{they} and {partners}", "Mila and Theo and Amir"},
 		{"@echo", "It was hard.", "has 0 @echo lines"},
 		{"refrain: ", "refrain: Far, far too many words for ", "expected 2 to 5 words"},
 	} {

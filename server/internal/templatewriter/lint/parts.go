@@ -13,10 +13,16 @@ type countRange struct{ min, max int }
 
 // The sizes of the parts that share a page add up to the sentence band of each level.
 var (
-	situationPartSizes = map[writing.ReadingLevel]countRange{
+	openingSizes = map[writing.ReadingLevel]countRange{
+		writing.PreReader: {1, 1}, writing.Early: {2, 2}, writing.Developing: {3, 4}, writing.Fluent: {4, 5},
+	}
+	departureSizes = map[writing.ReadingLevel]countRange{
+		writing.PreReader: {1, 2}, writing.Early: {1, 2}, writing.Developing: {2, 2}, writing.Fluent: {3, 3},
+	}
+	endingSizes = map[writing.ReadingLevel]countRange{
 		writing.PreReader: {2, 2}, writing.Early: {3, 3}, writing.Developing: {3, 4}, writing.Fluent: {4, 5},
 	}
-	transitionPartSizes = map[writing.ReadingLevel]countRange{
+	returnSizes = map[writing.ReadingLevel]countRange{
 		writing.PreReader: {1, 1}, writing.Early: {1, 1}, writing.Developing: {2, 2}, writing.Fluent: {3, 3},
 	}
 )
@@ -30,10 +36,14 @@ var levelNames = map[writing.ReadingLevel]string{
 
 func getSentenceRange(kind library.PartKind, level writing.ReadingLevel) countRange {
 	switch kind {
-	case library.OpeningPart, library.EndingPart:
-		return situationPartSizes[level]
-	case library.TransitionPart:
-		return transitionPartSizes[level]
+	case library.OpeningPart:
+		return openingSizes[level]
+	case library.DeparturePart:
+		return departureSizes[level]
+	case library.ReturnPart:
+		return returnSizes[level]
+	case library.EndingPart:
+		return endingSizes[level]
 	case library.EchoPart:
 		return countRange{1, 1}
 	default:
@@ -66,11 +76,8 @@ func (checker *checker) checkSelection(part library.Part, level writing.ReadingL
 		checker.reportOnce(lineNumber, name, conditions, "quotation marks are unbalanced, or enclose @echo")
 	}
 	namesHero := textblock.CountSlot(lines, library.HeroSlot)+textblock.CountSlot(lines, library.TeamSlot) > 0
-	if !namesHero && part.Kind != library.TransitionPart && part.Kind != library.EchoPart {
+	if !namesHero && part.HasScene() {
 		checker.reportOnce(lineNumber, name, conditions, "no line contains {hero}")
-	}
-	if part.Kind == library.EndingPart && textblock.CountSlot(lines, library.RefrainSlot) == 0 {
-		checker.reportOnce(lineNumber, name, conditions, "no line contains {refrain}")
 	}
 }
 

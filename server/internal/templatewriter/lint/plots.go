@@ -22,7 +22,9 @@ func checkPlot(plot library.Plot) []library.Problem {
 	checker.checkAnyPlot(plot)
 	shortParts := library.FilterParts(plot.Parts(), writing.Short)
 	checker.checkSlotUse(shortParts, plot.Ages,
-		library.InterestSlot, library.FriendSlot, library.FavoriteSlot, library.PartnersSlot, library.RefrainSlot)
+		library.InterestSlot, library.FriendSlot, library.FavoriteSlot, library.PartnersSlot)
+	checker.checkParts([]library.Part{plot.BedtimePart()}, plot.Ages)
+	checker.checkSequence("short night story", append(slices.Clone(shortParts), plot.BedtimePart()), plot.Ages)
 	checker.checkEcho(shortParts, plot.Ages)
 	checker.checkEcho(plot.Parts(), plot.Ages)
 	checker.checkPartnerPages(plot)
@@ -49,6 +51,7 @@ func checkGroupPlot(plot library.Plot) []library.Problem {
 
 func (checker *checker) checkAnyPlot(plot library.Plot) {
 	checker.slots[library.RefrainSlot] = plot.Refrain
+	checker.slots[library.FeatSlot] = plot.Feat
 	wordCount := len(strings.Fields(plot.Refrain))
 	if wordCount < minRefrainWordCount || wordCount > maxRefrainWordCount ||
 		strings.ContainsAny(plot.Refrain, `.!?"'{}`) || strings.HasSuffix(plot.Refrain, ",") {
@@ -70,11 +73,20 @@ func (checker *checker) checkSlotUse(parts []library.Part, band library.AgeBand,
 		for _, slotName := range slotNames {
 			guard := library.SlotGuards[slotName]
 			hasValue := !slices.Contains(mentioned, guard) || slices.Contains(selection.conditions, guard)
-			if hasValue && textblock.CountSlot(selection.lines, slotName) == 0 {
+			if hasValue && countSlotUses(selection.lines, slotName) == 0 {
 				checker.reportOnce(0, nameShortStory(selection.level)+" {"+slotName+"}", selection.conditions, "no line contains the slot")
 			}
 		}
 	}
+}
+
+// countSlotUses also counts the slots that include the friend or the partners.
+func countSlotUses(lines []textblock.Line, slotName string) int {
+	count := textblock.CountSlot(lines, slotName)
+	if slotName == library.FriendSlot || slotName == library.PartnersSlot {
+		count += textblock.CountSlot(lines, library.PartySlot) + textblock.CountSlot(lines, library.HelperSlot)
+	}
+	return count
 }
 
 func (checker *checker) checkToneVariation(parts []library.Part, band library.AgeBand) {
@@ -112,7 +124,7 @@ func (checker *checker) checkPartnerPages(plot library.Plot) {
 	for _, level := range []writing.ReadingLevel{writing.PreReader, writing.Developing} {
 		count := 0
 		for _, page := range plot.Pages {
-			count += min(textblock.CountSlot(page.SelectLines(level, conditions), library.PartnersSlot), 1)
+			count += min(countSlotUses(page.SelectLines(level, conditions), library.PartnersSlot), 1)
 		}
 		if minCount := len(plot.Pages) / 2; count < minCount {
 			checker.Report(0, levelNames[level], "%d pages contain {partners}, expected at least %d", count, minCount)

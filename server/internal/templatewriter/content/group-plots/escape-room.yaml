@@ -5,10 +5,12 @@ needs: [together, switch]
 topics: [escape room, puzzles, locked in]
 title: "{hero} and the Room No One Had Solved"
 refrain: Piece by piece
+feat: beat an escape room
 join_in: Everyone knocks three times on a knee or a table, once for each word of “Piece by piece.”
 departure:
   simple: |
-    Then they tried {land}’s escape room.
+    Then a key dropped in, with a tag.
+    It opened an escape room in {land}.
   rich: |
     That was when the dare came, from the only escape room in {land}.
     + Nine hundred teams had tried it, and all had asked to be let out.

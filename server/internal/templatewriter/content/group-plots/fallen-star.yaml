@@ -5,10 +5,12 @@ needs: [switch, comfort]
 topics: [stars, falling]
 title: "{hero} and the Star Who Fell Out of Bed"
 refrain: One, and then one more
+feat: put a star to bed
 join_in: Everyone stacks fist on fist, higher and higher, saying “One, and then one more.”
 departure:
   simple: |
-    Then, plink, a baby star fell into {land}.
+    Then, plink, a baby star fell from the sky.
+    They followed its sparks to {land}.
   rich: |
     Just then, a speck of light dropped out of the sky and went plink.
     + A moment later, a very small voice said, “Ow.”

@@ -5,10 +5,12 @@ needs: [settle, courage]
 topics: [rain, clouds, weather, storms]
 title: "{hero} and the Cloud’s First Day"
 refrain: Little by little
+feat: taught a cloud to rain
 join_in: Everyone makes rain, tapping one finger on a palm, then two, then all, and says “Little by little.”
 departure:
   simple: |
-    Then a dry wind swept them to {land}.
+    Then a dry, dusty wind blew in.
+    It swept them off to {land}.
   rich: |
     That was when a dry, dusty wind came in and tugged at every sleeve.
     + It seemed to be asking for help, in the only way it could.

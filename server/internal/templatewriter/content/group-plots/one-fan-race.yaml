@@ -5,6 +5,7 @@ needs: [courage, celebrate, together]
 topics: [races, stadium, crowds]
 title: "{hero} and the Crowd of Ten Thousand"
 refrain: Keep it going
+feat: cheered a racer home
 join_in: Send a stadium wave around the room, arms only, with each person calling “Keep it going.”
 departure:
   simple: |

@@ -5,10 +5,12 @@ needs: [settle, comfort, courage]
 topics: [eggs, chicks]
 title: "{hero} and the Egg That Said No"
 refrain: Ready when you are
+feat: hatched a shy egg
 join_in: Everyone cups a pretend egg, leans in close, and whispers “Ready when you are.”
 departure:
   simple: |
-    Then {land} called: an egg was due!
+    Then a note came: “Our egg won’t hatch!”
+    Off they went to {land}.
   rich: |
     Just then, a card came from {land}, with a speckled egg on it.
     + The date had been crossed out and changed five times.

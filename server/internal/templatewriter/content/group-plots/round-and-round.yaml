@@ -5,10 +5,12 @@ needs: [switch, together]
 topics: [parade, getting lost]
 title: "{hero} and the Line With No Front"
 refrain: Come along, come along
+feat: untied a whole parade
 join_in: Everyone pats their knees like marching feet and sings “Come along, come along.”
 departure:
   simple: |
-    Then footprints led them to {land}.
+    Then they saw a trail of small prints.
+    It led them to {land}.
   rich: |
     Just then, there came a far-off sound of pit, pat, pit, pat.
     + It did not get nearer, and it did not go away.

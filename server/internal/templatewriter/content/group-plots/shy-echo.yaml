@@ -5,10 +5,12 @@ needs: [together, comfort]
 topics: [echoes]
 title: "{hero} and the Missing Echo"
 refrain: Here we are
+feat: found a lost echo
 join_in: Everyone cups their hands, calls “Here we are,” then cups an ear and whispers it back.
 departure:
   simple: |
     Then news came: {land} had lost its echo.
+    Off they went to help.
   rich: |
     Just then, a note slid in that said, “Lost, one echo, please help.”
     + It said so only once, which showed how bad things were.

@@ -5,10 +5,12 @@ needs: [together, switch]
 topics: [sun]
 title: "{hero} and the Sun That Got Stuck"
 refrain: All together now
+feat: pulled the sun free
 join_in: Everyone grabs a pretend rope, leans back, and calls “All together now!”
 departure:
   simple: |
-    Then {land} called: the sun was stuck!
+    Then news came: the sun was stuck!
+    Off they went to {land}.
   rich: |
     Just then, a call came in from {land}, where the sun was stuck.
     + It had come up halfway, squeaked, and refused to go an inch more.

@@ -5,10 +5,12 @@ needs: [settle, cool_down]
 topics: [wind, whirlwind, chase]
 title: "{hero} and the Runaway Hurry"
 refrain: No hurry, no worry
+feat: stopped a runaway Hurry
 join_in: Everyone rolls their hands fast, then freezes like a statue and says “No hurry, no worry.”
 departure:
   simple: |
-    Then a whirl spun them to {land}.
+    Then something whizzed by in a whirl.
+    It spun them off to {land}.
   rich: |
     All at once, something zoomed by so fast that it had no shape.
     + It left behind a smell of burnt toast and lost keys.

@@ -5,10 +5,12 @@ needs: [courage, switch, comfort]
 topics: [boats, rowing]
 title: "{hero} and the Boat That Would Not Leave"
 refrain: Steady as we go
+feat: rowed a flying boat
 join_in: Everyone rows with pretend oars, forward and back, chanting “Steady as we go.”
 departure:
   simple: |
-    Then {land}’s flying boat needed rowers.
+    Then a bell rang for help with a flying boat.
+    Off they went to {land}.
   rich: |
     A ship’s bell rang, and a voice called, “Crew wanted, must have elbows!”
     + That sounded like a job that they could do.

@@ -5,6 +5,7 @@ needs: [settle, cool_down, comfort]
 topics: [balance, tilting]
 title: "{hero} and the Day the Town Tipped"
 refrain: Nice and level
+feat: balanced a whole town
 join_in: Everyone leans left, leans right, then comes slowly to center with flat hands on “Nice and level.”
 departure:
   simple: |

@@ -5,10 +5,12 @@ needs: [cool_down, settle]
 topics: [soup, bath]
 title: "{hero} and the Too-Hot Bowl"
 refrain: Nice and slow
+feat: cooled a giant bowl
 join_in: Everyone cups a pretend bowl, says “Nice and slow,” and blows one long, soft breath.
 departure:
   simple: |
-    Then some steam led them to {land}.
+    Then a puff of steam curled by.
+    They followed it to {land}.
   rich: |
     Just then, a curl of steam drifted by and tickled every nose.
     + It bent itself into a finger and said, without words, “This way.”

@@ -5,10 +5,12 @@ needs: [celebrate, together, switch]
 topics: [pudding, dessert, party]
 title: "{hero} and the Great Wobbling Pudding"
 refrain: Easy does it
+feat: saved the Queen’s pudding
 join_in: Everyone passes a pretend wobbly pudding to a neighbor with both hands, saying “Easy does it.”
 departure:
   simple: |
-    Just then, {land} sent for more hands.
+    Then a voice called, “We need more hands!”
+    Off they went to {land}.
   rich: |
     Right then, word came from {land} that more hands were needed.
     + The message was sticky, and it smelled a lot like vanilla.

@@ -5,11 +5,11 @@ needs: [switch]
 topics: [opposites, tidying]
 title: "{hero} and the Backward Day"
 refrain: Try it a new way
+feat: fixed a backward day
 departure:
   simple: |
-    [team] {hero} and {partners} slid up to {land}.
-    [friend] {hero} and {their} friend {friend} slid up to {land}.
-    [else] Then {hero} slid up a slide to {land}.
+    Then along came a slide that went UP!
+    {party} slid up to {land}.
   rich: |
     Just then a slide appeared, marked DO NOT COME.
     + Under that, in smaller letters, it said WE DO NOT NEED HELP.
@@ -20,9 +20,9 @@ pages:
   - length: short
     scene: { place: 1, pose: wave, mood: surprised, companion: worried, prop: blocks }
     simple: |
-      {hero} met {a companion.kind} named {companion}.
-      “It’s time to pack up,” {companion.they} said.
-      “But the {crowd} do it all backward!”
+      {hero} met {companion} the {companion.kind} in a big mess.
+      “It’s Backward Day,” groaned {companion}.
+      “When I say stop, the {crowd} go!”
       + Some had socks on their heads.
     rich: |
       “Goodbye, goodbye!” called a crowd of {crowd} as {hero} arrived.
@@ -81,20 +81,25 @@ pages:
   - length: short
     scene: { place: 3, pose: think, mood: surprised, companion: worried, prop: box }
     simple: |
-      [funny] “Toys in!” said {hero}, and out they went, boing!
-      [calm] “Toys in, please,” said {hero}, but out they came.
-      [else] “Toys in!” said {hero}, but out they flew.
+      [interest] {hero} tried a clean-up song about {interest}.
+      [calm] “Toys in the box, please,” said {hero}.
+      [else] “Toys IN the box!” said {hero}.
+      [toy] Boing, OUT flew the toys, and {favorite}!
+      [pet] OUT flew the toys, chased by {favorite}!
+      [color] Boing, boing, OUT flew ten {favorite} balls!
+      [food] Boing, splat, OUT flew toys and {favorite}!
+      [favorite] Boing, OUT flew a puzzle of {favorite}!
+      [funny] Boing, bonk, the toys flew OUT, onto {companion}!
+      [else] Boing, bop, bonk, the toys flew OUT!
       + @echo
-      [interest] “Then don’t come hear about {interest},” {they} huffed.
-      [else] “Then don’t sit with me,” {they} huffed.
-      Zip, they all came and sat!
+      “Don’t bother,” sighed {helper}, and one went IN.
     rich: |
       [funny] At {place3}, {hero} said, “Toys in,” and they landed on {companion}.
       [calm] At {place3}, {hero} gently said, “Toys in,” and out came more.
       [else] At {place3}, {hero} called, “Toys in the box,” and out flew more toys.
       + The louder {they} said it, the farther the toys flew.
       @echo
-      [interest] “Fine,” {they} huffed, “then don’t come and hear what I know about {interest}.”
+      [interest] “Fine,” {they} huffed, opening a book about {interest}, “don’t sit with me.”
       [else] “Fine,” {they} huffed, “then don’t come and sit here next to me.”
       There was a zip, and a scuffle, and then a hush.
       All of the {crowd} were sitting in a row, ready to listen.
@@ -116,12 +121,11 @@ pages:
   - length: short
     scene: { place: 3, pose: cheer, mood: happy, companion: happy, prop: box }
     simple: |
-      “{refrain},” thought {hero}.
-      [team] “Do NOT pick up!” said {hero} and {partners}.
-      [friend] “Do NOT pick up!” said {hero} and {friend}.
-      [else] “Do NOT pick up those toys!” {they} said.
+      [short] That gave {hero} a backward idea.
+      [else] Now {hero} knew just what to say.
+      “Do NOT pick up those toys!”
       + “And do not be quick!”
-      Plink, plonk, in went the toys.
+      Plink, plonk, plunk, in they all went.
     rich: |
       “{refrain},” thought {hero}, putting on a stern face.
       “You must never, ever pick up those toys and put them in the box.”
@@ -179,13 +183,27 @@ pages:
       + It was one of the nicest things that {they} had ever been told.
 return:
   simple: |
-    [team favorite] The children slid back, NOT thinking of {favorite}.
-    [team] “Hello!” called {companion}, as the children slid back.
-    [favorite] {hero} slid back, NOT thinking of {favorite}.
-    [else] “Hello!” called {companion}, as {hero} slid back.
+    [team] “Hello!” waved {companion}, as they all slid back.
+    [else] “Hello!” waved {companion}, as {hero} slid back.
   rich: |
-    [favorite] “Hello,” they called, and told {hero} never to think of {favorite}.
+    [food] “Hello,” they called, and told {hero} not to enjoy a plate of {favorite}.
+    [color] “Hello,” they called, and gave {hero} {a favorite} sock to wear as a hat.
+    [favorite] “Hello,” they called, and gave {hero} an upside-down picture of {favorite}.
     [else] When it was time to go, everyone waved and called, “Hello, hello!”
     + “Don’t come again soon,” said {companion}, with a very large wink.
     [team] The children got on the slide and whooshed back.
     [else] {hero} sat on the top of the slide and whooshed all the way back.
+bedtime:
+  scene: { room: bedroom, pose: sleep, mood: sleepy, prop: blanket }
+  simple: |
+    [the-dark] In bed, {hero} whispered, “Dark, do NOT be cozy.”
+    [else] In bed, {hero} whispered, “Eyes, do NOT close.”
+    + Backward Day was not quite over.
+    [the-dark] And so, of course, it was, all night long.
+    [else] And so, of course, they did.
+  rich: |
+    {hero} lay in bed, with just a few minutes of Backward Day left.
+    [the-dark] “Do not be soft, dark,” {they} whispered, “and do not keep {me/us} cozy.”
+    [else] “Do not get heavy, eyes,” {they} whispered, “and whatever you do, don’t close.”
+    + “Good morning,” {they} added, in the middle of a long, slow yawn.
+    And after that, {they} did not stay awake at all.

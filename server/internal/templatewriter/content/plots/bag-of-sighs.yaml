@@ -5,11 +5,11 @@ needs: [comfort]
 topics: [missing someone, goodbyes]
 title: "{hero} and the Bag of Sighs"
 refrain: Love comes with me
+feat: turned sighs into lights
 departure:
   simple: |
-    [team] A sigh blew {hero} and {partners} to {land}.
-    [friend] A sigh blew {hero} and {their} friend {friend} to {land}.
-    [else] Then a soft sigh blew {hero} to {land}.
+    Then a long, sad sigh blew by.
+    {party} followed it to {land}.
   rich: |
     Just then a soft, lost sigh came drifting in.
     + It circled once around the room and tugged at a sleeve.
@@ -20,10 +20,10 @@ pages:
   - length: short
     scene: { place: 1, pose: stand, mood: worried, companion: worried, prop: backpack }
     simple: |
-      {hero} met {a companion.kind} named {companion}.
-      {companion.they} dragged a bag of heavy sighs.
-      + Plunk, in fell one more.
-      “I miss my Gran,” {companion.they} said.
+      {hero} met {companion} the {companion.kind}, with a bag of sighs.
+      “I miss my Gran,” sighed {companion}.
+      Plunk, in fell one more sigh.
+      + The bag was too heavy to lift.
     rich: |
       At {place1}, {hero} met {a companion.kind} named {companion}, dragging a lumpy bag.
       “It’s full of sighs,” {companion.they} said, “one for each time I miss my Gran.
@@ -81,20 +81,26 @@ pages:
   - length: short
     scene: { place: 2, pose: sit, mood: sad, companion: worried, prop: backpack }
     simple: |
-      [funny] {hero} made faces, but the bag stayed heavy.
-      [brave] {hero} tugged hard, but the bag stayed put.
-      [else] {hero} tipped them out, but they rolled back.
-      [favorite] Even talk of {favorite} did not help.
-      [else] Nothing seemed to help.
+      [interest] {hero} tried a joke about {interest}.
+      [funny] {hero} tried a silly face.
+      [else] {hero} tried a happy song.
+      [brave] Plunk, plunk, not even a big tug helped.
+      [else] Plunk, plunk, {companion} just sighed some more.
       + @echo
-      [team] So {they} and {partners} just sat close.
-      [friend] So {they} and {friend} just sat close.
-      [else] So {they} just sat close.
+      [toy] So {hero} sat close, and shared {favorite}.
+      [pet] So {hero} sat close, and so did {favorite}.
+      [team] So {hero} and {partners} just sat close.
+      [friend] So {hero} and {friend} just sat close.
+      [else] So {hero} just sat close.
     rich: |
       [funny] {hero} made a silly face, but it looked like Gran’s, so plunk!
       [brave] {hero} heaved the bag up high, but down it sank.
       [else] {hero} tipped the sighs out on the ground, but they all rolled back in.
-      [favorite] {they} tried talking about {favorite}, but {companion} just nodded and drooped.
+      [toy] {they} offered a cuddle with {favorite}, but {companion} just nodded and drooped.
+      [pet] {they} got {favorite} to do a trick, but {companion} just nodded and drooped.
+      [food] {they} offered to share some {favorite}, but {companion} was not hungry.
+      [color] {they} tied {a favorite} bow on the bag, but it was just as heavy.
+      [favorite] {they} drew a picture of {favorite}, but {companion} just nodded and drooped.
       [else] {they} tried a riddle and a game, but {companion} just nodded and drooped.
       @echo
       + There did not seem to be any way to fix it at all.
@@ -121,11 +127,14 @@ pages:
   - length: short
     scene: { place: 2, pose: sit, mood: happy, companion: happy, prop: star }
     simple: |
-      [interest] Talking about {interest} made {hero} feel light.
-      [else] Then {hero} had a soft, small idea.
-      “Tell me about Gran,” {they} said.
-      + “She calls me Dumpling,” said {companion}.
-      As {companion} talked, the sighs floated up, glowing!
+      “Tell me about your Gran,” said {hero}.
+      [food] “She makes the best {favorite},” said {companion}.
+      [color] “She has {a favorite} hat,” said {companion}.
+      [character] “She loves {favorite}, like you,” said {companion}.
+      [other] {companion} told it all, and heard about {favorite} in turn.
+      [else] “She snores like a tuba,” said {companion}.
+      + It felt good to say it out loud.
+      Up, up floated the sighs, and turned into lights!
     rich: |
       [interest] {hero} loved {interest}, and telling someone about it all made {them} feel light.
       [else] {hero} knew how light it feels to tell about something you love.
@@ -181,10 +190,23 @@ pages:
       + It was a dreadful noise, and they both thought it was lovely.
 return:
   simple: |
-    [team] “{refrain},” said {companion}, waving the children back.
-    [else] “{refrain},” said {companion}, waving {hero} back.
+    [team] {companion} smiled, and one light led them back.
+    [else] {companion} smiled, and one light led {hero} back.
   rich: |
     {companion} gave one more sigh, a happy one, and it came out already shining.
     + “That one is about you,” {companion.they} said, “so you had better take it.”
     [team] It floated just ahead of the children and lit the whole way back.
     [else] It floated just ahead of {hero} and lit the whole way back.
+bedtime:
+  scene: { room: bedroom, pose: sleep, mood: sleepy, prop: lantern }
+  simple: |
+    The little light tucked {hero} into bed.
+    + It was as warm as toast.
+    [the-dark] It glowed in the dark until {they} slept.
+    [else] {they} gave one happy sigh, and slept.
+  rich: |
+    The little light settled over {hero}’s {bed/beds} and turned itself down low.
+    [the-dark] The dark made room for it, and did not seem so deep any more.
+    [else] {they} thought of the people {they} loved, slowly, one at a time.
+    + Very faintly, it went oom-pah, oom-pah, like someone’s Gran asleep.
+    {they} gave one long sigh, the shining kind, and slept.

@@ -5,10 +5,11 @@ needs: [switch, celebrate]
 topics: [time travel, parties, fairs]
 title: "{hero} and the Ninth Saturday in a Row"
 refrain: There’s more ahead
+feat: broke a time loop
 departure:
   simple: |
-    [friend] Time skipped for {hero} and {their} friend {friend}.
-    [else] Then time skipped to a Saturday in {land}.
+    Then time gave a hiccup.
+    It dropped {party} in {land}.
   rich: |
     Just then, time gave a small hiccup, like a song that skips.
     + It is not a thing you expect time to do, and it seemed embarrassed.
@@ -18,13 +19,16 @@ pages:
   - length: short
     scene: { place: 1, pose: stand, mood: surprised, companion: happy, prop: balloon }
     simple: |
-      {companion} the {companion.kind} showed {hero} the big fair.
-      That night, the day started over!
-      The crowd forgot, but {companion} said, “Welcome back.”
+      {hero} loved {companion} the {companion.kind}’s big fair.
+      But that night, the same day began again!
+      Only {hero} noticed, yet {companion} said, “Welcome back.”
       + This went on for eight Saturdays.
     rich: |
       It was Saturday, the day of the big fair.
       {a companion.kind} named {companion} was in charge, and enjoying every minute.
+      [color] {hero} found games, a band and flags in just the right shade of {favorite}.
+      [toy] {hero} found games, a band and a prize that looked just like {favorite}.
+      [pet] {hero} found games, a band and a pet show, which {favorite} won.
       [favorite] {hero} found games, a band and a whole stall devoted to {favorite}.
       [else] {hero} found games, a band and all the {food} anyone could eat.
       Then the clock struck ten, and it was Saturday morning all over.
@@ -84,13 +88,13 @@ pages:
   - length: short
     scene: { place: 3, pose: think, mood: frustrated, prop: bell }
     simple: |
-      [team] {partners} helped {hero} jam the clock.
-      [friend] {friend} helped {hero} jam the clock.
-      [else] {hero} jammed the clock with {a stick}.
-      [funny] Saturday came back like a rash.
+      [team] {partners} helped {hero} jam the town clock.
+      [friend] {friend} helped {hero} jam the town clock.
+      [else] {hero} tried to jam the town clock.
+      [funny] The day came back like a rash.
       [else] The day came back all the same.
       + @echo
-      But why had {companion} said “back”?
+      But wait, why had {companion} said “back”?
     rich: |
       By the eighth Saturday, {hero} had had enough.
       The trouble seemed to start with the clock at {place3}.
@@ -138,9 +142,9 @@ pages:
     scene: { place: 3, pose: stand, mood: happy, companion: happy, prop: bell }
     simple: |
       “I keep rewinding my best day,” said {companion}.
-      [interest] “I found {interest} after my best day,” said {hero}.
-      [else] “The next one might beat it,” said {hero}.
-      “{refrain},” said {companion}, letting time run.
+      [interest] “I found {interest} after mine,” said {hero}.
+      [else] “What if the next one beats it?” asked {hero}.
+      {companion} gulped, and let the clock tick on.
       + Sunday felt odd, and new, and not bad.
     rich: |
       “You remember it all because you’re the one winding it back,” said {hero}.
@@ -184,9 +188,24 @@ pages:
       + “I might be good at them,” {companion.they} said.
 return:
   simple: |
-    [favorite] {hero} went back, hoping for {favorite}.
+    [food] Sunday came with {favorite}, and {hero} went back.
+    [color] Sunday dawned bright {favorite}, and {hero} went back.
+    [favorite] {hero} went back, to new days with {favorite}.
     [else] One tick later, the real day was back.
   rich: |
     The next tick was an ordinary one, and so was the next.
     + It was a surprisingly nice sound.
     Somewhere between the two, the real day slid back into place.
+bedtime:
+  scene: { room: bedroom, pose: sleep, mood: sleepy, prop: star }
+  simple: |
+    {hero} lay in bed and let the day end.
+    + It did not need to be kept.
+    [the-dark] The dark was just the way to morning.
+    [else] Tick by slow tick, {they} fell asleep.
+  rich: |
+    {hero} lay in bed and listened to the clock, which was going the right way.
+    [the-dark] The dark was only the gap between two days, and it was already ticking by.
+    [else] Today had been a good one, and {they} did not need to hold on to it.
+    + Somewhere up ahead was a morning that nobody had used yet.
+    {they} fell asleep between one tick and the next.

@@ -5,25 +5,27 @@ needs: [switch, comfort]
 topics: [hiding, games]
 title: "{hero} and the Giggling Hill"
 refrain: Ready, here I come
+feat: made a hill giggle
 departure:
   simple: |
-    [team] Blink, {hero} and {partners} were in {land}!
-    [friend] Blink, {hero} and {their} friend {friend} were in {land}!
-    [else] {hero} blinked, and there was {land}!
+    Then a giggle floated by.
+    {party} followed it to {land}.
   rich: |
     {hero} shut {their} eyes for a moment and counted slowly to ten.
     + Somewhere around seven, the air began to smell of {food}.
-    [team] When {they} looked again, {they} and {partners} were in {land}.
+    [team] When {they} looked again, the children were all in {land}.
     [friend] When {they} looked again, {they} and {their} friend {friend} were in {land}.
     [else] When {they} looked again, {they} {were} right in the middle of {land}.
 pages:
   - length: short
     scene: { place: 1, pose: wave, mood: happy, companion: happy, prop: bell }
     simple: |
-      {hero} met a giggly {companion.kind} named {companion}.
+      {hero} met {companion}, a giggly {companion.kind}.
       + Any joke at all set {companion.them} off.
-      Ding, went the supper bell.
-      “No, more play!” said {companion}, and hid.
+      [short] “Bet you can’t find me!” said {companion}.
+      [else] Ding, went the supper bell.
+      [short] Hee, hee, hee, and {companion} was gone.
+      [else] “No, more play!” said {companion}, and hid.
     rich: |
       At {place1}, {hero} played tag with a giggly {companion.kind} named {companion}.
       {companion} laughed at every joke, and the sillier it was, the louder {companion.they} laughed.
@@ -82,20 +84,25 @@ pages:
   - length: short
     scene: { place: 3, pose: think, mood: worried }
     simple: |
-      [team] {hero} looked high, and {partners} looked low.
-      [friend] {hero} looked high, and {friend} looked low.
-      [else] {hero} looked high and low.
-      [favorite] {they} called out about {favorite}.
-      [brave] {they} even looked in the darkest spots.
-      [else] {they} called and called.
+      {hero} looked high, and {helper} looked low.
+      [toy] {hero} even looked behind {favorite}.
+      [pet] {hero} even let {favorite} sniff around.
+      [food] {hero} even set out some {favorite}.
+      [color] {hero} even peeked in {a favorite} boot.
+      [brave] {hero} even tried the darkest spots.
+      [else] Was {companion} here, or there, or where?
       [funny] There was just a lumpy, bumpy hill.
-      [else] There was just a big, quiet hill.
+      [else] There was just a big, still hill.
       + @echo
     rich: |
       [team] At {place3}, {hero} looked high while {partners} looked low.
       [friend] At {place3}, {hero} looked high while {friend} looked low.
       [else] At {place3}, {hero} looked high and low and in between.
-      [favorite] {they} offered to tell all about {favorite}, but even then no one came.
+      [toy] {they} even looked behind {favorite}, though it did not seem likely.
+      [pet] {they} let {favorite} sniff all around, but even that was no use.
+      [food] {they} set out some {favorite} as bait, but no one came.
+      [color] {they} waved {a favorite} flag and called, but no one came.
+      [favorite] {they} drew {favorite} on a sign that said COME AND SEE, but no one came.
       [else] “Come out, come out, it’s time to eat!” {they} called, but no one came.
       + There was no {sound} to be heard, not even a small one.
       [funny] There was nothing there but a lumpy hill, shaped a bit like a potato.
@@ -136,11 +143,19 @@ pages:
   - length: short
     scene: { place: 3, pose: cheer, mood: happy, companion: happy }
     simple: |
-      [interest] So {hero} sang, “I keep {interest} in my sock!”
-      [else] So {hero} sang, “I keep jelly in my sock!”
-      The hill giggled, and it was {companion}!
-      + “But I don’t want the fun to end.”
-      They went seeking supper, calling, “{refrain}!”
+      [short] But {hero} knew {companion} could not hide a giggle!
+      [else]
+      [interest character] {hero} sang a silly song about {interest} and {favorite}.
+      [interest other] {hero} sang a silly song about {interest} and {favorite}.
+      [character] {hero} sang a silly song about {favorite}.
+      [other] {hero} sang a silly song about {favorite}.
+      [interest] {hero} sang a silly song about {interest}.
+      [else] {hero} sang, “I keep jelly in my sock!”
+      Hee, hee, HA, that hill was {companion}!
+      + [short] That hill had {a companion.part}!
+      [else] “But I don’t want the fun to end.”
+      [short]
+      [else] “Now YOU go and seek your supper,” said {hero}.
     rich: |
       [interest] {hero} knew {interest} so well that {they} could get it all wrong on purpose.
       [else] {hero} knew one thing that {companion} could never hide, and that was a giggle.
@@ -182,10 +197,26 @@ pages:
       + {companion.they} was already looking forward to finding {companion.their} bath.
 return:
   simple: |
-    [team] {companion} ate, and the children went back.
+    [short team] “Found you!” they cried, and giggled their way back.
+    [short] “Found you!” cried {hero}, and giggled all the way back.
+    [team] {companion} ate up, and the children went back.
     [else] {companion} ate up, and {hero} went back.
   rich: |
     Supper, said {companion} at last, was a very good game.
     + “Noodle,” whispered {hero}, by way of saying goodbye.
     [team] Then the children counted down from ten, and at one they were back.
     [else] Then {hero} counted down from ten, and at one {they} {were} back.
+bedtime:
+  scene: { room: bedroom, pose: sleep, mood: sleepy, prop: blanket }
+  simple: |
+    Under the covers, {hero} made {a small hill/small hills}.
+    + [the-dark] The dark was a good place to hide.
+    [else] There was one last, tiny giggle.
+    [the-dark] Safe in the dark, the {hill/hills} fell asleep.
+    [else] Then the {hill/hills} yawned, and fell asleep.
+  rich: |
+    In bed, {hero} pulled up the covers and made {a lumpy hill/lumpy hills}.
+    [the-dark] The dark, it turned out, was a very snug place to hide.
+    [else] It was the best hiding place yet, and by far the warmest.
+    + There was one small giggle, and then a long, slow yawn.
+    Sleep counted softly to ten, and found {them} on the very first try.

@@ -1,15 +1,15 @@
 ages: young
 structure: mystery
 tones: [curious, brave, funny]
-needs: [courage]
+needs: [courage, settle]
 topics: [mysteries, noises]
 title: "{hero} and the Clatter-Bump"
 refrain: I can take a peek
+feat: caught a Clatter-Bump
 departure:
   simple: |
-    [team] A noise led {hero} and {partners} to {land}.
-    [friend] A noise led {hero} and {their} friend {friend} to {land}.
-    [else] Then an odd noise led {hero} to {land}.
+    Then something went clatter-bump, clatter-bump.
+    {party} tracked it to {land}.
   rich: |
     Just then something went clatter-bump, behind a door that was not there before.
     + The door was small and round, and it stood open a crack.
@@ -20,10 +20,10 @@ pages:
   - length: short
     scene: { place: 1, pose: stand, mood: surprised, companion: worried }
     simple: |
-      {a companion.kind} named {companion} rushed up to {hero}.
-      Clatter-bump, went something behind.
+      {companion} the {companion.kind} rushed up to {hero}.
+      “A Clatter-Bump is after me!
+      I don’t dare look!”
       + It stayed just out of sight.
-      “I don’t dare look!” cried {companion}.
     rich: |
       {a companion.kind} named {companion} rushed up and nearly bumped into {hero}.
       Clatter-bump, clatter-bump, went something a long way behind, just out of sight.
@@ -82,15 +82,13 @@ pages:
   - length: short
     scene: { place: 3, pose: think, mood: worried, companion: worried }
     simple: |
-      [brave] “Shoo!” roared {hero}, but still it came.
-      [funny] “Nobody’s home!” called {hero}, but it followed.
-      [else] {hero} hurried off, but it followed.
+      [brave] “Shoo!” roared {hero}, but on it came.
+      [funny] “No one’s home!” called {hero}, but on it came.
+      [else] {hero} and {companion} raced off, but it raced too.
       + @echo
-      [interest] {hero} talked about {interest}, and {companion} stopped.
-      [else] Then {companion} stopped to rest.
-      [team] “The noise stopped too!” said {partners}.
-      [friend] “The noise stopped too!” said {friend}.
-      [else] And the noise stopped too!
+      [interest] They hid behind a big book on {interest}.
+      [else] They stopped to catch their breath.
+      “When {companion} stops, it stops!” said {helper}.
     rich: |
       [brave] “Shoo!” roared {hero} as they raced to {place3}, but the noise raced too.
       [funny] “Nobody’s home!” called {hero} as they raced to {place3}, but the noise raced too.
@@ -136,12 +134,21 @@ pages:
   - length: short
     scene: { place: 3, pose: hold, mood: happy, companion: happy, prop: rope }
     simple: |
-      [favorite] {hero} thought of {favorite} and said, “{refrain}.”
-      [else] “{refrain},” said {hero}.
-      The Clatter-Bump was just {a container}.
-      A string tied it to {companion}’s {companion.part}!
-      + “I ran away from me?” said {companion}.
+      [toy] {hero} hugged {favorite} and took a peek.
+      [pet] {hero} kept {favorite} close and took a peek.
+      [character] {hero} felt as brave as {favorite}, and peeked.
+      [other] {hero} thought of {favorite}, felt brave, and peeked.
+      [else] So {hero} took one small, brave peek.
+      [color] It was just {a favorite} can, tied to {companion}!
+      [food] It was just a pot of {favorite}, tied to {companion}!
+      [else] It was just {a container}, tied to {companion}!
+      “I ran from my own {companion.part}?” laughed {companion}.
+      + It was not scary one bit.
     rich: |
+      [toy] {hero} gave {favorite} a squeeze, which made {them} feel one size braver.
+      [pet] {hero} kept {favorite} close, which made {them} feel one size braver.
+      [color] {hero} had {their} {favorite} socks on, which made {them} feel one size braver.
+      [food] {hero} had a quick bite of {favorite}, and felt one size braver.
       [favorite] {hero} thought of {favorite}, which made {them} feel one size braver.
       [else] {hero} took a deep breath, which made {them} feel one size braver.
       “{refrain},” {they} said, and {they} looked with one eye, then both.
@@ -181,10 +188,23 @@ pages:
       + “I still think it would look nice in boots,” {companion.they} said.
 return:
   simple: |
-    [team] The children giggled their way back.
-    [else] {hero} giggled {their} way back.
+    [team] They undid the knot, and laughed their way back.
+    [else] {hero} undid the knot, and laughed all the way back.
   rich: |
     {companion} promised that next time, {companion.they} would look first and run later.
     + Behind them, very softly, something went clatter-bump, and no one jumped.
     [team] Then the children found the little door and slipped back through it.
     [else] Then {hero} found the little door and slipped back through it.
+bedtime:
+  scene: { room: bedroom, pose: sleep, mood: sleepy, prop: blanket }
+  simple: |
+    [the-dark] In the dark, {hero} heard a bump, and peeked.
+    [else] In bed, {hero} heard a soft bump, bump.
+    + Was it one more Clatter-Bump?
+    [the-dark] It was just the curtain, so {they} slept.
+    [else] It was just {their} own {heart/hearts}, going to sleep.
+  rich: |
+    In bed, {hero} heard something go bump, bump, very softly in the dark.
+    This time {they} did not wait and wonder, but listened to find out.
+    + It had no boots and no clatter, and it was in no hurry at all.
+    It was only {their} own {heart/hearts}, slowing down for sleep.

@@ -5,11 +5,12 @@ needs: [cool_down, settle]
 topics: [anger, shouting]
 title: "{hero} and the Great Big Grumble"
 refrain: Soft makes it small
+feat: tamed a Grumble
 departure:
   simple: |
-    [team] {hero} and {partners} chased some fuzz to {land}.
-    [friend] {hero} and {their} friend {friend} chased some fuzz to {land}.
-    [else] Then {hero} chased some fuzz to {land}.
+    [color] Then some grumpy {favorite} fuzz rolled by.
+    [else] Then some grumpy fuzz rolled by.
+    {party} chased it to {land}.
   rich: |
     Just then a bit of purple fuzz rolled by, muttering to itself.
     + Fuzz does not mutter as a rule, so this was worth a look.
@@ -20,10 +21,11 @@ pages:
   - length: short
     scene: { place: 1, pose: stand, mood: surprised, companion: worried }
     simple: |
-      {a companion.kind} named {companion} dropped {companion.their} snack.
-      “No fair!” {companion.they} yelled, and the fuzz grew.
+      [food] {hero} saw {companion} the {companion.kind} drop some {favorite}.
+      [else] {hero} saw {companion} the {companion.kind} drop a snack.
+      “No fair!” yelled {companion}, and FOOF, the fuzz grew.
       + It had two cross little eyes.
-      It was a Grumble, as big as {hero}!
+      Oh no, it was a Grumble!
     rich: |
       {a companion.kind} named {companion} had just dropped all of {companion.their} {food}.
       + {companion.they} had been saving them all day, and now they were all gritty.
@@ -82,14 +84,12 @@ pages:
   - length: short
     scene: { place: 3, pose: stand, mood: frustrated, companion: worried }
     simple: |
-      [brave] “Stop right there!” yelled {hero}.
-      [funny] “Buzz off, fuzz!” yelled {hero}.
-      [else] “Go away!” yelled {hero}.
-      [team] {partners} yelled too, and FOOF, it grew huge.
-      [friend] {friend} yelled too, and FOOF, it grew huge.
-      [else] FOOF, it grew as big as a house.
+      [brave] “Stop right there!” yelled {helper}.
+      [funny] “Buzz off, fuzz!” yelled {helper}.
+      [else] “Go away, Grumble!” yelled {helper}.
+      FOOF, it grew as big as a house!
       + @echo
-      “Oh,” said {hero} softly, and it shrank.
+      “Oh,” whispered {hero}, and fip, it shrank.
     rich: |
       [brave] The Grumble rolled to {place3}, where {hero} faced it and yelled, “Stop!”
       [funny] The Grumble rolled to {place3}, where {hero} yelled, “Buzz off, you big fuzz!”
@@ -118,13 +118,17 @@ pages:
   - length: short
     scene: { place: 3, pose: breathe, mood: calm, companion: sleepy }
     simple: |
-      “{refrain},” said {hero}.
-      [interest favorite] {they} sang softly of {interest} and {favorite}.
-      [interest] {they} sang a soft song about {interest}.
-      [favorite] {they} sang a soft song about {favorite}.
-      [else] {they} sang a soft, slow song.
-      + {companion} let out a long breath.
-      Fip, fip, fip, it was pea-sized!
+      Loud made it big, soft made it small!
+      [interest character] So {hero} sang softly of {interest} and {favorite}.
+      [interest other] So {hero} sang softly of {interest} and {favorite}.
+      [character] So {hero} sang a soft song about {favorite}.
+      [other] So {hero} sang a soft song about {favorite}.
+      [interest] So {hero} sang a soft song about {interest}.
+      [else] So {hero} sang a soft, slow song.
+      + {companion} hummed along.
+      [toy] Fip, fip, it was smaller than {favorite}!
+      [pet] Fip, fip, it was smaller than {favorite}!
+      [else] Fip, fip, fip, small as a pea!
     rich: |
       “{refrain},” whispered {hero}, “so I need something nice to say softly.”
       [interest] {they} could never stay cross while thinking of {interest}, so {they} whispered about that.
@@ -182,10 +186,23 @@ pages:
       + Gerald gave a tiny humph, but it was a cozy sort of humph.
 return:
   simple: |
-    [team] The children left it napping and slipped back.
-    [else] {hero} left it napping and slipped back.
+    [team] It purred, and the children slipped back.
+    [else] The Grumble purred, and {hero} slipped back.
   rich: |
     {companion} waved goodbye and gave the quietest {sound} there has ever been.
     + You would have had to be a Grumble to hear it.
     [team] The children brushed off the fuzz and went back around all three corners.
     [else] {hero} brushed off the fuzz and went back around all three corners.
+bedtime:
+  scene: { room: bedroom, pose: sleep, mood: sleepy, prop: blanket }
+  simple: |
+    In bed, {hero} hummed the soft song.
+    + It got softer, and softer, and softer.
+    [the-dark] Fip, fip, the dark felt small, and {they} slept.
+    [else] Fip, fip, fip, went the day, and {they} slept.
+  rich: |
+    In bed, {hero} tried the softest whisper of all, just to see.
+    [the-dark] Fip, went the dark, and it shrank to the size of one snug room.
+    [else] Fip, went the whole big, busy day, and it shrank to the size of a pillow.
+    + Somewhere far off, a very small Grumble had begun to snore.
+    Fip, fip, went the last thought of all, and {they} {were} asleep.

@@ -5,11 +5,11 @@ needs: [comfort, together]
 topics: [hugs, bugs, bad days]
 title: "{hero} and the Rug, the Bug, and the Hug"
 refrain: I can ask for help
+feat: built a giant hug
 departure:
   simple: |
-    [team] A sniffle led {hero} and {partners} to {land}.
-    [friend] A sniffle led {hero} and {their} friend {friend} to {land}.
-    [else] Then a big sniffle led {hero} to {land}.
+    Then came a great big sniffle.
+    {party} followed it to {land}.
   rich: |
     Just then a tin-can phone began to ring, and someone in it sniffled.
     + Its string ran out of the room and far, far away.
@@ -20,10 +20,10 @@ pages:
   - length: short
     scene: { place: 1, pose: stand, mood: worried, companion: worried }
     simple: |
-      A big {companion.kind} named {companion} felt sad.
+      {hero} found {companion}, a big, sad {companion.kind}.
       “I need a hug, all the way around.”
       + {hero} tried with all {their} might.
-      But {hero}’s arms were too short.
+      But {hero}’s arms were much too short.
     rich: |
       There at {place1} sat a big, round, droopy {companion.kind} named {companion}.
       “I bumped my {companion.part}, and my lunch was bendy,” {companion.they} said.
@@ -81,13 +81,14 @@ pages:
   - length: short
     scene: { place: 3, pose: stand, mood: frustrated, companion: worried, prop: blanket }
     simple: |
-      [team] “A hug, please!” called {hero} and {partners}.
-      [friend] “A hug, please!” called {hero} and {friend}.
-      [else] “A hug, please!” called {hero}.
-      [funny] The {crowd} lugged a rug and a bug.
-      [else] The {crowd} brought a rug and a bug.
-      [favorite] {hero} wished for {favorite}.
-      [else] Oh dear, they had heard it wrong!
+      “{crowd}, bring a HUG!” called {hero}.
+      [color] They brought {a favorite} rug and a bug.
+      [food] They brought a rug, a bug, and {favorite}.
+      [character] They brought a rug with {favorite} on it.
+      [other] They brought a rug with {favorite} on it.
+      [else] They brought a rug, a mug, and a bug.
+      [funny] “That’s not a hug, that’s a RUG!” cried {helper}.
+      [else] “No, no, not a RUG!” cried {helper}.
       + @echo
     rich: |
       [team] “Hug, hug, HUG!” called {hero} and {partners} to the {crowd} at {place3}.
@@ -117,11 +118,14 @@ pages:
   - length: short
     scene: { place: 3, pose: cheer, mood: happy, companion: happy, prop: blanket }
     simple: |
-      [interest] {hero} could act out {interest}, so why not hugs?
-      [else] Then {hero} thought of acting it out.
-      “{refrain},” {they} said, hugging {themself}.
-      + “Oh, a HUG!” they all cried.
-      Then everyone hugged {companion}, all around!
+      [interest] But {hero} was good at acting out {interest}.
+      [else] Maybe {hero} could show them!
+      [toy] {they} gave {favorite} a great big squeeze.
+      [pet] {they} gave {favorite} a soft, warm squeeze.
+      [interest] So {they} acted out a big squeeze.
+      [else] {they} gave {themself} a big, warm squeeze.
+      “Oh, a HUG!” they cried, piling in.
+      + It was the biggest hug in {land}.
     rich: |
       [interest] {hero} often acted out {interest} with no words, so why not a hug?
       [else] {hero} was good at acting things out, so why not this?
@@ -178,10 +182,23 @@ pages:
       + The ginger snap went to the slug, who had come such a long way.
 return:
   simple: |
-    [team] All snug, {companion} waved them back.
-    [else] All snug, {companion} waved {hero} back.
+    [team] Hugged all around, {companion} waved them back.
+    [else] Hugged all around, {companion} waved {hero} back.
   rich: |
     {companion} felt much better now, both front and back.
     + “If you ever need one, just ring,” {companion.they} said, “but speak very clearly.”
     [team] Still warm from the hug, the children followed the string all the way back.
     [else] Still warm from the hug, {hero} followed the string all the way back.
+bedtime:
+  scene: { room: bedroom, pose: sleep, mood: sleepy, prop: blanket }
+  simple: |
+    [the-dark] In bed, the dark hugged {hero} all around.
+    [else] In bed, the covers hugged {hero} all around.
+    + There was not one gap.
+    Snug as a bug in a rug, {they} slept.
+  rich: |
+    [the-dark] {hero} got into bed, and the dark closed in as softly as a hug.
+    [else] {hero} got into bed, and the covers closed in like a hug.
+    It was the good kind, the kind that goes all the way around.
+    + There was not one gap in it, not even a bug-sized one.
+    “Snug,” {they} mumbled, and “rug,” and after that {they} slept.

@@ -1,15 +1,15 @@
 ages: young
 structure: contest
 tones: [calm, funny, curious]
-needs: [settle, celebrate]
+needs: [celebrate, settle]
 topics: [races, winning]
 title: "{hero} and the Snail Cup"
 refrain: Slow is still going
+feat: won the Snail Cup
 departure:
   simple: |
-    [team] {hero} and {partners} rode a snail to {land}.
-    [friend] {hero} and {their} friend {friend} rode a snail to {land}.
-    [else] Then {hero} rode a big snail to {land}.
+    Then a big snail bus pulled up.
+    {party} rode it to {land}.
   rich: |
     Just then a very large snail pulled up, wearing a bus driver’s cap.
     + “All aboard,” it said, which took about a minute.
@@ -20,10 +20,10 @@ pages:
   - length: short
     scene: { place: 1, pose: stand, mood: happy, companion: worried, prop: trophy }
     simple: |
-      It was a race where last place won.
-      Up zoomed {a companion.kind} named {companion}.
+      It was race day, and LAST place won.
+      Zip, zoom, up came {companion} the {companion.kind}.
       + {companion.they} could not keep still.
-      “Help, {hero}, I always come first!”
+      “Help, {hero}, I can’t go slow!”
     rich: |
       It was the day of the Snail Cup, where last place wins.
       + The only rule was that you had to keep going.
@@ -81,12 +81,10 @@ pages:
   - length: short
     scene: { place: 2, pose: walk, mood: worried, companion: worried }
     simple: |
-      [team] {hero} and {partners} held {companion} back.
-      [friend] {hero} and {friend} held {companion} back.
-      [else] The race began, and {hero} held {companion} tight.
-      [funny] “Think like pudding!” {they} cried.
-      [calm] “Easy now,” {they} said.
-      [else] “Slow down!” {they} cried.
+      The race began, and {hero} held {companion} tight.
+      [funny] “Think like pudding!” cried {helper}.
+      [calm] “Easy now, easy,” said {helper}.
+      [else] “Slow down, slow down!” cried {helper}.
       But zip, zap, zoom went {companion}!
       + @echo
     rich: |
@@ -118,22 +116,27 @@ pages:
   - length: short
     scene: { place: 3, pose: walk, mood: calm, companion: happy }
     simple: |
-      [interest favorite] {hero} spotted shapes like {interest} and {favorite}.
-      [interest] “Let’s spot things that look like {interest},” said {hero}.
-      [favorite] Then {hero} pointed out a shape like {favorite}.
-      [else] “Let’s spot all the small things,” said {hero}.
-      {companion} slowed to look, and look, and look.
-      + One by one, the rest crept past.
-      “{refrain},” said {hero}, and they came last!
+      [interest toy] {hero} told a tale of {interest} and {favorite}.
+      [interest character] {hero} told a tale of {interest} and {favorite}.
+      [interest other] {hero} told a tale of {interest} and {favorite}.
+      [toy] So {hero} began a long tale about {favorite}.
+      [character] So {hero} began a long tale about {favorite}.
+      [other] So {hero} began a long tale about {favorite}.
+      [interest] So {hero} began a long tale about {interest}.
+      [else] So {hero} began a long, long tale.
+      {companion} went slow, slow, slower, to hear it all.
+      + {companion.they} did not want to miss the end.
+      [pet] Even {favorite} crept past, and {companion} came last!
+      [else] The snails crept past, and {companion} came last!
     rich: |
-      [interest] {hero} could spot {interest} in anything, and that gave {them} a plan.
-      [else] {hero} could find a picture in anything, so {they} made it into a game.
-      [interest] “What can you see here that looks like {interest}?” {they} asked.
-      [else] “What can you see here that looks like something else?” {they} asked.
-      [favorite] {companion} found one shape, then two, and {hero} found one just like {favorite}.
-      [else] {companion} found one shape, then two, then a shadow just like a teapot.
-      “{refrain},” said {hero}, as they inched along.
-      + The fizz had gone out of {companion}, like soda left in a cup.
+      So {hero} let go, and began to tell a story.
+      [interest favorite] It had {interest} in it, and {favorite}, and a mystery to be solved.
+      [interest] It was all about {interest}, and it had a mystery in the middle.
+      [favorite] It was all about {favorite}, and it had a mystery in the middle.
+      [else] It was about a lost teapot, and it had a mystery in the middle.
+      “The story stops at the finish line,” {they} warned.
+      {companion} slowed down to hear a bit more, and then slowed down again.
+      + The fizz had gone out of {companion.them}, like soda left in a cup.
       One by one the others crept by, and last of all came {companion}.
   - length: long
     scene: { place: 3, pose: sit, mood: calm, companion: sleepy }
@@ -171,7 +174,7 @@ pages:
       The prize was a big gold cup.
       {hero} saw two slow, sleepy faces in it.
       + They looked for a long, long time.
-      “What a lot there is to see,” said {companion}.
+      “What a lot I used to zoom past,” said {companion}.
     rich: |
       The prize was a gold cup, with LAST written on it in curly letters.
       {hero} held it up, and they saw their own faces, all stretched and shiny.
@@ -181,10 +184,25 @@ pages:
       + {companion} smiled, and it took a lovely long time to reach both ends.
 return:
   simple: |
-    [team] {companion} won, and the children rode back.
-    [else] {companion} won, and {hero} rode back.
+    [food] {companion} won {favorite}, and {hero} rode back.
+    [color] {companion} won {a favorite} cup, and {hero} rode back.
+    [team] {companion} won the cup, and the children rode back.
+    [else] {companion} won the cup, and {hero} rode back.
   rich: |
     “Last at last!” said {companion}, and waved goodbye as slowly as a cloud.
     + For all anyone knows, {companion.they} may be finishing that wave right now.
     [team] The snail drove the children back, and there was plenty to see.
     [else] The snail drove {hero} back, and there was plenty to see on the way.
+bedtime:
+  scene: { room: bedroom, pose: sleep, mood: sleepy, prop: star }
+  simple: |
+    [the-dark] In the dark, {hero} had one last race.
+    [else] In bed, {hero} had one last slow race.
+    + Which eye would be the last to close?
+    Slow, slow, slower blinked {their} eyes, and shut.
+  rich: |
+    In bed, {hero} held a race to see which eye could close last.
+    [the-dark] The dark crept by like a big, gentle snail, in no hurry at all.
+    [else] The left one drooped a little, and the right one drooped a little more.
+    + Even the moon went by at a crawl, so as not to come first.
+    It was a tie, but {they} {were} too fast asleep to know.

@@ -5,9 +5,11 @@ needs: [settle, cool_down]
 topics: [mysteries, detectives, sleepwalking]
 title: "{hero} and the Case of the Locked Vault"
 refrain: Stick to the facts
+feat: cracked a locked-room case
 departure:
   simple: |
-    Then a mystery arrived from {land}.
+    Then a card said, “Detective wanted.”
+    It led {party} to {land}.
   rich: |
     Then a card slid into the room, marked DETECTIVE WANTED.
     + Someone had underlined them so hard that the pen had gone through.
@@ -85,13 +87,11 @@ pages:
   - length: short
     scene: { place: 3, pose: think, mood: frustrated, companion: worried, prop: lantern }
     simple: |
-      [team] {hero} sent {partners} to find a tunnel.
-      [friend] {hero} called {their} friend {friend} to find a tunnel.
-      [else] {hero} searched the vault for a tunnel.
-      [funny] There was just a lot of floor.
-      [else] There was no such thing.
+      {hero} was sure there must be a tunnel.
+      [funny] {helper} checked, and found a lot of floor.
+      [else] {helper} tapped each inch, and found none.
       + @echo
-      “{refrain},” muttered {hero}.
+      But who else had a key?
     rich: |
       If nobody had used the door, {hero} decided, there must be a tunnel.
       [team] {partners} tapped every inch of the floor and found only more floor.
@@ -136,9 +136,9 @@ pages:
   - length: short
     scene: { place: 3, pose: cheer, mood: happy, companion: happy, prop: blanket }
     simple: |
-      [interest] {hero} thought of {interest} even while asleep.
-      [else] Then {hero} thought about that bed.
-      “You guard in your sleep, so you hid it!”
+      [interest] {hero} dreamed of {interest}, and guards dream of guarding.
+      [else] Then {hero} thought about that lump.
+      “You moved it in your sleep!”
       That lump was the {treasure}!
       + {companion} had been lying on the whole case.
     rich: |
@@ -186,10 +186,28 @@ pages:
       + Nothing at all happened next, and it went on happening for hours.
 return:
   simple: |
-    [favorite] {hero} went back to thoughts of {favorite}.
+    [food] Paid in {favorite}, {hero} went back.
+    [color] {hero} went back with {a favorite} badge.
+    [favorite] Case closed, {hero} went back to {favorite}.
     [else] That closed the case, so {hero} went back.
   rich: |
+    [food] With the case closed, {hero} agreed to take a reward in {favorite}.
+    [color] With the case closed, {hero} was given a detective’s badge in {favorite}.
     [favorite] With the case closed, {hero} had room in {their} head for {favorite} once more.
     [else] With the case closed, {hero} found that {their} head felt oddly roomy.
-    + There was no fee, but there rarely is for the best cases.
+    + The vault was left unlocked, to give everyone a rest.
     Then {land} shrank to a sketch, and the real world was back.
+bedtime:
+  scene: { room: bedroom, pose: sleep, mood: sleepy, prop: key }
+  simple: |
+    {hero} checked the bed for lumps, and found none.
+    + [the-dark] The facts were one room, one dark, and no crooks.
+    [else] There was nothing left to guard.
+    [the-dark] The dark was cleared, and {they} slept.
+    [else] Off duty at last, {they} slept.
+  rich: |
+    {hero} checked the mattress for lumps, purely as a matter of routine.
+    [the-dark] The facts were one room, the usual things in it, and no light on them.
+    [else] The facts were one pillow, one blanket, and nothing that needed guarding.
+    + Any other thoughts could come back in office hours.
+    {they} closed the case, and then {their} eyes.

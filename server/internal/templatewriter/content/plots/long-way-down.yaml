@@ -5,11 +5,11 @@ needs: [courage]
 topics: [heights, being stuck]
 title: "{hero} and the Long Way Down"
 refrain: Brave can be wobbly
+feat: helped a scared friend down
 departure:
   simple: |
-    [team] A squeak led {hero} and {partners} to {land}.
-    [friend] A squeak led {hero} and {their} friend {friend} to {land}.
-    [else] Then a small squeak led {hero} to {land}.
+    Then a small voice called, “I’m stuck!”
+    {party} followed it to {land}.
   rich: |
     Just then a paper plane landed nearby, with one shaky word on it: “Stuck.”
     + It had clearly been folded by someone who was not looking.
@@ -20,12 +20,12 @@ pages:
   - length: short
     scene: { place: 1, pose: wave, mood: surprised, companion: worried }
     simple: |
-      {a companion.kind} named {companion} was stuck up a ramp.
-      “Down is too far!” {companion.they} told {hero}.
+      {companion} the {companion.kind} was high on a tall ramp.
+      “Down is too far, {hero}!”
       + {companion.they} held on tight.
-      [music] {companion.their} wings wobbled too much.
-      [castle] {companion.their} wings wobbled too much.
-      [else] Wibble, wobble, went {companion.their} {companion.feet}.
+      [music] Wibble, wobble, went {companion}’s wings.
+      [castle] Wibble, wobble, went {companion}’s wings.
+      [else] Wibble, wobble, went {companion}’s {companion.feet}.
     rich: |
       High on a long, curly ramp sat {a companion.kind}.
       “My name is {companion},” {companion.they} called, “and I live here now.”
@@ -88,20 +88,24 @@ pages:
   - length: short
     scene: { place: 1, pose: sit, mood: worried, companion: worried }
     simple: |
-      [brave] At the top, {hero} said, “Be bold!”
+      [short brave] {hero} went up and said, “Just zoom down!”
+      [short] {hero} went up and said, “Just don’t look.”
       [funny] At the top, {hero} said, “Shoo, wobbles!”
-      [else] At the top, {hero} said, “Don’t look.”
-      But {companion} shook like jelly.
-      [favorite] {hero} shook too, wishing for {favorite}.
-      [else] It made {hero} shake too.
+      [else] At the top, {hero} said, “Just don’t look.”
+      But {companion} looked, and shook like jelly.
       + @echo
+      “Let’s go bit by bit,” said {helper}.
     rich: |
       [brave] Up at the top, {hero} boomed, “There’s no need to be scared.”
       [funny] Up at the top, {hero} said sternly, “Now, wobbles, it’s time you went home.”
       [else] Up at the top, {hero} said, “Just don’t look down.”
       Then they looked down, and shook like bowls of jelly.
       “I’ll go when the wobbles stop,” said {companion}, but they didn’t.
-      [favorite] {hero} held on to the rail and wished very hard for {favorite}.
+      [toy] {hero} held the rail with one hand, and {favorite} with the other.
+      [pet] Even {favorite}, who had come up with {hero}, lay flat and would not look.
+      [color] {hero} held the {favorite} rail, and wished very hard for the ground.
+      [food] {hero} promised there would be {favorite} at the bottom, but it was no use.
+      [favorite] {hero} tried to think about {favorite}, but could think only about down.
       [else] {hero} held on to the rail and wished very hard for the ground.
       @echo
       + The whole way down was just too much to look at all at once.
@@ -122,13 +126,13 @@ pages:
   - length: short
     scene: { place: 1, pose: hold, mood: determined, companion: happy, prop: crayons }
     simple: |
-      [interest] Then {hero} drew {interest} down the ramp.
-      [else] Then {hero} drew cats all down the ramp.
-      [team] {companion} crept down with {partners} to look.
-      [friend] {companion} crept down with {friend} to look.
-      [else] {companion} crept down to look.
-      + Wibble, wobble, round they went.
-      “{refrain},” said {hero}, and they were down!
+      [interest] So {hero} drew {interest} a little way down.
+      [else] So {hero} drew a cat a little way down.
+      [color] {companion} crept down, so {hero} drew {favorite} stars.
+      [favorite] {companion} crept down, so {hero} drew {favorite} next.
+      [else] {companion} crept down to see, so {hero} drew more.
+      + Each one was just a bit lower.
+      Wibble by wobble, they got to the ground!
     rich: |
       “{refrain},” said {hero}, “so let’s just take the wobbles with us.”
       [interest] {they} knew how to draw {interest}, so {they} put a picture on the ramp.
@@ -185,10 +189,23 @@ pages:
       + {companion.they} only shut {companion.their} eyes once, and that was for a sneeze.
 return:
   simple: |
-    [team] The children drew a door and went back.
-    [else] {hero} drew a door and went back.
+    [team] {companion} cheered, and waved them all back.
+    [else] {companion} cheered, and waved {hero} back.
   rich: |
     {hero} had just one stub of crayon left.
     + {companion} held the paper plane steady, so that it would not miss the goodbye.
     [team] {they} drew a wobbly door, and all of the children went back through it.
     [else] {they} drew a wobbly door, waved to {companion}, and went back through it.
+bedtime:
+  scene: { room: bedroom, pose: sleep, mood: sleepy, prop: blanket }
+  simple: |
+    {hero} slid down, down, down into bed.
+    + There was not one wobble left.
+    [the-dark] Blink by blink, {they} crept through the dark to sleep.
+    [else] Blink by blink, {they} crept down to sleep.
+  rich: |
+    [the-dark] From {hero}’s {pillow/pillows}, the dark looked like a long way to morning.
+    [else] From {hero}’s {pillow/pillows}, sleep still looked like a long way down.
+    So {they} thought of one nice picture, and then of one a little lower.
+    + There was a cat, and a boat, and a moon with a nightcap on.
+    Picture by picture, with hardly a wobble, {they} went all the way down to sleep.

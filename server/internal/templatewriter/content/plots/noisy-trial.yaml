@@ -5,10 +5,11 @@ needs: [courage, together]
 topics: [courts, blame, public speaking]
 title: "{hero} for the Defense"
 refrain: Shaky still counts
+feat: won a court case
 departure:
   simple: |
-    [friend] A court called {hero} and {their} friend {friend}.
-    [else] Then a court opened in {land}.
+    Then a court opened in {land}.
+    It sent for {party}.
   rich: |
     Then three knocks turned the room into a court in {land}.
     + It smelled of floor polish and other people’s business.
@@ -19,9 +20,9 @@ pages:
   - length: short
     scene: { place: 3, pose: stand, mood: worried, companion: worried, prop: bell }
     simple: |
-      {hero} had to defend {companion}, a loud {companion.kind}.
-      The judge frowned under her tall wig.
-      “{companion} snuck off with my cake!”
+      {hero} had to defend {companion}, a noisy {companion.kind}.
+      “{companion} snuck off with my cake!” said the judge.
+      Her wig looked oddly tall today.
       + {companion} turned to look, with a huge {sound}.
     rich: |
       {hero}’s client was {a companion.kind} named {companion}, who went {sound} with every move.
@@ -87,12 +88,12 @@ pages:
     scene: { place: 3, pose: stand, mood: worried, companion: worried }
     simple: |
       {hero}’s big speech came out as a squeak.
-      [team] {partners} said, “{refrain}.”
-      [friend] “{refrain},” said {friend}.
-      [else] “{refrain},” {they} thought.
+      [team] “{refrain},” whispered {partners}.
+      [friend] “{refrain},” whispered {friend}.
+      [else] The whole court stared.
       + @echo
-      [brave] {they} would not quit now.
-      [else] There was one try left.
+      [brave] {hero} would not quit now.
+      [else] The judge gave {hero} one more try.
     rich: |
       When {their} turn came, {hero} took a deep breath.
       {they} tried for a grand speech, like a lawyer on TV.
@@ -138,10 +139,10 @@ pages:
   - length: short
     scene: { place: 3, pose: cheer, mood: happy, companion: happy, prop: cake }
     simple: |
-      [interest] With {interest}, {hero} showed people instead of telling.
+      [interest] With {interest}, {hero} liked to show, not tell.
       [else] Maybe it was best to show them.
       “Sneak, {companion},” said {hero}, and the walls shook.
-      “Not guilty,” said the judge, finding the cake in her wig.
+      Off fell the wig, and out fell the cake!
       + She had set her wig down on the plate.
     rich: |
       [interest] When people didn’t get {interest}, {hero} never made speeches; {they} just showed them.
@@ -185,10 +186,26 @@ pages:
       + {hero} decided to keep the second one.
 return:
   simple: |
-    [favorite] {hero} went back to dream of {favorite}.
-    [else] Three knocks, and the real room was back.
+    [food] Cleared, {companion} sent {hero} back with {favorite}.
+    [color] Cleared, {companion} sent {hero} back in {favorite} robes.
+    [favorite] Cleared, {companion} sent {hero} back to {favorite}.
+    [else] “Not guilty!” she said, and {hero} went back.
   rich: |
     [favorite] The win went on {hero}’s list of best things, next to {favorite}.
     [else] {hero} felt light and a bit hollow, the way you do after a sneeze.
     + Several {crowd} were already asking for a business card.
     Three more knocks closed the court and brought the real room back.
+bedtime:
+  scene: { room: bedroom, pose: sleep, mood: sleepy, prop: blanket }
+  simple: |
+    In bed, {hero} called for quiet in the court.
+    + [the-dark] The dark was found not guilty.
+    [else] One by one, {their} thoughts sat down.
+    [the-dark] The dark had done no harm, so {they} slept.
+    [else] Then {they} rested {their} case, and {their} eyes.
+  rich: |
+    In bed, {hero} called for silence in the court, and for once got it.
+    [the-dark] The dark was charged with lurking, but there was not a scrap of proof.
+    [else] A few thoughts rose to object, and were asked to sit down.
+    + Far away, someone very loud was trying to snore quietly.
+    The defense rested, and went on resting until morning.

@@ -5,11 +5,11 @@ needs: [celebrate, together]
 topics: [birthdays, parties, cake]
 title: "{hero} and the One-Crumb Cake"
 refrain: A little is a lot
+feat: saved a bug’s party
 departure:
   simple: |
-    [team] A sweet smell led {hero} and {partners} to {land}.
-    [friend] Cake smells led {hero} and {their} friend {friend} to {land}.
-    [else] Then a sweet smell led {hero} to {land}.
+    Then came a smell of cake.
+    {party} followed it to {land}.
   rich: |
     Just then a card slid across the floor, smelling strongly of cake.
     + It said, “Come to a party, but SHH,” and one corner had been nibbled.
@@ -20,10 +20,13 @@ pages:
   - length: short
     scene: { place: 1, pose: stand, mood: happy, companion: happy, prop: cake }
     simple: |
-      {a companion.kind} named {companion} showed {hero} a cake.
+      [color] {hero} saw {companion} the {companion.kind}’s huge {favorite} cake.
+      [food] {hero} helped {companion} the {companion.kind} put {favorite} on a cake.
+      [favorite] {companion} the {companion.kind} showed {hero} a cake shaped like {favorite}.
+      [else] {companion} the {companion.kind} showed {hero} a huge cake.
       + It was as big as a bed.
-      It was for Dot the bug.
-      “Just one taste,” said {companion}.
+      “It’s for my friend Dot, the bug.
+      I’ll just have one taste.”
     rich: |
       {a companion.kind} named {companion} was icing a bed-sized cake.
       “Shh, it’s a surprise for my friend Dot,” {companion.they} told {hero}.
@@ -80,12 +83,11 @@ pages:
   - length: short
     scene: { place: 3, pose: hold, mood: worried, companion: worried }
     simple: |
-      [team] {hero} and {partners} hid it badly.
-      [friend] {hero} and {friend} hid it badly.
-      [else] {hero} hid the cake, but not well.
-      Nibble, nibble, one crumb was left!
-      [funny] “It shrank,” said {companion}.
-      [else] “I spoiled it,” said {companion}.
+      [interest] To stop {companion}, {hero} tried a quiz on {interest}.
+      [else] To stop {companion}, {hero} hid the cake.
+      [funny] But nibble, gobble, gulp, BURP went {companion}.
+      [else] But nibble, gobble, gulp went {companion}.
+      “Just one crumb is left!” cried {helper}.
       + @echo
     rich: |
       [team] At {place3}, {hero} and {partners} hid the cake under {a cover}.
@@ -114,9 +116,8 @@ pages:
   - length: short
     scene: { place: 3, pose: cheer, mood: happy, companion: happy, prop: cake }
     simple: |
-      [interest] {hero} loved tiny things about {interest}, and Dot was tiny!
-      [else] But {hero} thought of how small Dot was.
-      “{refrain},” {they} said, serving the crumb.
+      Then {hero} thought of how small Dot was.
+      {hero} stuck a wee candle in the crumb.
       + “Surprise!” they all whispered.
       “A cake just my size!” cried Dot.
     rich: |
@@ -176,13 +177,27 @@ pages:
       + A moment later, {companion.they} asked if the corner needed checking.
 return:
   simple: |
-    [team favorite] They went back, dreaming of cake and {favorite}.
     [team] One bug hug later, the children went back.
-    [favorite] {hero} went back, dreaming of cake and {favorite}.
     [else] One bug hug later, {hero} went back.
   rich: |
-    [favorite] Dot hugged {hero}’s finger, and it felt as good as {favorite}.
+    [food] Dot hugged {hero}’s finger, and promised a speck of {favorite} next time.
+    [color] Dot hugged {hero}’s finger, and left a tiny {favorite} party hat on it.
+    [favorite] Dot hugged {hero}’s finger, and drew {favorite} on the world’s smallest thank-you card.
     [else] Dot said thank you with a hug that went almost around one finger.
     + It was the smallest hug ever given, and it stayed warm for hours.
     [team] Then the party card folded up again, and the children were back.
     [else] Then the party card folded itself up again, and {hero} was back.
+bedtime:
+  scene: { room: bedroom, pose: sleep, mood: sleepy, prop: star }
+  simple: |
+    [the-dark] From bed, {hero} saw one crumb of a star.
+    [else] In bed, {hero} had one crumb of day left.
+    + It was very, very small.
+    [the-dark] It was just enough light to fall asleep by.
+    [else] It was just enough for a yawn, and sleep.
+  rich: |
+    [the-dark] From bed, {hero} could see one star, a mere crumb of light in the dark.
+    [else] By the time {hero} got into bed, there was only a crumb of the day left.
+    It was much too small for a game, or a story, or even a worry.
+    + Far away, a full and happy bug was tucking herself under a petal.
+    But it was just the right size to fall asleep with, and so {they} did.

@@ -5,10 +5,11 @@ needs: [cool_down, switch]
 topics: [rules, waiting in line, losing your temper]
 title: "{hero} and the Office of No"
 refrain: Cool head, next move
+feat: shut down the Office of No
 departure:
   simple: |
-    [friend] A mix-up sent {hero} and {their} friend {friend} far away.
-    [else] Then a mix-up led to {land}.
+    Then a clerk checked the wrong box.
+    That sent {party} to {land}.
   rich: |
     Just then, in a far-off office, somebody checked the wrong box.
     + It was a very small box, and it had been a long day.
@@ -19,9 +20,9 @@ pages:
   - length: short
     scene: { place: 1, pose: stand, mood: surprised, companion: happy, prop: letter }
     simple: |
-      {hero} met {companion}, the {companion.kind} in charge.
-      “Rule One says going home takes nine forms.
-      And no page counts without my red stamp.”
+      “Rule One: going home takes nine forms,” {hero} read.
+      {companion} the {companion.kind} ran the desk.
+      “No page counts without my stamp.”
       + Rule One hung on the wall, plain black and white.
     rich: |
       The only way home was past a very large desk.
@@ -87,13 +88,11 @@ pages:
   - length: short
     scene: { place: 1, pose: stand, mood: frustrated, companion: worried, prop: letter }
     simple: |
-      [team] {partners} helped, but one form got smudged.
-      [friend] {friend} helped, but one form got smudged.
-      [else] The ninth form had a smudge.
+      {helper} got to form nine, and smudged it.
       [funny] {hero} yelled, and was handed a Yelling Form.
       [else] {hero} yelled, and had to start again.
       + @echo
-      “{refrain},” thought {hero}.
+      So {they} cooled off instead.
     rich: |
       [team] With {partners} checking each line, {hero} finished all nine forms.
       [friend] With {friend} checking each line, {hero} finished all nine forms.
@@ -141,10 +140,10 @@ pages:
   - length: short
     scene: { place: 1, pose: cheer, mood: happy, companion: happy, prop: letter }
     simple: |
-      [interest] {hero} always checked facts on {interest}, so why not rules?
+      [interest] {hero} had an eye for detail, from {interest}.
       [else] Then {hero} took a calm look.
       “Rule One has no stamp, so it doesn’t count!”
-      {companion} gasped, and let everyone go.
+      {companion} gasped, and let them all go.
       + Rules were rules, after all.
     rich: |
       [interest] People got {interest} wrong so often that {hero} always checked the source.
@@ -191,10 +190,26 @@ pages:
       + She was thinking of turning eleven on Friday.
 return:
   simple: |
-    [favorite] {hero} went back, thinking of {favorite}.
+    [color] {hero} went back, with a free {favorite} pen.
+    [favorite] {hero} went back to {favorite}, no forms needed.
     [else] The trip back took no forms at all.
   rich: |
+    [color] {companion} stamped {hero}’s hand, in {favorite} ink for a change.
     [favorite] Asked for a reason to travel, {hero} put down {favorite}.
     [else] {companion} found the box that had been checked by mistake and erased it.
     + It left a smudge, and nobody minded.
     With one last thud of the stamp, everything was back in place.
+bedtime:
+  scene: { room: bedroom, pose: sleep, mood: sleepy, prop: blanket }
+  simple: |
+    [the-dark] {hero}’s worry about the dark had no stamp.
+    [else] In bed, {hero} put up a sign that said CLOSED.
+    + Any more thoughts could wait in line.
+    [the-dark] So it did not count, and {they} slept.
+    [else] Sleep came in, with no forms at all.
+  rich: |
+    {hero} got into bed, where a short line of thoughts was already waiting.
+    [the-dark] The one about the dark had no stamp on it, so it did not count.
+    [else] {they} told them that this window was closed, and to try again in the morning.
+    + They grumbled a bit, folded up their tents, and went home.
+    Sleep came last, with no forms at all, and was let straight in.

@@ -5,9 +5,11 @@ needs: [courage, cool_down]
 topics: [heists, museums, owning up]
 title: "{hero} and the Great Put-It-Back Job"
 refrain: Keep it simple
+feat: pulled off a backward heist
 departure:
   simple: |
-    Then a hatch opened to {land}.
+    Then a hatch in the floor said, “Psst.”
+    {party} slid down to {land}.
   rich: |
     “Psst,” said a hatch in the floor, which was new.
     + “Act natural,” it added, which is hard when a floor is talking to you.
@@ -85,13 +87,11 @@ pages:
   - length: short
     scene: { place: 3, pose: hold, mood: frustrated, companion: worried, prop: rope }
     simple: |
-      [team] {partners} helped {hero} lower it through the roof.
-      [friend] {hero} called {their} friend {friend} to try the roof.
-      [else] {hero} tried to lower it through the roof.
-      [funny] The rope just caught the guard’s hat.
-      [else] The rope was much too short.
+      {hero} tried to lower it through the roof.
+      [funny] {helper} just hooked the guard’s hat.
+      [else] {helper} ran out of rope.
       + @echo
-      {companion} wanted a bigger plan.
+      {companion} began an even bigger plan.
     rich: |
       The main plan was to lower the {treasure} through the roof.
       [team] {partners} held the rope while {hero} steered it toward the empty case.
@@ -138,10 +138,10 @@ pages:
   - length: short
     scene: { place: 3, pose: stand, mood: happy, companion: happy, prop: hat }
     simple: |
-      [interest] {hero} once lost notes on {interest}, and just wanted them back.
+      [interest] {hero} would want a lost book on {interest} back.
       [else] {hero} bet the guard just wanted it back.
-      So {they} said, “{refrain},” and knocked.
-      {companion} owned up, and the guard cheered.
+      So {they} just knocked, and {companion} owned up.
+      The guard hugged them both with joy.
       + He had thought it was all his fault.
     rich: |
       [interest] {hero} had once lost a book on {interest}, and had only wanted it back.
@@ -186,10 +186,28 @@ pages:
       + It is still the fastest in the history of {land}.
 return:
   simple: |
-    [favorite] {hero} slid back, with {favorite} in mind.
+    [food] {hero} slid back, with {favorite} for loot.
+    [color] {hero} slid back in {a favorite} mask.
+    [favorite] {hero} slid back with a postcard of {favorite}.
     [else] The way back took just one step.
   rich: |
-    [favorite] There was no loot, but {hero} would rather have had {favorite} anyway.
+    [food] The only loot was the guard’s snack of {favorite}, which he insisted on sharing.
+    [color] The only loot was {a favorite} pencil from the gift shop, fully paid for.
+    [favorite] The only loot was a postcard of {favorite} from the gift shop, fully paid for.
     [else] There was no loot to share out, which made the goodbyes nice and quick.
     + {companion} offered a secret route home, by way of three drains.
     The hatch was still open, and this time the slide ran back up.
+bedtime:
+  scene: { room: bedroom, pose: sleep, mood: sleepy, prop: blanket }
+  simple: |
+    {hero}’s plan for sleep had just one step.
+    + [the-dark] The dark was good cover, and on {their} side.
+    [else] There were no ropes in it at all.
+    [the-dark] Under cover of dark, {they} shut {their} eyes.
+    [else] {they} shut {their} eyes, and it worked.
+  rich: |
+    {hero} had a plan for getting to sleep, and it had forty-one steps.
+    [the-dark] {they} crossed out all the ones about the dark, which was only good cover.
+    [else] {they} crossed out the sheep, the counting, and the turning of the pillow.
+    + That left one step, and it needed no rope or special training.
+    {they} shut {their} eyes, and went in by the front door.

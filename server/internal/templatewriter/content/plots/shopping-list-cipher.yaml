@@ -5,9 +5,11 @@ needs: [comfort, settle]
 topics: [codes, letters, moving away]
 title: "{hero} and the Very Odd Shopping List"
 refrain: First things first
+feat: cracked a secret code
 departure:
   simple: |
-    Then the room got mailed to {land}.
+    Then a stamp stuck to {hero}’s sleeve.
+    It mailed {party} to {land}.
   rich: |
     Then a stamp drifted down from nowhere and stuck itself to {hero}’s sleeve.
     + It was first class, which was flattering.
@@ -69,13 +71,11 @@ pages:
   - length: short
     scene: { place: 3, pose: hold, mood: sad, companion: worried, prop: basket }
     simple: |
-      [team] {partners} helped {hero} buy it all.
-      [friend] {hero} called {their} friend {friend} and bought it all.
-      [else] {hero} went out and bought it all.
-      [funny] Now {companion} was sad, with mops.
-      [else] The pile did not help one bit.
+      {hero} went out and bought it all.
+      [funny] {helper} just made {companion} sad, with mops.
+      [else] {helper} piled it up, but {companion} sighed.
       + @echo
-      “{refrain},” said {hero}, looking again.
+      What if it was a code?
     rich: |
       Perhaps the things would add up to something.
       {hero} went to {place3} and bought all seven.
@@ -186,10 +186,26 @@ pages:
       + Then they both did a little more not speaking.
 return:
   simple: |
-    [favorite] {hero} went back to put {favorite} in code.
+    [food] {hero} was mailed back, packed with {favorite}.
+    [color] {hero} was mailed back with {a favorite} stamp.
+    [favorite] {hero} went back, putting {favorite} into code.
     [else] The last mail went straight back.
   rich: |
     [favorite] {hero} caught the last mail, turning {favorite} into a shopping list on the way.
     [else] {hero} caught the last mail, marked THIS WAY UP and HANDLE WITH CARE.
     + The trip was smooth, apart from the slot.
     The stamp peeled off, and there was the room, back where it belonged.
+bedtime:
+  scene: { room: bedroom, pose: sleep, mood: sleepy, prop: letter }
+  simple: |
+    In bed, {hero} made one last list.
+    + [the-dark] The dark was easy to read, once you knew how.
+    [else] It was a slow one, with a yawn in it.
+    It went Rice, Eggs, Soap, Tea, and {they} slept.
+  rich: |
+    In bed, {hero} made one last shopping list, slowly, with {their} eyes shut.
+    [the-dark] The dark had only ever been trying to say something simple, like Wren.
+    [else] It began with socks, and went on to lemons, eggs, and more eggs.
+    + It was hard to keep the column straight, with the pillow so soft.
+    [the-dark] Rice, Eggs, Soap, Tea, it said, and so {they} did.
+    [else] It only needed a P, but by then {they} {were} already there.

@@ -3,13 +3,13 @@ structure: three tries
 tones: [calm, funny]
 needs: [settle]
 topics: [giants, sleep]
-title: "{hero} and the Sleepy {companion.kind}"
+title: "{hero} and the Sleepy Giant"
 refrain: One bit at a time
+feat: put a giant to sleep
 departure:
   simple: |
-    [team] A yawn led {hero} and {partners} to {land}.
-    [friend] A yawn led {hero} and {their} friend {friend} to {land}.
-    [else] Then {hero} followed a yawn to {land}.
+    Then something big went {sound}.
+    {party} followed the sound to {land}.
   rich: |
     Just then, from somewhere far away, something very big went {sound}.
     + It was the most worn-out noise that {hero} had ever heard.
@@ -20,10 +20,11 @@ pages:
   - length: short
     scene: { place: 1, pose: hold, mood: surprised, companion: worried, prop: lantern }
     simple: |
-      {hero}’s lantern lit up {companion.glimpse}.
-      It was a giant {companion.kind} named {companion}.
-      + Wiggle, jiggle, went the giant.
-      “I can’t sleep,” {companion.they} said.
+      {hero} lifted a lantern high.
+      Up, up, up went {companion.glimpse}.
+      + Wiggle, jiggle, went the rest.
+      [dinosaurs] “I’m {companion},” said the giant, “and I can’t sleep.”
+      [else] “I’m {companion},” said a giant {companion.kind}, “and I can’t sleep.”
     rich: |
       At {place1}, {hero} lifted the lantern and saw {companion.glimpse}.
       + Up went the light, and up, and up some more.
@@ -67,10 +68,10 @@ pages:
   - length: long
     scene: { place: 2, pose: sit, mood: calm, companion: worried, prop: book }
     simple: |
-      {hero} told the dullest tale {they} could.
+      {hero} tried the dullest tale of all.
       “Once there was {a thing}, and it sat.”
       + That was the whole tale.
-      “Wow, then what?” cried {companion}, wide awake.
+      “Ooh, is it still there?” cried {companion}.
     rich: |
       When the hiccups wore off, {hero} told the dullest story in the world.
       “Once there was {a thing}, and it sat there all day.”
@@ -81,14 +82,24 @@ pages:
   - length: short
     scene: { place: 3, pose: hold, mood: worried, companion: worried, prop: blanket }
     simple: |
-      [funny] {hero} sang, but {companion} honked along.
-      [calm] {hero} hummed, but {companion} hummed louder.
-      [else] {hero} sang, but {companion} sang along.
-      [team] {partners} tried a blanket, but it was tiny.
-      [friend] {friend} tried a blanket, but it was tiny.
-      [else] A blanket hid just one of {companion.their} {companion.feet}.
-      [favorite] Talk of {favorite} did not help.
-      [else] There was too much giant to tuck in!
+      [funny interest] {hero} sang about {interest}, but {companion} honked along.
+      [dinosaurs] {hero} tried a song, but {companion} sang along.
+      [interest] {hero} sang about {interest}, but {companion} sang along.
+      [funny] {hero} tried a song, but {companion} honked along.
+      [else] {hero} tried a song, but {companion} sang along.
+      [toy] {hero} lent {favorite} for a cuddle.
+      [pet] {hero} let {favorite} snuggle up.
+      [color] {helper} tried {a favorite} blanket.
+      [food] {hero} tried a snack of {favorite}.
+      [favorite] {hero} told a story about {favorite}.
+      [dinosaurs] {helper} tried a leaf blanket.
+      [else] {helper} tried a blanket.
+      [toy] That calmed just one of {companion}’s {companion.feet}.
+      [pet] That warmed just one of {companion}’s {companion.feet}.
+      [food] That just gave {companion} hiccups.
+      [character] “Wow, then what?” cried {companion}, wide awake.
+      [other] “Wow, tell me more!” cried {companion}, wide awake.
+      [else] It covered just one of {companion}’s {companion.feet}.
       + @echo
     rich: |
       [funny] At {place3}, {hero} tried a lullaby, but {companion} honked along.
@@ -99,7 +110,11 @@ pages:
       [team] {partners} tried a blanket, and it covered just one of {companion.their} {companion.feet}.
       [friend] {friend} tried a blanket, and it covered just one of {companion.their} {companion.feet}.
       [else] Next came a blanket, which covered just one of {companion.their} {companion.feet}.
-      [favorite] Thinking of {favorite} often worked for {hero}, but it did not work for giants.
+      [toy] {hero} lent {favorite}, but a giant needs a much bigger cuddle.
+      [pet] {hero} let {favorite} snuggle up, which warmed about an inch of giant.
+      [food] {hero} offered {favorite}, and then there were hiccups as well as wiggles.
+      [color] {hero} counted {favorite} sheep, but {companion} wanted to know all their names.
+      [favorite] {hero} told a tale about {favorite}, but it was far too exciting.
       [else] There was just too much giant to put to bed all at once.
       @echo
   - length: long
@@ -121,8 +136,8 @@ pages:
   - length: medium
     scene: { place: 3, pose: think, mood: surprised, companion: worried, prop: blanket }
     simple: |
-      Then {hero} took a peek under the blanket.
-      [team] “Just one bit is tucked in,” said {partners}.
+      Then {hero} heard a tiny snore.
+      [team] “One bit of {companion} is tucked in,” said {partners}.
       [else] Just one bit of {companion} was tucked in.
       + All the rest went wiggle, jiggle.
       And that bit was fast asleep!
@@ -136,10 +151,13 @@ pages:
   - length: short
     scene: { place: 3, pose: sit, mood: calm, companion: sleepy, prop: lantern }
     simple: |
-      [interest] {hero} had learned about {interest} in small bits.
-      [else] Then {hero} thought of starting small.
-      “{refrain},” {they} said.
-      “Good night, {companion.feet}, and {companion.part}, and eyes.”
+      [interest dinosaurs] {hero} knew {interest}, and {hero} knew bedtime.
+      [else] Maybe a giant had to sleep bit by bit.
+      [team] “Good night, {companion.feet},” said {hero} and {partners}.
+      [friend] “Good night, {companion.feet},” said {hero} and {friend}.
+      [else] “Good night, {companion.feet},” said {hero}.
+      [dinosaurs] “Good night, tail and long, long neck.”
+      [else] “Good night, {companion.part}, and good night, eyes.”
       + Each bit grew soft and still.
     rich: |
       [interest] {hero} knew a lot about {interest}, but {they} had not learned it all at once.
@@ -182,6 +200,7 @@ pages:
       + The words were so slow and heavy that they barely made it out.
 return:
   simple: |
+    [night] {companion} gave one enormous yawn.
     [team] One giant, sleepy yawn blew them all back.
     [else] One giant, sleepy yawn blew {hero} softly back.
   rich: |
@@ -189,3 +208,16 @@ return:
     + It was as warm as a bath, and it smelled of {food}.
     [team] It lifted the children like feathers and blew them softly back.
     [else] It lifted {hero} like a feather and blew {them} softly back.
+bedtime:
+  scene: { room: bedroom, pose: sleep, mood: sleepy, prop: blanket }
+  simple: |
+    It blew {hero} softly home to bed.
+    + The covers were warm, and the night was still.
+    [the-dark] “Good night, toes, and good night, dark,” whispered {hero}.
+    [else] “Good night, toes,” whispered {hero}.
+  rich: |
+    {hero} landed in bed, and the covers came floating down on top.
+    [the-dark] “Good night, dark,” {they} whispered, for it was only one more sleepy giant.
+    [else] “Good night, toes,” {they} whispered, and then, “Good night, knees.”
+    + Each bit grew warm and heavy as its turn came.
+    {they} meant to go all the way to the top, but sleep got there first.

@@ -5,10 +5,11 @@ needs: [switch, together]
 topics: [races, rivals, being stubborn]
 title: "{hero} and the Slowest Race in History"
 refrain: Try it another way
+feat: ended the world’s slowest race
 departure:
   simple: |
-    [friend] A whistle called {hero} and {their} friend {friend} away.
-    [else] Then a race began in {land}.
+    Then a whistle blew.
+    {party} chased it to {land}.
   rich: |
     Then a whistle blew, and a white line ran across the floor.
     + It looked official, as white lines do.
@@ -18,8 +19,8 @@ pages:
   - length: short
     scene: { place: 1, pose: stand, mood: surprised, companion: sleepy, prop: trophy }
     simple: |
-      {hero} judged a race where the last cart won.
-      {companion} the {companion.kind} would not move.
+      {hero} had to judge a race: LAST cart wins.
+      So {companion} the {companion.kind} would not move.
       Nor would Dot, in the other cart.
       + They had been there for three days.
     rich: |
@@ -85,13 +86,11 @@ pages:
   - length: short
     scene: { place: 1, pose: stand, mood: frustrated, companion: sleepy, prop: bell }
     simple: |
-      [team] {hero} yelled “Go,” then {partners} yelled louder.
-      [friend] {hero} yelled “Go,” and {friend} yelled louder.
-      [else] {hero} yelled “Go,” then yelled it louder.
+      {hero} yelled “Go,” and {helper} yelled it louder.
       [funny] A snail went by, showing off.
       [else] Both carts stayed put.
       + @echo
-      “{refrain},” {hero} told {themself}.
+      But the rule was about carts, not drivers!
     rich: |
       {hero} shouted “Go,” and when that failed, {they} shouted it louder.
       [team] {partners} joined in for the third try, and the tenth, and the twentieth.
@@ -141,8 +140,8 @@ pages:
     simple: |
       [interest] When stuck on {interest}, {hero} switched things around.
       [else] Then {hero} thought of a switch.
-      “Swap carts, and win so yours comes last!”
-      They zoomed off, and tied.
+      “Swap carts, then go fast, so your OWN comes last!”
+      Off they zoomed, and it was a tie.
       + Both of them claimed it was the plan.
     rich: |
       [interest] When {hero} got stuck with {interest}, it helped to change one thing.
@@ -187,10 +186,27 @@ pages:
       + They set it for noon the next day, and both planned to get there first.
 return:
   simple: |
-    [favorite] {hero} raced back, thinking of {favorite}.
+    [food] Paid in {favorite}, {hero} raced back.
+    [color] {hero} raced back with {a favorite} flag.
+    [favorite] {hero} raced back, with time left for {favorite}.
     [else] The trip back had no stops.
   rich: |
-    [favorite] {hero} retired, thinking that {favorite} would have made a better prize.
+    [food] {hero} retired, and was paid for the day’s work in {favorite}.
+    [color] {hero} retired, and was allowed to keep the {favorite} flag.
+    [favorite] {hero} retired, and was given a cart with a picture of {favorite} on the side.
     [else] {hero} hung up the whistle and retired with a perfect record.
     + It is best to leave these jobs while people still like you.
     The white line rolled itself up like a tape measure, all the way back.
+bedtime:
+  scene: { room: bedroom, pose: sleep, mood: sleepy, prop: blanket }
+  simple: |
+    In bed, {hero} tried to fall asleep last.
+    + [the-dark] The dark sat still too, and kept {them} company.
+    [else] {they} lay as still as a parked cart.
+    {they} lost in no time at all.
+  rich: |
+    In bed, {hero} tried it another way, and raced to be the last one asleep.
+    [the-dark] The dark parked alongside, and turned out to be quite restful company.
+    [else] {they} lay as still as a parked cart, feeling sure of the prize.
+    + One long breath went by, and then a longer one.
+    {they} lost in under five minutes, and never even asked for a rematch.

@@ -5,10 +5,11 @@ needs: [cool_down, comfort]
 topics: [being stuck, rescues, losing your temper]
 title: "{hero} and the Very Tight Spot"
 refrain: Ease off a little
+feat: led a rescue
 departure:
   simple: |
-    [friend] A rescue bell called {hero} and {their} friend {friend}.
-    [else] Then a rescue bell rang in {land}.
+    Then a rescue bell rang in {land}.
+    {party} took the call.
   rich: |
     Then a brass pole came down through the ceiling, marked RESCUE SQUAD.
     + It seemed that the usual squad was on vacation.
@@ -85,13 +86,11 @@ pages:
   - length: short
     scene: { place: 2, pose: hold, mood: frustrated, companion: worried, prop: rope }
     simple: |
-      [team] {hero} pulled hard, while {partners} pushed.
-      [friend] {hero} pulled hard, and {friend} pushed.
-      [else] {hero} tied on {a rope} and pulled hard.
+      {hero} tied on {a rope}, and {helper} pulled hard.
       [funny] {companion} got mad and swelled like bread.
       [else] {companion} got mad, and stuck tighter.
       + @echo
-      “{refrain},” {hero} said, and let go.
+      If mad made {companion} big, what would calm do?
     rich: |
       {hero} tied {a rope} around {companion} and pulled with everything {they} had.
       [team] {partners} shoved from behind, on a count of three.
@@ -138,10 +137,10 @@ pages:
   - length: short
     scene: { place: 2, pose: sit, mood: happy, companion: happy }
     simple: |
-      [interest] Talk of {interest} calmed {hero}, so why not {companion}?
-      [else] {hero} just sat close and told bad jokes.
+      [interest] {hero} let go, and just chatted about {interest}.
+      [else] {hero} let go, and just told bad jokes.
       Soon {companion} was laughing, and breathing out.
-      Then {companion.they} slid right out.
+      Then {companion.they} slid right through.
       + No one had pulled at all.
     rich: |
       [interest] On bad days, it was {interest} that loosened {hero} up.
@@ -188,10 +187,27 @@ pages:
       + It still smells faintly of lemons.
 return:
   simple: |
-    [favorite] {hero} slid back, thinking of {favorite}.
+    [food] They shared some {favorite}, and {hero} slid back.
+    [color] {hero} slid back in {a favorite} rescue hat.
+    [favorite] {hero} slid back, with time left for {favorite}.
     [else] The way back was nice and wide.
   rich: |
+    [food] Over a victory snack of {favorite}, {hero} felt {their} own shoulders come down.
+    [color] {hero} hung up the {favorite} helmet, and felt {their} own shoulders come down.
     [favorite] {hero} thought about {favorite} for a moment, and felt {their} own shoulders come down.
     [else] {hero} noticed that {their} own shoulders had come down at some point.
     + It was nice to have a neck again.
     The brass pole, it turned out, worked just as well for sliding back up.
+bedtime:
+  scene: { room: bedroom, pose: sleep, mood: sleepy, prop: blanket }
+  simple: |
+    [the-dark] In bed, {hero} stopped pushing at the dark.
+    [else] In bed, {hero} stopped tugging at sleep.
+    + {they} let out one long, leaky breath.
+    {they} went loose, and slid right through to morning.
+  rich: |
+    [the-dark] In bed, {hero} noticed how hard {they} had been pushing against the dark.
+    [else] In bed, {hero} noticed how hard {they} had been pulling at sleep.
+    So {they} called off the rescue, and just lay there keeping the night company.
+    + Out went one long breath, like a tent being taken down.
+    At some point, without noticing, {they} slid right through.

@@ -5,11 +5,11 @@ needs: [together, courage]
 topics: [sharing, trading]
 title: "{hero} and the Swap Shop"
 refrain: I have what I need
+feat: won back a lost teddy
 departure:
   simple: |
-    [team] A bell called {hero} and {partners} to {land}.
-    [friend] A bell called {hero} and {their} friend {friend} to {land}.
-    [else] Then a shop bell called {hero} to {land}.
+    Then a bell went ting-a-ling.
+    {party} followed it to {land}.
   rich: |
     Just then a shop bell jingled, and a voice called, “Swip, swap, who’ll stop?”
     + There had never been a shop there before, not even a small one.
@@ -20,10 +20,11 @@ pages:
   - length: short
     scene: { place: 1, pose: stand, mood: worried, companion: worried, prop: teddy }
     simple: |
-      {a companion.kind} named {companion} wanted {companion.their} teddy back.
-      {a local} had it in a shop.
+      {companion} the {companion.kind} showed {hero} a shop.
+      {a local} had {companion}’s teddy!
       + “Swip, swap,” it sniffed.
-      “Swap me something we both can keep,” it told {hero}.
+      [short] “Swap me something I’ve never had,” it said.
+      [else] “Swap me something we both keep,” it said.
     rich: |
       {hero} found {a companion.kind} named {companion} gazing at a shelf.
       “That’s my teddy,” {companion.they} said, “and I swapped him for a sandwich by mistake.”
@@ -81,13 +82,21 @@ pages:
   - length: short
     scene: { place: 1, pose: hold, mood: worried, companion: worried, prop: cookie }
     simple: |
-      [team] {hero} and {partners} tried a cookie.
-      [friend] {hero} and {friend} tried a cookie.
+      [food] {hero} tried a plate of {favorite}.
+      [color] {hero} tried {a favorite} cookie.
+      [character] {hero} tried a cookie shaped like {favorite}.
+      [other] {hero} tried a cookie shaped like {favorite}.
+      [short friend] {hero} tried a cookie, and {friend} tried a sock.
+      [short team] {hero} tried a cookie, and {partners} tried a sock.
+      [short] {hero} tried a cookie, and then a sock.
       [else] {hero} tried a cookie.
+      [short funny] “Had heaps, so swip, swap, NOPE, burp!”
+      [short] “Had lots, so swip, swap, NOPE!”
       [funny] Crunch, burp, no one could keep that!
-      [else] Crunch, no one could keep that!
-      [favorite] And {hero} would never swap {favorite}.
-      [else] Now {hero} had nothing left.
+      [else] Crunch, gulp, no one could keep that!
+      [toy] And {hero} would not swap {favorite}.
+      [pet] And {hero} would not swap {favorite}.
+      [else] Now {helper} had nothing left.
       + @echo
     rich: |
       [team] {hero} and {partners} tried a cookie, and kept hold of the edge.
@@ -95,7 +104,11 @@ pages:
       [else] {hero} tried a cookie, and kept a tight hold on the edge of it.
       [funny] Crunch, burp, went the {local}, leaving nothing to keep.
       [else] Crunch, went the {local}, leaving nothing to keep.
-      [favorite] {hero} thought of {favorite}, but some things are not for swapping.
+      [toy] {hero} looked at {favorite}, but some things are not for swapping.
+      [pet] {hero} looked at {favorite}, but some friends are not for swapping.
+      [food] {hero} tried {favorite} next, and that went down even faster.
+      [color] {hero} tried {a favorite} button, but then {they} did not have it any more.
+      [favorite] {hero} tried a drawing of {favorite}, but then {they} did not have it any more.
       [else] {hero} turned out {their} pockets, and there was not so much as a button.
       + Up on the shelf, the teddy had slumped over to one side.
       @echo
@@ -119,11 +132,12 @@ pages:
   - length: short
     scene: { place: 1, pose: cheer, mood: happy, companion: happy, prop: teddy }
     simple: |
-      “{refrain}!” said {hero}.
-      [interest] {they} told a story about {interest}.
-      [else] {they} told {their} very best story.
+      [interest] So {hero} made up a story about {interest}.
+      [else] So {hero} made up a brand-new story.
       + The {local} clapped and clapped.
-      “Now we both have it!” {they} said.
+      [short] “Never had THAT!” cried the {local}.
+      [else] “Now we both have it!” said {hero}.
+      Swip, swap, YES, down came the teddy.
     rich: |
       “{refrain},” said {hero}, “and I had it all along!”
       [interest] {they} told the {local} {their} very best story about {interest}.
@@ -185,3 +199,16 @@ return:
     + The {local} called out, “Come again, and bring more of those!”
     [team] Then the bell jingled, and the children were back, with all their stories.
     [else] Then the bell jingled, and {hero} was back, with the story safe inside.
+bedtime:
+  scene: { room: bedroom, pose: sleep, mood: sleepy, prop: teddy }
+  simple: |
+    In bed, {hero} had one last swap to make.
+    + Far off, {companion} and the teddy were snoring.
+    [the-dark] Swip, swap, the dark gave {them} a dream.
+    [else] Swip, swap, a yawn for a dream.
+  rich: |
+    In bed, {hero} told the story once more, very softly, to the night.
+    [the-dark] The dark listened well, for no one had ever told it one before.
+    [else] The night listened all the way to the end, and never once butted in.
+    + Then it looked through its shelves for something just as good.
+    Swip, swap, it gave {them} a dream, and {they} kept it until morning.

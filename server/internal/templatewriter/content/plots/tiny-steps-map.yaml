@@ -5,9 +5,11 @@ needs: [celebrate, courage]
 topics: [maps, treasure hunts, growing up]
 title: "{hero} and the Map That Was All Wrong"
 refrain: Look how far I’ve come
+feat: found buried treasure
 departure:
   simple: |
-    Then a trail led to {land}.
+    Then a dotted line crept by.
+    It led {party} to {land}.
   rich: |
     Then a dotted line appeared on the floor, one dash at a time.
     + It went twice around a chair, apparently just for fun.
@@ -83,11 +85,11 @@ pages:
   - length: short
     scene: { place: 3, pose: sit, mood: frustrated, companion: worried, prop: map }
     simple: |
-      [favorite] {hero} counted 100 big steps, hoping for {favorite}.
-      [else] {hero} counted out 100 big steps.
-      [team] {partners} found no prize, and no peak.
-      [friend] {their} friend {friend} came, and saw nothing.
-      [else] There was no prize, and no peak.
+      {hero} counted out 100 big steps.
+      [food] They stopped for {favorite}, but saw no peak.
+      [color] They saw {favorite} flowers, but no peak.
+      [favorite] {hero} doodled {favorite} while {helper} dug up nothing.
+      [else] {helper} dug, but found no prize and no peak.
       + @echo
       [funny] “It moved,” guessed {companion}.
       [else] Was the map wrong?
@@ -120,9 +122,9 @@ pages:
   - length: short
     scene: { place: 1, pose: cheer, mood: happy, companion: happy, prop: box }
     simple: |
-      [interest] {hero}’s first book on {interest} once seemed huge.
+      [interest] {hero}’s first book on {interest} once seemed huge, too.
       [else] Then {hero} thought about those crayons.
-      “You drew this map when you were tiny!”
+      “You drew this when your steps were tiny!”
       Mount Huge was a bump, hiding the prize!
       + “I must have grown,” said {companion}.
     rich: |
@@ -187,9 +189,25 @@ pages:
       + So, with a few changes, did the speech.
 return:
   simple: |
-    “{refrain},” thought {hero}, heading back.
+    “I’ve come far,” said {companion}, waving {hero} back.
   rich: |
+    [color] {hero} thought of {their} own first maps, all done in {favorite} crayon.
+    [toy] {hero} remembered when {favorite} had seemed enormous too.
     [favorite] {hero} thought back to the days before {they} had even heard of {favorite}.
     [else] {hero} thought of a few old mountains of {their} own, such as the alphabet.
     + It all seemed a very long way down from here.
     “{refrain},” {they} said, and followed the dotted line back.
+bedtime:
+  scene: { room: bedroom, pose: sleep, mood: sleepy, prop: map }
+  simple: |
+    {hero} lay in bed, which once had seemed huge.
+    + [the-dark] The dark might be a small bump one day, too.
+    [else] The X on this map was the pillow.
+    [the-dark] Ten tiny breaths got {them} through the dark.
+    [else] Ten tiny breaths later, {they} found sleep.
+  rich: |
+    {hero} lay down in a bed that had once seemed as wide as a field.
+    [the-dark] One day the dark would be a low bump too, and it had shrunk already.
+    [else] Sleep was marked on the map at about one hundred breaths from here.
+    + {they} took small, slow ones, since that was how the map was drawn.
+    {they} found the spot at around thirty, and settled in until morning.

@@ -5,9 +5,11 @@ needs: [together, courage]
 topics: [markets, trading, sharing]
 title: "{hero} and the Market That Stood Still"
 refrain: It can start with me
+feat: woke up a whole market
 departure:
   simple: |
-    Then a coin rolled to {land}.
+    Then an odd coin rolled by.
+    {party} chased it to {land}.
   rich: |
     Then an odd little coin rolled around a corner that wasn’t there.
     + It seemed to know just where it was going.
@@ -16,9 +18,9 @@ pages:
   - length: short
     scene: { place: 1, pose: hold, mood: calm, companion: worried, prop: rope }
     simple: |
-      {companion} the {companion.kind} hired {hero} to get a drum.
-      “Swap this rope, but never pay first.
-      No one here pays first.”
+      {companion} the {companion.kind} sent {hero} to market.
+      “Swap this rope for a drum, but never go first.”
+      No one there ever went first.
       + That was why no one had sold a thing.
     rich: |
       Nothing had been sold there for a whole year.
@@ -66,12 +68,11 @@ pages:
   - length: short
     scene: { place: 2, pose: walk, mood: frustrated, prop: drum }
     simple: |
-      The drum’s owner only wanted a lamp.
-      [team] {partners} found a lamp seller who liked rope.
-      [friend] {hero}’s friend {friend} came by and found a seller.
-      [else] A lamp seller would take the rope.
-      [funny] He and {hero} said “You first” for hours.
-      [else] But he and {hero} both said, “You first.”
+      [short] {hero} found a baker with a spare drum.
+      [else] At last {hero} found a baker’s drum.
+      [funny] “You first,” said {helper}, for a whole hour.
+      [else] “You first,” said {helper}.
+      “No, YOU first,” said the baker.
       + @echo
     rich: |
       The drum belonged to a baker, who had no use for rope.
@@ -139,10 +140,10 @@ pages:
   - length: short
     scene: { place: 1, pose: cheer, mood: happy, companion: happy, prop: drum }
     simple: |
-      [interest] Someone once shared {interest} with {hero}, for free.
+      [interest] Someone once taught {hero} about {interest}, for free.
       [else] {hero} saw that someone had to start.
-      “{refrain},” {they} said, and paid.
-      The rope got the lamp, which got the drum!
+      So {they} handed over the rope.
+      The baker blushed, and held out the drum!
       + Soon the whole town was trading.
     rich: |
       [interest] {hero} only knew about {interest} because someone had once shared, asking for nothing.
@@ -186,10 +187,27 @@ pages:
       + “I drove a hard bargain there,” {companion.they} said, beaming.
 return:
   simple: |
-    [favorite] {hero} went back, dreaming of {favorite}.
-    [else] The coin led the way back.
+    [food] {hero} went back with free {favorite}.
+    [color] {hero} went back in free {favorite} socks.
+    [favorite] {hero} went back with a free sketch of {favorite}.
+    [else] {companion} drummed, and the coin led the way back.
   rich: |
+    [food] On the way out, {hero} traded one bad joke for a helping of {favorite}.
+    [color] On the way out, {hero} traded one bad joke for a pair of {favorite} socks.
     [favorite] {hero} would still not have swapped {favorite} for anything, but there are limits.
     [else] {hero} left with empty hands, and the feeling of having made a profit.
     + Behind {them}, the drumming went on, with more joy than skill.
     The little coin was waiting at the corner, and it led the way back.
+bedtime:
+  scene: { room: bedroom, pose: sleep, mood: sleepy, prop: blanket }
+  simple: |
+    [the-dark] “You first,” the dark seemed to tell {hero}.
+    [else] “You first,” sleep seemed to tell {hero}.
+    + Someone had to start.
+    {they} shut {their} eyes, and got a dream.
+  rich: |
+    [the-dark] In bed, {hero} and the dark eyed each other, both waiting for the other to relax.
+    [else] In bed, {hero} and sleep eyed each other, both waiting for the other to go first.
+    It could have gone on all night, but {they} knew how this worked now.
+    + The worst that could happen was a bit of a rest.
+    {they} handed over the day, and after five long seconds, got a dream for it.

@@ -5,11 +5,11 @@ needs: [cool_down, celebrate]
 topics: [building, mistakes]
 title: "{hero} and the Tumble-Down Tower"
 refrain: Stop, breathe, look again
+feat: saved a kite
 departure:
   simple: |
-    [team] A shout called {hero} and {partners} to {land}.
-    [friend] A shout called {hero} and {their} friend {friend} to {land}.
-    [else] Then a shout called {hero} to {land}.
+    Then a kite string floated by.
+    {party} followed it to {land}.
   rich: |
     Just then a block came bouncing in, with HELP written on one side.
     + On the other side, in wobbly letters, it said PLEASE.
@@ -20,12 +20,14 @@ pages:
   - length: short
     scene: { place: 1, pose: stand, mood: determined, companion: worried, prop: kite }
     simple: |
-      {a companion.kind} named {companion} had lost {companion.their} kite.
-      [music] It was stuck too high for small wings.
-      [castle] It was stuck too high for small wings.
-      [else] It was stuck on {tall}.
-      + Its tail went flip, flap.
-      “Let’s stack blocks!” said {hero}.
+      {hero} met {companion} the {companion.kind}, whose kite was stuck.
+      [color] It was {favorite}, and it hung so high!
+      [food] It had {favorite} on it, and hung so high!
+      [character] It had {favorite} on it, and hung so high!
+      [other] It had {favorite} on it, and hung so high!
+      [else] Flip, flap, it hung so high!
+      + {companion} could not get it loose.
+      “Let’s build a tower!” said {hero}.
     rich: |
       {a companion.kind} named {companion} was staring up at {tall}.
       At the very top, flip-flap, hung {companion.their} brand-new red kite.
@@ -85,14 +87,12 @@ pages:
   - length: short
     scene: { place: 1, pose: stand, mood: frustrated, companion: worried, prop: blocks }
     simple: |
-      [team] {hero} and {partners} built high, but CRASH!
-      [friend] {hero} and {friend} built high, but CRASH!
-      [else] {hero} built high, high, high, but CRASH!
-      [funny] {companion} steamed like a teapot.
-      [calm] {companion} flopped down with a huff.
-      [else] “It’s all spoiled!” roared {companion}.
-      [favorite] {hero} felt too mad to think of {favorite}.
-      [else] {hero} felt hot and mad too.
+      {helper} stacked blocks, tip, top, tippy-top.
+      [interest] {hero} added one last book, about {interest}.
+      [else] {hero} added just one more.
+      [funny] Wibble, wobble, CRASH, bonk, ow!
+      [calm] Wibble, wobble, down it all came.
+      [else] Wibble, wobble, CRASH!
       + @echo
     rich: |
       [team] {hero} and {partners} built a tower so high that it tickled the kite’s tail.
@@ -103,7 +103,10 @@ pages:
       [funny] “I quit, and I never liked up anyway!” roared {companion}, puffing like a kettle.
       [calm] “It’s all spoiled,” said {companion}, and flopped down with a hot, cross huff.
       [else] “It’s spoiled, spoiled, SPOILED!” roared {companion}, with a furious {sound}.
-      [favorite] {hero} felt hot all over, too hot even to think about {favorite}.
+      [toy] {hero} felt hot all over, and squeezed {favorite} hard.
+      [pet] {hero} felt hot all over, and growled so that {favorite} stared.
+      [color] {hero} glared at the {favorite} block that had done it.
+      [favorite] {hero} was too cross to be cheered up even by {favorite}.
       [else] {hero} felt hot all over, like a pot about to bubble up.
       @echo
   - length: medium
@@ -138,11 +141,14 @@ pages:
   - length: short
     scene: { place: 1, pose: think, mood: happy, companion: happy, prop: blocks }
     simple: |
-      [interest] But {hero} had learned about {interest} by looking closely.
-      [else] But {hero} did not stay mad.
-      “{refrain},” {they} said.
-      + The blocks lay in heaps, low to high.
-      The mess made a ramp, right to the kite!
+      [toy] {hero} felt mad, but hugged {favorite} and looked again.
+      [pet] {hero} felt mad, but patted {favorite} and looked again.
+      [short] {hero} felt mad, but breathed, and looked again.
+      [else] {hero} took one more breath, and looked again.
+      The blocks lay in heaps: low, high, higher.
+      + It was not just a mess.
+      [short] “A ramp!” said {hero}, and up they went.
+      [else] “That’s a ramp, right to the kite!” said {hero}.
     rich: |
       [interest] {hero} had made lots of mistakes while learning about {interest}, and some were useful.
       [else] {hero} had made lots of mistakes before, and some had turned out useful.
@@ -185,10 +191,24 @@ pages:
       + “The roaring was my part,” said {companion}, looking proud.
 return:
   simple: |
-    [team] {companion}’s kite flew the children back.
-    [else] {companion} cheered, and the kite flew {hero} back.
+    [team] Free at last, the kite flew the children back.
+    [else] Free at last, the kite flew {hero} back.
   rich: |
     Before long {companion} had the kite in the air, well away from anything tall.
     + It looped the loop twice, just to show that it could.
     [team] The children caught hold of its tail, and it flew them gently back.
     [else] {hero} caught hold of its tail, and it flew {them} gently back.
+bedtime:
+  scene: { room: bedroom, pose: sleep, mood: sleepy, prop: blanket }
+  simple: |
+    Tip, top, flop went {hero}, into bed.
+    + [the-dark] The dark was just the room, when {they} looked again.
+    [else] The pillow made a soft heap to land on.
+    [the-dark] Safe in the dark, {they} tumbled off to sleep.
+    [else] This time, the only fall was falling asleep.
+  rich: |
+    Tip, top, tippy-top, {hero} toppled over into bed.
+    [the-dark] {they} looked again at the dark, and it was only the room, resting.
+    [else] {they} lay in a low, soft heap, with no wish at all to be built up again.
+    + Far away, a red kite was folding up its tail for the night.
+    Of all the falls that day, falling asleep was the best.

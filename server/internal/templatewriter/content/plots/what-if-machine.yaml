@@ -5,9 +5,11 @@ needs: [settle, comfort]
 topics: [inventions, machines, worries]
 title: "{hero} and the What-If Machine"
 refrain: I can wait and see
+feat: stopped a What-If Machine
 departure:
   simple: |
-    Then a paper trail led to {land}.
+    Then a paper trail blew in.
+    It led {party} to {land}.
   rich: |
     Then a slip of paper asked, “What if you came to {land}?”
     + A second one followed it, asking, “What if you already have?”
@@ -82,8 +84,8 @@ pages:
   - length: short
     scene: { place: 3, pose: sit, mood: frustrated, companion: worried, prop: letter }
     simple: |
-      [team] {hero} answered each slip, and so did {partners}.
-      [friend] {hero} called {their} friend {friend} to help answer them.
+      [team] {hero} and {partners} answered each slip.
+      [friend] {hero} and {friend} answered each slip.
       [else] {hero} tried to answer each slip.
       But for each answer, it printed two more.
       + @echo
@@ -135,9 +137,9 @@ pages:
   - length: short
     scene: { place: 3, pose: breathe, mood: calm, companion: sleepy, prop: box }
     simple: |
-      [interest] Not knowing all about {interest} had never hurt {hero}.
-      [else] {hero} saw that answering was a trap.
-      So {they} just said, “{refrain}.”
+      [interest] {hero} liked {interest} without having all the answers.
+      [else] {hero} saw that the box fed on answers.
+      So {they} said, “{refrain}.”
       With no answers to eat, the box stopped.
       + It was so quiet that {companion} yawned.
     rich: |
@@ -183,10 +185,24 @@ pages:
       + All over {land}, people were slowly taking off their helmets.
 return:
   simple: |
-    [favorite] {hero} drifted back, thinking of {favorite}.
+    [color] {hero} drifted back on {a favorite} paper plane.
+    [favorite] {hero} drifted back to thoughts of {favorite}.
     [else] The way back was nice and quiet.
   rich: |
     [favorite] In the hush, {hero} found {their} thoughts wandering off to {favorite}, and let them.
     [else] The hush that followed was as deep and soft as a pillow.
     + Nobody asked it any questions.
     Little by little, {land} faded out and the everyday room faded back in.
+bedtime:
+  scene: { room: bedroom, pose: sleep, mood: sleepy, prop: blanket }
+  simple: |
+    [the-dark] In the dark, one what-if went ping at {hero}.
+    [else] In bed, one last what-if went ping at {hero}.
+    + It waited to be fed.
+    {they} let it be, and soon they both slept.
+  rich: |
+    [the-dark] In bed, one last what-if pinged at {hero} from a dark corner.
+    [else] In bed, one last what-if pinged at the back of {hero}’s {mind/minds}.
+    {they} left it lying there unanswered, and turned the pillow over.
+    + It pinged once more, without much hope.
+    Then its little light went out, and so did {theirs}.

@@ -5,9 +5,11 @@ needs: [together, courage]
 topics: [experts, pretending, asking for help]
 title: "{hero} and the Wrong Professor"
 refrain: I can always ask
+feat: fixed a town’s stuck gate
 departure:
   simple: |
-    Then a red carpet led to {land}.
+    Then a red carpet rolled up.
+    It swept {party} to {land}.
   rich: |
     Then a red carpet unrolled and stopped politely in front of {hero}.
     + It had the air of a carpet that would not take no for an answer.
@@ -17,10 +19,10 @@ pages:
   - length: short
     scene: { place: 1, pose: stand, mood: surprised, companion: happy, prop: hat }
     simple: |
-      Mayor {companion} the {companion.kind} mistook {hero} for an expert.
-      “Fix our stuck gate, Professor!”
-      Some {crowd} spoke up, but were shushed.
-      + {hero} was too shy to say, “Wrong kid.”
+      “Professor, fix our stuck gate!” cried {companion} the {companion.kind}.
+      {hero} was too shy to say, “Wrong kid.”
+      Three {crowd} tried to speak, but got shushed.
+      + No one must bother the expert.
     rich: |
       “The Professor is here!” cried the mayor, {a companion.kind} named {companion}.
       {companion.they} had never let anyone finish a sentence.
@@ -83,9 +85,7 @@ pages:
     scene: { place: 3, pose: stand, mood: worried, companion: worried, prop: key }
     simple: |
       {hero} faked it, and tapped the gate.
-      [team] {partners} said some long words.
-      [friend] {their} friend {friend} came and said “Hmm.”
-      [else] {they} said “Hmm” in a smart way.
+      {helper} said “Hmm” in a smart way.
       [funny] The handle fell off.
       [else] The gate did not budge.
       + @echo
@@ -121,10 +121,10 @@ pages:
   - length: short
     scene: { place: 3, pose: cheer, mood: happy, companion: happy, prop: key }
     simple: |
-      [interest] {hero} had learned all {they} knew of {interest} by asking.
+      [interest] {hero} had learned about {interest} by asking.
       [else] {hero} was sick of faking it.
-      “I don’t know gates, but {refrain}.”
-      The {crowd} knew the trick, and it opened!
+      “I’m no expert, so what did you three see?”
+      There was {a thing} in the hinge!
       + They had known for a month.
     rich: |
       [interest] All that {hero} knew about {interest} had begun with not knowing and saying so.
@@ -186,10 +186,26 @@ pages:
       + It is thought to be the highest honor in {land}.
 return:
   simple: |
-    [favorite] {hero} rode back, thinking of {favorite}.
-    [else] The red carpet rolled back.
+    [food] Gate fixed, {hero} rode back with {favorite}.
+    [color] Gate fixed, {hero} rode {a favorite} carpet back.
+    [favorite] Gate fixed, {hero} rode back to {favorite}.
+    [else] The gate swung wide, and the carpet rolled back.
   rich: |
+    [color] As thanks, the town had the carpet dyed {favorite} for {hero}.
     [favorite] {hero} gave the carpet a talk on {favorite}, a subject {they} did know.
     [else] {hero} had no idea how to steer a carpet, so {they} asked it.
     + It seemed pleased to be spoken to.
     It rolled all the way back, gave a small bow, and left.
+bedtime:
+  scene: { room: bedroom, pose: sleep, mood: sleepy, prop: blanket }
+  simple: |
+    [the-dark] {hero} {was} no expert on the dark.
+    [else] {hero} had no idea how to fall asleep.
+    + It was nice not to be the expert.
+    So {they} asked the pillow, and it knew.
+  rich: |
+    [the-dark] {hero} did not know what every sound in the dark was, and admitted it.
+    [else] {hero} had no idea how falling asleep was done, and admitted it.
+    It was restful, not having to be the expert on anything.
+    + The pillow had been trying to get a word in for some time.
+    {they} let it finish, and it turned out to know exactly what to do.

@@ -25,7 +25,6 @@ openings:
     simple: |
       It was bedtime, but {hero} {was} wide awake.
       + Even {their} toes were not tired.
-      {they} lay still and listened to the night.
     rich: |
       It was bedtime, and everyone seemed to know it except {hero}.
       [young] The toys were asleep in their box, and the socks were asleep on the floor.
@@ -35,9 +34,8 @@ openings:
   - ages: any
     scene: { room: bedroom, pose: sit, mood: frustrated, prop: book }
     simple: |
-      “Just five more minutes,” begged {hero}.
-      + But the clock said it was time for bed.
-      Click went the lamp, and the room grew still.
+      {hero} {was} tucked in bed, not sleepy at all.
+      + Click went the lamp, and the room grew still.
     rich: |
       “Five more minutes,” said {hero}, who had already had fifteen.
       [young] There had been one more story, one more drink, and one more hug.
@@ -47,9 +45,8 @@ openings:
   - ages: any
     scene: { room: bedroom, pose: think, mood: calm, prop: star }
     simple: |
-      {hero} had pajamas on, but sleep would not come.
+      {hero} {was} in bed, waiting for sleep.
       + Where could it be hiding?
-      {they} looked out at one small star.
     rich: |
       {hero} had been in bed for ages, and sleep still had not come.
       [young] It was not under the pillow, and it was not inside {their} pajamas.
@@ -59,9 +56,8 @@ openings:
   - ages: young
     scene: { room: bedroom, pose: sit, mood: sleepy, prop: blanket }
     simple: |
-      {hero} wiggled and turned in bed.
+      At bedtime, {hero} still had the wiggles.
       + The covers were too hot, then too cold.
-      At last {they} sat up in the quiet.
     rich: |
       {hero} rolled left, rolled right, and wound the covers into a knot.
       {they} wanted to sleep, but the day kept playing over in {their} {head/heads}.
@@ -72,7 +68,6 @@ openings:
     simple: |
       {hero} lay in bed and thought too much.
       + One thought led to six more.
-      The clock glowed, and the night went still.
     rich: |
       {hero} had turned out the light, but {their} {brain/brains} had not taken the hint.
       Now seemed to be the time to go over everything {they} had said since Tuesday.

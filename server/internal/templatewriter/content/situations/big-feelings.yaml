@@ -26,7 +26,6 @@ openings:
     simple: |
       {hero} felt mad, mad, mad.
       + It was hot, and it went right up to {their} ears.
-      {they} made two fists and held very still.
     rich: |
       The answer had been no, and {hero} felt it go off like a firework.
       Heat rushed into {their} {face/faces}, and {their} hands curled up tight.
@@ -35,9 +34,8 @@ openings:
   - ages: any
     scene: { room: bedroom, pose: sit, mood: sad }
     simple: |
-      A big roar had come out of {hero}.
-      + {they} had not meant it to be so big.
-      Now the room was much too quiet.
+      {hero} got so mad that {they} roared.
+      + {they} had not meant it to be so loud.
     rich: |
       The shout had come out of {hero} before {they} could catch it.
       [young] There had been some banging too, and something had gone flying.
@@ -47,9 +45,8 @@ openings:
   - ages: any
     scene: { room: living_room, pose: sit, mood: frustrated, prop: blocks }
     simple: |
-      {hero} had had enough, and felt so mad!
-      + A storm rolled around in {their} {chest/chests}.
-      {they} sat and frowned at the floor.
+      {hero} felt as cross as a storm.
+      + It rolled around and around in {their} {chest/chests}.
     rich: |
       {hero} had tried five times, and five times it had all gone wrong.
       A storm was building under {their} ribs, with thunder in it.
@@ -60,7 +57,6 @@ openings:
     simple: |
       {hero} had a feeling too big to hold.
       + It was part mad and part sad.
-      {they} hugged a pillow and hid in it.
     rich: |
       {hero} had a feeling that was several sizes too big for {them}.
       It was mostly mad on the outside, with something sad in the middle.
@@ -93,44 +89,44 @@ endings:
   - ages: any
     scene: { room: living_room, pose: breathe, mood: calm }
     simple: |
-      “{refrain},” said {hero}, breathing out.
-      + The hot feeling went out with it.
+      {hero} had left most of the mad in {land}.
+      + The rest went out in one long breath.
       Then {they} went to make things right.
     rich: |
       The feeling was still there, but now it was a size {hero} could carry.
-      “{refrain},” {they} said, and let out a long, long breath.
+      {they} let out a long, long breath, and sent it off toward {land}.
       + {their} shoulders came down from around {their} ears.
       Then {they} went to find the others and make things right.
   - ages: any
     scene: { room: living_room, pose: sit, mood: calm }
     simple: |
-      “{refrain},” thought {hero}, cooling down.
-      + {they} went to sit by a grown-up.
-      “I was mad,” {they} said, and got a hug.
+      {hero} found a grown-up and sat close.
+      + The hot feeling had cooled right down.
+      “{I/We} got mad, but then {I/we} {feat}.”
     rich: |
-      {hero} thought, “{refrain},” and went looking for a grown-up.
+      {hero} thought of how well {they} had helped {companion}, and went to get some help too.
       “I got really mad, and I didn’t know how to stop,” {they} said.
       + The grown-up knew that feeling well and loved {them} right through it.
       They sat side by side and talked until the last of it had cooled.
   - ages: any
     scene: { room: bedroom, pose: breathe, mood: calm }
     simple: |
-      {hero} squeezed both hands, then let them go soft.
-      + The storm had rained itself out.
-      “{refrain},” {they} said, calm again.
+      {hero} looked for the mad, and it was tiny.
+      + It must have shrunk on the trip.
+      {they} blew it away, puff!
     rich: |
       {hero} squeezed {their} hands as hard as {they} could, then let them fall open.
       The storm had moved off, and everything felt rinsed.
       + It might be back someday, but {they} would know it by its first rumble.
-      “{refrain},” {they} said, and it came out in {their} own calm {voice/voices}.
+      “{I/We} {feat},” {they} said, and it came out in {their} own calm {voice/voices}.
   - ages: any
     scene: { room: living_room, pose: hold, mood: calm, prop: blocks }
     simple: |
-      {hero} breathed slow and said, “{refrain}.”
+      Helping {companion} had cooled {hero} down.
       + Now there was room to think.
       {they} tried again, with gentle hands.
     rich: |
-      {hero} took three slow breaths, with “{refrain}” tucked inside each one.
+      {hero} took three slow breaths, and the air still smelled faintly of {land}.
       By the third, there was room in {their} {head/heads} to think.
       + The problem had not changed, but it had stopped shouting.
       {they} went back to where it all began and started over, gently.

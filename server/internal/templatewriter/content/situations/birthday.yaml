@@ -23,7 +23,6 @@ openings:
     simple: |
       It was {hero}’s birthday at last!
       + But no one else was up yet.
-      {they} sat in bed and tried to wait.
     rich: |
       It was {hero}’s birthday, and {they} had woken up before the sun.
       {they} checked all over, but {they} did not feel any older yet.
@@ -34,7 +33,6 @@ openings:
     simple: |
       {hero} needed a birthday wish.
       + It had to be just the right one.
-      {they} looked at the cake and thought hard.
     rich: |
       The birthday cake was ready, but {hero} did not have a wish yet.
       [young] A pet elephant would not fit, and a pile of candy would not last.
@@ -44,9 +42,8 @@ openings:
   - ages: any
     scene: { room: living_room, pose: hold, mood: happy, prop: balloon }
     simple: |
-      The birthday fun was still hours away.
-      + How could {hero} wait that long?
-      {hero} watched one balloon turn in the air.
+      {hero} could not wait for {their} birthday party.
+      + It was still hours and hours away.
     rich: |
       The birthday part of {hero}’s birthday would not start for hours.
       {they} had been sent out of the kitchen twice for looking.
@@ -57,7 +54,6 @@ openings:
     simple: |
       Today, {hero} turned one whole year older.
       + What could {they} do now that was new?
-      {they} sat still and tried to feel it.
     rich: |
       As of today, {hero} {was} one whole year older than before.
       {they} had liked the old age and had only just gotten good at it.
@@ -90,44 +86,45 @@ endings:
   - ages: any
     scene: { room: kitchen, pose: cheer, mood: happy, prop: cake }
     simple: |
-      The candles were lit, and they all sang to {hero}.
+      Then in came {hero}’s birthday cake!
       + Now {they} knew just what to wish.
-      “{refrain},” {they} thought, and blew them all out.
+      {they} wished to see {companion} again, and blew.
     rich: |
       The lights went down, and in came the cake, glowing like a small town.
       Everyone sang to {hero}, each in a key of their own.
       + The wish arrived just in time, and it is still a secret.
-      “{refrain},” {they} thought, and blew out every candle.
+      It may have had something to do with {companion}, and it took out every candle.
   - ages: any
     scene: { room: living_room, pose: cheer, mood: happy, prop: balloon }
     simple: |
       “Happy birthday, {hero}!” they all called.
       + There were hats and hugs and balloons.
-      “{refrain},” {they} cheered, and the fun began.
+      {they} saved one slice of cake for {companion}.
     rich: |
       A door flew open, and a crowd of voices shouted, “Happy birthday!”
       {hero} looked around at all the people who were glad {they} had been born.
       + Not one of them knew that the day had already had an adventure in it.
-      “{refrain},” {they} cheered, and dove into the middle of it all.
+      {they} put one slice aside for {companion}, and dove into the middle of it all.
   - ages: any
     scene: { room: kitchen, pose: hold, mood: happy, prop: cake }
     simple: |
-      Now {hero} did feel a bit bigger.
-      + It must have come on during the trip.
-      “{refrain},” {they} said, and cut the birthday cake.
+      {hero} had {feat}, on {their} birthday!
+      + No wonder {they} felt bigger.
+      That called for a big slice of cake.
     rich: |
       Somewhere along the way, {hero} had started to feel a year older.
       It fit well, with a little room to grow.
-      + The new year could use a motto, and {they} had just the one.
-      “{refrain},” {they} announced, and cut the first slice of birthday cake.
+      + The best part was that it had only just begun.
+      It was, after all, the year in which {they} had {feat}.
+      Then {they} cut the first slice of birthday cake.
   - ages: any
     scene: { room: living_room, pose: hold, mood: happy, prop: box }
     simple: |
       One birthday gift was waiting for {hero}.
       + It had a big bow and lots of tape.
-      “{refrain},” {they} laughed, and pulled off the paper.
+      Inside was {a thing}, with love from {companion}!
     rich: |
       A birthday present was waiting for {hero}, wrapped with far too much tape.
       The card said, “We are so glad that you are you.”
       + {they} read that part twice and saved it for later.
-      “{refrain},” {they} laughed, and started on the first corner.
+      Under all the tape lay {a thing}, with love from {companion}.

@@ -18,9 +18,8 @@ openings:
   - ages: any
     scene: { room: clinic, pose: sit, mood: worried, prop: toothbrush }
     simple: |
-      It was dentist day for {hero}.
-      + But those teeth were private!
-      {they} kept {their} lips shut tight.
+      {hero} did not want to see the dentist.
+      + Those teeth were private!
     rich: |
       It was dentist day, and {hero} had decided not to open {their} {mouth/mouths}.
       {their} teeth were private, and they were happy in the dark.
@@ -29,9 +28,8 @@ openings:
   - ages: any
     scene: { room: clinic, pose: think, mood: worried }
     simple: |
-      {hero} looked at the dentist’s big chair.
+      The dentist’s chair looked so big to {hero}.
       + It had a long arm with a light on top.
-      The chair just sat there and waited.
     rich: |
       {hero} took a long look at the dentist’s chair and did not get in.
       It had buttons, hoses, and a lamp on a long, bent arm.
@@ -40,9 +38,8 @@ openings:
   - ages: any
     scene: { room: clinic, pose: sit, mood: worried }
     simple: |
-      At the dentist, something went whirr.
-      + {hero} did not like that sound one bit.
-      Then it stopped, and {hero} held {their} breath.
+      {hero} did not like the dentist’s buzzy brush.
+      + Whirr, it went, down the hall.
     rich: |
       From the dentist’s waiting room, {hero} could hear something going whirr.
       {they} did not know what it was, so {they} imagined the worst.
@@ -51,9 +48,8 @@ openings:
   - ages: any
     scene: { room: bedroom, pose: hold, mood: worried, prop: toothbrush }
     simple: |
-      {hero} had brushed and brushed for the dentist.
-      + But what would the dentist find in there?
-      {they} peered in the mirror, very still.
+      It was dentist day, and {hero} felt wobbly.
+      + What would the dentist find in there?
     rich: |
       {hero} had brushed three times that morning, because of the dentist.
       It was probably too late to make up for all the quick ones.
@@ -86,44 +82,44 @@ endings:
   - ages: any
     scene: { room: clinic, pose: sit, mood: happy }
     simple: |
-      Soon {hero} rode the dentist’s big chair.
-      + It was a bit like a rocket.
-      “{refrain},” {they} thought, and opened wide.
+      “{I/We} {feat},” {hero} told the dentist.
+      + “Then this will be easy,” the dentist said.
+      Up went the chair, and {they} opened wide.
     rich: |
       When it was time, {hero} rode the dentist’s chair up and back.
       It hummed like a small ship getting ready for launch.
       + There were even dark glasses for the trip.
-      “{refrain},” {they} thought, and opened wide.
+      Next to {land} it was a very short flight, so {they} lay back and opened wide.
   - ages: any
     scene: { room: clinic, pose: sit, mood: calm }
     simple: |
-      “Wave, and I’ll stop,” said the dentist.
+      “Wave, and I’ll stop,” the dentist told {hero}.
       + That was a good deal.
-      “{refrain},” said {hero}, and then, “Ahh.”
+      {they} opened as wide as {a companion.kind}, “Ahh!”
     rich: |
       The dentist said that one raised hand would stop everything.
       {hero} tested it right away, and it really worked.
       + After that, {they} did not need it nearly as much.
-      “{refrain},” {they} said, and then {they} said a long, steady “Ahh.”
+      {they} pictured {companion} in a paper bib, and said a long, steady “Ahh.”
   - ages: any
     scene: { room: clinic, pose: cheer, mood: happy, prop: toothbrush }
     simple: |
-      “{refrain},” thought {hero}, lying back.
+      {hero} lay back and thought of {companion}.
       + The buzzy brush just tickled.
-      {they} let the dentist count each tooth.
+      Soon the dentist had shined each tooth!
     rich: |
-      {hero} thought, “{refrain},” once for every tooth the dentist checked.
+      {hero} went over the trip to {land}, one part for each tooth the dentist checked.
       The things that buzzed and slurped were mostly just noisy.
       + {they} ran out of teeth before {they} ran out of nerve.
       Then {they} sat up, rinsed, and tried out {their} smile.
   - ages: any
     scene: { room: clinic, pose: hold, mood: happy, prop: toothbrush }
     simple: |
-      The dentist let {hero} hold the tiny mirror.
-      + So that was all it was!
-      “{refrain},” {they} said, and leaned back.
+      The dentist’s tools looked small to {hero} now.
+      + After all, {they} had {feat}.
+      {they} leaned back and showed each tooth.
     rich: |
       The dentist let {hero} hold the tiny mirror and ask about every tool.
       Up close, they were smaller and duller than {they} had pictured.
       + One of them turned out to be nothing but a straw.
-      “{refrain},” {they} said, and leaned back to let the dentist look.
+      {they} had {feat} with less, so {they} leaned back and let the dentist look.

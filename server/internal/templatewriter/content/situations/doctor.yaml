@@ -21,9 +21,8 @@ openings:
   - ages: any
     scene: { room: clinic, pose: sit, mood: worried }
     simple: |
-      {hero} had to see the doctor today.
+      {hero} did not want to see the doctor.
       + The waiting room had a fish, but it did not help.
-      {they} sat and watched the door.
     rich: |
       {hero} had to see the doctor, and the waiting was the worst part.
       The fish in the tank looked calm, but the fish did not have an appointment.
@@ -32,9 +31,8 @@ openings:
   - ages: any
     scene: { room: clinic, pose: sit, mood: worried }
     simple: |
-      {hero} sat on the doctor’s high bed.
-      + The paper went crinkle, crinkle.
-      {they} kept as still as {they} could.
+      {hero} waited for the doctor, feeling small.
+      + The paper on the bed went crinkle, crinkle.
     rich: |
       The paper on the doctor’s table crackled whenever {hero} moved.
       {they} did not know what would happen next, or if it would pinch.
@@ -43,9 +41,8 @@ openings:
   - ages: any
     scene: { room: living_room, pose: think, mood: worried }
     simple: |
-      “We see the doctor soon,” a grown-up said.
-      + {hero} felt a flip and a flop inside.
-      {hero} got one shoe on, then stopped.
+      Doctor day gave {hero} tummy flips.
+      + Flip, flop, flip, they went.
     rich: |
       The doctor’s visit had been on the calendar all week, getting closer.
       Now it was today, and {hero} had thought of nine reasons not to go.
@@ -54,9 +51,8 @@ openings:
   - ages: any
     scene: { room: clinic, pose: think, mood: worried, prop: book }
     simple: |
-      {hero} had a lot to ask the doctor.
-      + Would it hurt, and would it be quick?
-      {they} held it all in and waited.
+      Would the doctor be gentle with {hero}?
+      + Would it be quick?
     rich: |
       {hero} had a question for the doctor, but it was stuck halfway up.
       The question was whether any of this was going to hurt.
@@ -89,33 +85,33 @@ endings:
   - ages: any
     scene: { room: clinic, pose: sit, mood: determined }
     simple: |
-      Soon the doctor said, “Hello, {hero}.”
+      Soon the doctor said, “Your turn, {hero}.”
       + {they} took a grown-up’s hand and squeezed.
-      “{refrain},” {they} said, and held nice and still.
+      {they} thought of {companion}, and held nice and still.
     rich: |
       Before long, the doctor came in and said hello to {hero}.
       {they} found a grown-up’s hand and got a good grip on it.
       + Being nervous and being ready, it seemed, could happen at the same time.
-      “{refrain},” {they} said, and held still until it was all done.
+      {they} thought hard about {companion}, and held still until it was all done.
   - ages: any
     scene: { room: clinic, pose: sit, mood: happy }
     simple: |
       The doctor let {hero} hear {their} own {heart/hearts}.
-      + It was loud and strong and steady.
-      It seemed to say, “{refrain},” and {they} grinned.
+      + So that was what brave sounded like.
+      It went {sound}, {sound}, just like {companion}!
     rich: |
       When it was {their} turn, the doctor let {hero} listen to {their} own {heart/hearts}.
       It had been on quite a trip, and it was still going strong.
-      + If you listened the right way, it almost had words.
-      “{refrain},” {they} said, and took a big breath for the doctor.
+      + If you listened the right way, it sounded a bit like {companion}.
+      {they} could have sworn it said {sound}, and {they} grinned and took a big breath.
   - ages: any
     scene: { room: clinic, pose: sit, mood: calm }
     simple: |
-      “{refrain},” {hero} told the doctor.
-      + The doctor showed {them} each thing.
-      “Okay,” {they} said, “you can start.”
+      “{I/We} {feat},” {hero} told the doctor.
+      + The doctor was most impressed.
+      “So {I/we} can do a checkup, too.”
     rich: |
-      {hero} thought, “{refrain},” and asked the doctor to explain each step first.
+      {hero} had helped {companion} by asking questions, so {they} asked the doctor some.
       The doctor told the truth, even about the parts that might feel odd.
       + Things were much less scary once they had names.
       {they} nodded, pushed up a sleeve, and said that {they} {were} ready.
@@ -124,9 +120,9 @@ endings:
     simple: |
       At last the nurse called for {hero}.
       + {their} grown-up came along too.
-      “{refrain},” {they} said, and went in.
+      It was not as far as {land}, so in {they} went.
     rich: |
       At last a nurse leaned out with a clipboard and called for {hero}.
       The hall was short, compared with where {they} had just been.
       + A grown-up would be right there for every minute of it.
-      “{refrain},” {they} said, and went in first to meet the doctor.
+      Anyone who had {feat} could manage a hall, so {they} went in first.

@@ -25,7 +25,6 @@ openings:
     simple: |
       It was time to say bye, and {hero} held on tight.
       + The hug did not feel done yet.
-      The hall was very quiet.
     rich: |
       It was drop-off time, and {hero} {was} not ready for the goodbye.
       {they} held on to {their} {grown-up’s sleeve/grown-ups’ sleeves} with every finger.
@@ -36,7 +35,6 @@ openings:
     simple: |
       It was time to go in, but {hero} hung back.
       + No one could see the knot inside.
-      {they} checked {their} {bag/bags} one more time.
     rich: |
       {hero} felt too old to mind being dropped off, and minded anyway.
       {they} checked {their} {bag/bags} for something that was not missing, just to gain a minute.
@@ -45,9 +43,8 @@ openings:
   - ages: any
     scene: { room: classroom, pose: wave, mood: sad }
     simple: |
-      {hero} waved goodbye at the window.
+      {hero} waved goodbye, and felt sad.
       + {their} {grown-up/grown-ups} would be back, but not yet.
-      {they} kept one hand on the glass.
     rich: |
       {hero} waved at the window until there was no one left to wave to.
       {their} {grown-up/grown-ups} would come back later, but later felt a long way off.
@@ -58,7 +55,6 @@ openings:
     simple: |
       “Can’t you stay?” asked {hero} at the gate.
       + “I’ll be back,” said {their} {grown-up/grown-ups}, “I always am.”
-      {they} looked at the big front door.
     rich: |
       “Couldn’t you stay, just for today?” asked {hero} at the gate.
       {their} {grown-up/grown-ups} smiled and promised to be back at the usual time.
@@ -69,7 +65,6 @@ openings:
     simple: |
       The goodbye was over, and {hero} felt small.
       + There was a lump where {their} voice should be.
-      {they} sat by the coats, very still.
     rich: |
       The goodbye had gone by too fast, the way it always did.
       {hero} could still feel the warm place where the hug had been.
@@ -102,44 +97,44 @@ endings:
   - ages: any
     scene: { room: classroom, pose: wave, mood: happy }
     simple: |
-      “{refrain},” said {hero}, and hung up {their} things.
-      + The hug would last all day.
-      Then {they} went in and said hello.
+      {hero}’s goodbye hug had lasted the whole way.
+      + So it would last until pickup, too.
+      {they} hung up {their} things and went in.
     rich: |
       {hero} found that the hug had lasted through the whole adventure.
       If it could do that, it could surely last until pickup.
       + {they} hung up {their} things and smoothed {their} sleeves.
-      “{refrain},” {they} said, and went in to say good morning.
+      {they} had {feat} already, and now {they} went in to say good morning.
   - ages: any
     scene: { room: classroom, pose: sit, mood: happy, prop: crayons }
     simple: |
-      {hero} took a breath and said, “{refrain}.”
-      + There was a free seat by the crayons.
-      {they} sat and drew a gift for pickup time.
+      {hero} went in and found the crayons.
+      + Pickup time would come, just like always.
+      {they} drew {companion}, to show at pickup time.
     rich: |
       {hero} still missed {their} {grown-up/grown-ups}, but there was room for other things too.
       There was a free seat, for one, and a stack of clean paper.
       + A day went faster with something in it.
-      “{refrain},” {they} said, and began a drawing to hand over at pickup.
+      {they} sat down and began a drawing of {companion}, to hand over at pickup.
   - ages: any
     scene: { room: classroom, pose: walk, mood: calm }
     simple: |
-      “Come on in,” a kind voice told {hero}.
+      “Come on in,” the teacher told {hero}.
       + {they} sent one last wave to the door.
-      “{refrain},” {they} said, and came in.
+      “Guess what, {I/we} {feat}!”
     rich: |
       A kind voice called {hero} by name and said there was a spot saved.
       {they} sent one last wave toward the street, for luck.
       + The same door that let people out would let them back in later.
-      “{refrain},” {they} said, and turned around to face the day.
+      Then {they} went in, to see who would believe that {they} had {feat}.
   - ages: any
     scene: { room: classroom, pose: cheer, mood: happy, prop: blocks }
     simple: |
       {hero} had come back, and grown-ups do too.
       + That was a good thing to know.
-      “{refrain},” {they} said, and went off to play.
+      So {they} went in to play until then.
     rich: |
       {hero} had gone a very long way, and here {they} {were} again.
       So that was how it worked, and it worked for grown-ups too.
       + They went off, did what they had to, and came back with things to tell.
-      “{refrain},” {they} said, and went over to join the others.
+      {they} would have {companion} to tell about, so {they} went over to join the others.

@@ -13,7 +13,6 @@ openings:
     simple: |
       {hero} had nothing at all to do.
       + The day was as plain as toast.
-      “I wish something would happen,” {they} said.
     rich: |
       It was the kind of day when nothing happens, and then it happens again.
       [young] {hero} had played every game twice, and one of them upside down.
@@ -25,7 +24,6 @@ openings:
     simple: |
       Rain tapped the glass, and {hero} wanted some fun.
       + Drip, drop, drip went the long gray day.
-      {they} watched one drop slide down.
     rich: |
       It had rained all day, and {hero} badly wanted something to do.
       {they} picked two drops on the window and made them race.
@@ -34,9 +32,8 @@ openings:
   - ages: any
     scene: { room: living_room, pose: hold, mood: happy, prop: crayons }
     simple: |
-      {hero} drew a map of a made-up place.
-      + It had hills and loops and one big X.
-      {they} looked and looked, and wished to go.
+      {hero} wished to go somewhere new.
+      + {they} even drew a map, with one big X.
     rich: |
       {hero} had spent all afternoon drawing a map of nowhere at all.
       It had a twisting path, a few smudges, and one large X.
@@ -45,9 +42,8 @@ openings:
   - ages: young
     scene: { room: living_room, pose: sit, mood: happy, prop: box }
     simple: |
-      {hero} found a big, empty box.
+      {hero} sat in a big box, waiting for fun.
       + It could be a boat, or a cave, or a den.
-      {they} sat and waited for a good idea.
     rich: |
       {hero} had a free hour, an empty box, and no plan at all.
       It could be a boat or a cave, but it had been those yesterday.
@@ -58,7 +54,6 @@ openings:
     simple: |
       {hero} had a free day and no plans.
       + Every game felt old, and every show did too.
-      {they} lay back and stared at the ceiling.
     rich: |
       {hero} finally had some free time, and it was going to waste.
       Every game was too much trouble, and every show was one {they} had seen.
@@ -93,53 +88,53 @@ endings:
     simple: |
       {hero} drew it all on one big page.
       + It took every color in the box.
-      On top, in blue, went the words “{refrain}.”
+      {companion} only just fit!
     rich: |
       {hero} found the biggest sheet of paper in the whole place.
       {they} drew everything, even the part where it all went wrong.
       + That turned out to be the best part of the picture.
-      Then, across the top in big blue letters, {they} wrote “{refrain}.”
+      {companion} went in last, and only just fit on the page.
   - ages: young
     scene: { room: living_room, pose: cheer, mood: happy, prop: blanket }
     simple: |
-      {hero} built a fort with a secret password.
-      + It had a blanket roof and pillow walls.
-      “{refrain},” {they} said, and in {they} went!
+      {hero} built {land} out of pillows.
+      + It had a blanket for a sky.
+      The best pillow was saved for {companion}.
     rich: |
       The room looked the same, but now {hero} saw what it could be.
       Two chairs and a blanket soon became a very fine hideout.
       + All it needed was a password that no one else would guess.
-      “{refrain},” {they} said at the door, and in {they} went.
+      “{land},” {they} said at the door, and in {they} went.
   - ages: older
     scene: { room: living_room, pose: hold, mood: happy, prop: book }
     simple: |
       {hero} found a notebook with nothing in it.
       + A day like this should not get lost.
-      {they} wrote “{refrain},” and kept on going.
+      {they} wrote, “Today {I/we} {feat}.”
     rich: |
       Nobody was ever going to believe it, so {hero} decided to call it fiction.
       {they} dug out a notebook that had always seemed too nice to use.
       + The names would have to be changed, and possibly the snacks.
-      On the first page {they} wrote, “Chapter One: {refrain},” and kept going.
+      On the first page {they} wrote, “Today {I/we} {feat},” and kept going.
   - ages: any
     scene: { room: kitchen, pose: sit, mood: happy, prop: apple }
     simple: |
-      “What did you do today?” a grown-up asked {hero}.
+      “Did you do much?” a grown-up asked {hero}.
       + Oh, where to start?
-      “{refrain},” {they} said, and told the whole tale.
+      “Not much, {I/we} just {feat}.”
     rich: |
       A grown-up came in with apple slices and asked if anything had happened.
-      “{refrain},” said {hero}, trying hard not to laugh.
+      “{I/We} {feat},” said {hero}, trying hard not to laugh.
       + The grown-up said that sounded like the end of a long story.
       So {they} pulled out a chair and told it from the very start.
   - ages: any
     scene: { room: playground, pose: cheer, mood: happy }
     simple: |
-      Now {hero} had a brand-new game.
-      + There was still time to play it, too.
-      “{refrain},” {they} called, and the game began.
+      Now {hero} had a brand-new game to play.
+      + There was still time for it, too.
+      A sock got to be {companion}.
     rich: |
       There was still some day left, and {hero} knew just how to spend it.
       {they} made up a new game, with three rules and room for everyone.
       + The third rule was that the first two could always be changed.
-      “{refrain},” {they} called out, and the first round began.
+      It was called {land}, and the first round began right away.

@@ -23,7 +23,6 @@ openings:
     simple: |
       {hero} did not feel well at all.
       + Even {their} hair felt tired.
-      {they} lay and looked up at the ceiling.
     rich: |
       {hero} did not feel well, and even {their} hair seemed tired.
       {they} wanted to be better now, and not in a few days.
@@ -34,7 +33,6 @@ openings:
     simple: |
       {hero} felt sick and had to rest.
       + Outside, the fun went on without {them}.
-      {they} listened from under a blanket.
     rich: |
       {hero} {was} stuck on the couch, feeling sick and missing everything.
       Somewhere, people were having an ordinary day and not even enjoying it.
@@ -43,9 +41,8 @@ openings:
   - ages: any
     scene: { room: bedroom, pose: sit, mood: sleepy, prop: teddy }
     simple: |
-      It was a sick day, and it was so slow.
-      + {hero} felt too tired to play and too bored to sleep.
-      {hero} watched the curtain puff in and out.
+      {hero} {was} stuck in bed, feeling sick.
+      + {they} felt too tired to play and too bored to sleep.
     rich: |
       It was a sick day, and it had been going on for about a month.
       {hero} felt too worn out to do anything and too bored to do nothing.
@@ -56,7 +53,6 @@ openings:
     simple: |
       {hero} felt sick and yucky.
       + “Try to rest,” a grown-up said.
-      {they} sighed and sank into the pillow.
     rich: |
       A grown-up had tucked {hero} in and said to try to rest.
       But it was hard to get comfortable in a body that felt all wrong.
@@ -89,44 +85,44 @@ endings:
   - ages: any
     scene: { room: bedroom, pose: sleep, mood: calm, prop: blanket }
     simple: |
-      “{refrain},” {hero} told {their} tired {body/bodies}.
-      + It was working hard in there.
-      Then {they} closed {their} eyes to rest.
+      {hero} had {feat}, on a sick day!
+      + That was enough work for now.
+      {they} closed {their} eyes to rest.
     rich: |
       {hero} sank back on the pillow, and it felt good to be lying down.
       {their} {body/bodies} had been working away on the problem the whole time.
       + The kindest thing was to keep quiet and let the work go on.
-      “{refrain},” {they} murmured, and drifted into a long, soft rest.
+      {they} had {feat}, which was plenty, and {they} drifted into a long rest.
   - ages: any
     scene: { room: living_room, pose: sit, mood: calm, prop: blanket }
     simple: |
-      A grown-up came with a cup and a cool hand.
-      + It was nice to be cared for.
-      “{refrain},” said {hero}, and snuggled down to rest.
+      {hero} had taken good care of {companion}.
+      + It was nice to be cared for, too.
+      Now a grown-up came to tuck {them} in.
     rich: |
       A grown-up came in and laid a cool hand on {hero}’s {forehead/foreheads}.
       After such a long way, it was good to be looked after.
       + The blanket got straightened, and the pillow got plumped.
-      “{refrain},” {they} said with a small smile, and settled down to rest.
+      {they} had looked after {companion}, and now it was {their} turn to rest.
   - ages: any
     scene: { room: bedroom, pose: hold, mood: calm, prop: book }
     simple: |
       {hero} made a nest of pillows.
       + The fun would still be there next week.
-      “{refrain},” {they} sighed, and curled up in it.
+      {companion} would want {them} to rest and get well.
     rich: |
       {hero} built a nest of pillows, with everything in reach.
       If {they} had to rest, {they} might as well be excellent at it.
       + The world outside would keep {their} place until {they} came back.
-      “{refrain},” {they} sighed, and curled up in the very middle.
+      {they} left a space for {companion}, just in case, and curled up in the middle.
   - ages: any
     scene: { room: bedroom, pose: sleep, mood: sleepy, prop: teddy }
     simple: |
       {hero} still felt sick, but not so glum.
       + Now there was a good trip to dream of.
-      “{refrain},” {they} yawned, and had a cozy nap.
+      {they} napped, and dreamed of {companion}.
     rich: |
       {hero} did not feel all better, but {they} did feel less gloomy.
       It was not everyone who could go so far on a sick day.
       + There was plenty to think about now, with {their} eyes closed.
-      “{refrain},” {they} yawned, and dozed off under the warm covers.
+      {they} got as far as meeting {companion}, and dozed off under the warm covers.

@@ -23,7 +23,6 @@ openings:
     simple: |
       It was {hero}’s first day, somewhere new.
       + Even {their} shoes felt new and stiff.
-      {they} stopped just outside the door.
     rich: |
       It was the first day, and {hero} had made it as far as the door.
       Behind it was a room full of names that {they} did not know.
@@ -32,9 +31,8 @@ openings:
   - ages: any
     scene: { room: bedroom, pose: hold, mood: worried, prop: backpack }
     simple: |
-      {hero} had packed for the first day three times.
-      + But there was no room for the what-ifs.
-      {they} sat and hugged {their} {bag/bags}.
+      What would {hero}’s first day be like?
+      + {they} had packed for it three times.
     rich: |
       {hero} had packed for the first day, unpacked, and packed again.
       [young] What if the teacher was loud, or the bathroom was hard to find?
@@ -44,9 +42,8 @@ openings:
   - ages: any
     scene: { room: playground, pose: stand, mood: worried, prop: backpack }
     simple: |
-      The new place was so big!
+      On {hero}’s first day, the new place looked huge.
       + It had too many doors to count.
-      It was {hero}’s first day there.
     rich: |
       The new place looked much bigger on the first day than it had before.
       Everyone but {hero} seemed to know exactly where to go.
@@ -57,7 +54,6 @@ openings:
     simple: |
       {hero} had first-day flutters.
       + They left no room for food.
-      {they} sat and watched the toast go cold.
     rich: |
       On the morning of the first day, {hero} had no room for breakfast.
       The space was all taken up by flutters, some glad and some not.
@@ -90,44 +86,44 @@ endings:
   - ages: any
     scene: { room: classroom, pose: wave, mood: happy, prop: backpack }
     simple: |
-      Soon {hero} came to the new door.
-      + {they} had been to stranger places than this.
-      “{refrain},” {they} said, going in.
+      {land} had been new to {hero}, too.
+      + And look how well that went!
+      {they} opened the new door and went in.
     rich: |
       When the time came, {hero} faced the new door and took a breath.
-      {they} had already been somewhere much stranger that day.
-      + That place had been full of new faces too, for the first five minutes.
-      “{refrain},” {they} said, and turned the handle.
+      + {they} had already been somewhere much stranger that day.
+      That place had been full of new faces too.
+      One of those faces had been {companion}’s, so {they} turned the handle.
   - ages: any
     scene: { room: classroom, pose: sit, mood: happy }
     simple: |
       In the new room, {hero} found {their} own {name/names}.
       + Someone had saved {them} a place!
-      “{refrain},” {they} whispered, and sat down.
+      Wait until {companion} heard about this!
     rich: |
       In the new room, {hero} spotted {their} own {name/names} written out neatly.
       Someone had been getting ready for {them} all this time.
       + The flutters did not leave, but they folded their wings.
-      “{refrain},” {they} whispered, and settled in for the first day.
+      {they} wished {companion} could see it, and settled in for the first day.
   - ages: any
     scene: { room: classroom, pose: wave, mood: happy }
     simple: |
       At the new door, one kid hung back.
-      + {hero} knew just how that felt.
-      “{refrain},” said {hero}, and in they went.
+      + Helping {companion} had been good practice.
+      “Let’s go in together,” said {hero}.
     rich: |
       Outside the new room, another kid was staring hard at the floor.
       It had not crossed {hero}’s {mind/minds} that it was everyone’s first day.
       + There must have been enough flutters in that hall to lift the roof.
-      “{refrain},” {they} offered, and they all went in together.
+      “{I/We} {feat} today, so stick close,” {they} offered, and they all went in.
   - ages: any
     scene: { room: classroom, pose: stand, mood: determined, prop: backpack }
     simple: |
-      “{refrain},” thought {hero}.
-      + The new teacher had a warm smile.
-      {they} said hello, and the first day began.
+      The new teacher asked about {hero}.
+      + The teacher had a warm smile.
+      “{I/We} {feat},” {they} said, and went in.
     rich: |
-      {hero} carried the words “{refrain}” all the way to the new room.
+      {hero} went to the new room the way {they} had gone to {land}, all at once.
       The teacher turned out to have a crooked name tag and a kind face.
       + It was hard to be very afraid of someone with a crooked name tag.
       {they} said hello, nice and clear, and the first day began.

@@ -19,9 +19,8 @@ openings:
   - ages: any
     scene: { room: classroom, pose: hold, mood: frustrated, prop: hat }
     simple: |
-      It was time to go out, but the zipper was stuck.
+      {hero} had to go out, but {their} {zipper/zippers} stuck.
       + It would not go up, and it would not go down.
-      {hero} let go and sat still.
     rich: |
       It was time to go outside, and a zipper had other plans.
       {hero} tugged it up and tugged it down, but it would not budge.
@@ -30,9 +29,8 @@ openings:
   - ages: any
     scene: { room: living_room, pose: think, mood: worried }
     simple: |
-      “Time to go outside,” a grown-up said.
-      + But inside was so snug and warm.
-      {hero} peeked out at the wind.
+      {hero} did not want to go outside.
+      + Inside was so snug and warm.
     rich: |
       “Time for some fresh air,” said a grown-up, reaching for the door.
       {hero} thought the air inside was still perfectly good.
@@ -41,9 +39,8 @@ openings:
   - ages: any
     scene: { room: classroom, pose: sit, mood: frustrated, prop: hat }
     simple: |
-      {hero} wanted to be outside right now.
-      + But first came shoes and coats and hats.
-      {they} sat and stared at one lost sock.
+      {hero} wanted to go out, not get ready.
+      + First came shoes and coats and hats.
     rich: |
       {hero} wanted to be outside now, without all the getting ready.
       [young] But first there were shoes, and sleeves, and a runaway hat.
@@ -53,9 +50,8 @@ openings:
   - ages: any
     scene: { room: living_room, pose: stand, mood: calm, prop: umbrella }
     simple: |
-      {hero} stopped by the door to the yard.
+      It was outside time, but {hero} hung back.
       + What was there to do out there?
-      The sky was big and very still.
     rich: |
       It was outdoor time, and {hero} had gotten as far as the door.
       {they} could not think of a single thing to do out there.
@@ -88,11 +84,11 @@ endings:
   - ages: any
     scene: { room: playground, pose: cheer, mood: happy, prop: ball }
     simple: |
-      “{refrain},” said {hero}, and zip went the zipper.
-      + The door swung wide.
+      {hero} had {feat}, so coats were easy.
+      + Zip went the zipper, and the door swung wide.
       Out {they} went, into the big, fresh day.
     rich: |
-      “{refrain},” said {hero}, and zipped up {their} {jacket/jackets} in one go.
+      Having {feat}, {hero} zipped up {their} {jacket/jackets} in one go.
       Even the shoes went on without an argument.
       + The door swung open on a smell of grass and weather.
       Out {they} went, under more sky than {they} could ever use.
@@ -101,31 +97,31 @@ endings:
     simple: |
       {hero} got all set, from hat to shoes.
       + The wind was waiting to play.
-      “{refrain},” {they} called, racing outside.
+      Out {they} went, going {sound} like {companion}!
     rich: |
       {hero} got ready from the top down and did not miss a thing.
       The wind was rattling the door like a friend who could not wait.
       + It had already been through all the leaves once without {them}.
-      “{refrain},” {they} called, and went out to meet it.
+      {they} went out to meet it with a loud {sound}, just as {companion} would have.
   - ages: any
     scene: { room: playground, pose: think, mood: happy, prop: flower }
     simple: |
-      {hero} opened the door and said, “{refrain}.”
-      + There were bugs and sticks and clouds to find.
-      Out {they} went to explore.
+      What if {companion} was out in the yard?
+      + There might be tracks to find.
+      {hero} got {their} shoes on and went to see.
     rich: |
-      With a quick “{refrain},” {hero} pushed the door wide open.
+      {hero} pushed the door wide open, half expecting to see {companion}.
       Outside looked different now, like a place where anything might turn up.
       + A trail of tiny prints led off along the fence.
       {they} headed out into the open air and started to explore.
   - ages: any
     scene: { room: playground, pose: cheer, mood: happy, prop: hat }
     simple: |
-      On went the shoes, and on went the coat.
+      On went {hero}’s shoes and {coat/coats}.
       + That did not take long at all!
-      “{refrain},” sang {hero}, out under the sky.
+      Outside, one cloud looked just like {companion}.
     rich: |
       One sleeve, two sleeves, and {hero} {was} ready before the grown-ups were.
-      {they} waited at the door, humming “{refrain}” and tapping the frame.
+      {they} waited at the door, planning how to turn the yard into {land}.
       + It was a new feeling, being the {one/ones} to say hurry up.
       Then the latch clicked, and {they} burst out into the daylight.

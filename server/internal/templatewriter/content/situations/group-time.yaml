@@ -23,7 +23,6 @@ openings:
     simple: |
       It was group time, and {hero} had the wiggles.
       + It was so hard to sit and listen!
-      All at once, the room went hush.
     rich: |
       It was group time, and {hero} {was} trying hard to listen.
       [young] But the rug had a loose thread, and the window had a bird in it.
@@ -35,7 +34,6 @@ openings:
     simple: |
       {hero} had so much to say at group time.
       + The words fizzed and fizzed inside.
-      But it was time to wait and be still.
     rich: |
       It was group time, and {hero} had news that could hardly wait.
       The words were fizzing inside like a bottle that had been shaken.
@@ -44,9 +42,8 @@ openings:
   - ages: young
     scene: { room: classroom, pose: think, mood: worried }
     simple: |
-      “Come join the circle,” said the teacher.
-      + The circle looked so big today.
-      {hero} stopped at the edge of the rug.
+      {hero} did not want to join the circle.
+      + It looked so big today.
     rich: |
       “Come and join the circle,” said the teacher, patting the rug.
       [group] {hero} wanted to, but nobody liked to be the first.
@@ -56,9 +53,8 @@ openings:
   - ages: older
     scene: { room: classroom, pose: think, mood: worried }
     simple: |
-      The group had met, and {hero} had an idea.
-      + But what if it was a bad one?
-      {they} kept it in, and the talk died down.
+      At group time, {hero} hid an idea.
+      + What if it was a bad one?
     rich: |
       The chairs were in a circle, with no back row to hide in.
       {hero} had an idea that was either very good or very embarrassing.
@@ -69,7 +65,6 @@ openings:
     simple: |
       At group time, {hero} could not hear a thing.
       + All the voices talked at once.
-      One small chime rang, and all was still.
     rich: |
       Group time had begun, and every voice in the room was going at once.
       {hero} wanted to hear what was planned, but it was lost in the noise.
@@ -102,14 +97,13 @@ endings:
   - ages: young
     scene: { room: classroom, pose: sit, mood: happy, prop: book }
     simple: |
-      [group] {hero} made a big, round circle.
-      [else] {hero} found a spot in the circle.
+      {hero} found a spot in the circle.
       + There was just enough room.
-      “{refrain},” {they} thought, and listened.
+      {they} listened, as {they} had to {companion}.
     rich: |
       [group] {hero} shuffled and scooted until the circle had room for everyone.
       [else] The circle shuffled a little, and there was room for {hero}.
-      “{refrain},” {they} whispered, and let {their} hands go still.
+      Listening had worked well with {companion}, so {they} let {their} hands go still.
       + It was surprising how much there was to hear.
       The teacher opened the book, and {they} leaned in for the first word.
   - ages: older
@@ -117,45 +111,42 @@ endings:
     simple: |
       {hero} pulled in close for group time.
       + {they} listened first, and then came a gap.
-      “{refrain},” {they} thought, and spoke up.
+      {they} had {feat}, so {they} spoke up.
     rich: |
       {hero} pulled in closer and really listened for a while.
       One person’s half of an idea turned out to fit another person’s half.
       + A gap opened in the talk, just about the right size.
-      “{refrain},” {they} thought, and spoke up.
+      It was no harder than talking to {companion}, so {they} spoke up.
   - ages: any
     scene: { room: classroom, pose: wave, mood: happy }
     simple: |
-      [group] {hero} took turns to talk.
-      [else] {hero} raised a hand and waited.
+      In the circle, {hero} waited for a turn.
       + It was worth the wait!
-      [group] “{refrain},” said each one.
-      [else] “{refrain},” {they} told the group.
+      “{I/We} {feat},” {they} said, to gasps.
     rich: |
       Back in the circle, {hero} waited until it was time to speak.
       Then the teacher nodded and asked if {they} had something to share.
       + It was hard to know where to start, so {they} chose the best bit.
-      [group] “{refrain},” {they} said, one by one, all around the circle.
-      [else] “{refrain},” {they} said, and the whole group said it back.
+      “{I/We} {feat},” {they} said, and the whole circle leaned in.
   - ages: any
     scene: { room: classroom, pose: sit, mood: happy, prop: drum }
     simple: |
-      “{refrain},” chanted {hero}, clapping.
-      + The clap spread around the rug.
-      Soon the whole circle clapped along.
+      At group time, {hero} shared {companion}’s best sound.
+      + It spread all around the rug.
+      Soon the whole circle went {sound}!
     rich: |
       {hero} sat down for group time and tapped out a quiet beat.
-      It went with the words “{refrain},” and it was very catching.
+      It was {companion}’s own {sound}, {sound}, {sound}, and it was very catching.
       + Even the teacher had it before long, and was only a little off.
       Around the circle it went, until everyone was keeping time together.
   - ages: any
     scene: { room: classroom, pose: sit, mood: calm }
     simple: |
-      “{refrain},” thought {hero}, scooting close.
+      {hero} scooted in, and saved {companion} a spot.
       + Now the circle had no gaps.
       Group time began, and {they} joined right in.
     rich: |
-      “{refrain},” thought {hero}, and {they} moved in closer.
+      {hero} left a small space for {companion}, thought again, and moved in closer.
       Now there were no gaps, and the circle was finally round.
       + One voice spoke, then the next, like a ball being passed along.
       When the first question came, {they} {were} ready, and {they} joined in.

@@ -25,7 +25,6 @@ openings:
     simple: |
       {hero} had had a hard, hard day.
       + One thing went wrong, and then it brought friends.
-      {they} sat down in a heap.
     rich: |
       It had been the kind of day when one wrong thing brings all its friends.
       By the afternoon, {hero} had stopped counting them.
@@ -34,9 +33,8 @@ openings:
   - ages: any
     scene: { room: living_room, pose: sit, mood: sad, prop: blanket }
     simple: |
-      “How was your day?” a grown-up asked.
+      {hero}’s day had been too hard to talk about.
       + The words were all stuck.
-      {hero} just hid under a blanket.
     rich: |
       “How was your day?” asked a grown-up, and {hero} only shrugged.
       It had been too hard to explain, and trying might bring tears.
@@ -47,7 +45,6 @@ openings:
     simple: |
       Nothing had gone right for {hero} all day.
       + It felt like a wet sock that would not dry.
-      {they} stared out at the gray sky.
     rich: |
       Nothing had gone right for {hero} since first thing that morning.
       [young] Things had spilled, things had torn, and things had not been fair.
@@ -59,7 +56,6 @@ openings:
     simple: |
       {hero} wanted to start the day over.
       + This one had come out all wrong.
-      {they} shut {their} eyes and let out a long breath.
     rich: |
       {hero} wished there were a counter where you could return a day.
       This one had been faulty from the start, and {they} wanted a new one.
@@ -94,53 +90,53 @@ endings:
     simple: |
       {hero} told a grown-up all the hard parts.
       + The grown-up listened to every one.
-      “{refrain},” {they} sighed, and leaned in close.
+      “But then {I/we} {feat},” {they} said.
     rich: |
       {hero} found a grown-up and told the whole day, bad parts first.
       The grown-up did not try to fix it and just moved over to make room.
       + Out loud, it all took up much less space.
-      “{refrain},” {they} sighed, and leaned on a good, warm shoulder.
+      {they} saved {companion} for the end, and leaned on a good, warm shoulder.
   - ages: any
     scene: { room: kitchen, pose: sit, mood: happy, prop: cookie }
     simple: |
-      “{refrain},” said {hero}, and washed the day off.
-      + The bad bits went down the drain.
-      Then {they} had a snack and a laugh.
+      {companion}’s bad day had turned out fine.
+      + Maybe this one could, too.
+      {hero} started over, with a snack and a hug.
     rich: |
-      {hero} splashed some cool water on {their} {face/faces} and said, “{refrain}.”
+      {companion}’s day had turned around, so {hero} splashed {their} {face/faces} and took another look.
       There was still a piece of the day left, and nothing had spoiled it.
       + It was not a large piece, but it would do.
       {they} spent it on a snack, some company, and one real laugh.
   - ages: young
     scene: { room: living_room, pose: hold, mood: calm, prop: crayons }
     simple: |
-      {hero} drew the bad day as a big gray cloud.
-      + Then {they} drew a bit of sun at the edge.
-      “{refrain},” {they} said, turning the page.
+      {hero} drew the bad day as a gray cloud.
+      + It was smaller than {they} had thought.
+      Then {they} drew {companion} on top, waving.
     rich: |
       {hero} took a pencil and scribbled the day as one big gray cloud.
       To be fair, {they} added a bright edge for the adventure.
       + The edge came out wider than {they} had planned.
-      “{refrain},” {they} said, and turned to a fresh, clean page.
+      {they} drew {companion} peeking over the top, and turned to a fresh, clean page.
   - ages: older
     scene: { room: bedroom, pose: sit, mood: calm }
     simple: |
       {hero} put on a good song and lay back.
       + One bad day was just one day.
-      “{refrain},” {they} said, feeling better.
+      It was also the day {they} {feat}.
     rich: |
       {hero} put on a song that had never let {them} down and lay back.
       By the second verse, the day had started to sound like something from last week.
       + One or two parts of it might even be funny by Friday.
-      “{refrain},” {they} said, and went to find some company.
+      It was also the day {they} had {feat}, and {they} went to tell someone.
   - ages: any
     scene: { room: living_room, pose: breathe, mood: calm }
     simple: |
-      The hard day had grown small, like a pebble.
-      + It did not need to be carried now.
-      “{refrain},” said {hero}, and smiled at last.
+      {hero}’s hard day had one good part now.
+      + It was a big part, too.
+      {they} had {feat}, and {they} smiled.
     rich: |
       The hard day had still happened, but it had shrunk while {hero} {was} away.
       Now it was a pebble that could be shaken from a shoe.
       + Tomorrow was already on its way, without a mark on it.
-      “{refrain},” {they} said, and smiled for the first time in hours.
+      Somewhere in it {they} had {feat}, and {they} smiled for the first time in hours.

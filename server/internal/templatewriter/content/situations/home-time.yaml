@@ -20,9 +20,8 @@ openings:
   - ages: any
     scene: { room: classroom, pose: sit, mood: worried, prop: backpack }
     simple: |
-      It was almost time to go home.
+      {hero} waited and waited for home time.
       + Who would be the next to come?
-      {hero} sat and watched the door.
     rich: |
       It was nearly home time, which is the slowest time there is.
       {hero} looked up whenever the door made the smallest sound.
@@ -33,7 +32,6 @@ openings:
     simple: |
       At home time, {hero} wanted to stay.
       + Well, {they} wanted to go home, too.
-      The coats hung still on their hooks.
     rich: |
       The day was nearly over, and {hero} felt pulled two ways.
       {they} wanted to go home, and {they} also wanted to stay.
@@ -44,7 +42,6 @@ openings:
     simple: |
       {hero} had to pack up for home.
       + But it had been such a long, long day.
-      {they} sat down with {their} {bag/bags} wide open.
     rich: |
       It was time to pack for home, and {hero} had run out of steam.
       [young] There was a wet painting to carry and a mitten to find.
@@ -56,7 +53,6 @@ openings:
     simple: |
       “Is it home time yet?” asked {hero}.
       + “Soon,” said the teacher, but soon was so slow.
-      The sun made long shapes on the floor.
     rich: |
       “How long until home time?” asked {hero}, for the fourth time.
       The teacher said soon, but soon could mean almost anything.
@@ -91,42 +87,42 @@ endings:
     simple: |
       The door swung wide, and it was home time!
       + There was a face {they} knew so well.
-      “{refrain},” called {hero}, and off {they} went.
+      “Guess what, {I/we} {feat}!” called {hero}.
     rich: |
       Soon the door opened, and it really was time to go home.
       {hero} had so much to tell that it all got stuck.
       + It would take the whole way back, and maybe dinner too.
-      “{refrain},” {they} began, and {they} talked all the way out the door.
+      “{I/We} {feat},” {they} began, and {they} talked all the way out the door.
   - ages: any
     scene: { room: classroom, pose: hold, mood: happy, prop: backpack }
     simple: |
-      “{refrain},” said {hero}, and packed up each thing.
+      {hero} packed up, with {a thing} from {companion}.
       + Zip went the bag, all set to go.
       Then {they} waved and headed home.
     rich: |
-      “{refrain},” said {hero}, and packed up one thing after another.
+      {hero} packed up one thing after another, including {a thing} from {companion}.
       It all fit, with a little room left over for the adventure.
       + That would not show, but {they} would know it was in there.
       {they} zipped up, waved to the teacher, and headed for home.
   - ages: any
     scene: { room: playground, pose: walk, mood: happy, prop: backpack }
     simple: |
-      {hero} said bye to the room.
+      {hero} had said bye to {companion}, and now to the room.
       + It would all be here next time.
-      “{refrain},” {they} sang, the whole way home.
+      Home was the best trip of all.
     rich: |
       {hero} said goodbye to the room, which would keep until next time.
       Outside, the light had turned the color of warm toast.
       + Somewhere not far off, a kitchen was starting to smell good.
-      {they} set off for home, with “{refrain}” going around in {their} {head/heads}.
+      {they} set off for home, wondering what {companion} was having for dinner.
   - ages: any
     scene: { room: classroom, pose: cheer, mood: happy, prop: backpack }
     simple: |
-      {hero} hummed, “{refrain},” and the wait flew by.
-      + Then someone called out a big hello.
-      {they} grabbed {their} things and went home.
+      And look, it was home time for {hero}!
+      + Someone called out a big hello.
+      {they} talked about {companion} the whole way.
     rich: |
-      {hero} hummed “{refrain}” and forgot to watch the clock.
+      {hero} thought about {companion} and forgot to watch the clock.
       Left alone, the clock hurried right along to home time.
       + It was almost a surprise when the teacher called {them}.
       {they} gathered {their} things and went out to the best hello of the day.

@@ -20,7 +20,6 @@ openings:
       [group] {hero} all wanted to be first in line.
       [else] {hero} wanted to be first in line.
       + But a line has just one front.
-      {they} stopped and looked at the door.
     rich: |
       [group] It was time to line up, and {hero} all wanted to be first.
       [else] It was time to line up, and {hero} badly wanted to be first.
@@ -32,7 +31,6 @@ openings:
     simple: |
       {hero} waited in line, and waited some more.
       + The line did not go one inch.
-      Tick, tock went the clock on the wall.
     rich: |
       {hero} had been waiting in line for what felt like a year.
       [young] Somebody needed a shoe tied, and then somebody needed the other one tied.
@@ -42,9 +40,8 @@ openings:
   - ages: any
     scene: { room: classroom, pose: stand, mood: surprised }
     simple: |
-      “Line up, please,” the teacher told {hero}.
+      {hero} did not like to line up.
       + Bump, bump went all the elbows.
-      The line was a big, stuck knot.
     rich: |
       “Line up, please,” said the teacher, and {hero} really did try.
       But the line bent, bulged, and grew a second tail.
@@ -53,9 +50,8 @@ openings:
   - ages: any
     scene: { room: playground, pose: stand, mood: sad, prop: bell }
     simple: |
-      The bell said it was time to line up.
+      At line-up time, {hero} hung back.
       + Lines were slow, and lines were dull.
-      {hero} hung back and looked at the sky.
     rich: |
       The bell rang for lining up, and {hero} pretended it was a bird.
       Lines meant quiet voices, slow going, and the back of someone’s head.
@@ -88,44 +84,44 @@ endings:
   - ages: any
     scene: { room: classroom, pose: walk, mood: happy }
     simple: |
-      “{refrain},” said {hero}, lining up.
+      {hero} had {feat}, so a line was easy.
       + Front or back, both would get there.
-      Off the line went, smooth as a train.
+      Off it went, as smooth as a train.
     rich: |
-      “{refrain},” said {hero}, and slipped into line without a fuss.
+      Having {feat}, {hero} slipped into line without a fuss.
       The back, {they} noticed, was going to the same place as the front.
       + It would get there about four seconds later.
       The door swung open, and off {they} went, as smooth as a train.
   - ages: any
     scene: { room: classroom, pose: stand, mood: calm }
     simple: |
-      {hero} got in line, leaving room.
-      + There was not one bump.
-      “{refrain},” {they} whispered, setting off.
+      {hero} got in line, leaving room for {companion}.
+      + That took a lot of room.
+      So there was not one bump!
     rich: |
       {hero} lined up and left a little elbow room this time.
       With nobody bumping anybody, the whole line came out straight.
       + The teacher counted heads and looked pleasantly amazed.
-      Down the hall {they} went, to a silent “{refrain}.”
+      Down the hall {they} went, with a gap just right for {companion}.
   - ages: any
     scene: { room: classroom, pose: walk, mood: happy }
     simple: |
-      {hero} sent a whisper down the line.
+      {hero} lined up and passed a whisper along.
       + It went from ear to ear to ear.
-      “{refrain},” it said, and off they went.
+      “{I/We} {feat},” it said, and off they went.
     rich: |
       {hero} got in line and passed a whisper along it.
-      “{refrain},” went the whisper, from one ear to the next.
+      “{I/We} {feat},” went the whisper, from one ear to the next.
       + By the time it reached the end, the wait was already over.
       The line began to move, and {they} went right along with it.
   - ages: any
     scene: { room: playground, pose: walk, mood: determined }
     simple: |
-      {hero} thought, “{refrain},” and lined up.
-      + {they} played at being still as a post.
+      {hero} got in line, like {a local} would.
+      + {they} stayed as still as a post.
       When the teacher said go, {they} went.
     rich: |
       A line, {hero} decided, was how explorers would set out.
-      {they} took {their} {place/places} in it and thought, “{refrain}.”
+      {they} took {their} {place/places} in it, as if it led to {land}.
       + Who could say what might be waiting around the next corner?
       The teacher gave the signal, and {they} followed the line through the door.

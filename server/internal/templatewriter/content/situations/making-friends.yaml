@@ -22,9 +22,8 @@ openings:
   - ages: any
     scene: { room: playground, pose: stand, mood: worried, prop: ball }
     simple: |
-      {hero} watched the other kids play.
+      {hero} wanted to play, but felt too shy to ask.
       + It looked like such a good game.
-      But “Can I play?” would not come out.
     rich: |
       {hero} had watched the game so long that {they} knew all the rules.
       It would only take a few words to ask to join.
@@ -35,7 +34,6 @@ openings:
     simple: |
       {hero} wanted to make a friend.
       + But how do you start?
-      {they} tried a tiny hello, too small to hear.
     rich: |
       {hero} wanted a new friend and had even picked one out.
       [young] It was the kid with the green boots, who made good animal noises.
@@ -47,7 +45,6 @@ openings:
     simple: |
       {hero} had no one to sit with.
       + All the kids seemed to have a pal.
-      {they} watched a leaf drift down.
     rich: |
       There was plenty of room on the bench next to {hero}.
       Everyone else seemed to have been handed a friend on some day {they} had missed.
@@ -58,7 +55,6 @@ openings:
     simple: |
       {hero} almost said hi to a new kid.
       + But {their} cheeks got hot, and the kid went by.
-      “Next time,” {they} told the floor.
     rich: |
       {hero} had very nearly said hi to someone three times that day.
       Each time, {their} cheeks got warm and the moment went by.
@@ -91,12 +87,12 @@ endings:
   - ages: any
     scene: { room: playground, pose: wave, mood: happy, prop: ball }
     simple: |
-      “{refrain},” thought {hero}, and asked to join.
-      + It came out small, but it came out.
-      “Sure,” said a kid, and they all played.
+      {hero} had made friends with {a companion.kind}!
+      + A kid could not be much harder.
+      “Can {I/we} play?” {they} asked, and a kid said yes.
     rich: |
       {hero} had already made one friend today, so it could be done.
-      {they} thought, “{refrain},” and asked if there was room in the game.
+      {they} thought of {companion}, and asked if there was room in the game.
       + It came out a bit squeaky, but nobody seemed to mind.
       “You’re on our side,” said a kid, and just like that, {they} {were} playing.
   - ages: any
@@ -104,31 +100,31 @@ endings:
     simple: |
       {hero} saw a kid who was all alone.
       + Maybe that kid felt shy too.
-      “{refrain},” {they} thought, and said hi.
+      “Hi,” {they} said, “want to hear about {companion}?”
     rich: |
       {hero} noticed a kid at the next table, glancing over and glancing away.
       {they} knew that look, having worn it all week.
       + Somebody had to go first, or they would both wait forever.
-      “{refrain},” {they} told {themself}, and said hello out loud.
+      It had worked with {companion}, so {they} said hello out loud.
   - ages: any
     scene: { room: playground, pose: sit, mood: happy }
     simple: |
-      “{refrain},” said {hero}, and a kid smiled.
-      + “What’s that about?” the kid asked.
+      “{I/We} {feat},” {hero} told a kid.
+      + “No way, how?” the kid asked.
       Soon they were chatting like old pals.
     rich: |
-      {hero} said, “{refrain},” a little louder than {they} meant to.
+      “{I/We} {feat},” said {hero}, a little louder than {they} meant to.
       A kid nearby looked up and asked what that was all about.
       + It was a long story, and the kid said that long ones were best.
       So {they} made room, traded names, and began at the beginning.
   - ages: any
     scene: { room: playground, pose: wave, mood: happy }
     simple: |
-      “{refrain},” thought {hero}, and waved.
+      {hero} waved at a kid, just as at {companion}.
       + A small wave came right back!
       “What’s your name?” {they} asked a new friend.
     rich: |
-      With “{refrain}” still in {their} ears, {hero} tried a small wave.
+      {companion} had been a stranger once too, so {hero} tried a small wave.
       For one long second nothing happened, and then a small wave came back.
       + It was not a whole friendship yet, but it was the first inch of one.
       {they} crossed the playground and asked the kid’s name.

@@ -19,9 +19,8 @@ openings:
   - ages: any
     scene: { room: kitchen, pose: sit, mood: worried }
     simple: |
-      It was time to eat, and something new was there.
+      {hero} did not trust the new food.
       + It was green, and it had bumps.
-      {hero} stared and stared at the new food.
     rich: |
       It was time to eat, and there was a stranger on the plate.
       It was green and bumpy, and {hero} had not invited it.
@@ -30,9 +29,8 @@ openings:
   - ages: any
     scene: { room: kitchen, pose: think, mood: frustrated }
     simple: |
-      “Come and eat,” a grown-up called.
-      + But sitting still was such a bore.
-      {hero} sat and stared into a spoon.
+      {hero} did not want to come and eat.
+      + Sitting still was such a bore.
     rich: |
       “Come and eat,” called a grown-up, just when things were getting good.
       {hero} came to the table, but {they} did not much want to stay.
@@ -41,9 +39,8 @@ openings:
   - ages: any
     scene: { room: kitchen, pose: sit, mood: worried, prop: apple }
     simple: |
-      {hero} sniffed the food on the table.
+      {hero} sniffed the food and said, “No, thanks.”
       + It did not smell like the same old thing.
-      “Not yet,” {they} said, and sat very still.
     rich: |
       {hero} liked food that looked and tasted the same way every time.
       Today a new smell was coming from the big dish on the table.
@@ -52,9 +49,8 @@ openings:
   - ages: young
     scene: { room: kitchen, pose: sit, mood: calm }
     simple: |
-      {hero} pushed the food left, then right.
+      {hero} pushed the food around, but ate none.
       + {they} made a hill with a road around it.
-      But not one bite went in.
     rich: |
       {hero} had moved the food all around the plate without eating any.
       By now it had a hill, two roads, and a small pond.
@@ -65,7 +61,6 @@ openings:
     simple: |
       {hero} wished that food was not so hard.
       + Other kids just picked it up and ate.
-      {they} sat and looked at the plate.
     rich: |
       Some people could just eat whatever turned up, and {hero} envied them.
       {they} needed to know first if it was slimy, gritty, or hiding onions.
@@ -98,44 +93,44 @@ endings:
   - ages: any
     scene: { room: kitchen, pose: sit, mood: happy }
     simple: |
-      “{refrain},” said {hero}, at the table.
+      {hero} had {feat}, so why not try a bite?
       + First came a sniff, and then a lick.
-      Then {they} took one brave bite.
+      Munch, it was not bad at all!
     rich: |
       The food was still warm when {hero} pulled up to the table.
-      “{refrain},” {they} said, and gave it a careful sniff.
+      {they} had {feat}, so {they} could risk a careful sniff.
       + Nobody said {they} had to like it, which helped quite a lot.
       Then {they} took one small bite and chewed it like a judge.
   - ages: any
     scene: { room: kitchen, pose: sit, mood: happy, prop: apple }
     simple: |
-      All that work had made {hero} hungry.
+      Helping {companion} had made {hero} so hungry.
       + The table was a good place to be.
-      “{refrain},” {they} said, munching away.
+      {they} sat right down and ate.
     rich: |
       Adventures, it turned out, made {hero} very hungry indeed.
       {they} started with something {they} knew and worked up to the rest.
       + There was plenty to talk about between one mouthful and the next.
-      “{refrain},” {they} said, and loaded up the fork again.
+      {they} got as far as meeting {companion}, and loaded up the fork again.
   - ages: any
     scene: { room: kitchen, pose: hold, mood: calm }
     simple: |
-      {hero} told the spoon, “{refrain}.”
-      + Up it came, with just a bit on top.
-      In went a bite, and {they} chewed it up.
+      “One bite for {companion},” said {hero}.
+      + Up came the spoon, with just a bit on top.
+      That went well, so the {crowd} got one too.
     rich: |
       {hero} scooped up the smallest bit that could still be called a bite.
-      “{refrain},” {they} told the spoon, and in it went.
+      “This one is for {companion},” {they} told the spoon, and in it went.
       + It was a little odd at first, and then it was a little sweet.
       {they} thought it over, and then {they} scooped up a bigger one.
   - ages: any
     scene: { room: kitchen, pose: sit, mood: happy }
     simple: |
-      {hero} sat down to eat and said, “{refrain}.”
-      + Cups clinked, and the bowl came around.
-      {they} took a scoop and dug in.
+      {hero} made the plate look like {land}.
+      + It had hills, and a road, and a lake.
+      Then {they} ate it, one hill at a time.
     rich: |
       Cups were clinking as {hero} came back to the table.
-      When the big dish came around, {they} thought, “{refrain},” and took some.
+      The big dish was no stranger than {land}, so {they} took some.
       + It tasted better somehow when {they} got to choose how much.
       Then {they} settled in to eat, and the talk went around too.

@@ -28,7 +28,6 @@ openings:
     simple: |
       {hero} missed someone very much.
       + The missing felt like a hug with no one in it.
-      {they} sat by the window, quiet as can be.
     rich: |
       Someone {hero} loved was not there, and today that felt extra hard.
       The missing felt like a hug with nobody inside it.
@@ -37,9 +36,8 @@ openings:
   - ages: any
     scene: { room: bedroom, pose: hold, mood: sad, prop: letter }
     simple: |
-      {hero} held a photo of a face {they} loved.
+      {hero} held a photo of someone {they} missed.
       + The smile was there, but the hug was not.
-      {they} looked at it for a long, long time.
     rich: |
       {hero} had a photo of someone {they} missed, and {they} knew every inch of it.
       It had the smile just right, but it could not do the voice.
@@ -50,7 +48,6 @@ openings:
     simple: |
       Someone {hero} loved was not there.
       + Meals did not feel the same.
-      {they} looked at the empty chair.
     rich: |
       There was a place at the table where someone ought to be.
       {hero} had so many things saved up to tell that person.
@@ -61,7 +58,6 @@ openings:
     simple: |
       A song made {hero} miss someone dear.
       + Oh, how {they} wished that someone was here.
-      The song ended, and all was still.
     rich: |
       {hero} had been fine all day, until a certain song came on.
       It belonged to someone {they} loved, who was not there to sing it.
@@ -94,44 +90,44 @@ endings:
   - ages: any
     scene: { room: bedroom, pose: hold, mood: calm, prop: letter }
     simple: |
-      “{refrain},” said {hero}, and made a card.
+      {hero} drew {companion} on a card for that someone.
       + The whole trip went in it, with hearts.
       It said, “I miss you, and I love you.”
     rich: |
-      {hero} thought, “{refrain},” and began a letter to the person {they} missed.
+      The person {hero} missed would have loved {companion}, so {they} began a letter.
       The whole adventure went in, with pictures down the side.
       + While {they} worked on it, that person did not feel so far.
       At the bottom, in {their} biggest letters, {they} put, “I love you.”
   - ages: any
     scene: { room: living_room, pose: sit, mood: calm, prop: blanket }
     simple: |
-      “{refrain},” thought {hero}, and sat by a grown-up.
-      + The grown-up missed that someone too.
-      They shared stories of the one they missed.
+      {companion} had let {hero} help, so {they} asked for help too.
+      + A grown-up came and sat close.
+      They told stories of the one they missed.
     rich: |
-      {hero} thought, “{refrain},” and told a grown-up who {they} had been missing.
+      {companion} had not managed alone, so {hero} told a grown-up who {they} had been missing.
       “Me too,” said the grown-up, and lifted one side of the blanket.
       + The grown-up knew a story about that person that {they} had never heard.
       {they} moved in close and asked to hear one, and then one more.
   - ages: any
     scene: { room: living_room, pose: breathe, mood: calm, prop: star }
     simple: |
-      “{refrain},” murmured {hero}.
-      + The love was right there, safe inside.
-      {they} sent love to the one {they} missed.
+      {hero}’s love had reached all the way to {land}.
+      + Love is good at going far.
+      So {they} sent some to the one {they} missed.
     rich: |
       {hero} had been a long way off, and the love had reached the whole time.
       It did not seem to care about distance at all.
       + {they} could feel it under one hand, going along as steady as ever.
-      “{refrain},” {they} whispered, and sent some back to the one {they} missed.
+      If it could find {land}, it could find the one {they} missed, so {they} sent some.
   - ages: any
     scene: { room: kitchen, pose: cheer, mood: happy }
     simple: |
-      “{refrain},” said {hero}, softly.
-      + The missing was still there, but smaller.
-      {they} sang that dear someone’s best song.
+      {hero} still missed that someone.
+      + But now there was news to save up.
+      “You would like {companion},” {they} whispered.
     rich: |
       {hero} still missed that someone and supposed {they} would go on missing.
       But {they} had that person’s favorite song, and nobody could take it away.
       + {they} even had the part that the person always got wrong.
-      “{refrain},” {they} thought, and then sang every verse.
+      “You would have liked {companion},” {they} said, and then sang every verse.

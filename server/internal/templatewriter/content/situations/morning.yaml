@@ -23,7 +23,6 @@ openings:
     simple: |
       It was morning, but {hero} {was} not ready for it.
       + The bed was so warm, and the floor was so cold.
-      {they} poked out one toe and stopped.
     rich: |
       Morning had arrived without asking if {hero} {was} ready for it.
       The bed was exactly the right warmth, for the first time all night.
@@ -32,9 +31,8 @@ openings:
   - ages: any
     scene: { room: bedroom, pose: think, mood: calm }
     simple: |
-      {hero} had to get dressed, but had one sock.
+      {hero} had to get dressed, but had lost a sock.
       + “Are you dressed yet?” a grown-up called.
-      The other sock was nowhere at all.
     rich: |
       “Are you ready?” called a grown-up, and {hero} said, “Almost!”
       This was true if you counted one sock as almost.
@@ -43,9 +41,8 @@ openings:
   - ages: any
     scene: { room: kitchen, pose: sit, mood: worried, prop: backpack }
     simple: |
-      Hurry, hurry, it was time to get ready!
+      Hurry, hurry, {hero} had to get ready!
       + There were teeth and shoes and a bag to do.
-      {hero} did not know what came first, and froze.
     rich: |
       Everyone was in a hurry that morning, and hurrying made {hero} slower.
       [young] There were teeth to brush, buttons to do, and shoes to find.
@@ -57,7 +54,6 @@ openings:
     simple: |
       {hero} did not want to get dressed.
       + One shirt was itchy, and one was just wrong.
-      {they} sat in {their} pajamas and did not budge.
     rich: |
       It was time to get dressed, and {hero} had nothing that felt right.
       One shirt itched, one pinched, and the good one was in the wash.
@@ -90,12 +86,12 @@ endings:
   - ages: any
     scene: { room: bedroom, pose: cheer, mood: happy, prop: backpack }
     simple: |
-      “{refrain},” said {hero}, and got dressed.
+      {hero} had {feat}, so socks were easy.
       + Shirt, pants, sock, sock, shoe, shoe, done!
       {they} got to the door first of all.
     rich: |
       The clock had hardly moved, and {hero} felt wide awake.
-      “{refrain},” {they} said, and got dressed from the top down.
+      {they} had {feat} before breakfast, so getting dressed was nothing.
       + The missing things all turned up, looking innocent.
       When the grown-up came to call {them}, {they} {were} already at the door.
   - ages: any
@@ -103,31 +99,31 @@ endings:
     simple: |
       {hero} got ready, one thing at a time.
       + Clothes, food, teeth, and shoes were done.
-      “{refrain},” {they} sang, all set for the day.
+      Not even {companion} could be so quick!
     rich: |
       {hero} lined the morning’s jobs up and made them take turns.
       Clothes went first, then breakfast, then teeth, then shoes.
       + Taken singly, not one of them put up much of a struggle.
-      “{refrain},” {they} said, ready with a minute to spare.
+      {companion} would have been amazed, for {they} had a minute to spare.
   - ages: any
     scene: { room: bedroom, pose: stand, mood: happy }
     simple: |
-      {hero} gave a big stretch and said, “{refrain}.”
-      + The sun was up, so {they} got up too.
+      After that, {hero} felt wide awake.
+      + What else might a day like this hold?
       On went the clothes, and out {they} went.
     rich: |
       {hero} stretched until something popped and pulled the curtains wide.
       If the day had started like that, the rest might be worth seeing.
       + {they} found something soft to wear and got it right way out.
-      “{refrain},” {they} told the mirror, and set off to meet the morning.
+      “Next stop, {land},” {they} told the mirror, and set off to meet the morning.
   - ages: any
     scene: { room: living_room, pose: walk, mood: happy, prop: backpack }
     simple: |
       {hero} raced the clock to get ready.
       + Tick went the clock, and zip went the coat.
-      “{refrain},” {they} called, and won.
+      {they} won, and went {sound} like {companion}!
     rich: |
       {hero} gave the clock a look and challenged it to a race.
       The clock was steady, but it had never had an adventure before breakfast.
       + {they} pulled ahead at the sink and never looked back.
-      “{refrain},” {they} called, and went out the door with both shoes on.
+      {they} went out the door with both shoes on, and one proud {sound} for {companion}.

@@ -18,9 +18,8 @@ openings:
   - ages: any
     scene: { room: bedroom, pose: sit, mood: sad, prop: box }
     simple: |
-      All of {hero}’s things were in boxes.
-      + The walls looked bare and strange.
-      It was so quiet, moving house.
+      {hero} had to move to a new home.
+      + The walls looked bare, and it was all in boxes.
     rich: |
       Everything {hero} owned was in a box, because of the move.
       [young] Even the night-light was in one, and nobody knew which.
@@ -32,7 +31,6 @@ openings:
     simple: |
       {hero} liked the old home best.
       + {they} knew each creak and crack of it.
-      Could a new place ever feel like that?
     rich: |
       {hero} knew the old home by heart, down to which door squeaked.
       The new one did not know a thing about {them}.
@@ -41,9 +39,8 @@ openings:
   - ages: any
     scene: { room: living_room, pose: stand, mood: sad, prop: box }
     simple: |
-      {hero} had not asked to move.
+      {hero} did not want to move house.
       + You can’t pack a tree, or a street, or a pal.
-      {they} stared at the roll of brown tape.
     rich: |
       Nobody had let {hero} vote on moving house.
       The best things could not be packed, like the corner and the people next door.
@@ -52,9 +49,8 @@ openings:
   - ages: any
     scene: { room: bedroom, pose: hold, mood: worried, prop: key }
     simple: |
-      {hero} held the key to the new home.
-      + It was cold and bright and strange.
-      {they} closed one hand on it and thought.
+      {hero}’s new home did not feel like home.
+      + Even the key was cold and strange.
     rich: |
       The key to the new home was so shiny that it looked fake.
       {hero} wanted to be excited about the move, and part of {them} did.
@@ -89,42 +85,42 @@ endings:
     simple: |
       In the new room, {hero} opened the first box.
       + Out came the smell of home!
-      “{refrain},” {they} said, and unpacked.
+      {a thing} from {companion} went on the shelf.
     rich: |
       When the time came, {hero} opened the first box in the new room.
       It smelled just like home, which must have climbed in when no one was looking.
       + The window was in a different place, but it had a good tree in it.
-      “{refrain},” {they} said, and set {their} best thing on the shelf.
+      The first thing on the shelf was {a thing} from {companion}.
   - ages: any
     scene: { room: living_room, pose: walk, mood: happy, prop: key }
     simple: |
-      At the new home, {hero} turned the key.
-      + The door had a squeak of its very own.
-      “{refrain},” {they} called, heading in.
+      {land} had felt strange at first, too.
+      + And then it had a friend in it.
+      So {hero} opened the new door and called, “Hello!”
     rich: |
       At the new home, {hero} got to be the {one/ones} to turn the key.
       The door had a squeak, a little higher than the old one.
       + That was one thing {they} knew about the place already.
-      “{refrain},” {they} called, and went in to learn the rest.
+      {land} had been strange at first too, so {they} went in to learn the rest.
   - ages: any
     scene: { room: bedroom, pose: hold, mood: calm, prop: crayons }
     simple: |
-      “{refrain},” said {hero}, drawing the old home.
-      + Now it could come along too.
+      {hero} drew the old home, with {companion} waving.
+      + Now they could both come along.
       {they} hung it in the new room.
     rich: |
       {hero} drew the old home, with everything that could not be packed.
       On paper it folded up small enough to carry anywhere.
       + {they} would go on missing it, and now {they} had somewhere to look.
-      “{refrain},” {they} whispered, and taped it to the new wall.
+      {they} added {companion} at one window, and taped it to the new wall.
   - ages: any
     scene: { room: playground, pose: wave, mood: happy }
     simple: |
-      On the new street, a kid waved at {hero}.
-      + It was a small wave, but a good one.
-      “{refrain},” {they} thought, and waved back.
+      New places had friends in them, like {companion}.
+      + On the new street, a kid waved.
+      {hero} waved right back.
     rich: |
       On the new street, {hero} set out to explore, one corner at a time.
       There was a good wall, a friendly cat, and a kid on some steps.
       + The kid lifted one hand, not quite sure about it.
-      “{refrain},” {they} thought, and waved back like someone who lived there.
+      That was how it had begun with {companion}, so {they} waved right back.

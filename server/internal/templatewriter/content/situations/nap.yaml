@@ -19,7 +19,6 @@ openings:
     simple: |
       It was rest time, but {hero} {was} not tired.
       + The sun was still up, after all!
-      {they} sat and stared at the shades.
     rich: |
       It was time to rest, and {hero} did not see the point.
       The sun was still up, and nobody was asking the sun to lie down.
@@ -30,7 +29,6 @@ openings:
     simple: |
       {hero} lay down for a nap, but the wiggles came too.
       + They got in {their} elbows and {their} knees.
-      Soft music played, and then it stopped.
     rich: |
       {hero} lay down for a nap, but the wiggles came along too.
       They started in one elbow and spread all the way to the toes.
@@ -41,7 +39,6 @@ openings:
     simple: |
       {hero} felt too old to need a rest.
       + But the day had used {them} all up.
-      {they} lay down, just to prove it would not work.
     rich: |
       {hero} felt much too old for naps and had said so, between yawns.
       {they} had agreed to lie down for twenty minutes, purely as a favor.
@@ -50,9 +47,8 @@ openings:
   - ages: any
     scene: { room: living_room, pose: think, mood: sleepy }
     simple: |
-      Lunch was done, and it was time to rest.
+      “No nap for {me/us},” said {hero} at rest time.
       + Out came the blankets, one by one.
-      “No nap for me,” yawned {hero}, very softly.
     rich: |
       Lunch was over, the lights were low, and the blankets were out.
       {hero} had made up {their} {mind/minds} to stay awake the whole time.
@@ -63,7 +59,6 @@ openings:
     simple: |
       {hero} did not want to nap and miss things.
       + What if all the fun came then?
-      So {they} lay still and kept one eye open.
     rich: |
       {hero} had a feeling that the best things happened during rest time.
       Why else would grown-ups be so eager for everyone to close their eyes?
@@ -96,34 +91,34 @@ endings:
   - ages: any
     scene: { room: classroom, pose: sleep, mood: sleepy, prop: blanket }
     simple: |
-      “{refrain},” breathed {hero}, under the {blanket/blankets}.
+      {hero} had {feat}, and that is tiring work.
       + All the wiggles had gone home.
-      And {they} had a long, warm nap.
+      {they} had a long, warm nap.
     rich: |
       The room was still dim, and the blanket was right where it had been.
-      “{refrain},” breathed {hero}, stretching out as long as {they} could go.
+      {hero} had {feat}, and now {they} stretched out as long as {they} could go.
       + Every last wiggle had been used up along the way.
       The afternoon went by on tiptoe while {they} napped.
   - ages: any
     scene: { room: classroom, pose: sleep, mood: calm }
     simple: |
-      {hero} lay down and thought, “{refrain}.”
+      Far off, {companion} lay down for a nap.
       + The fun would wait until later.
-      Slow breath in, slow breath out, and off to sleep.
+      Slow breath in, slow breath out, and {hero} slept too.
     rich: |
       {hero} decided to lie down, just to see what it was like.
-      “{refrain},” {they} thought, and let {their} shoulders go loose.
+      {they} pictured {companion} lying down too, and let {their} shoulders go loose.
       + Whatever came next would still be there in an hour.
       It was like floating, and soon {they} had floated right off to sleep.
   - ages: any
     scene: { room: living_room, pose: sleep, mood: calm, prop: blanket }
     simple: |
-      {hero} found a cozy spot and sighed, “{refrain}.”
+      {hero} curled up, just like {a local}.
       + The sun made a warm patch there.
       Shh, it was nap time at last.
     rich: |
       A patch of sun had warmed the best resting spot for {hero}.
-      {they} curled into it and sighed, “{refrain},” very low.
+      {they} curled into it, the way the {crowd} did in {land}.
       + Far away, someone was rinsing cups and humming a slow tune.
       {their} eyes blinked once, blinked twice, and stayed shut.
   - ages: any
@@ -131,9 +126,9 @@ endings:
     simple: |
       “Ready to rest?” a grown-up asked {hero}.
       + Big trips can make you very sleepy.
-      “{refrain},” {they} mumbled, and dozed right off.
+      “{I/We} {feat},” {they} mumbled, and dozed off.
     rich: |
       A grown-up came by and softly asked if {hero} felt ready to rest.
-      “{refrain},” {they} mumbled, which seemed to mean yes.
+      “{I/We} {feat},” {they} mumbled, which seemed to mean yes.
       + The grown-up smiled and drew the shade down one more inch.
       By the time the blanket was straight, {they} had dozed off.

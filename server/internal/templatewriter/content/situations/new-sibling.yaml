@@ -21,9 +21,8 @@ openings:
   - ages: any
     scene: { room: living_room, pose: think, mood: worried, prop: baby }
     simple: |
-      All the talk was about the new baby.
+      With the new baby, {hero} felt left out.
       + It was baby this and baby that.
-      {hero} sat on the side and felt small.
     rich: |
       These days, every talk at home found its way to the new baby.
       {hero} had tested this by bringing up sandwiches, and it took one minute.
@@ -32,9 +31,8 @@ openings:
   - ages: any
     scene: { room: bedroom, pose: hold, mood: worried, prop: blanket }
     simple: |
-      {hero} found the new baby’s tiny sock.
-      + It was as small as a thumb.
-      Would there be love left for {them}?
+      Would a new baby leave love for {hero}?
+      + It seemed to need such a lot.
     rich: |
       {hero} found one of the new baby’s socks, no longer than a thumb.
       It was odd that someone so small could change so much.
@@ -43,9 +41,8 @@ openings:
   - ages: any
     scene: { room: living_room, pose: sit, mood: sad, prop: book }
     simple: |
-      The new baby kept the grown-ups busy.
+      The grown-ups were too busy with baby things for {hero}.
       + “In a minute,” they always said.
-      {hero} sat and waited with a book.
     rich: |
       “In a minute,” said a grown-up, who was busy with baby things again.
       {hero} had collected a lot of those minutes lately.
@@ -56,7 +53,6 @@ openings:
     simple: |
       A new baby meant a new job for {hero}.
       + But no one had said how to do it.
-      {they} looked at the small crib and thought.
     rich: |
       Everyone kept saying how good {hero} would be with the new baby.
       Nobody had asked if {they} wanted the job or explained how it was done.
@@ -89,44 +85,44 @@ endings:
   - ages: any
     scene: { room: living_room, pose: sit, mood: happy, prop: blanket }
     simple: |
-      A grown-up said, “I love you, {hero}.”
-      + {their} spot was still {their} spot.
-      “{refrain},” {they} said, and snuggled in.
+      “I missed you, {hero},” said a grown-up.
+      + The baby had not taken {their} spot.
+      {they} snuggled in and told all about {companion}.
     rich: |
       “There you are,” said a grown-up, “I was just missing you.”
       It turned out that {hero}’s place had not been given to anyone.
       + The baby would get a new place, made from scratch.
-      “{refrain},” {they} said, and squeezed in where {they} had always fit.
+      {they} squeezed in where {they} had always fit, and told all about {companion}.
   - ages: any
     scene: { room: bedroom, pose: hold, mood: happy, prop: baby }
     simple: |
-      {hero} had a tip to give the baby.
+      {hero} had a story for the baby now.
       + Babies have so much to learn.
-      “{refrain},” {they} whispered by the crib.
+      “Once,” {they} whispered, “{I/we} {feat}.”
     rich: |
       {hero} realized that the baby did not know one single thing yet.
       Someone would have to explain puddles, jokes, and where the snacks were kept.
       + It should be someone with experience, who had been places.
-      By the crib, {they} practiced the first lesson: “{refrain}.”
+      By the crib, {they} practiced the first story: “Once, {I/we} {feat}.”
   - ages: any
     scene: { room: living_room, pose: hold, mood: happy, prop: teddy }
     simple: |
-      {hero} picked out a soft toy for the baby.
-      + {they} kept the best one, and that was fine.
-      “{refrain},” {they} said, and tucked it in.
+      {hero} had been good at helping {companion}.
+      + A baby was much the same, but smaller.
+      {they} put a soft toy by the crib.
     rich: |
       {hero} went through {their} old things and chose a soft one for the baby.
       It was not {their} very best one, and nobody said it had to be.
       + Still, it had been a good friend, and it knew the work.
-      “{refrain},” {they} told it, and set it with the baby’s things.
+      {they} named it {companion}, and set it with the baby’s things.
   - ages: any
     scene: { room: living_room, pose: sit, mood: calm, prop: book }
     simple: |
-      “{refrain},” thought {hero}, and asked for a hug.
+      “{I/We} need a hug too,” said {hero}.
       + The baby things could wait a bit.
-      The hug was long, and all {theirs}.
+      It was as big as {land}, and all {theirs}.
     rich: |
-      {hero} thought, “{refrain},” and asked for a turn too.
+      {companion} had asked for help, so {hero} asked for a turn too.
       The grown-up put down the tiny laundry right away.
       + There would be time for the baby, and there would be time like this.
       {they} told the whole adventure, and not one word of it was missed.

@@ -27,7 +27,6 @@ openings:
     simple: |
       {hero} missed {their} pet so much.
       + The house did not feel the same.
-      {they} sat by its dish in the quiet.
     rich: |
       The dish was still in its usual place, but {hero}’s pet was gone.
       {they} had almost filled it that morning, before {they} remembered.
@@ -38,7 +37,6 @@ openings:
     simple: |
       {hero} had said goodbye to a dear pet.
       + It was the hardest goodbye of all.
-      {they} looked at its best napping spot.
     rich: |
       {hero} had had to say goodbye to a pet, and it still hurt.
       {their} eyes kept going to its favorite spot, all on their own.
@@ -49,7 +47,6 @@ openings:
     simple: |
       {hero} held a photo of the pet {they} missed.
       + {they} wished for just one more day.
-      A tear slid down and landed, plip.
     rich: |
       {hero} had a picture of {their} pet that was going soft at the corners.
       It was a bit blurry, because good pets never do hold still.
@@ -58,9 +55,8 @@ openings:
   - ages: any
     scene: { room: living_room, pose: sit, mood: sad, prop: blanket }
     simple: |
-      {hero} had news to tell {their} pet.
+      {hero}’s pet was gone, and {they} felt so sad.
       + That pet had always been good at secrets.
-      But the pet was not there now.
     rich: |
       {hero} came home with news and went to tell {their} pet, like always.
       Halfway there, {they} remembered that there was no one to tell.
@@ -93,44 +89,44 @@ endings:
   - ages: any
     scene: { room: bedroom, pose: hold, mood: calm, prop: crayons }
     simple: |
-      “{refrain},” whispered {hero}.
+      {hero}’s pet would have liked {companion}.
       + {they} cried a bit, and smiled a bit.
-      Then {they} drew {their} pet’s very best day.
+      {they} drew the two of them, side by side.
     rich: |
       {hero} drew {their} pet on its best day, doing the thing it loved most.
       {they} cried a little and smiled a little, and both felt right.
       + It took a long time, because {they} remembered so much.
-      “{refrain},” {they} whispered, and hung it beside the bed.
+      {they} put {companion} in one corner, for company, and hung it beside the bed.
   - ages: any
     scene: { room: living_room, pose: sit, mood: calm, prop: blanket }
     simple: |
-      “{refrain},” thought {hero}, and found a grown-up.
-      + The grown-up missed that pet too.
-      They told funny stories about the pet.
+      {hero} still felt sad, and told a grown-up.
+      + It had helped {companion} to have someone near.
+      They sat close and talked about that dear pet.
     rich: |
-      {hero} thought, “{refrain},” and went to sit with a grown-up.
+      It had helped {companion} to have someone near, so {hero} went to sit with a grown-up.
       It turned out that the grown-up had been missing the same small someone.
       + For a while they just missed together, which was better than doing it alone.
       Then {they} said, “Remember the time,” and told the funniest one.
   - ages: any
     scene: { room: playground, pose: hold, mood: calm, prop: flower }
     simple: |
-      “{refrain},” said {hero}, picking a flower.
-      + {they} laid it in a sunny spot.
-      “Thank you, dear pet,” {they} said.
+      {hero} had kept {a thing} from {land}.
+      + It was just right for remembering.
+      {they} set it in the pet’s best spot.
     rich: |
-      {hero} thought, “{refrain},” and carried a smooth stone to a sunny spot.
+      {hero} had brought {a thing} from {land}, and {they} carried it to a sunny spot.
       It would be a place to come and think of {their} pet.
       + Nothing {they} did had made the goodbye happen, and all the love still counted.
       {they} set it down gently and said thank you for everything.
   - ages: any
     scene: { room: living_room, pose: hold, mood: calm, prop: box }
     simple: |
-      “{refrain},” said {hero}, and got a box.
-      + It would be for keeping and for looking.
-      In went the things {their} pet had loved.
+      {hero} told the pet’s photo all about {companion}.
+      + It was still good at listening.
+      “{I/We} miss you,” {they} said, and held it close.
     rich: |
       {hero} found a box and filled it with things {their} pet had loved.
       The missing did not go away, but now it had somewhere to live.
       + {they} left the lid loose, so that it would be easy to visit.
-      “{refrain},” {they} murmured, and said that dear name out loud.
+      {they} told the box all about {companion}, and said that dear name out loud.

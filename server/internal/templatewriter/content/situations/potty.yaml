@@ -18,10 +18,9 @@ openings:
   - ages: any
     scene: { room: living_room, pose: sit, mood: worried, prop: blocks }
     simple: |
-      [young] {hero} felt the potty wiggle.
-      [else] {hero} needed the bathroom.
-      + But {they} did not want to stop and do it.
-      So {they} sat very, very still.
+      [young] {hero} needed the potty, but did not want to go.
+      [else] {hero} needed the bathroom, but put it off.
+      + So {they} sat very, very still.
     rich: |
       [young] {hero} had the wiggly feeling that meant it was potty time.
       [else] {hero} needed the bathroom and had been putting it off for a while.
@@ -31,10 +30,9 @@ openings:
   - ages: any
     scene: { room: bedroom, pose: think, mood: worried }
     simple: |
-      [young] {hero} took a long look at the potty.
-      [else] {hero} took a long look at the bathroom door.
+      [young] {hero} {was} not sure about the potty.
+      [else] {hero} {was} not sure about the bathroom.
       + It was a new thing, and new things are odd.
-      “Not yet,” {they} whispered.
     rich: |
       [young] The potty was waiting, and {hero} {was} not so sure about it.
       [else] The bathroom was just down the hall, and {hero} {was} not so sure about it.
@@ -46,7 +44,6 @@ openings:
     simple: |
       Sometimes {hero} got to the toilet late.
       + “That’s okay, you’re learning,” a grown-up said.
-      {they} sat and hoped for next time.
     rich: |
       {hero} did not always make it to the toilet in time.
       A grown-up said that every body learns at its own speed, and nobody was upset.
@@ -55,9 +52,8 @@ openings:
   - ages: any
     scene: { room: living_room, pose: think, mood: worried }
     simple: |
-      {hero} did not like the loud flush.
+      {hero} did not like the toilet’s loud flush.
       + Whoosh, it went, like a big wet sneeze.
-      So {they} stayed out in the quiet hall.
     rich: |
       {hero} would not have minded the toilet if it were not for the flush.
       It roared like a lion with a mouthful of water.
@@ -90,46 +86,46 @@ endings:
   - ages: any
     scene: { room: living_room, pose: walk, mood: happy }
     simple: |
-      “{refrain},” said {hero}, just in time.
-      + The fun could wait right there.
+      Even heroes have to go, thought {hero}.
+      + {companion} would say so too.
       [young] Off {they} went, and sat on the potty.
       [else] Off {they} went to the bathroom, in good time.
     rich: |
       The signal came again, and this time {hero} listened to it.
       Whatever {they} {were} doing would still be there in two minutes.
       + It had waited through a whole adventure, after all.
-      [young] “{refrain},” {they} said, and went and sat right down on the potty.
-      [else] “{refrain},” {they} said, and got to the bathroom in plenty of time.
+      [young] Even {companion} had to go sometimes, so {they} sat right down on the potty.
+      [else] Even heroes of {land} take breaks, and {they} got there in plenty of time.
   - ages: any
     scene: { room: living_room, pose: cheer, mood: happy }
     simple: |
-      “{refrain},” said {hero}, and tried the toilet.
+      {hero} had {feat}, so {they} tried the toilet.
       + Trying was the whole job.
       Then {they} washed {their} hands, so proud.
     rich: |
-      “{refrain},” said {hero}, and went into the bathroom to try.
+      {hero} had {feat}, and now {they} went into the bathroom to try.
       Trying was the whole job, whether anything came of it or not.
       + {they} took {their} time, and nobody rushed {them}.
       Afterward {they} washed {their} hands and gave the mirror a proud nod.
   - ages: any
     scene: { room: living_room, pose: cheer, mood: happy, prop: star }
     simple: |
-      “{refrain},” said {hero}, and used the toilet.
+      {hero} used the toilet, all by {themself}.
       + The flush was just water, going for a ride.
-      Then {they} made it go whoosh!
+      “Bye-bye, say hi to {companion}!”
     rich: |
       {hero} used the toilet, and then there was only the flush to go.
       It was only water, and it could not start until {they} said so.
       + That put {them} in charge, when you thought about it.
-      “{refrain},” {they} said, and pushed the handle.
+      “Say hello to {land},” {they} said, and pushed the handle.
   - ages: any
     scene: { room: living_room, pose: walk, mood: determined }
     simple: |
-      “I need the toilet,” said {hero}.
+      “{I/We} need the toilet,” said {hero}.
       + A grown-up gave a big thumbs-up.
-      “{refrain},” {they} hummed, and got there.
+      {they} {companion.moved} there like {companion}, just in time.
     rich: |
       A little later, {hero} noticed the feeling before anyone had to ask.
       “Back in a minute,” {they} said, as if it were nothing much.
       + The grown-up looked up, smiled, and wisely did not make a fuss.
-      {they} hummed “{refrain}” down the hall and shut the bathroom door.
+      It was a much shorter trip than {land}, and {they} made it with time to spare.

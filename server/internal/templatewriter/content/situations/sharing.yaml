@@ -22,7 +22,6 @@ openings:
     simple: |
       {hero} did not want to share the crayons.
       + What if they came back broken?
-      {they} held the box close and kept still.
     rich: |
       [young] {hero} had the good crayons, and now someone else wanted them too.
       [else] {hero} had the good markers, and now someone else wanted them too.
@@ -32,9 +31,8 @@ openings:
   - ages: any
     scene: { room: playground, pose: hold, mood: frustrated, prop: ball }
     simple: |
-      There was just one ball, and {hero} had it.
-      + “Can I have a turn?” someone asked.
-      {they} hugged it tight and kept still.
+      {hero} did not want to share the ball.
+      + “Can I have a turn?” someone had asked.
     rich: |
       There was only one good ball, and {hero} had gotten to it first.
       “Can I have a turn?” asked a kid who had been waiting a while.
@@ -45,7 +43,6 @@ openings:
     simple: |
       {hero} would not share the blocks.
       + Now the other kids had gone off to play.
-      It was a big, quiet, lonely pile.
     rich: |
       {hero} had managed to keep every last piece for {their} own project.
       The others had given up asking and gone to do something else.
@@ -56,7 +53,6 @@ openings:
     simple: |
       {hero} had been asked to share, again.
       + But other people were not as careful.
-      {they} held on and said, “In a minute.”
     rich: |
       {hero} had been asked to share, and had said “in a minute” three times.
       It was not that {they} {were} greedy, but other people had sticky hands.
@@ -67,7 +63,6 @@ openings:
     simple: |
       {hero} did not like taking turns.
       + Other turns were long, and {theirs} were short.
-      {they} folded {their} arms and waited.
     rich: |
       {hero} had noticed something unfair about taking turns.
       Other people’s turns lasted for years, and {theirs} lasted about a blink.
@@ -100,44 +95,44 @@ endings:
   - ages: any
     scene: { room: living_room, pose: hold, mood: happy, prop: crayons }
     simple: |
-      “{refrain},” said {hero}, sharing the crayons.
-      + One kid drew a sun on top.
-      They all made one big picture.
+      It had been more fun with {companion} there.
+      + Maybe toys were like that too.
+      “Come and share,” {hero} called to the kids.
     rich: |
-      “{refrain},” said {hero}, and put out the best colors for everyone.
+      Things had gone better with {companion} along, so {hero} put out the best colors for everyone.
       Another kid took the blue and drew something {they} never would have thought of.
       + The blue came back a bit more worn and perfectly fine.
       They traded back and forth until the whole page was full.
   - ages: any
     scene: { room: playground, pose: cheer, mood: happy, prop: ball }
     simple: |
-      “{refrain},” called {hero}, tossing a ball.
-      + Off it went, and back it came.
-      {they} made sure each kid got a turn.
+      {hero} knew a new game, called {land}.
+      + It did not work with just one.
+      So {they} shared, and each kid got a turn.
     rich: |
       {hero} picked up a ball and looked for someone who needed a turn.
-      “{refrain},” {they} called, and let it go.
+      “You can be {companion},” {they} called, and let it go.
       + That was the hard part, and it only lasted a second.
       The ball came flying right back, and {they} sent it off again.
   - ages: any
     scene: { room: classroom, pose: sit, mood: happy, prop: blocks }
     simple: |
-      “{refrain},” thought {hero}, finding a pal.
-      + {they} made two piles of blocks.
-      “You can have half,” {they} said.
+      {hero} had given {companion} a lot of help.
+      + Giving had felt good, and warm.
+      “You can have a turn,” {they} told a kid.
     rich: |
-      {hero} thought, “{refrain},” and began to make two even piles.
+      Giving {companion} a hand had cost nothing, so {hero} began to make two even piles.
       {they} kept one special piece, because that was allowed.
       + The rest looked like more, somehow, once it was spread around.
       “These are for you,” {they} said, and slid a pile across.
   - ages: any
     scene: { room: living_room, pose: sit, mood: happy }
     simple: |
-      {hero} had a fair new plan.
+      {hero} had {feat}, and now {they} had a plan.
       + Each turn would be one song long.
-      “{refrain},” {they} sang, taking turns.
+      {they} sang about {companion}, then shared.
     rich: |
       {hero} came up with a rule that each turn would last one song.
       Whoever was waiting got to pick it, so nobody was stuck doing nothing.
       + Nobody had ever looked forward to waiting before.
-      “{refrain},” {they} sang at the end, and handed over the turn.
+      {they} made up one about {companion}, and at the end {they} handed over the turn.

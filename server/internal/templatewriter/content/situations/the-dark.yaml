@@ -25,7 +25,6 @@ openings:
     simple: |
       {hero} did not like the dark.
       + It made the room look all wrong.
-      {they} pulled the blanket up and listened.
     rich: |
       When the light went off, {hero}’s room seemed to turn into a different one.
       The corners moved farther away, and the closet got bigger.
@@ -36,7 +35,6 @@ openings:
     simple: |
       {hero} saw a lumpy shape in the dark.
       + Was it a monster, or was it just a coat?
-      {they} kept still and peeked at it.
     rich: |
       There was a lumpy shape in the dark, and {hero} had an eye on it.
       By day it was a coat, but now it looked like a monster.
@@ -47,7 +45,6 @@ openings:
     simple: |
       {hero} felt too old to mind the dark.
       + But the dark did not ask how old you were.
-      {they} lay stiff and listened hard.
     rich: |
       {hero} had not told anyone that the dark still got to {them}.
       By day it seemed silly, but by day there was no dark to argue back.
@@ -58,7 +55,6 @@ openings:
     simple: |
       {hero} did not want a bad dream to come.
       + So {they} tried to keep both eyes open.
-      The night was dark and hushed.
     rich: |
       {hero} did not want to close {their} eyes, in case of a bad dream.
       Dreams were not real, but they were very good at pretending.
@@ -67,9 +63,8 @@ openings:
   - ages: any
     scene: { room: bedroom, pose: hold, mood: worried, prop: lantern }
     simple: |
-      Creak went the house, in the dark.
-      + It never did that in the day!
-      {hero} held a small light and waited.
+      {hero} heard creaks in the dark, and worried.
+      + The house never did that in the day!
     rich: |
       The house made noises in the dark that it never made by day.
       {hero} had counted two creaks, a tick, and a long, low hum.

@@ -21,9 +21,8 @@ openings:
   - ages: any
     scene: { room: living_room, pose: think, mood: worried, prop: blocks }
     simple: |
-      It was time to tidy, and what a mess!
+      {hero} had to tidy up, and what a mess!
       + There was stuff on top of other stuff.
-      {hero} just sat and looked at it.
     rich: |
       It was time to tidy up, and the floor had completely disappeared.
       [young] There were blocks in the shoes and crayons in the blocks.
@@ -33,9 +32,8 @@ openings:
   - ages: young
     scene: { room: classroom, pose: hold, mood: frustrated, prop: box }
     simple: |
-      “Clean-up time,” a grown-up called.
+      {hero} did not want to clean up.
       + Clean-up time always came too soon.
-      {hero} peered into the big, empty bin.
     rich: |
       “Clean-up time,” called a grown-up, in a much too cheerful voice.
       {hero} looked at the hundred things that were out, and then at the bin.
@@ -46,7 +44,6 @@ openings:
     simple: |
       {hero} had to clean up before anything fun.
       + It did not look that bad, with the lights off.
-      {they} stared at the heap on the chair.
     rich: |
       Nothing fun was allowed to happen until {hero} had cleaned up.
       {they} had explained that it was not a mess but a system.
@@ -57,7 +54,6 @@ openings:
     simple: |
       {hero} wished the mess would clean itself.
       + {they} even asked it nicely.
-      But not one thing moved.
     rich: |
       {hero} had a plan for the mess, which was to wait until it left.
       So far the plan had taken ten minutes and had not worked.
@@ -66,9 +62,8 @@ openings:
   - ages: any
     scene: { room: classroom, pose: hold, mood: sad, prop: blocks }
     simple: |
-      {hero} had put just one thing away.
-      + There were so many more to go!
-      {they} stopped and let out a big sigh.
+      {hero} had so many toys to put away.
+      + So far, {they} had done just one.
     rich: |
       {hero} had been tidying for ages and had put away exactly one thing.
       [young] Every toy {they} picked up wanted to be played with first.
@@ -102,44 +97,44 @@ endings:
   - ages: any
     scene: { room: living_room, pose: hold, mood: happy, prop: box }
     simple: |
-      “{refrain},” said {hero}, and got to work.
+      {hero} had {feat}, so what was one mess?
       + Bit by bit, the floor came back.
       Plunk went the last thing, into the box.
     rich: |
       The mess had waited, but it looked smaller to {hero} now.
-      “{refrain},” {they} said, and picked up the nearest thing.
+      {they} had {feat}, after all, so {they} picked up the nearest thing.
       + A patch of floor appeared, and then it grew into a path.
       Soon there was just one thing left, and {they} dropped it into the box.
   - ages: any
     scene: { room: classroom, pose: cheer, mood: happy, prop: blocks }
     simple: |
-      {hero} made a clean-up song that went, “{refrain}.”
+      {hero} made up a clean-up song about {companion}.
       + Red things went first, then blue, then green.
-      {they} sang until the shelves were full.
+      {they} sang until the floor was clear.
     rich: |
-      {hero} turned “{refrain}” into a song with a good, quick beat.
+      {hero} made up a song about {companion}, with a good, quick beat.
       Red things went away on the first verse, and blue things on the next.
       + Things that were no color at all got a verse of their own.
       On the very last note, {they} slid the last bin onto its shelf.
   - ages: any
     scene: { room: living_room, pose: hold, mood: determined, prop: broom }
     simple: |
-      {hero} picked one corner and said, “{refrain}.”
-      + Look, there was the lost puzzle piece!
-      Swish, swish, {they} swept the whole room clean.
+      What if {companion} came to visit {hero}?
+      + There was no room for even one {companion.part}.
+      Swish, swish, {they} tidied the whole room.
     rich: |
       {hero} chose one corner and did not even look at the rest.
-      “{refrain},” {they} said, and that corner led to another.
+      {companion} would need somewhere to sit, and that corner led to another.
       + Under the third one was a puzzle piece that had been lost for weeks.
       Then {they} took the broom and chased the last crumbs into the pan.
   - ages: any
     scene: { room: classroom, pose: hold, mood: happy, prop: book }
     simple: |
-      “{refrain},” {hero} told the mess.
-      + Each thing had a home to go to.
-      {they} put back every last thing.
+      {hero} played that the toys were lost {crowd}.
+      + Each one had a home to go to.
+      Soon they were all tucked away.
     rich: |
-      “{refrain},” {hero} told the mess, and {they} pushed up {their} sleeves.
+      “{I/We} {feat}, you know,” {hero} warned the mess.
       Everything had a home, and it only needed a ride to get there.
       + A grown-up looked in, blinked, and checked that it was the right room.
       {they} stood the last book on the shelf and patted it straight.

@@ -21,9 +21,8 @@ openings:
   - ages: young
     scene: { room: living_room, pose: sit, mood: frustrated, prop: blocks }
     simple: |
-      “Time to stop,” a grown-up said.
-      + But this was the very best part!
-      {hero} held on tight and did not move.
+      It was time to stop, but {hero} wanted more.
+      + This was the very best part!
     rich: |
       “Time to stop,” said a grown-up, right in the middle of the best part.
       {hero} had a tower going, and it needed just three more blocks.
@@ -32,9 +31,8 @@ openings:
   - ages: older
     scene: { room: living_room, pose: sit, mood: frustrated }
     simple: |
-      “Time’s up,” came the call, too soon.
-      + {hero} had been so close to the end.
-      {hero} froze and hoped for one more minute.
+      Time was up, but {hero} {was} not done.
+      + {they} had been so close to the end.
     rich: |
       “Time’s up,” came the call, when {hero} had only just gotten into it.
       Half an hour could not possibly have gone by, but the clock backed it up.
@@ -45,7 +43,6 @@ openings:
     simple: |
       Ding went the timer, but {hero} {was} not done.
       + The next thing might not be as fun.
-      {they} listened as the ding died down.
     rich: |
       The timer rang, which meant it was time for the next thing.
       But {hero} had not finished with this thing, and {they} liked it here.
@@ -54,9 +51,8 @@ openings:
   - ages: any
     scene: { room: playground, pose: stand, mood: frustrated, prop: ball }
     simple: |
-      {hero} did not want to leave.
+      {hero} did not want to stop and leave.
       + “One more turn,” {they} said, three times.
-      The ball rolled off and came to a stop.
     rich: |
       It was time to leave, and {hero} wanted very much to stay.
       {they} had already had one last turn and one very last turn.
@@ -65,9 +61,8 @@ openings:
   - ages: any
     scene: { room: classroom, pose: think, mood: worried }
     simple: |
-      It was time for the next thing.
-      + That meant the end of this thing.
-      But {hero} stayed put, as still as a stone.
+      {hero} did not want the fun to end.
+      + The next thing might not be as good.
     rich: |
       One part of the day was over, and the next had not yet begun.
       {hero} never liked the gap between, when everything moved at once.
@@ -100,55 +95,55 @@ endings:
   - ages: young
     scene: { room: classroom, pose: wave, mood: happy }
     simple: |
-      “{refrain},” said {hero}, and stopped.
-      + The game would keep for next time.
-      Then off {they} went to the next thing.
+      {hero} had said bye to {companion}, and that was okay.
+      + The game would keep for next time, too.
+      “Bye, game,” {they} said, and came along.
     rich: |
       {hero} took one good look, so {they} would know where {they} had left off.
       The fun would keep, the way a book keeps its place.
       + It might even be better for having had a rest.
-      “{refrain},” {they} said, and went to see what came next.
+      Leaving {companion} had been all right, so {they} went to see what came next.
   - ages: older
     scene: { room: living_room, pose: walk, mood: calm }
     simple: |
       {hero} found a good place to stop.
       + It would all be there next time.
-      “{refrain},” {they} said, and moved on.
+      So would {companion}, so {they} moved on.
     rich: |
       {hero} found a decent stopping place and made a note of it.
       Once it was written down, {their} {mind/minds} agreed to let go of it.
       + Nobody even had to call twice, which caused some surprise.
-      “{refrain},” {they} said, and got on with the day.
+      It would keep, and so would {land}, so {they} got on with the day.
   - ages: any
     scene: { room: living_room, pose: walk, mood: happy }
     simple: |
-      {hero} counted down and said, “{refrain}.”
-      + Stopping was not so bad that way.
+      {hero} counted down, three, two, one, {sound}!
+      + That was how {companion} would do it.
       “All done,” {they} called, and came along.
     rich: |
       This time {hero} did the counting, from five all the way down to one.
-      Where the zero should have gone, {they} said, “{refrain}.”
+      Where the zero should have gone, {they} put one of {companion}’s best {sound} noises.
       + Stopping felt different when it was {their} own idea.
       Then {they} put everything down and went on to the next thing.
   - ages: any
     scene: { room: classroom, pose: walk, mood: determined }
     simple: |
-      “What comes next?” asked {hero}.
-      + A grown-up told {them}, and it did not sound bad.
-      “{refrain},” {they} said, and went to see.
+      The last new thing had been {companion}!
+      + So the next one might be good, too.
+      {hero} stopped, and went to see.
     rich: |
       {hero} found a grown-up and asked exactly what was coming next.
       It sounded much smaller once it had been said out loud.
       + Part of it even sounded as though it might be fun.
-      “{refrain},” {they} said, and {they} led the way there.
+      The last surprise had been {companion}, so {they} led the way there.
   - ages: any
     scene: { room: playground, pose: walk, mood: happy }
     simple: |
-      “{refrain},” said {hero}, ready now.
+      {hero} had {feat}, and that felt like enough.
       + {they} took one last look around.
       It was time to go, and off {they} went.
     rich: |
       It was still time to go, but now {hero} felt ready for it.
       {they} picked the best moment of the day to carry along.
       + It weighed nothing at all, and it fit in any pocket.
-      With a quiet “{refrain},” {they} turned and got going.
+      It was the one where {they} {feat}, and {they} got going.

@@ -23,9 +23,8 @@ openings:
   - ages: any
     scene: { room: bedroom, pose: hold, mood: worried, prop: backpack }
     simple: |
-      {hero} had packed for a big trip.
-      + But {their} own bed would not fit.
-      {they} sat on the bag and thought.
+      {hero} felt fluttery about the big trip.
+      + {their} own bed would not fit in the bag.
     rich: |
       {hero} had packed for the big trip, and the bag would barely close.
       Even so, it did not have {their} own bed in it, or {their} own window.
@@ -36,7 +35,6 @@ openings:
     simple: |
       {hero} looked at the map for the trip.
       + Here was home, and way over there was there.
-      {they} put a finger on it and kept still.
     rich: |
       On the map, the whole trip was no longer than {hero}’s hand.
       In real life it would take hours and end somewhere strange.
@@ -45,9 +43,8 @@ openings:
   - ages: any
     scene: { room: living_room, pose: sit, mood: frustrated, prop: backpack }
     simple: |
-      “Is it time to go yet?” asked {hero}.
+      {hero} could not wait for the trip to start.
       + The bags were all lined up by the door.
-      But big trips start with a big wait.
     rich: |
       The bags were by the door, and {hero} had been ready for an hour.
       Nobody had mentioned that a big trip is mostly waiting.
@@ -58,7 +55,6 @@ openings:
     simple: |
       {hero} would soon go far, far away.
       + It made {them} feel fizzy and funny inside.
-      {they} looked out at the long, long road.
     rich: |
       Soon {hero} would be going a very long way from home.
       [young] There would be loud engines, long lines, and a bed {they} had never met.
@@ -92,44 +88,44 @@ endings:
   - ages: any
     scene: { room: living_room, pose: walk, mood: happy, prop: backpack }
     simple: |
-      “Time to go!” a grown-up called.
-      + {hero} knew all about trips by now.
-      “{refrain},” said {hero}, and off they all went.
+      “Time for our trip!” a grown-up called.
+      + Trips were not so strange now.
+      {hero} had been to {land}, so off {they} went.
     rich: |
       “Time to go,” called a grown-up, and this time it really was.
       {hero} had been on one journey already and had come home just fine.
       + This one even came with snacks.
-      “{refrain},” {they} said, and carried {their} own {bag/bags} out the door.
+      {they} had {feat} on the last one, so {they} carried {their} own {bag/bags} out.
   - ages: any
     scene: { room: living_room, pose: wave, mood: happy, prop: backpack }
     simple: |
-      {hero} waved bye to home.
-      + It would stay right there and wait.
-      “{refrain},” {they} called, and the big trip began.
+      Home had waited for {hero}, and it would again.
+      + It was good at staying put.
+      {they} waved to it, and the big trip began.
     rich: |
       {hero} took a last look around and told home to wait right there.
       Home was good at that and had never once wandered off.
       + It would be all the nicer for having been missed.
-      “{refrain},” {they} said, and the big trip began.
+      It had waited all through {land}, after all, and the big trip began.
   - ages: any
     scene: { room: living_room, pose: hold, mood: happy, prop: map }
     simple: |
       Soon {hero} {was} in a seat, on {their} way.
       + The world slid by, all new.
-      “{refrain},” {they} hummed, looking out.
+      Was that {companion}, waving from a hill?
     rich: |
       Before long, {hero} {was} settled in a seat with the world sliding by.
       The streets {they} knew ran out, and ones {they} did not know took over.
       + Any one of them might have a friend at the end of it.
-      “{refrain},” {they} hummed, and leaned toward the window to see more.
+      {they} leaned toward the window, keeping an eye out for {companion}.
   - ages: any
     scene: { room: bedroom, pose: hold, mood: happy, prop: backpack }
     simple: |
-      {hero} had one more thing to pack.
+      {hero} packed one more thing for the trip.
       + It took up no room at all.
-      “{refrain},” {they} told the bag, and set off.
+      It was {a thing} from {companion}, for luck.
     rich: |
       {hero} thought of one more thing that might be useful on a trip.
-      {they} opened the bag an inch and whispered, “{refrain},” into it.
+      {they} opened the bag an inch and slid in {a thing} from {companion}.
       + It was the only thing all day that had fit on the first try.
       Then {they} zipped it shut and set off to see somewhere new.

@@ -27,7 +27,6 @@ openings:
     simple: |
       {hero} had something new to try.
       + What if it went all wrong?
-      {they} took a breath and held it.
     rich: |
       {hero} had something big to try, and no way to know how it would go.
       {they} wished {they} could be good at it first and do it afterward.
@@ -36,9 +35,8 @@ openings:
   - ages: any
     scene: { room: playground, pose: stand, mood: worried }
     simple: |
-      Soon it would be {hero}’s turn.
+      {hero} felt scared to have a turn.
       + The other kids made it look so easy.
-      {they} waited, with cold hands.
     rich: |
       It was almost {hero}’s turn, and {their} hands had gone cold.
       The others made it look easy, as if they had been born knowing how.
@@ -49,7 +47,6 @@ openings:
     simple: |
       {hero} had tried once, and it did not work.
       + “I can’t do it,” {they} said.
-      But deep down, {they} still wanted to.
     rich: |
       {hero} had tried it once, and once had not gone well.
       {they} had told everyone that {they} did not care about it anyway.
@@ -60,7 +57,6 @@ openings:
     simple: |
       The big day was here, and {hero} felt wobbly.
       + Half of {them} said yes, and half said no.
-      Could {they} really do it?
     rich: |
       The big day had come, and {hero} {was} split right down the middle.
       Half of {them} could not wait, and the other half wanted to hide.
@@ -95,42 +91,42 @@ endings:
     simple: |
       Then it was {hero}’s turn to try.
       + The wobbles came along too, and that was fine.
-      “{refrain},” {they} said, and went for it.
+      {they} had {feat}, so {they} went for it.
     rich: |
       When {hero}’s turn came, the nerves were still there.
       {they} decided that the nerves could come along if they kept out of the way.
       + It did not have to be perfect, since it only had to be started.
-      “{refrain},” {they} said, and went for it.
+      {they} had {feat} without any practice, so {they} went for it.
   - ages: any
     scene: { room: playground, pose: cheer, mood: happy, prop: star }
     simple: |
-      “{refrain},” said {hero}, and gave it a try.
-      + It was not perfect, but it was a start.
-      “Again!” {they} said, and had one more go.
+      Helping {companion} had taken {hero} two tries.
+      + This might take a few as well.
+      So {they} had a go, and then one more.
     rich: |
-      “{refrain},” said {hero}, and gave it a real try.
+      Nothing had worked the first time in {land} either, so {hero} gave it a real try.
       Part of it went wrong, and part of it went surprisingly right.
       + The right part was small, but it was all {their} own.
       Before anyone could ask, {they} {were} getting set to go again.
   - ages: any
     scene: { room: classroom, pose: stand, mood: determined }
     simple: |
-      {hero} picked just the first small step.
+      {hero} tried just the first small bit.
       + The rest could wait its turn.
-      “{refrain},” {they} whispered, and began.
+      Far away, {companion} gave a proud {sound}.
     rich: |
       {hero} stopped looking at the whole huge thing and found the first bit of it.
       The first bit, all by itself, was not so very hard.
       + The second bit was right behind it and looked about the same size.
-      “{refrain},” {they} whispered, and began.
+      {they} imagined {companion} watching from the side, and began.
   - ages: any
     scene: { room: playground, pose: wave, mood: happy }
     simple: |
       A grown-up asked, “Who wants to try?”
-      + {hero} had done one hard thing today.
-      “{refrain},” thought {hero}, and up went a hand.
+      + It could not be harder than {land}.
+      {hero} thought of {companion}, and up went a hand.
     rich: |
       A grown-up looked around and asked who would like to have a try.
       {hero} had already done one thing that day without knowing how.
       + Two did not seem like so many more than one.
-      “{refrain},” {they} thought, and put a hand high in the air.
+      {they} thought of {companion}, and put a hand high in the air.

@@ -19,9 +19,8 @@ openings:
   - ages: any
     scene: { room: bedroom, pose: hold, mood: sad, prop: backpack }
     simple: |
-      {hero} had two homes and one bag.
-      + Today it was time to pack it again.
-      {they} sat by it, not ready to switch.
+      {hero} had to pack for {their} other home.
+      + {they} did not feel ready to switch.
     rich: |
       {hero} had two homes, and today was the day for switching.
       Whatever {they} packed, the thing {they} needed would be at the other one.
@@ -32,7 +31,6 @@ openings:
     simple: |
       At one home, {hero} missed the other.
       + And at the other, {they} missed this one.
-      {they} looked out at the road in between.
     rich: |
       Whichever home {hero} {was} in, {they} missed someone in the other.
       It was like a blanket too short to cover both ends.
@@ -41,9 +39,8 @@ openings:
   - ages: any
     scene: { room: kitchen, pose: think, mood: worried }
     simple: |
-      Now there were two homes to live in.
+      Now {hero} had two homes, and it felt odd.
       + The cups and the rules were not the same.
-      {hero} sat and tried to get used to it.
     rich: |
       There used to be one home, and now {hero} had two to keep track of.
       The spoons were in different drawers, and so were the rules.
@@ -52,9 +49,8 @@ openings:
   - ages: any
     scene: { room: bedroom, pose: hold, mood: worried, prop: crayons }
     simple: |
-      {hero} tried to draw {their} home.
+      {hero} had two homes, but one page to draw on.
       + The crayon stopped in the air.
-      But there were two homes, and one page.
     rich: |
       {hero} had set out to draw home and had run into a problem.
       There were two now, and neither one should have to go second.
@@ -87,44 +83,44 @@ endings:
   - ages: any
     scene: { room: bedroom, pose: hold, mood: happy, prop: backpack }
     simple: |
-      “{refrain},” said {hero}, packing up.
+      {hero} packed up the story of {companion}.
       + The love did not need to be packed.
-      A hug was waiting at the other door.
+      A hug was waiting at the other home.
     rich: |
-      {hero} packed some socks, a book, and the words “{refrain}.”
+      {hero} packed some socks, a book, and the whole story of {companion}.
       There was no need to pack being loved, since both homes kept plenty.
       + The bag felt lighter than usual on the way.
       At the other door, {they} barely had to knock before it flew open.
   - ages: any
     scene: { room: living_room, pose: sit, mood: calm }
     simple: |
-      “I miss my other home,” {hero} said.
-      + “That’s okay, you can love both,” said {their} grown-up.
-      “{refrain},” {they} said, calling to say hi.
+      {hero} told one home all about {companion}.
+      + “It’s okay to love both,” said {their} grown-up.
+      Then {they} called the other, and told it twice!
     rich: |
-      {hero} thought, “{refrain},” and admitted to missing the other home.
+      {companion} had said what was wrong, so {hero} admitted to missing the other home.
       The grown-up said that was fine, and that loving both took nothing from either.
       + Having two homes was a grown-up choice, and no child had caused it.
       So {they} called the other home and told the adventure all over again.
   - ages: any
     scene: { room: bedroom, pose: hold, mood: happy, prop: crayons }
     simple: |
-      “{refrain},” said {hero}, drawing both homes.
-      + There was room on the page for two.
+      {hero} drew both homes, with {companion} in between.
+      + There was room on the page for all three.
       Each door got a big red heart.
     rich: |
       {hero} turned a page sideways, and both homes fit with room to spare.
       {they} drew {themself} on the path between, with an arm out to each.
       + Then {they} made a copy, since there were two fridges to think of.
-      “{refrain},” {they} said, and hung up the first one.
+      {companion} went on the path too, and {they} hung up the first one.
   - ages: any
     scene: { room: bedroom, pose: sit, mood: happy, prop: star }
     simple: |
-      “{refrain},” said {hero}, picking two stones.
-      + They were both smooth, and both just right.
+      {hero} had brought two {things} from {land}.
+      + They were both just right.
       {they} kept one at each home.
     rich: |
       {hero} chose two small stones that were almost, but not quite, alike.
       One would stay here, and one would live beside the other bed.
       + Whichever {they} woke up next to, it would mean {they} {were} home.
-      “{refrain},” {they} said, and slipped the second one into the bag.
+      They both came from {land}, and {they} slipped the second one into the bag.

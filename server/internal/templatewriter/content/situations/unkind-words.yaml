@@ -26,7 +26,6 @@ openings:
     simple: |
       A kid had said a mean thing to {hero}.
       + It stuck like a burr on a sock.
-      {they} sat by the wall, very quiet.
     rich: |
       Someone had said a mean thing to {hero}, and it had only taken a second.
       Hours later it was still there, stuck on like a burr.
@@ -37,7 +36,6 @@ openings:
     simple: |
       “You can’t play,” a kid told {hero}.
       + Three small words can feel so big.
-      The game went on, far away.
     rich: |
       “You can’t play,” a kid had said, and {hero} had not known where to look.
       {they} had acted as if it did not matter, which was hard work.
@@ -48,7 +46,6 @@ openings:
     simple: |
       {hero} kept hearing the mean words.
       + It was just a joke, they said.
-      {they} sat still and felt them sting.
     rich: |
       It was only a joke, they had said, and {hero} had even pretended to laugh.
       But a joke is supposed to be over afterward, and this one kept playing.
@@ -59,7 +56,6 @@ openings:
     simple: |
       Some kids had laughed at {hero}.
       + The laugh came all the way home.
-      {they} had not told anyone yet.
     rich: |
       There are two kinds of laughing, and today {hero} had met the other kind.
       It had followed {them} all the way home and into {their} room.
@@ -70,7 +66,6 @@ openings:
     simple: |
       {hero} and a pal had had a quarrel.
       + Sharp words had come out, and they still stung.
-      Now no one said a thing.
     rich: |
       The quarrel had started over almost nothing, and then the words got sharp.
       It hurt {hero} all the more, coming from a friend.
@@ -103,11 +98,11 @@ endings:
   - ages: any
     scene: { room: classroom, pose: sit, mood: calm }
     simple: |
-      “{refrain},” thought {hero}, and told the teacher.
+      {companion} had needed help, and now {hero} did.
       + It felt good to get the words out.
-      “I will help you,” the teacher said.
+      {they} told the teacher, who said, “I will help.”
     rich: |
-      {hero} thought, “{refrain},” and told a teacher exactly what had been said.
+      {companion} had needed help and said so, and now {hero} told a teacher everything.
       The teacher listened to all of it and said that it was not {their} fault.
       + Telling had seemed like the heavy part, but not telling had been heavier.
       Then {they} pulled up a chair, and together they made a plan.
@@ -116,31 +111,31 @@ endings:
     simple: |
       {hero} told a grown-up the words that hurt.
       + The grown-up had true words to put in their place.
-      “{refrain},” {they} said, feeling lighter.
+      “You are kind, and {companion} knows it too.”
     rich: |
       {hero} found a grown-up {they} trusted and said the hurtful words out loud.
       The grown-up promised to help, then listed some things that were really true.
       + The list had kind on it, and funny, and it went on for quite a while.
-      “{refrain},” {they} said, and chose those words to keep.
+      {companion} would have said the same, and {they} chose those words to keep.
   - ages: any
     scene: { room: playground, pose: stand, mood: determined }
     simple: |
-      “{refrain},” thought {hero}, and got help.
-      + A grown-up knew just what to say.
+      {hero} had {feat}, and {they} felt taller.
+      + A grown-up helped {them} plan what to say.
       Now {they} could say, “Stop, that’s not kind.”
     rich: |
       {hero} told a grown-up, who helped {them} work out what to say next time.
       Together they practiced until it came out level and clear.
       + The grown-up would be close by and would be checking, too.
-      “{refrain},” {they} thought, and said, “Don’t talk to me like that.”
+      {they} had {feat}, and {they} could say, “Don’t talk to me like that.”
   - ages: any
     scene: { room: playground, pose: cheer, mood: happy, prop: ball }
     simple: |
       {hero} told a grown-up, who helped.
       + Then a kind kid waved {them} over.
-      “{refrain},” {they} said, and went to play.
+      There were more friends like {companion}, right here.
     rich: |
       {hero} told a grown-up, who took it seriously and knew what to do.
       The words still stung a bit, but they had stopped being a secret.
       + Across the way, a kid who had never once been mean was waving.
-      “{refrain},” {they} said, and went where {they} {were} wanted.
+      It was a wave a lot like {companion}’s, and {they} went where {they} {were} wanted.

@@ -18,9 +18,8 @@ openings:
   - ages: any
     scene: { room: kitchen, pose: think, mood: frustrated }
     simple: |
-      “Time to wash up,” a grown-up said.
-      + But {hero} had washed just the other day!
-      {hero} watched the tap go drip, drip, drip.
+      {hero} did not want to wash up.
+      + {they} had washed just the other day!
     rich: |
       “Time to wash up,” said a grown-up, as if it were good news.
       {hero} felt sure that {they} had done all that yesterday.
@@ -31,7 +30,6 @@ openings:
     simple: |
       {hero} had a whole day’s mess to wash off.
       + Some was paint, and some was jam.
-      But {they} just stared at the soap.
     rich: |
       {hero} had collected a fine layer of the day, and it showed.
       [young] There was paint, there was jam, and there was something nobody could name.
@@ -43,7 +41,6 @@ openings:
     simple: |
       {hero} did not like to scrub and brush.
       + It was too wet, and it took too long.
-      One bubble rose up and hung in the air.
     rich: |
       Hands, face, teeth, and ears all needed washing, and they needed it every day.
       {hero} thought that was a lot of parts to look after.
@@ -52,9 +49,8 @@ openings:
   - ages: any
     scene: { room: kitchen, pose: stand, mood: calm }
     simple: |
-      {hero} gave the water one quick poke.
-      + “All clean,” {they} said, but it was not so.
-      The soap sat and waited, dry as can be.
+      {hero} poked the water and called that a wash.
+      + The soap sat and waited, dry as can be.
     rich: |
       {hero} showed {their} hands to the water and called that washing.
       A grown-up pointed out that the soap was still perfectly dry.
@@ -87,12 +83,12 @@ endings:
   - ages: any
     scene: { room: kitchen, pose: cheer, mood: happy }
     simple: |
-      “{refrain},” sang {hero}, and turned on the tap.
-      + The bubbles grew and grew.
+      {hero} had bits of {land} all over!
+      + On went the tap, and up came the bubbles.
       {they} scrubbed until {they} shone.
     rich: |
       {hero} turned the tap until the water was exactly right.
-      Singing “{refrain}” a few times over made a good scrubbing song.
+      There was a surprising amount of {land} behind {their} ears.
       + The bubbles piled up, and the day swirled off down the drain.
       {they} rinsed, shook off the drops, and came up shining.
   - ages: any
@@ -100,31 +96,31 @@ endings:
     simple: |
       {hero} washed each finger, front and back.
       + Even {their} teeth got a turn.
-      “{refrain},” {they} said, with one last splash.
+      At least {they} had no {companion.part} to scrub!
     rich: |
       After a trip like that, {hero} really did need a wash.
       {they} did the fronts, the backs, and all the places in between.
       + Even {their} teeth got a turn, right to the ones at the back.
-      “{refrain},” {they} told the mirror, and gave one last splash.
+      Glad to have no {companion.part} to scrub, {they} gave one last splash.
   - ages: any
     scene: { room: kitchen, pose: stand, mood: happy }
     simple: |
-      {hero} grabbed the soap and said, “{refrain}.”
-      + It made two big, white bubble gloves.
+      {hero} made a soap-bubble {companion}.
+      + It even had a little {companion.part}.
       Rub, rub, rinse, and {they} {were} clean!
     rich: |
-      “{refrain},” said {hero}, getting a good grip on the soap.
+      {hero} had {feat}, and would not be beaten by soap.
       {they} worked up so much foam that it looked like a pair of gloves.
       + It smelled of lemons, and it crackled softly as it popped.
       Then {they} held both hands under the water and rinsed it all away.
   - ages: any
     scene: { room: kitchen, pose: stand, mood: calm }
     simple: |
-      {hero} had a good, warm wash.
+      Helping {companion} was messy work, so {hero} washed.
       + The dirt slid off and swirled away.
-      “{refrain},” {they} hummed, and dried off.
+      Warm water felt good, after all.
     rich: |
       The water ran warm, and for once {hero} did not rush it.
-      {they} hummed “{refrain}” and washed every bit that needed washing.
+      {they} thought about {companion} and washed every bit that needed washing.
       + It felt rather good, though {they} did not plan to say so.
       Last of all, {they} reached for the towel and rubbed until {they} glowed.

@@ -4,6 +4,7 @@ tones: [calm]
 needs: [settle]
 title: "{hero} and the Kite"
 refrain: Up we go
+feat: saved a kite
 departure:
   simple: A kite took {hero} to {land}.
   rich: |
@@ -178,3 +179,14 @@ pages:
       It went by hill 10 and then came back for one more look.
       + A small bird sat on the edge of cloud 10 and sang a song to the sun.
       + It looked down at roof 10, shook out its wings, and flew off to the sea.
+bedtime:
+  scene: { room: bedroom, pose: sleep, mood: sleepy }
+  simple: |
+    {hero} got into bed.
+    + The moon was out.
+    Soon {they} slept.
+  rich: |
+    {hero} got into bed and pulled the soft sheets all the way up.
+    The moon was out, and it lit one side of the room.
+    + A cat went by on the wall, on its way home.
+    Soon {they} slept, and did not wake until the sun came up.
