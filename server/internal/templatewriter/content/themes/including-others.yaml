@@ -71,7 +71,7 @@ young:
       {adult} paid four leaves for the one with the face.
       “Come again,” said Kofi, and it turned out that he had quite a loud voice.
 older:
-  titles: ["{hero} and the Fifth Chair", "Groups of Four", "{hero} Asks First"]
+  titles: ["{hero} and the Fifth Chair", "Looking for Something in Her Bag", "{hero} and the Quiz Team"]
   slots: { adult: Mrs. Lacroix, feeling: guilt, trouble: picking groups, thought: Someone else will ask her, step: invite Marta by name }
   problem:
     scene: { room: classroom, pose: sit, mood: calm }
