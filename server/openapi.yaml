@@ -136,6 +136,11 @@ paths:
           content:
             application/zip:
               schema: { type: string, format: binary }
+        '206':
+          description: The requested Range
+          content:
+            application/zip:
+              schema: { type: string, format: binary }
         default: { $ref: '#/components/responses/Error' }
   /children:
     get:
@@ -420,6 +425,11 @@ paths:
           content:
             audio/mpeg:
               schema: { type: string, format: binary }
+        '206':
+          description: The requested Range
+          content:
+            audio/mpeg:
+              schema: { type: string, format: binary }
         default: { $ref: '#/components/responses/Error' }
   /stories/{id}/narration:
     get:
@@ -532,6 +542,11 @@ paths:
       responses:
         '200':
           description: OK
+          content:
+            audio/mpeg:
+              schema: { type: string, format: binary }
+        '206':
+          description: The requested Range
           content:
             audio/mpeg:
               schema: { type: string, format: binary }

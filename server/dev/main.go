@@ -64,7 +64,7 @@ func runDevServer(ctx context.Context, variables map[string]string) error {
 	if err := seedTestLogins(ctx, replica); err != nil {
 		return err
 	}
-	listener, err := app.ListenOnPort(ctx, settings.Port)
+	listener, err := app.ListenOnPort(ctx, settings.ListenHost, settings.Port)
 	if err != nil {
 		return fmt.Errorf("%w; set PORT to use another", err)
 	}

@@ -36,7 +36,7 @@ func runReplica(ctx context.Context, variables map[string]string, logOutput io.W
 		return err
 	}
 	defer replica.Close()
-	metricsListener, err := app.ListenOnPort(ctx, settings.MetricsPort)
+	metricsListener, err := app.ListenOnPort(ctx, settings.ListenHost, settings.MetricsPort)
 	if err != nil {
 		return err
 	}
@@ -53,7 +53,7 @@ func serveAPI(ctx context.Context, replica *app.App) error {
 	if err != nil {
 		return err
 	}
-	listener, err := app.ListenOnPort(ctx, replica.API.Config.Port)
+	listener, err := app.ListenOnPort(ctx, replica.API.Config.ListenHost, replica.API.Config.Port)
 	if err != nil {
 		return err
 	}

@@ -12,9 +12,9 @@ import (
 
 const shutdownTimeout = 15 * time.Second
 
-// ListenOnPort listens on every interface.
-func ListenOnPort(ctx context.Context, port int) (net.Listener, error) {
-	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", ":"+strconv.Itoa(port))
+// ListenOnPort listens on host, or on every interface when host is empty.
+func ListenOnPort(ctx context.Context, host string, port int) (net.Listener, error) {
+	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", net.JoinHostPort(host, strconv.Itoa(port)))
 	if err != nil {
 		return nil, fmt.Errorf("listen on port %d: %w", port, err)
 	}

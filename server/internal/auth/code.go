@@ -49,7 +49,7 @@ type VerifyInput struct {
 	TimeZone string `json:"timeZone" validate:"omitempty,timezone"`
 }
 
-// SendSignInEmail replaces the address's code and link with new ones, and emails them.
+// SendSignInEmail emails a new code and link, which replace the address's earlier ones.
 func (service *Service) SendSignInEmail(ctx context.Context, email string) error {
 	email = account.NormalizeEmail(email)
 	if err := validation.CheckStruct(emailInput{Email: email}); err != nil {
@@ -73,7 +73,11 @@ func (service *Service) SendSignInEmail(ctx context.Context, email string) error
 	if err != nil {
 		return err
 	}
-	err = service.DB.WithContext(ctx).Clauses(clause.OnConflict{UpdateAll: true}).Create(&signInCode{
+	// Sending first keeps the previous code valid when the email fails. Once it is sent, a disconnect must not lose the new one.
+	if err := service.Mailer.SendMessage(ctx, message); err != nil {
+		return apperror.NewUnavailable("We couldn't send the email. Please try again.", err)
+	}
+	err = service.DB.WithContext(context.WithoutCancel(ctx)).Clauses(clause.OnConflict{UpdateAll: true}).Create(&signInCode{
 		Email:     email,
 		CodeHash:  service.hashValue("code", email+":"+code),
 		TokenHash: service.hashValue("token", token),
@@ -81,9 +85,6 @@ func (service *Service) SendSignInEmail(ctx context.Context, email string) error
 	}).Error
 	if err != nil {
 		return fmt.Errorf("store code: %w", err)
-	}
-	if err := service.Mailer.SendMessage(ctx, message); err != nil {
-		return apperror.NewUnavailable("We couldn't send the email. Please try again.", err)
 	}
 	return nil
 }

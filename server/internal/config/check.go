@@ -29,6 +29,8 @@ func (config Config) findProblems() []error {
 		checkURL("BILLING_CHECKOUT_URL", config.Billing.CheckoutURL, "http", "https"),
 		checkURL("BILLING_MANAGEMENT_URL", config.Billing.ManagementURL, "http", "https"),
 		checkPositive("DATABASE_MAX_CONNECTIONS", config.Database.MaxConnectionCount),
+		checkPositive("S3_TIMEOUT", config.Storage.RequestTimeout),
+		checkPositive("SMTP_TIMEOUT", config.Mail.SendTimeout),
 		checkPositive("WORKER_CONCURRENCY", config.WorkerConcurrency),
 		checkPositive("SPEECH_CONCURRENCY", config.Speech.Concurrency),
 		checkPositive("PRICE_PRO_MONTHLY_CENTS", config.Billing.ProMonthlyCents),
@@ -76,9 +78,9 @@ func checkURL(name, value string, schemes ...string) error {
 	return nil
 }
 
-func checkPositive(name string, value int) error {
+func checkPositive[T int | time.Duration](name string, value T) error {
 	if value <= 0 {
-		return fmt.Errorf("%s is %d, expected a positive integer", name, value)
+		return fmt.Errorf("%s is %v, expected a positive value", name, value)
 	}
 	return nil
 }

@@ -11,6 +11,7 @@ import (
 
 // Config is the configuration of the API and the worker.
 type Config struct {
+	ListenHost  string     `env:"LISTEN_HOST"`
 	Port        int        `env:"PORT" envDefault:"8080"`
 	MetricsPort int        `env:"METRICS_PORT" envDefault:"9090"`
 	PublicURL   string     `env:"PUBLIC_URL,notEmpty"`
@@ -45,17 +46,19 @@ type Redis struct {
 
 // Storage configures the S3-compatible object store.
 type Storage struct {
-	Endpoint        string `env:"S3_ENDPOINT,notEmpty"`
-	Region          string `env:"S3_REGION" envDefault:"us-east-1"`
-	Bucket          string `env:"S3_BUCKET,notEmpty"`
-	AccessKeyID     string `env:"S3_ACCESS_KEY_ID,notEmpty"`
-	SecretAccessKey string `env:"S3_SECRET_ACCESS_KEY,notEmpty"`
+	Endpoint        string        `env:"S3_ENDPOINT,notEmpty"`
+	Region          string        `env:"S3_REGION" envDefault:"us-east-1"`
+	Bucket          string        `env:"S3_BUCKET,notEmpty"`
+	AccessKeyID     string        `env:"S3_ACCESS_KEY_ID,notEmpty"`
+	SecretAccessKey string        `env:"S3_SECRET_ACCESS_KEY,notEmpty"`
+	RequestTimeout  time.Duration `env:"S3_TIMEOUT" envDefault:"10s"`
 }
 
 // Mail configures SMTP.
 type Mail struct {
-	URL  string `env:"SMTP_URL,notEmpty"`
-	From string `env:"MAIL_FROM,notEmpty"`
+	URL         string        `env:"SMTP_URL,notEmpty"`
+	From        string        `env:"MAIL_FROM,notEmpty"`
+	SendTimeout time.Duration `env:"SMTP_TIMEOUT" envDefault:"10s"`
 }
 
 // LLM configures the chat completions server. Without BaseURL the template writer writes the stories.

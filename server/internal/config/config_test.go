@@ -48,6 +48,8 @@ func TestLoadNamesInvalidVariable(t *testing.T) {
 		{"PORT", "http", "PORT"},
 		{"LIMIT_EXEMPT_NETWORKS", "school", "LIMIT_EXEMPT_NETWORKS"},
 		{"STORY_TIMEOUT", "3m", "STORY_TIMEOUT"},
+		{"S3_TIMEOUT", "0s", "S3_TIMEOUT"},
+		{"SMTP_TIMEOUT", "10", "SMTP_TIMEOUT"},
 		{"LIMIT_STORIES_PER_DAY", "0", "LIMIT_STORIES_PER_DAY"},
 		{"LLM_BASE_URL", "http://llm/v1", "LLM_MODEL"},
 		{"BILLING_CHECKOUT_URL", "https://checkout.fablelamp.test", "BILLING_CALLBACK_SECRET"},

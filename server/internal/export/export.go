@@ -15,8 +15,11 @@ import (
 	"gorm.io/gorm"
 
 	"fablelamp/server/internal/account"
+	"fablelamp/server/internal/apperror"
 	"fablelamp/server/internal/objectstore"
 )
+
+const unavailableMessage = "We couldn't collect your files. Please try again."
 
 // sections holds the keys of account.json. Each query takes the account id and returns one JSON value per row.
 var sections = []struct{ name, query string }{
@@ -104,7 +107,7 @@ func (service *Service) writeFiles(ctx context.Context, userID uuid.UUID, archiv
 	keyPrefix := account.GetKeyPrefix(userID)
 	keys, err := service.Store.ListKeys(ctx, keyPrefix)
 	if err != nil {
-		return err
+		return apperror.NewUnavailable(unavailableMessage, err)
 	}
 	for _, key := range keys {
 		content, err := service.Store.GetObject(ctx, key)
@@ -112,7 +115,7 @@ func (service *Service) writeFiles(ctx context.Context, userID uuid.UUID, archiv
 			continue // Its story was deleted after the listing.
 		}
 		if err != nil {
-			return err
+			return apperror.NewUnavailable(unavailableMessage, err)
 		}
 		// MP3 and PDF files are already compressed.
 		entry, err := archive.CreateHeader(&zip.FileHeader{Name: strings.TrimPrefix(key, keyPrefix), Method: zip.Store, Modified: service.Now()})

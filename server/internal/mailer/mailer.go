@@ -16,8 +16,6 @@ import (
 	"fablelamp/server/internal/config"
 )
 
-const sendTimeout = 10 * time.Second
-
 var defaultPorts = map[string]string{"smtp": "25", "smtp+starttls": "587", "smtps": "465"}
 
 // Message is an email to one recipient.
@@ -29,6 +27,7 @@ type Message struct {
 type Mailer struct {
 	serverURL *url.URL
 	from      *mail.Address
+	timeout   time.Duration
 }
 
 // New returns a Mailer.
@@ -41,10 +40,10 @@ func New(settings config.Mail) (*Mailer, error) {
 	if err != nil {
 		return nil, fmt.Errorf("parse MAIL_FROM: %w", err)
 	}
-	return &Mailer{serverURL: serverURL, from: from}, nil
+	return &Mailer{serverURL: serverURL, from: from, timeout: settings.SendTimeout}, nil
 }
 
-// SendMessage returns after the server has accepted message, or fails within sendTimeout.
+// SendMessage returns after the server has accepted message, or fails within the configured timeout.
 func (mailer *Mailer) SendMessage(ctx context.Context, message Message) error {
 	recipient, err := mail.ParseAddress(message.To)
 	if err != nil {
@@ -58,7 +57,7 @@ func (mailer *Mailer) SendMessage(ctx context.Context, message Message) error {
 		return fmt.Errorf("compose message: %w", err)
 	}
 
-	ctx, cancel := context.WithTimeout(ctx, sendTimeout)
+	ctx, cancel := context.WithTimeout(ctx, mailer.timeout)
 	defer cancel()
 	connection, err := mailer.dialServer(ctx)
 	if err != nil {

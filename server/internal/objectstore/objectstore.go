@@ -10,15 +10,12 @@ import (
 	"time"
 
 	"github.com/aws/aws-sdk-go-v2/aws"
-	awshttp "github.com/aws/aws-sdk-go-v2/aws/transport/http"
 	"github.com/aws/aws-sdk-go-v2/credentials"
 	"github.com/aws/aws-sdk-go-v2/service/s3"
 	"github.com/aws/aws-sdk-go-v2/service/s3/types"
 
 	"fablelamp/server/internal/config"
 )
-
-const requestTimeout = 20 * time.Second
 
 // ErrNotFound marks a key without an object.
 var ErrNotFound = errors.New("object not found")
@@ -27,6 +24,8 @@ var ErrNotFound = errors.New("object not found")
 type Store struct {
 	client *s3.Client
 	bucket *string
+	// timeout bounds one call with the SDK's retries.
+	timeout time.Duration
 }
 
 // New returns a Store with static credentials. The SDK's default chain would query instance metadata.
@@ -36,15 +35,16 @@ func New(settings config.Storage) *Store {
 		Region:                     settings.Region,
 		UsePathStyle:               true,
 		Credentials:                credentials.NewStaticCredentialsProvider(settings.AccessKeyID, settings.SecretAccessKey, ""),
-		HTTPClient:                 awshttp.NewBuildableClient().WithTimeout(requestTimeout),
 		RequestChecksumCalculation: aws.RequestChecksumCalculationWhenRequired,
 		ResponseChecksumValidation: aws.ResponseChecksumValidationWhenRequired,
 	})
-	return &Store{client: client, bucket: aws.String(settings.Bucket)}
+	return &Store{client: client, bucket: aws.String(settings.Bucket), timeout: settings.RequestTimeout}
 }
 
 // PutObject creates or replaces the object at key.
 func (store *Store) PutObject(ctx context.Context, key, contentType string, content []byte) error {
+	ctx, cancel := context.WithTimeout(ctx, store.timeout)
+	defer cancel()
 	_, err := store.client.PutObject(ctx, &s3.PutObjectInput{
 		Bucket: store.bucket, Key: &key, ContentType: &contentType, Body: bytes.NewReader(content),
 	})
@@ -56,6 +56,8 @@ func (store *Store) PutObject(ctx context.Context, key, contentType string, cont
 
 // GetObject returns the content at key, or an error that wraps ErrNotFound.
 func (store *Store) GetObject(ctx context.Context, key string) ([]byte, error) {
+	ctx, cancel := context.WithTimeout(ctx, store.timeout)
+	defer cancel()
 	output, err := store.client.GetObject(ctx, &s3.GetObjectInput{Bucket: store.bucket, Key: &key})
 	if _, isMissing := errors.AsType[*types.NoSuchKey](err); isMissing {
 		return nil, fmt.Errorf("get object %s: %w", key, ErrNotFound)
@@ -76,7 +78,9 @@ func (store *Store) ListKeys(ctx context.Context, prefix string) ([]string, erro
 	var keys []string
 	paginator := s3.NewListObjectsV2Paginator(store.client, &s3.ListObjectsV2Input{Bucket: store.bucket, Prefix: &prefix})
 	for paginator.HasMorePages() {
-		page, err := paginator.NextPage(ctx)
+		pageContext, cancel := context.WithTimeout(ctx, store.timeout)
+		page, err := paginator.NextPage(pageContext)
+		cancel()
 		if err != nil {
 			return nil, fmt.Errorf("list objects with prefix %s: %w", prefix, err)
 		}
@@ -94,9 +98,18 @@ func (store *Store) DeleteObjects(ctx context.Context, prefix string) error {
 		return err
 	}
 	for _, key := range keys {
-		if _, err := store.client.DeleteObject(ctx, &s3.DeleteObjectInput{Bucket: store.bucket, Key: &key}); err != nil {
-			return fmt.Errorf("delete object %s: %w", key, err)
+		if err := store.deleteObject(ctx, key); err != nil {
+			return err
 		}
+	}
+	return nil
+}
+
+func (store *Store) deleteObject(ctx context.Context, key string) error {
+	ctx, cancel := context.WithTimeout(ctx, store.timeout)
+	defer cancel()
+	if _, err := store.client.DeleteObject(ctx, &s3.DeleteObjectInput{Bucket: store.bucket, Key: &key}); err != nil {
+		return fmt.Errorf("delete object %s: %w", key, err)
 	}
 	return nil
 }

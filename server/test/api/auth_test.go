@@ -99,7 +99,7 @@ func TestCodeAndLinkAreNotStoredOrLogged(t *testing.T) {
 	_, token, _ := strings.Cut(received.Link, "token=")
 	server.NewClient().Send("GET", "/auth/link?token="+token, nil).RequireStatus(http.StatusOK)
 
-	stored := dumpDatabase(t, server) + server.Logs.String()
+	stored := server.DumpText() + server.Logs.String()
 	assert.NotContains(t, stored, hex.EncodeToString([]byte(received.Code)))
 	assert.NotContains(t, stored, `"`+received.Code+`"`)
 	assert.NotContains(t, stored, token)
@@ -110,9 +110,9 @@ func TestCodeSignsInOnceUnderParallelUse(t *testing.T) {
 	server := startAPI(t)
 	code := server.RequestSignInEmail(parentEmail).Code
 
-	responses := sendInParallel(5, func(int) testserver.Response { return verifyCode(server, code) })
+	responses := testserver.SendInParallel(5, func(int) testserver.Response { return verifyCode(server, code) })
 
-	assert.Equal(t, map[int]int{200: 1, 401: 4}, countByStatus(responses))
+	assert.Equal(t, map[int]int{200: 1, 401: 4}, testserver.CountByStatus(responses))
 }
 
 func TestCodeAllowsFiveAttempts(t *testing.T) {
@@ -132,7 +132,7 @@ func TestParallelGuessesAreComparedOnlyFiveTimes(t *testing.T) {
 	server := startAPI(t)
 	code := server.RequestSignInEmail(parentEmail).Code
 
-	sendInParallel(30, func(int) testserver.Response { return verifyCode(server, getWrongCode(code)) })
+	testserver.SendInParallel(30, func(int) testserver.Response { return verifyCode(server, getWrongCode(code)) })
 
 	var attemptCount int
 	require.NoError(t, server.DB.Raw("SELECT attempt_count FROM sign_in_codes").Scan(&attemptCount).Error)

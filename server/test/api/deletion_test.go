@@ -88,7 +88,7 @@ func TestDeletingChildWithStoriesLeavesTheirNameNowhere(t *testing.T) {
 
 	client.Send("DELETE", "/children/"+child.ID.String()+"?stories=delete", nil).RequireStatus(http.StatusNoContent)
 
-	assert.NotContains(t, dumpDatabase(t, server), "Quillon")
+	assert.NotContains(t, server.DumpText(), "Quillon")
 }
 
 func TestDeletingChildAloneUnlinksStoriesOnChangesFeed(t *testing.T) {
@@ -110,7 +110,7 @@ func TestDeletingStudentDropsNotesOfKeptStories(t *testing.T) {
 
 	client.Send("DELETE", "/children/"+ready.ChildID.String(), nil).RequireStatus(http.StatusNoContent)
 
-	assert.NotContains(t, dumpDatabase(t, server), "recital")
+	assert.NotContains(t, server.DumpText(), "recital")
 }
 
 func TestDeletingGroupKeepsItsChildrenAndStories(t *testing.T) {
@@ -140,7 +140,7 @@ func TestDeletingAccountRemovesItsRowsAndFilesOnly(t *testing.T) {
 	t.Parallel()
 	server, other, otherRequest := signUpWithChild(t, account.Free)
 	keptKey := putStoryFile(t, server, other.CreateReadyStory(otherRequest))
-	expectedRows := dumpDatabase(t, server)
+	expectedRows := server.DumpRows()
 	client := server.SignUp(account.Pro)
 	putStoryFile(t, server, fillAccount(client))
 	server.RequestSignInEmail(client.User.Email)
@@ -150,7 +150,7 @@ func TestDeletingAccountRemovesItsRowsAndFilesOnly(t *testing.T) {
 
 	waitForKeys(t, server, keptKey)
 	testserver.WaitUntil(t, "the deletions finish", func() bool { return server.CountRows("file_deletions") == 0 })
-	assert.Equal(t, expectedRows, dumpDatabase(t, server))
+	assert.Equal(t, expectedRows, server.DumpRows())
 }
 
 func TestDeletingAccountRemovesFileThatRunningJobUploadsLater(t *testing.T) {
@@ -182,7 +182,7 @@ func TestStoryThatFinishesAfterAccountDeletionStoresNothing(t *testing.T) {
 	release()
 
 	require.NoError(t, <-jobErrors)
-	assert.NotContains(t, dumpDatabase(t, server), "Mila")
+	assert.NotContains(t, server.DumpText(), "Mila")
 }
 
 func TestFileDeletionStaysScheduledWhileBucketFails(t *testing.T) {

@@ -4,12 +4,10 @@ package api_test
 import (
 	"context"
 	"slices"
-	"strings"
 	"sync"
 	"testing"
 
 	"github.com/google/uuid"
-	"github.com/stretchr/testify/require"
 
 	"fablelamp/server/dev/fake"
 	"fablelamp/server/internal/account"
@@ -65,25 +63,6 @@ func getRemainingCount(client *testserver.Client) int {
 	return *client.GetEntitlement().RemainingFreeStoryCount
 }
 
-// sendInParallel calls send requestCount times at once and returns the responses in order of index.
-func sendInParallel(requestCount int, send func(index int) testserver.Response) []testserver.Response {
-	responses := make([]testserver.Response, requestCount)
-	var requests sync.WaitGroup
-	for index := range responses {
-		requests.Go(func() { responses[index] = send(index) })
-	}
-	requests.Wait()
-	return responses
-}
-
-func countByStatus(responses []testserver.Response) map[int]int {
-	counts := map[int]int{}
-	for _, response := range responses {
-		counts[response.Status]++
-	}
-	return counts
-}
-
 // recordingWriter records its requests. Its zero value returns fixed pages.
 type recordingWriter struct {
 	// write replaces the fixed pages. attemptIndex counts all calls from 0.
@@ -125,18 +104,4 @@ func (writer *recordingWriter) getRequests() []writing.Request {
 func (writer *recordingWriter) waitForRequest(t *testing.T) {
 	t.Helper()
 	testserver.WaitUntil(t, "the writer is called", func() bool { return len(writer.getRequests()) > 0 })
-}
-
-// dumpDatabase returns every row of every table as text.
-func dumpDatabase(t *testing.T, server *testserver.Server) string {
-	t.Helper()
-	tables, err := server.DB.Migrator().GetTables()
-	require.NoError(t, err)
-	var dump []string
-	for _, table := range tables {
-		var rows []string
-		require.NoError(t, server.DB.Table(table+" AS entry").Pluck("to_jsonb(entry)::text", &rows).Error)
-		dump = append(dump, rows...)
-	}
-	return strings.Join(dump, "\n")
 }

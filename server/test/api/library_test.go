@@ -168,7 +168,7 @@ func TestChangesFeedHasNoGapUnderParallelWrites(t *testing.T) {
 	var areWritesFinished atomic.Bool
 	go func() {
 		defer areWritesFinished.Store(true)
-		sendInParallel(storyCount, func(index int) testserver.Response {
+		testserver.SendInParallel(storyCount, func(index int) testserver.Response {
 			path := getStoryPath(client.CreateReadyStory(request).ID)
 			if index%3 == 0 {
 				return client.Send("DELETE", path, nil)

@@ -40,11 +40,11 @@ func TestSchoolBehindOneIPCanSignIn(t *testing.T) {
 	t.Parallel()
 	server := startAPI(t)
 
-	responses := sendInParallel(60, func(index int) testserver.Response {
+	responses := testserver.SendInParallel(60, func(index int) testserver.Response {
 		return requestEmailFor(server, fmt.Sprintf("teacher%d@fablelamp.test", index))
 	})
 
-	assert.Equal(t, map[int]int{204: 60}, countByStatus(responses))
+	assert.Equal(t, map[int]int{204: 60}, testserver.CountByStatus(responses))
 }
 
 func TestIPLimitOfSignIn(t *testing.T) {

@@ -40,9 +40,9 @@ func TestTwentyParallelRequestsGiveExactlyThreeStories(t *testing.T) {
 	t.Parallel()
 	server, client, request := signUpWithChild(t, account.Free)
 
-	responses := sendInParallel(20, func(int) testserver.Response { return client.Send("POST", "/stories", request) })
+	responses := testserver.SendInParallel(20, func(int) testserver.Response { return client.Send("POST", "/stories", request) })
 
-	assert.Equal(t, map[int]int{202: 3, 402: 17}, countByStatus(responses))
+	assert.Equal(t, map[int]int{202: 3, 402: 17}, testserver.CountByStatus(responses))
 	assert.Equal(t, 3, server.CountRows("stories"))
 }
 
@@ -70,11 +70,11 @@ func TestParallelRequestsWithOneIdempotencyKeyMakeOneStory(t *testing.T) {
 	t.Parallel()
 	server, client, request := signUpWithChild(t, account.Free)
 
-	responses := sendInParallel(8, func(int) testserver.Response {
+	responses := testserver.SendInParallel(8, func(int) testserver.Response {
 		return client.Send("POST", "/stories", request, "Idempotency-Key", "tap")
 	})
 
-	assert.Equal(t, map[int]int{202: 8}, countByStatus(responses))
+	assert.Equal(t, map[int]int{202: 8}, testserver.CountByStatus(responses))
 	assert.Equal(t, 1, server.CountRows("stories"))
 }
 

@@ -237,7 +237,7 @@ func TestTenParallelRequestsGiveTenDifferentPlots(t *testing.T) {
 	client := server.SignUp(account.Pro)
 	request := createChildRequest(client)
 
-	for _, response := range sendInParallel(10, func(int) testserver.Response { return client.Send("POST", "/stories", request) }) {
+	for _, response := range testserver.SendInParallel(10, func(int) testserver.Response { return client.Send("POST", "/stories", request) }) {
 		require.Equal(t, api.StoryStatusReady, client.WaitForStory(testserver.Decode[api.Story](response).ID).Status)
 	}
 

@@ -250,11 +250,11 @@ func TestSafetyConcernStoresAndLogsNothing(t *testing.T) {
 	server := startAPI(t)
 	client := server.SignUp(account.Free)
 	request := mergeObjects(freeSession, object{"childId": client.CreateChild(nil).ID, "note": "she has been cutting her arms"})
-	rowsBefore := dumpDatabase(t, server)
+	rowsBefore := server.DumpRows()
 
 	client.Send("POST", "/stories", request).RequireError(422, api.ErrorCodeSafetyConcern)
 
-	assert.Equal(t, rowsBefore, dumpDatabase(t, server))
+	assert.Equal(t, rowsBefore, server.DumpRows())
 	assert.NotContains(t, server.Logs.String(), "cutting")
 }
 

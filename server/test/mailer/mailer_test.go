@@ -17,7 +17,7 @@ import (
 
 func sendMessage(ctx context.Context, t *testing.T, serverURL string) error {
 	t.Helper()
-	sender, err := mailer.New(config.Mail{URL: serverURL, From: "hello@fablelamp.test"})
+	sender, err := mailer.New(config.Mail{URL: serverURL, From: "hello@fablelamp.test", SendTimeout: time.Minute})
 	require.NoError(t, err)
 	return sender.SendMessage(ctx, mailer.Message{To: "dana@fablelamp.test", Subject: "Code", Text: "123456"})
 }

@@ -41,7 +41,7 @@ func (server *Server) SignIn(email string) *Client {
 	server.t.Helper()
 	code := server.RequestSignInEmail(email).Code
 	session := Decode[api.Session](server.NewClient().Send("POST", "/auth/verify", Object{"email": email, "code": code, "role": "parent"}))
-	return &Client{Token: session.Token, User: session.User, server: server}
+	return &Client{Token: session.Token, User: session.User, server: server, baseURL: server.URL}
 }
 
 // SignUp signs in to a new account with plan.
@@ -111,6 +111,24 @@ func (client *Client) CreateReadyStory(input Object) api.Story {
 	ended := client.WaitForStory(client.StartStory(input).ID)
 	require.Equal(client.server.t, api.StoryStatusReady, ended.Status)
 	return ended
+}
+
+// CreateNarration requests the standard voice, and returns the narration once it is ready or failed.
+func (client *Client) CreateNarration(storyID uuid.UUID) api.Narration {
+	client.server.t.Helper()
+	client.Send("POST", "/stories/"+storyID.String()+"/audio", nil).RequireStatus(http.StatusOK)
+	return client.WaitForNarration(storyID)
+}
+
+// WaitForNarration returns the narration in the standard voice once it is not generating.
+func (client *Client) WaitForNarration(storyID uuid.UUID) api.Narration {
+	client.server.t.Helper()
+	var current api.Narration
+	WaitUntil(client.server.t, "the narration ends", func() bool {
+		current = Decode[api.Narration](client.Send("GET", "/stories/"+storyID.String()+"/narration", nil))
+		return current.Status != api.AudioStatusGenerating
+	})
+	return current
 }
 
 // GetEntitlement returns the account's entitlement.

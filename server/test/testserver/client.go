@@ -5,6 +5,7 @@ import (
 	"encoding/json"
 	"io"
 	"net/http"
+	"sync"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -12,14 +13,18 @@ import (
 	"fablelamp/server/internal/api"
 )
 
+// httpClient keeps a connection open for each of many parallel callers.
+var httpClient = &http.Client{Transport: &http.Transport{MaxIdleConnsPerHost: 64}}
+
 // Object is a JSON request body.
 type Object = map[string]any
 
 // Client calls the API, with a bearer token when Token is set.
 type Client struct {
-	Token  string
-	User   api.User
-	server *Server
+	Token   string
+	User    api.User
+	server  *Server
+	baseURL string
 }
 
 // Response is a response that has been read completely.
@@ -32,7 +37,12 @@ type Response struct {
 
 // NewClient returns a Client without a session.
 func (server *Server) NewClient() *Client {
-	return &Client{server: server}
+	return &Client{server: server, baseURL: server.URL}
+}
+
+// ConnectTo returns a Client with the same session that calls the replica at baseURL.
+func (client *Client) ConnectTo(baseURL string) *Client {
+	return &Client{Token: client.Token, User: client.User, server: client.server, baseURL: baseURL}
 }
 
 // Send sends body as JSON, or unchanged when it is a []byte. headers holds names and values in turn.
@@ -45,7 +55,7 @@ func (client *Client) Send(method, path string, body any, headers ...string) Res
 		content, err = json.Marshal(body)
 		require.NoError(t, err)
 	}
-	request, err := http.NewRequestWithContext(t.Context(), method, client.server.URL+path, bytes.NewReader(content))
+	request, err := http.NewRequestWithContext(t.Context(), method, client.baseURL+path, bytes.NewReader(content))
 	require.NoError(t, err)
 	if body != nil {
 		request.Header.Set("Content-Type", "application/json")
@@ -56,7 +66,7 @@ func (client *Client) Send(method, path string, body any, headers ...string) Res
 	for index := 0; index < len(headers); index += 2 {
 		request.Header.Set(headers[index], headers[index+1])
 	}
-	response, err := http.DefaultClient.Do(request)
+	response, err := httpClient.Do(request)
 	require.NoError(t, err)
 	defer response.Body.Close()
 	responseBody, err := io.ReadAll(response.Body)
@@ -92,4 +102,24 @@ func Decode[T any](response Response) T {
 	var decoded T
 	require.NoError(response.t, json.Unmarshal(response.Body, &decoded))
 	return decoded
+}
+
+// SendInParallel calls send requestCount times at once and returns the responses in order of index.
+func SendInParallel(requestCount int, send func(index int) Response) []Response {
+	responses := make([]Response, requestCount)
+	var requests sync.WaitGroup
+	for index := range responses {
+		requests.Go(func() { responses[index] = send(index) })
+	}
+	requests.Wait()
+	return responses
+}
+
+// CountByStatus returns the number of responses with each status.
+func CountByStatus(responses []Response) map[int]int {
+	counts := map[int]int{}
+	for _, response := range responses {
+		counts[response.Status]++
+	}
+	return counts
 }

@@ -22,3 +22,9 @@ func (buffer *LogBuffer) String() string {
 	defer buffer.mutex.Unlock()
 	return buffer.builder.String()
 }
+
+// WaitForLog returns once the server has logged text.
+func (server *Server) WaitForLog(text string) {
+	server.t.Helper()
+	WaitUntil(server.t, "the log contains "+text, func() bool { return strings.Contains(server.Logs.String(), text) })
+}

@@ -1,5 +1,5 @@
 // Package testserver runs the production wiring for one test: real PostgreSQL, Redis at REDIS_URL or miniredis,
-// and the SMTP and S3 stand-ins.
+// and the SMTP and S3 stand-ins. It validates every response against openapi.yaml.
 package testserver
 
 import (
@@ -73,7 +73,7 @@ func Start(t testing.TB, options Options) *Server {
 	server.App, err = app.New(t.Context(), settings, server.buildAdapters(settings, options), logger)
 	require.NoError(t, err)
 	t.Cleanup(func() { assert.NoError(t, server.Close()) })
-	router, err := server.API.NewRouter()
+	router, err := server.API.NewRouter(server.checkResponse)
 	require.NoError(t, err)
 	httpServer := httptest.NewServer(router)
 	t.Cleanup(httpServer.Close)
@@ -133,6 +133,15 @@ func (server *Server) StartWorker() {
 	server.t.Cleanup(func() { assert.NoError(server.t, <-workerErrors) })
 }
 
+// ListEnvironment returns the environment of a child process that is a replica of the server.
+func (server *Server) ListEnvironment() []string {
+	environment := os.Environ()
+	for name, value := range server.Variables {
+		environment = append(environment, name+"="+value)
+	}
+	return environment
+}
+
 // Now returns the server's time, which runs at the normal rate from the last SetTime or AdvanceTime.
 func (server *Server) Now() time.Time {
 	return time.Now().Add(time.Duration(server.clockOffset.Load())).Truncate(time.Microsecond)
@@ -146,14 +155,6 @@ func (server *Server) SetTime(instant time.Time) {
 // AdvanceTime moves the server's clock forward.
 func (server *Server) AdvanceTime(duration time.Duration) {
 	server.clockOffset.Add(int64(duration))
-}
-
-// CountRows returns the number of rows in table.
-func (server *Server) CountRows(table string) int {
-	server.t.Helper()
-	var rowCount int64
-	require.NoError(server.t, server.DB.Table(table).Count(&rowCount).Error)
-	return int(rowCount)
 }
 
 type storyWriterOverride struct {
