@@ -56,7 +56,7 @@ func runSample(files fs.FS, arguments []string, output io.Writer) error {
 		}
 		printStory(output, request, draft, readability)
 		if request.Session != nil {
-			if err := printReport(output, writer, request); err != nil {
+			if err := printReport(output, writer, request, draft.PlotID); err != nil {
 				return err
 			}
 		}
@@ -65,7 +65,7 @@ func runSample(files fs.FS, arguments []string, output io.Writer) error {
 	return nil
 }
 
-// restrictLibrary keeps only the plot and the session frame that options name.
+// restrictLibrary keeps only the plot, the session frame and the follow-up that options name.
 func restrictLibrary(content library.Library, options sampleOptions) (library.Library, error) {
 	if options.plotID != "" {
 		isOtherPlot := func(plot library.Plot) bool { return plot.ID != options.plotID }
@@ -78,6 +78,12 @@ func restrictLibrary(content library.Library, options sampleOptions) (library.Li
 		content.SessionFrames = slices.DeleteFunc(content.SessionFrames, func(frame library.SessionFrame) bool { return frame.ID != options.frameID })
 		if len(content.SessionFrames) == 0 {
 			return content, fmt.Errorf("session frame %q is missing or invalid; the check command tells why", options.frameID)
+		}
+	}
+	if options.followUpID != "" && options.followUpID != "random" {
+		content.FollowUps = slices.DeleteFunc(content.FollowUps, func(followUp library.FollowUp) bool { return followUp.ID != options.followUpID })
+		if len(content.FollowUps) == 0 {
+			return content, fmt.Errorf("follow-up %q is missing or invalid; the check command tells why", options.followUpID)
 		}
 	}
 	return content, nil
@@ -111,10 +117,10 @@ func printStory(output io.Writer, request writing.Request, draft writing.Draft, 
 	}
 }
 
-func printReport(output io.Writer, writer *templatewriter.Writer, request writing.Request) error {
+func printReport(output io.Writer, writer *templatewriter.Writer, request writing.Request, plotID string) error {
 	report, err := writer.WriteReport(context.Background(), writing.ReportRequest{
 		Hero: request.Heroes[0], Age: request.Age, ThemeID: request.Session.ThemeID, SkillID: request.Session.SkillID,
-		Revision: request.History.StoryCount,
+		PlotID: plotID, Revision: request.History.StoryCount,
 	})
 	if err != nil {
 		return err

@@ -28,7 +28,7 @@ var (
 type sampleOptions struct {
 	plotID, setting, level, length, tone                     string
 	names, pronouns, interests, friends, favorites, excluded string
-	themeID, skillID, frameID                                string
+	themeID, skillID, frameID, followUpID                    string
 	age, groupSize, count                                    int
 	seed                                                     uint64
 	isSummaryOnly, isSeries, hasMixedCasts                   bool
@@ -54,6 +54,7 @@ func parseSampleOptions(arguments []string, output io.Writer) (sampleOptions, er
 	flags.StringVar(&options.themeID, "theme", "", "theme id or random; prints a counselor story and its report")
 	flags.StringVar(&options.skillID, "skill", "", "skill id; prints a counselor story and its report")
 	flags.StringVar(&options.frameID, "frame", "", "session frame id; prints a counselor story and its report")
+	flags.StringVar(&options.followUpID, "follow-up", "", "follow-up id or random; prints a later counselor story and its report")
 	flags.Uint64Var(&options.seed, "seed", rand.Uint64N(1_000_000), "seed for every unset flag")
 	flags.IntVar(&options.count, "count", 1, "number of stories")
 	flags.BoolVar(&options.isSummaryOnly, "summary", false, "print only the readability summary")
@@ -63,7 +64,7 @@ func parseSampleOptions(arguments []string, output io.Writer) (sampleOptions, er
 }
 
 func (options sampleOptions) isSession() bool {
-	return options.themeID != "" || options.skillID != "" || options.frameID != ""
+	return options.themeID != "" || options.skillID != "" || options.frameID != "" || options.followUpID != ""
 }
 
 // buildRequest fills each unset option at random, within what content offers.
@@ -100,6 +101,9 @@ func (options sampleOptions) buildRequest(content library.Library, random *rand.
 		request.Session = &writing.Session{
 			ThemeID: cmp.Or(strings.TrimPrefix(options.themeID, "random"), chooseRandom(random, content.Themes).ID),
 			SkillID: cmp.Or(options.skillID, chooseRandom(random, content.Skills).ID),
+		}
+		if options.followUpID != "" {
+			request.History.PlotIDs = []string{request.Session.ThemeID}
 		}
 	}
 	return request
@@ -147,13 +151,15 @@ func chooseLevel(random *rand.Rand, age int) writing.ReadingLevel {
 	}
 }
 
-// listSupportedAges returns the ages that the selected plot or frame is written for.
+// listSupportedAges returns the ages that the selected plot, frame or follow-up is written for.
 func listSupportedAges(content library.Library, options sampleOptions) []int {
 	band := library.AnyAge
 	if plots := slices.Concat(content.Plots, content.GroupPlots); options.plotID != "" {
 		band = plots[0].Ages
 	} else if options.frameID != "" {
 		band = content.SessionFrames[0].Ages
+	} else if len(content.FollowUps) == 1 {
+		band = content.FollowUps[0].Ages
 	}
 	var ages []int
 	for age := 2; age <= 14; age++ {

@@ -24,6 +24,11 @@ var spareNames = strings.Fields(`
 	Ellis Quinn Marlow Arden Sutton Hollis Lennox Darby Linden Winslow Tatum Perry Merritt Greer Larkin Sloan
 	Ainsley Blair Corey Devin Emery Flynn Harley Jessop Kendall Monroe Noel Oakley Paxton`)
 
+// listRealNames returns the names that no fictional character may have.
+func (story *story) listRealNames() []string {
+	return slices.Concat(story.request.HeroNames(), story.request.Friends, story.request.PrivateTerms)
+}
+
 // newCharacterRenamer returns a function that replaces each fictional name in text which is among realNames,
 // so that no side character seems to be a real child.
 func (writer *Writer) newCharacterRenamer(text string, realNames []string) func(string) string {

@@ -46,9 +46,8 @@ func (story *story) setLocation(location library.Location, interest string) {
 	for slotName, text := range location.Slots {
 		story.slots[slotName] = textblock.Value{Text: text}
 	}
-	companionNames := append([]string{location.Slots[library.CompanionSlot]}, location.AlternateNames...)
-	takenNames := slices.Concat(story.request.HeroNames(), story.request.Friends)
-	story.slots[library.CompanionSlot] = joinNames(findUnusedName(companionNames, takenNames))
+	companionNames := slices.Concat([]string{location.Slots[library.CompanionSlot]}, location.AlternateNames, spareNames)
+	story.slots[library.CompanionSlot] = joinNames(findUnusedName(companionNames, story.listRealNames()))
 
 	// "Dinosaur" reads better as the location's own "dinosaurs".
 	if slices.Equal(keyword.SplitStems(interest), keyword.SplitStems(location.Interest)) {

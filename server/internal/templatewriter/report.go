@@ -3,7 +3,6 @@ package templatewriter
 import (
 	"context"
 	"fmt"
-	"slices"
 	"strings"
 
 	"fablelamp/server/internal/sel"
@@ -12,7 +11,7 @@ import (
 	"fablelamp/server/internal/writing"
 )
 
-// WriteReport joins the report text of a theme and a skill. Consecutive revisions differ in summary, questions and tip.
+// WriteReport joins the report text of a theme, a skill and any follow-up. Consecutive revisions differ in summary, questions and tip.
 func (writer *Writer) WriteReport(ctx context.Context, request writing.ReportRequest) (writing.ReportText, error) {
 	if err := ctx.Err(); err != nil {
 		return writing.ReportText{}, err
@@ -24,9 +23,12 @@ func (writer *Writer) WriteReport(ctx context.Context, request writing.ReportReq
 	if err != nil {
 		return writing.ReportText{}, err
 	}
-	story := writer.newStory(writing.Request{Heroes: []writing.Hero{request.Hero}, Age: request.Age})
+	story := writer.newStory(writing.Request{Heroes: []writing.Hero{request.Hero}, Age: request.Age, PrivateTerms: request.PrivateTerms})
 	scenario := theme.GetScenario(story.ageBand)
-	story.rename = writer.newCharacterRenamer(joinScenarioText(scenario.Parts(), scenario), slices.Concat(story.request.HeroNames(), request.PrivateTerms))
+	if followUp, found := writer.findFollowUp(theme.ID, request.PlotID); found {
+		scenario, theme.Report = scenario.ApplyRecap(), followUp.MergeReport(theme.Report)
+	}
+	story.rename = writer.newCharacterRenamer(joinScenarioText(scenario.Parts(), scenario), story.listRealNames())
 	resolve := story.newScenarioResolver(scenario)
 	render := func(alternatives []textblock.Template, index int) string {
 		return pick(alternatives, index).MapLiterals(story.rename).Render(resolve)

@@ -12,6 +12,8 @@ import (
 )
 
 const (
+	// Older groups get the plots that are written for them before those for any age.
+	olderScore = 8
 	// A plot's first need outranks any other need together with the tone.
 	firstNeedScore = 4
 	needScore      = 2
@@ -22,15 +24,9 @@ const (
 // The order ignores Seed, so that a request can skip the plots that its pending predecessors will take.
 func choosePlot(plots []library.Plot, need string, request writing.Request) library.Plot {
 	history := request.History
-	getRecency := func(plot library.Plot) int {
-		if index := slices.Index(history.PlotIDs, plot.ID); index >= 0 {
-			return len(history.PlotIDs) - index
-		}
-		return 0
-	}
 	ranked := slices.SortedFunc(slices.Values(plots), func(a, b library.Plot) int {
 		return cmp.Or(
-			cmp.Compare(getRecency(a), getRecency(b)),
+			cmp.Compare(getRecency(history.PlotIDs, a.ID), getRecency(history.PlotIDs, b.ID)),
 			cmp.Compare(scorePlot(b, need, request.Tone), scorePlot(a, need, request.Tone)),
 			cmp.Compare(hashCast(request, a.ID), hashCast(request, b.ID)),
 		)
@@ -43,12 +39,23 @@ func choosePlot(plots []library.Plot, need string, request writing.Request) libr
 	return pick(ranked, skipCount)
 }
 
+// getRecency is 0 for an id that usedIDs lacks, and highest for the first of usedIDs, which is the newest.
+func getRecency(usedIDs []string, id string) int {
+	if index := slices.Index(usedIDs, id); index >= 0 {
+		return len(usedIDs) - index
+	}
+	return 0
+}
+
 func scorePlot(plot library.Plot, need string, tone writing.Tone) int {
 	score := 0
 	if index := slices.Index(plot.Needs, need); index == 0 {
 		score += firstNeedScore
 	} else if index > 0 {
 		score += needScore
+	}
+	if plot.Ages == library.Older {
+		score += olderScore
 	}
 	if slices.Contains(plot.Tones, tone) {
 		score += toneScore

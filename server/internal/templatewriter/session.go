@@ -19,6 +19,14 @@ func (writer *Writer) writeSessionStory(request writing.Request) (writing.Draft,
 	if interests := writer.listAllowed(story, request.Interests); len(interests) > 0 {
 		story.setPhrase(library.InterestSlot, parseInterest(interests[0]))
 	}
+	if followUp, found := writer.chooseFollowUp(story, theme.ID); found {
+		return writer.writeFollowUp(story, followUp, theme, skill)
+	}
+	return writer.writeScenario(story, theme, skill)
+}
+
+func (writer *Writer) writeScenario(story *story, theme library.Theme, skill library.Skill) (writing.Draft, error) {
+	request := story.request
 	frames := filter(writer.content.SessionFrames, func(frame library.SessionFrame) bool {
 		return frame.Ages.Includes(story.ageBand) && story.allowsParts(frame.Parts()...)
 	})
@@ -30,7 +38,7 @@ func (writer *Writer) writeSessionStory(request writing.Request) (writing.Draft,
 	allParts := library.MergeSessionParts(scenario.Parts(), skill.Parts(), frame.Parts())
 
 	story.rename = writer.newCharacterRenamer(
-		joinScenarioText(allParts, scenario), slices.Concat(request.HeroNames(), request.Friends, request.PrivateTerms))
+		joinScenarioText(allParts, scenario), story.listRealNames())
 	resolve := story.newScenarioResolver(scenario)
 
 	var pages []page
@@ -49,6 +57,14 @@ func (writer *Writer) writeSessionStory(request writing.Request) (writing.Draft,
 	draft.Title = pick(scenario.Titles, request.History.StoryCount).MapLiterals(story.rename).RenderTitle(resolve)
 	draft.PlotID = theme.ID
 	return draft, nil
+}
+
+func (story *story) renderSessionPart(part library.Part, rename func(string) string, resolve textblock.Resolver) string {
+	lines := story.selectLines(part)
+	for index, line := range lines {
+		lines[index].Template = line.MapLiterals(rename)
+	}
+	return renderLines(lines, resolve)
 }
 
 func (writer *Writer) findSessionContent(themeID, skillID string) (library.Theme, library.Skill, error) {

@@ -27,6 +27,7 @@ func (theme Theme) GetScenario(band AgeBand) Scenario {
 type Scenario struct {
 	Titles     []textblock.Template          `yaml:"titles"`
 	Slots      map[string]textblock.Template `yaml:"slots"`
+	Recap      Recap                         `yaml:"recap"`
 	Problem    Passage                       `yaml:"problem"`
 	Setback    Passage                       `yaml:"setback"`
 	LowPoint   Passage                       `yaml:"low_point"`

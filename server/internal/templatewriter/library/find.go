@@ -50,5 +50,8 @@ func (library Library) Parts() []Part {
 	for _, frame := range library.SessionFrames {
 		parts = append(parts, frame.Parts()...)
 	}
+	for _, followUp := range library.FollowUps {
+		parts = append(parts, followUp.Parts()...)
+	}
 	return parts
 }

@@ -19,6 +19,7 @@ const (
 	ThemeDirectory        = "themes"
 	SkillDirectory        = "skills"
 	SessionFrameDirectory = "session-frames"
+	FollowUpDirectory     = "follow-ups"
 )
 
 const fileExtension = ".yaml"
@@ -32,6 +33,7 @@ type Library struct {
 	Themes        []Theme
 	Skills        []Skill
 	SessionFrames []SessionFrame
+	FollowUps     []FollowUp
 }
 
 // GetFilePath returns the path of a content file, relative to the content directory.
@@ -48,6 +50,7 @@ func Load(content fs.FS) (Library, []Problem) {
 		Themes:        loadDirectory(loader, ThemeDirectory, func(theme *Theme) *string { return &theme.ID }, validateTheme),
 		Skills:        loadDirectory(loader, SkillDirectory, func(skill *Skill) *string { return &skill.ID }, validateSkill),
 		SessionFrames: loadDirectory(loader, SessionFrameDirectory, func(frame *SessionFrame) *string { return &frame.ID }, validateSessionFrame),
+		FollowUps:     loadDirectory(loader, FollowUpDirectory, func(followUp *FollowUp) *string { return &followUp.ID }, validateFollowUp),
 	}
 	return library, loader.problems
 }

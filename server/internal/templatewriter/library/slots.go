@@ -45,6 +45,9 @@ const (
 	InterestSlot  = "interest"
 	RefrainSlot   = "refrain"
 	CompanionSlot = "companion"
+	AdultSlot     = "adult"
+	PremiseSlot   = "premise"
+	OutcomeSlot   = "outcome"
 )
 
 // SlotGuards maps each slot that can be absent to the condition under which it has a value.
@@ -70,6 +73,10 @@ var (
 		"adult": "Ms. Lee", "feeling": "worry", "trouble": "the class play",
 		"thought": "I will forget it all", "step": "say just the first line",
 	}
+	recapExamples = map[string]string{
+		"premise": "Jo had a line in the class play and kept forgetting it.",
+		"outcome": "At the next practice, Jo said one word, and the rest came.",
+	}
 	locationExamples = map[string]string{
 		"land": "Dinosaur Valley", "place1": "the fern meadow", "place2": "the warm lake", "place3": "the nest cave",
 		"companion": "Fern", "companion.kind": "dinosaur",
@@ -89,20 +96,21 @@ var (
 	situationSlots = append(listKeys(heroExamples, locationExamples, profileExamples), RefrainSlot, FriendSlot, FeatSlot)
 	plotSlots      = append(slices.Clone(situationSlots), PartnersSlot, PartySlot, HelperSlot)
 	sessionSlots   = listKeys(heroExamples, scenarioExamples, profileExamples)
+	followUpSlots  = listKeys(heroExamples, scenarioExamples, profileExamples, recapExamples)
 	reportSlots    = listKeys(heroExamples, scenarioExamples)
 )
 
 // GetExampleSlots returns a typical value for every slot.
 func GetExampleSlots() map[string]string {
-	return mergeMaps(heroExamples, profileExamples, plotExamples, scenarioExamples, locationExamples)
+	return mergeMaps(heroExamples, profileExamples, plotExamples, scenarioExamples, recapExamples, locationExamples)
 }
 
-func listKeys(sources ...map[string]string) []string {
+func listKeys[Value any](sources ...map[string]Value) []string {
 	return slices.Sorted(maps.Keys(mergeMaps(sources...)))
 }
 
-func mergeMaps(sources ...map[string]string) map[string]string {
-	merged := map[string]string{}
+func mergeMaps[Value any](sources ...map[string]Value) map[string]Value {
+	merged := map[string]Value{}
 	for _, source := range sources {
 		maps.Copy(merged, source)
 	}

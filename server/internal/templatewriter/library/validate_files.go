@@ -2,7 +2,6 @@ package library
 
 import (
 	"fmt"
-	"maps"
 	"slices"
 
 	"fablelamp/server/internal/scene"
@@ -70,9 +69,12 @@ func validateTheme(reporter *Reporter, theme Theme) {
 		for _, title := range scenario.Titles {
 			validateTemplate(reporter, prefix+"titles", title, reportSlots)
 		}
-		validateEnum(reporter, 0, prefix+"slots", listKeys(scenarioExamples), slices.Sorted(maps.Keys(scenario.Slots))...)
+		validateEnum(reporter, 0, prefix+"slots", listKeys(scenarioExamples), listKeys(scenario.Slots)...)
 		for _, slotName := range listKeys(scenarioExamples) {
 			validateTemplate(reporter, prefix+"slots."+slotName, scenario.Slots[slotName], listKeys(heroExamples))
+		}
+		if scenario.Recap.Premise.Source != "" {
+			validateRecap(reporter, prefix, scenario.Recap)
 		}
 		validateParts(reporter, prefix, scenario.Parts(), passageRules{slotNames: sessionSlots, scene: roomScene})
 	}

@@ -14,6 +14,7 @@ const (
 	placeScene sceneKind = iota
 	roomScene
 	optionalRoomScene
+	placeOrRoomScene
 )
 
 type passageRules struct {
@@ -88,14 +89,14 @@ func validateScene(reporter *Reporter, lineNumber int, name string, spec SceneSp
 	if spec.Companion != "" {
 		validateEnum(reporter, lineNumber, name+" companion", scene.CompanionExpressions, spec.Companion)
 	}
-	if kind == placeScene {
+	if kind == placeScene || (kind == placeOrRoomScene && spec.Place != 0) {
 		if spec.Place < 1 || spec.Place > scene.BackdropCount || spec.Room != "" {
 			reporter.Report(lineNumber, name, "expected a place from 1 to %d and no room", scene.BackdropCount)
 		}
 		return
 	}
 	if spec.Place != 0 || spec.Companion != "" {
-		reporter.Report(lineNumber, name, "place and companion are allowed only in plots")
+		reporter.Report(lineNumber, name, "companion needs a place, which is allowed only in plots and follow-ups")
 	}
 	if spec.Room != "" || kind == roomScene {
 		validateEnum(reporter, lineNumber, name+" room", scene.RoomIDs, spec.Room)

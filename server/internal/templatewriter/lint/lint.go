@@ -24,6 +24,7 @@ func CheckFiles(content library.Library) []library.Problem {
 		checkEach(content.Themes, checkTheme),
 		checkEach(content.Skills, checkSkill),
 		checkEach(content.SessionFrames, checkSessionFrame),
+		checkEach(content.FollowUps, checkFollowUp),
 	)
 }
 

@@ -5,7 +5,7 @@ needs: [together, switch]
 topics: [escape room, puzzles, locked in]
 title: "{hero} and the Room No One Had Solved"
 refrain: Piece by piece
-feat: beat an escape room
+feat: solved an escape room
 join_in: Everyone knocks three times on a knee or a table, once for each word of “Piece by piece.”
 departure:
   simple: |

@@ -19,7 +19,7 @@ slots:
   companion.they: she
   companion.them: her
   companion.their: her
-  companion.glimpse: a small red wing
+  companion.glimpse: a shiny red wing
   companion.part: tail
   companion.feet: claws
   companion.moved: swooped

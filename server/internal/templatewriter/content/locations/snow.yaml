@@ -19,7 +19,7 @@ slots:
   companion.they: she
   companion.them: her
   companion.their: her
-  companion.glimpse: a small orange beak
+  companion.glimpse: a bright orange beak
   companion.part: flipper
   companion.feet: feet
   companion.moved: waddled

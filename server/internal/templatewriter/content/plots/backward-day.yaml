@@ -8,7 +8,7 @@ refrain: Try it a new way
 feat: fixed a backward day
 departure:
   simple: |
-    Then along came a slide that went UP!
+    Then a backward slide popped up.
     {party} slid up to {land}.
   rich: |
     Just then a slide appeared, marked DO NOT COME.
@@ -20,7 +20,7 @@ pages:
   - length: short
     scene: { place: 1, pose: wave, mood: surprised, companion: worried, prop: blocks }
     simple: |
-      {hero} met {companion} the {companion.kind} in a big mess.
+      {hero} found {companion} the {companion.kind} under some toys.
       “It’s Backward Day,” groaned {companion}.
       “When I say stop, the {crowd} go!”
       + Some had socks on their heads.
@@ -81,9 +81,8 @@ pages:
   - length: short
     scene: { place: 3, pose: think, mood: surprised, companion: worried, prop: box }
     simple: |
-      [interest] {hero} tried a clean-up song about {interest}.
-      [calm] “Toys in the box, please,” said {hero}.
-      [else] “Toys IN the box!” said {hero}.
+      [calm] “Toys IN the box, please,” said {helper}.
+      [else] “Toys IN the box!” said {helper}.
       [toy] Boing, OUT flew the toys, and {favorite}!
       [pet] OUT flew the toys, chased by {favorite}!
       [color] Boing, boing, OUT flew ten {favorite} balls!
@@ -92,7 +91,8 @@ pages:
       [funny] Boing, bonk, the toys flew OUT, onto {companion}!
       [else] Boing, bop, bonk, the toys flew OUT!
       + @echo
-      “Don’t bother,” sighed {helper}, and one went IN.
+      [interest] “Leave my book on {interest},” said {hero}, but IN it went.
+      [else] “Leave that ball OUT,” said {hero}, but IN it went.
     rich: |
       [funny] At {place3}, {hero} said, “Toys in,” and they landed on {companion}.
       [calm] At {place3}, {hero} gently said, “Toys in,” and out came more.
@@ -121,7 +121,7 @@ pages:
   - length: short
     scene: { place: 3, pose: cheer, mood: happy, companion: happy, prop: box }
     simple: |
-      [short] That gave {hero} a backward idea.
+      [short] Aha, {hero} had a backward idea!
       [else] Now {hero} knew just what to say.
       “Do NOT pick up those toys!”
       + “And do not be quick!”

@@ -102,8 +102,8 @@ pages:
       [color] {they} tied {a favorite} bow on the bag, but it was just as heavy.
       [favorite] {they} drew a picture of {favorite}, but {companion} just nodded and drooped.
       [else] {they} tried a riddle and a game, but {companion} just nodded and drooped.
-      @echo
       + There did not seem to be any way to fix it at all.
+      @echo
       [team] So {hero} and {partners} just sat down close.
       [friend] So {hero} and {friend} just sat down close.
       [else] So {hero} stopped trying, and just sat down close to {companion}.

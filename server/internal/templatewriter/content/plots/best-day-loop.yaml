@@ -5,7 +5,7 @@ needs: [switch, celebrate]
 topics: [time travel, parties, fairs]
 title: "{hero} and the Ninth Saturday in a Row"
 refrain: There’s more ahead
-feat: broke a time loop
+feat: stopped a time loop
 departure:
   simple: |
     Then time gave a hiccup.
@@ -103,8 +103,8 @@ pages:
       [else] {they} wedged {a stick} in the works, so it could never reach ten.
       [funny] Someone pulled it out, and Saturday came back like a bad penny.
       [else] Someone quietly pulled it out, and the ninth Saturday began right on time.
-      @echo
       + Somewhere below, the band struck up the song it always struck up.
+      @echo
       But if no one else remembered, why did one voice keep saying “Welcome back”?
   - length: medium
     scene: { place: 1, pose: stand, mood: determined, companion: sleepy, prop: hat }

@@ -84,7 +84,8 @@ pages:
   - length: short
     scene: { place: 3, pose: think, mood: worried }
     simple: |
-      {hero} looked high, and {helper} looked low.
+      [team] {hero} looked high, while {partners} looked low.
+      [else] {hero} looked high, and {helper} looked low.
       [toy] {hero} even looked behind {favorite}.
       [pet] {hero} even let {favorite} sniff around.
       [food] {hero} even set out some {favorite}.
@@ -108,8 +109,8 @@ pages:
       [funny] There was nothing there but a lumpy hill, shaped a bit like a potato.
       [curious] There was nothing there but a lumpy hill that was not on any map.
       [else] There was nothing there but a big, lumpy, quiet hill.
-      @echo
       + It is hard to be the one who wants to stop.
+      @echo
   - length: long
     scene: { place: 3, pose: sit, mood: sad, prop: bell }
     simple: |

@@ -81,7 +81,8 @@ pages:
   - length: short
     scene: { place: 3, pose: stand, mood: frustrated, companion: worried, prop: blanket }
     simple: |
-      “{crowd}, bring a HUG!” called {hero}.
+      [short] “{crowd}, bring a HUG!” called {hero}.
+      [else] “HUG, HUG, HUG!” called {hero}.
       [color] They brought {a favorite} rug and a bug.
       [food] They brought a rug, a bug, and {favorite}.
       [character] They brought a rug with {favorite} on it.
@@ -98,8 +99,8 @@ pages:
       Back they came with a rug, and a mug, and a rather surprised bug.
       [funny] “Don’t look at me,” said the bug, with a shrug.
       [else] {companion} looked at the heap, and {companion.their} {companion.part} drooped lower than ever.
-      @echo
       + It is lonely to say a thing and say it, and not be understood.
+      @echo
   - length: medium
     scene: { place: 3, pose: think, mood: surprised, companion: worried }
     simple: |
@@ -118,7 +119,7 @@ pages:
   - length: short
     scene: { place: 3, pose: cheer, mood: happy, companion: happy, prop: blanket }
     simple: |
-      [interest] But {hero} was good at acting out {interest}.
+      [interest] {hero} could act out {interest}, so why not hugs?
       [else] Maybe {hero} could show them!
       [toy] {they} gave {favorite} a great big squeeze.
       [pet] {they} gave {favorite} a soft, warm squeeze.

@@ -5,7 +5,7 @@ needs: [celebrate, settle]
 topics: [races, winning]
 title: "{hero} and the Snail Cup"
 refrain: Slow is still going
-feat: won the Snail Cup
+feat: helped win the Snail Cup
 departure:
   simple: |
     Then a big snail bus pulled up.
@@ -53,7 +53,7 @@ pages:
       {hero} asked the snail for a tip.
       “Well,” said the snail, and had a rest.
       + {companion} did ten laps.
-      “Look at things,” said the snail at last.
+      “Find something worth slowing for,” it said at last.
     rich: |
       The snail had won nine years in a row, so {hero} asked for its secret.
       “Well,” said the snail, and it gazed for a while at {a thing}.
@@ -105,7 +105,7 @@ pages:
       [team] “It’s a wee blue bud,” said {partners}.
       [else] It was a wee blue bud.
       + {companion} had never seen one up close.
-      For one whole blink, {companion.they} forgot to zoom.
+      For one whole blink, {companion} forgot to zoom.
     rich: |
       Right then, {hero} spotted a tiny blue flower at the edge of {place3}.
       “Oh, look,” {they} said, without even meaning to, and {companion} looked.
@@ -184,10 +184,12 @@ pages:
       + {companion} smiled, and it took a lovely long time to reach both ends.
 return:
   simple: |
-    [food] {companion} won {favorite}, and {hero} rode back.
-    [color] {companion} won {a favorite} cup, and {hero} rode back.
-    [team] {companion} won the cup, and the children rode back.
-    [else] {companion} won the cup, and {hero} rode back.
+    [food] {hero} rode back, with {favorite} for a prize.
+    [color] {hero} rode back, with {a favorite} ribbon.
+    [short team] {companion} won the cup, and they all rode back.
+    [short] {companion} won the cup, and {hero} rode back.
+    [team] The snail bus took the children back.
+    [else] The snail bus took {hero} slowly back.
   rich: |
     “Last at last!” said {companion}, and waved goodbye as slowly as a cloud.
     + For all anyone knows, {companion.they} may be finishing that wave right now.

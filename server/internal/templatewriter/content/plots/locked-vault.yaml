@@ -12,7 +12,7 @@ departure:
     It led {party} to {land}.
   rich: |
     Then a card slid into the room, marked DETECTIVE WANTED.
-    + Someone had underlined them so hard that the pen had gone through.
+    + Someone had underlined it so hard that the pen had gone through.
     On the back was a sketch of {land}, which grew life-size.
 pages:
   - length: short

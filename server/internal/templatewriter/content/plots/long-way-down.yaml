@@ -107,8 +107,8 @@ pages:
       [food] {hero} promised there would be {favorite} at the bottom, but it was no use.
       [favorite] {hero} tried to think about {favorite}, but could think only about down.
       [else] {hero} held on to the rail and wished very hard for the ground.
-      @echo
       + The whole way down was just too much to look at all at once.
+      @echo
   - length: medium
     scene: { place: 1, pose: think, mood: surprised, companion: worried, prop: crayons }
     simple: |
@@ -126,7 +126,7 @@ pages:
   - length: short
     scene: { place: 1, pose: hold, mood: determined, companion: happy, prop: crayons }
     simple: |
-      [interest] So {hero} drew {interest} a little way down.
+      [interest] A bit lower, {hero} drew a picture of {interest}.
       [else] So {hero} drew a cat a little way down.
       [color] {companion} crept down, so {hero} drew {favorite} stars.
       [favorite] {companion} crept down, so {hero} drew {favorite} next.
@@ -135,7 +135,7 @@ pages:
       Wibble by wobble, they got to the ground!
     rich: |
       “{refrain},” said {hero}, “so let’s just take the wobbles with us.”
-      [interest] {they} knew how to draw {interest}, so {they} put a picture on the ramp.
+      [interest] A little way down, {they} drew a picture all about {interest}.
       [else] {they} took a crayon and drew a shaky cat on the ramp.
       [team] {partners} drew the next picture a little lower, and {companion} crept down to look.
       [friend] {friend} drew the next picture a little lower, and {companion} crept down to look.

@@ -98,8 +98,8 @@ pages:
       When {their} turn came, {hero} took a deep breath.
       {they} tried for a grand speech, like a lawyer on TV.
       It came out as one squeak, followed by the word “um” in several sizes.
-      @echo
       + A chair creaked somewhere, and it was more convincing than the speech had been.
+      @echo
       [team] {partners} slid a note across the table: “{refrain}.”
       [friend] {friend} slid a note across the table: “{refrain}.”
       [else] “{refrain},” {they} told {themself}, holding on to the table.

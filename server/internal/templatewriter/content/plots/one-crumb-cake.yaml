@@ -97,8 +97,8 @@ pages:
       When {hero} lifted the edge, there was nothing on the plate but one crumb.
       [funny] “It must have shrunk in the wash,” said a very sticky {companion}.
       [else] “Oh, I’ve eaten Dot’s whole party,” said {companion}, and {companion.their} {companion.part} drooped.
-      @echo
       + There was no time to bake another, and no flour left in {land}.
+      @echo
   - length: medium
     scene: { place: 3, pose: think, mood: determined, companion: worried }
     simple: |
@@ -168,7 +168,7 @@ pages:
       + “Some for you, {companion}?” asked Dot.
       For once, {companion} said, “No, thanks.”
     rich: |
-      [team] Dot made a wish, and {partners} helped her slice the crumb for everyone.
+      [team] When Dot had made a wish, {partners} helped her slice the crumb.
       [else] Dot made a wish, and then she cut the crumb into slices for everyone.
       {hero}’s slice was so small that {they} had to be told where it was.
       It tasted of sugar and sunshine, and it lasted for one whole blink.

@@ -100,8 +100,8 @@ pages:
       “Oh dear, a smudge,” said {companion}, “so you’ll need to start again.”
       {hero} said what {they} thought of that, at the top of {their} voice.
       It felt great, until {they} got nine more forms, for shouting.
-      @echo
       + {their} face was so hot that the print seemed to swim.
+      @echo
       “{refrain},” muttered {hero}, and breathed out slowly.
   - length: medium
     scene: { place: 3, pose: breathe, mood: calm, companion: worried }
@@ -195,9 +195,9 @@ return:
     [else] The trip back took no forms at all.
   rich: |
     [color] {companion} stamped {hero}’s hand, in {favorite} ink for a change.
-    [favorite] Asked for a reason to travel, {hero} put down {favorite}.
+    [favorite] Asked for a reason to go home, {hero} just said {favorite}.
     [else] {companion} found the box that had been checked by mistake and erased it.
-    + It left a smudge, and nobody minded.
+    + There was a smudge, and nobody minded.
     With one last thud of the stamp, everything was back in place.
 bedtime:
   scene: { room: bedroom, pose: sleep, mood: sleepy, prop: blanket }

@@ -99,8 +99,8 @@ pages:
       [else] {hero} let it down on {a rope}, right over the empty case.
       It swung, missed, and came back up wearing the guard’s hat.
       “Now we have two things to put back,” whispered {companion}.
-      @echo
       + Far below, the guard patted the top of his head and sighed.
+      @echo
       {companion} began a new plan, which had sixty steps and a trained moth.
   - length: medium
     scene: { place: 1, pose: sit, mood: calm, companion: worried, prop: map }

@@ -137,10 +137,10 @@ pages:
     scene: { place: 3, pose: think, mood: surprised, companion: worried, prop: blanket }
     simple: |
       Then {hero} heard a tiny snore.
-      [team] “One bit of {companion} is tucked in,” said {partners}.
-      [else] Just one bit of {companion} was tucked in.
+      [team] “It’s one of {companion}’s {companion.feet}!” said {partners}.
+      [else] It came from one of {companion}’s {companion.feet}.
       + All the rest went wiggle, jiggle.
-      And that bit was fast asleep!
+      Just that one bit was fast asleep!
     rich: |
       Then {hero} heard a tiny snore, and it came from under the blanket.
       + {they} lifted one corner, as slowly as {they} could, and peeked.

@@ -86,7 +86,7 @@ pages:
   - length: short
     scene: { place: 1, pose: stand, mood: frustrated, companion: sleepy, prop: bell }
     simple: |
-      {hero} yelled “Go,” and {helper} yelled it louder.
+      {hero} yelled “Go,” then {helper} yelled it louder.
       [funny] A snail went by, showing off.
       [else] Both carts stayed put.
       + @echo
@@ -98,8 +98,8 @@ pages:
       [else] {they} did it twenty times, in case the twentieth was the one.
       “You keep doing a thing that doesn’t work,” said Dot.
       “You’ll fit right in here.”
-      @echo
       + It was true, and it is never nice to be told so by someone in a parked cart.
+      @echo
       “{refrain},” {hero} said to {themself}, and put the whistle away.
   - length: medium
     scene: { place: 2, pose: sit, mood: calm, companion: worried }

@@ -86,7 +86,8 @@ pages:
   - length: short
     scene: { place: 2, pose: hold, mood: frustrated, companion: worried, prop: rope }
     simple: |
-      {hero} tied on {a rope}, and {helper} pulled hard.
+      [team] {hero} and {partners} pulled hard on {a rope}.
+      [else] {hero} tied on {a rope}, and {helper} pulled hard.
       [funny] {companion} got mad and swelled like bread.
       [else] {companion} got mad, and stuck tighter.
       + @echo
@@ -98,8 +99,8 @@ pages:
       [else] Twenty {crowd} shoved from behind, on a count of three.
       The harder they tried, the madder {companion} got, and the tighter {companion.they} stuck.
       Soon {hero}’s own jaw was clenched, and {their} shoulders were up by {their} ears.
-      @echo
       + If there had been a second arch, {they} would not have fit through it either.
+      @echo
       “{refrain},” said {hero}, mostly to {themself}, and dropped the {rope}.
   - length: medium
     scene: { place: 2, pose: sit, mood: calm, companion: worried }

@@ -87,7 +87,7 @@ pages:
       [character] {hero} tried a cookie shaped like {favorite}.
       [other] {hero} tried a cookie shaped like {favorite}.
       [short friend] {hero} tried a cookie, and {friend} tried a sock.
-      [short team] {hero} tried a cookie, and {partners} tried a sock.
+      [short team] {hero} tried a cookie, then {partners} tried a sock.
       [short] {hero} tried a cookie, and then a sock.
       [else] {hero} tried a cookie.
       [short funny] “Had heaps, so swip, swap, NOPE, burp!”
@@ -111,8 +111,8 @@ pages:
       [favorite] {hero} tried a drawing of {favorite}, but then {they} did not have it any more.
       [else] {hero} turned out {their} pockets, and there was not so much as a button.
       + Up on the shelf, the teddy had slumped over to one side.
-      @echo
       + How could anyone give a thing away and have it too?
+      @echo
   - length: medium
     scene: { place: 3, pose: sit, mood: surprised, companion: sleepy }
     simple: |

@@ -5,7 +5,7 @@ needs: [together, courage]
 topics: [markets, trading, sharing]
 title: "{hero} and the Market That Stood Still"
 refrain: It can start with me
-feat: woke up a whole market
+feat: restarted a whole market
 departure:
   simple: |
     Then an odd coin rolled by.

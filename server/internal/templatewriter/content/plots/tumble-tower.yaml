@@ -20,7 +20,9 @@ pages:
   - length: short
     scene: { place: 1, pose: stand, mood: determined, companion: worried, prop: kite }
     simple: |
-      {hero} met {companion} the {companion.kind}, whose kite was stuck.
+      [music] {companion} the {companion.kind} had a sore wing and a stuck kite.
+      [castle] {companion} the {companion.kind} had a sore wing and a stuck kite.
+      [else] {hero} met {companion} the {companion.kind}, whose kite was stuck.
       [color] It was {favorite}, and it hung so high!
       [food] It had {favorite} on it, and hung so high!
       [character] It had {favorite} on it, and hung so high!
@@ -147,7 +149,7 @@ pages:
       [else] {hero} took one more breath, and looked again.
       The blocks lay in heaps: low, high, higher.
       + It was not just a mess.
-      [short] “A ramp!” said {hero}, and up they went.
+      [short] “A ramp!” said {hero}, and got the kite.
       [else] “That’s a ramp, right to the kite!” said {hero}.
     rich: |
       [interest] {hero} had made lots of mistakes while learning about {interest}, and some were useful.
@@ -191,8 +193,8 @@ pages:
       + “The roaring was my part,” said {companion}, looking proud.
 return:
   simple: |
-    [team] Free at last, the kite flew the children back.
-    [else] Free at last, the kite flew {hero} back.
+    [team] {companion} cheered, and the kite flew them back.
+    [else] {companion} cheered, and the kite flew {hero} back.
   rich: |
     Before long {companion} had the kite in the air, well away from anything tall.
     + It looped the loop twice, just to show that it could.

@@ -191,7 +191,7 @@ return:
   rich: |
     [favorite] In the hush, {hero} found {their} thoughts wandering off to {favorite}, and let them.
     [else] The hush that followed was as deep and soft as a pillow.
-    + Nobody asked it any questions.
+    + For once, nobody had a single question.
     Little by little, {land} faded out and the everyday room faded back in.
 bedtime:
   scene: { room: bedroom, pose: sleep, mood: sleepy, prop: blanket }

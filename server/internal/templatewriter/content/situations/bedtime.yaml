@@ -77,7 +77,7 @@ openings:
 echoes:
   - ages: any
     simple: |
-      This was as hard as falling asleep.
+      {hero} found this as hard as falling asleep.
     rich: |
       {hero} knew from bedtime that trying harder does not always help.
   - ages: any

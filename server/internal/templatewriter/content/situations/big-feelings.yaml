@@ -81,7 +81,7 @@ echoes:
       {hero} felt two fists forming and slowly let the fingers out again.
   - ages: any
     simple: |
-      The storm inside gave a low grumble.
+      {hero} felt a bit cross again, but stayed calm.
     rich: |
       Somewhere inside {hero}, the old storm gave a low grumble.
 
@@ -124,7 +124,7 @@ endings:
     simple: |
       Helping {companion} had cooled {hero} down.
       + Now there was room to think.
-      {they} tried again, with gentle hands.
+      {they} went back in, with gentle hands.
     rich: |
       {hero} took three slow breaths, and the air still smelled faintly of {land}.
       By the third, there was room in {their} {head/heads} to think.

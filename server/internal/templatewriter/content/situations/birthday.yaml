@@ -68,7 +68,7 @@ echoes:
       This was not how {hero} had pictured spending a birthday.
   - ages: any
     simple: |
-      A wish would not be enough this time.
+      Not even {hero}’s birthday wish could fix this.
     rich: |
       {hero} could have used the birthday wish, but this called for a real idea.
   - ages: any

@@ -59,7 +59,7 @@ openings:
 echoes:
   - ages: any
     simple: |
-      {hero} bit down hard and thought.
+      This made {hero} forget all about the dentist.
     rich: |
       {hero}’s teeth were clamped as tight as they had been all morning.
   - ages: any
@@ -69,7 +69,7 @@ echoes:
       Next to this, the dentist’s chair was starting to look quite comfy.
   - ages: any
     simple: |
-      It was time to shine a light on things.
+      {hero} needed a close look, like a dentist takes.
     rich: |
       What this needed was a good, close look, the kind a dentist takes.
   - ages: any

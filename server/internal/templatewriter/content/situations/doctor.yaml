@@ -72,14 +72,14 @@ echoes:
       A doctor could have heard {hero}’s {heart/hearts} from across the room.
   - ages: any
     simple: |
-      A doctor would take a good look first.
+      {hero} tried to stay calm, like a doctor.
     rich: |
       A doctor, thought {hero}, would start by finding out just what was wrong.
   - ages: any
     simple: |
-      This was a pinch, but a pinch does not last.
+      Next to this, the doctor seemed easy.
     rich: |
-      This part stung, like a pinch at the doctor’s, but pinches come to an end.
+      Next to this, a visit to the doctor was starting to look simple.
 
 endings:
   - ages: any

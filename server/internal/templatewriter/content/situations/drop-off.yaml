@@ -84,14 +84,14 @@ echoes:
       {hero} had the same wobbly feeling that came right after a goodbye.
   - ages: any
     simple: |
-      The goodbye hug was still there, deep down.
+      {hero} still had that goodbye hug, and it helped.
     rich: |
       {hero} checked, and the goodbye hug was still there, warm as ever.
   - ages: any
     simple: |
       No grown-up could do this part for {hero}.
     rich: |
-      Like going in at the door, this was something no grown-up could do for {hero}.
+      There was no grown-up here to help, so it was up to {hero}.
 
 endings:
   - ages: any

@@ -77,7 +77,7 @@ echoes:
       {hero} thought of the cool pillow at home and took a moment to rest.
   - ages: any
     simple: |
-      Even so, {hero} forgot to feel sick.
+      At least {hero} had forgotten to feel sick.
     rich: |
       At least {hero} had gone a whole minute without thinking about being sick.
 

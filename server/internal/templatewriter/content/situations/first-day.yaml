@@ -73,12 +73,12 @@ echoes:
       The first-day flutters woke up again and did a slow loop.
   - ages: any
     simple: |
-      {hero} did not know the way things went yet.
+      Like a first day, this was hard at the start.
     rich: |
-      {hero} did not know how things worked yet, and yet was the important word.
+      {hero} reminded {themself} that first days always start out muddled.
   - ages: any
     simple: |
-      {hero} thought of that big new door.
+      Next to this, a first day seemed easy.
     rich: |
       {hero} thought of the new room, with its door still waiting to be opened.
 
@@ -91,9 +91,9 @@ endings:
       {they} opened the new door and went in.
     rich: |
       When the time came, {hero} faced the new door and took a breath.
-      + {they} had already been somewhere much stranger that day.
-      That place had been full of new faces too.
-      One of those faces had been {companion}’s, so {they} turned the handle.
+      {land} had been full of new faces too, and one of them was {companion}’s.
+      + It had only stayed strange for the first five minutes.
+      {they} turned the handle and went in to see who was there.
   - ages: any
     scene: { room: classroom, pose: sit, mood: happy }
     simple: |

@@ -76,7 +76,7 @@ echoes:
       Getting ready to go outside had been nothing at all next to this.
   - ages: any
     simple: |
-      The first step was hard, like going out.
+      Going out to play would be easy next to this.
     rich: |
       Starting was the hard part, the same as getting out the door.
 

@@ -74,12 +74,12 @@ openings:
 echoes:
   - ages: any
     simple: |
-      It was time to stop and listen.
+      {hero} listened hard, like at group time.
     rich: |
       {hero} went quiet and listened, the way people try to at group time.
   - ages: any
     simple: |
-      {hero} thought of the circle on the rug.
+      {hero} wished the group could help.
     rich: |
       {hero} thought of the circle, where one idea could lead to another.
   - ages: any
@@ -89,7 +89,7 @@ echoes:
       This was as hard as holding on to a thought until your turn came.
   - ages: any
     simple: |
-      Ideas wiggled, just like legs on a rug.
+      {hero} felt wiggly, just like at group time.
     rich: |
       {hero}’s thoughts would not sit still, any more than they did at group time.
 

@@ -66,7 +66,7 @@ echoes:
       {hero} might as well have been stuck in a line that was going nowhere.
   - ages: any
     simple: |
-      Pushing ahead would not help here.
+      Next to this, lining up was easy.
     rich: |
       {hero} could tell that rushing to the front would not help here, either.
   - ages: any

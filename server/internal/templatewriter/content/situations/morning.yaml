@@ -63,17 +63,17 @@ openings:
 echoes:
   - ages: any
     simple: |
-      The answer was hiding, like a lost sock.
+      Getting dressed was easy next to this.
     rich: |
       The answer was like a lost sock, which is never where you look first.
   - ages: any
     simple: |
-      Rushing did not help here, either.
+      Rushing did not help, just like at home.
     rich: |
       Rushing worked no better here than it did on a school morning.
   - ages: any
     simple: |
-      {hero} had to pick what came first.
+      This was the oddest morning {hero} had ever had.
     rich: |
       As with getting ready, {hero} had to work out what came first.
   - ages: any

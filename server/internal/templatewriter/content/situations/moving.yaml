@@ -65,7 +65,7 @@ echoes:
       {hero} missed being somewhere that {they} knew by heart.
   - ages: any
     simple: |
-      {hero} felt as empty as a packed-up room.
+      {hero} had no more ideas to unpack.
     rich: |
       Hunting for an idea was like digging through moving boxes and never finding the right one.
   - ages: any

@@ -37,7 +37,7 @@ openings:
       {hero} found one of the new baby’s socks, no longer than a thumb.
       It was odd that someone so small could change so much.
       + When a cake had to go further, everyone’s slice got thinner.
-      {they} held the sock and wondered if love worked that way too.
+      {they} held the sock and wondered if there would be love enough to go around.
   - ages: any
     scene: { room: living_room, pose: sit, mood: sad, prop: book }
     simple: |
@@ -72,7 +72,7 @@ echoes:
       For a second, {hero} wished someone would scoop {them} up like the baby.
   - ages: any
     simple: |
-      Was there still a place for {hero}?
+      At least someone here needed {hero}.
     rich: |
       The question from home came back, the one about where {hero} fit now.
   - ages: any

@@ -63,17 +63,17 @@ openings:
 echoes:
   - ages: any
     simple: |
-      Some things take a lot of tries.
+      {hero} knew that some things take a lot of tries.
     rich: |
       Some things take many tries, as {hero} knew from the bathroom at home.
   - ages: any
     simple: |
-      It was an oops, and an oops is okay.
+      That was an oops, but {hero} knew oopses are okay.
     rich: |
       {hero} knew by now that things can go wrong while you learn, and nobody minds.
   - ages: any
     simple: |
-      {hero} stopped to listen to {their} {tummy/tummies}.
+      {hero} had learned to try, and try again.
     rich: |
       {hero} stopped and paid attention, the way you do when your body has news.
   - ages: any

@@ -77,12 +77,12 @@ echoes:
       {hero} had been holding on tight all day, and it had not helped here either.
   - ages: any
     simple: |
-      It was no fun to be stuck alone.
+      {hero} felt glad to share this job.
     rich: |
       Having things was one thing, but right now {hero} would rather have help.
   - ages: any
     simple: |
-      {hero} knew how it felt to wait for a turn.
+      {hero} knew how hard waiting could be.
     rich: |
       So this was how it felt to want something and not be able to get it.
   - ages: any

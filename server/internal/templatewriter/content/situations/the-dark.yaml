@@ -79,12 +79,12 @@ echoes:
       Not knowing what to do felt a lot like lying in the dark.
   - ages: any
     simple: |
-      But eyes get used to the dark, bit by bit.
+      But {hero} had faced the dark, and could face this.
     rich: |
       Still, {hero} knew that even in the dark, you see more if you wait.
   - ages: any
     simple: |
-      {hero} wished for a little light.
+      {hero} wished for a night-light, and an idea.
     rich: |
       {hero} wished there were a switch to flip that would make it all plain.
   - ages: any

@@ -79,7 +79,7 @@ echoes:
       {hero} felt the way {they} had about the mess, with no idea where to begin.
   - ages: any
     simple: |
-      This would not fix itself, either.
+      Like {hero}’s mess, this would not fix itself.
     rich: |
       {hero} could see that this would not fix itself, any more than a mess would.
   - ages: any

@@ -77,12 +77,12 @@ echoes:
       {hero} knew this stuck feeling, because it came whenever it was time to stop.
   - ages: any
     simple: |
-      What came next was hard to see.
+      Now {hero} did not know what came next.
     rich: |
       Once again, {hero} could not tell what was going to come next.
   - ages: any
     simple: |
-      It was hard to let the old plan go.
+      {hero} had to stop, and try the next thing.
     rich: |
       Letting go of a plan was as hard as leaving a good game.
   - ages: any

@@ -65,7 +65,7 @@ openings:
 echoes:
   - ages: any
     simple: |
-      Trips do have bumps in them.
+      {hero}’s trip had hit its first bump.
     rich: |
       Every trip has a bumpy stretch, and {hero} had reached this one’s.
   - ages: any

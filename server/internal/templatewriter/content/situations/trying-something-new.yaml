@@ -66,17 +66,17 @@ openings:
 echoes:
   - ages: any
     simple: |
-      “I can’t,” thought {hero}, “not yet.”
+      {hero} had not got it, not yet.
     rich: |
       The words “I can’t” showed up, and {hero} quietly added a “yet.”
   - ages: any
     simple: |
       It had gone wrong, and {hero} {was} still okay.
     rich: |
-      So it had gone wrong, the very thing {hero} dreaded, and the sky was still up.
+      It had gone wrong, just as {hero} had feared things might, and {they} {were} still fine.
   - ages: any
     simple: |
-      First tries are often wobbly.
+      {hero}’s first try had flopped, as first tries do.
     rich: |
       First tries were wobbly here too, it seemed, just like at home.
   - ages: any

@@ -65,7 +65,7 @@ echoes:
       {hero} felt pulled two ways at once, and {they} knew that feeling well.
   - ages: any
     simple: |
-      But {hero} knew how to try things two ways.
+      {hero} knew there was more than one way.
     rich: |
       But anyone with two homes knows there is more than one way to do a thing.
   - ages: any

@@ -60,7 +60,7 @@ openings:
       There are two kinds of laughing, and today {hero} had met the other kind.
       It had followed {them} all the way home and into {their} room.
       + {they} had not told anyone, because that would mean saying the words again.
-      {they} sat with the door shut and {their} coat still on.
+      {they} sat with the door shut and {their} {coat/coats} still on.
   - ages: any
     scene: { room: classroom, pose: think, mood: sad }
     simple: |

@@ -60,14 +60,14 @@ openings:
 echoes:
   - ages: any
     simple: |
-      The answer slid off like wet soap.
+      {hero}’s ideas slid off like wet soap.
     rich: |
       Each time {hero} nearly had the answer, it slipped away like wet soap.
   - ages: any
     simple: |
-      A quick splash would not do this job.
+      Washing up was easy next to this.
     rich: |
-      This job was like washing up, and a quick splash would not do it.
+      {hero} found this a good deal harder than washing behind the ears.
   - ages: any
     simple: |
       The plan had popped like a bubble.
@@ -75,7 +75,7 @@ echoes:
       {hero} felt the plan go pop, just like a bubble in the sink.
   - ages: any
     simple: |
-      Soap and water seemed easy now.
+      {hero} would much rather be washing up.
     rich: |
       A little soap and water no longer seemed like much to ask.
 
@@ -116,9 +116,9 @@ endings:
   - ages: any
     scene: { room: kitchen, pose: stand, mood: calm }
     simple: |
-      Helping {companion} was messy work, so {hero} washed.
-      + The dirt slid off and swirled away.
-      Warm water felt good, after all.
+      The trip had left {hero} a bit grubby.
+      + There was even {a thing} in one sock.
+      {they} had a wash, and it felt good.
     rich: |
       The water ran warm, and for once {hero} did not rush it.
       {they} thought about {companion} and washed every bit that needed washing.
