@@ -77,8 +77,8 @@ older:
     scene: { room: classroom, pose: stand, mood: surprised }
     simple: |
       {hero} and Keisha gave a talk in {adult}’s class.
-      When she froze, {they} did her part.
-      But she did not say thanks.
+      When Keisha froze, {hero} took over.
+      But Keisha did not say thanks.
       + She would not even look at {them}.
     rich: |
       {hero} and Keisha had just given their volcano talk in {adult}’s class.
@@ -92,7 +92,7 @@ older:
     simple: |
       “You froze, and I saved you,” said {hero}.
       “That’s not what happened,” she said.
-      “I was there!” they both said.
+      “I was there!” said both at once.
       + She grabbed her cards and left.
     rich: |
       “You froze, and I saved you, so you’re welcome,” said {hero}.

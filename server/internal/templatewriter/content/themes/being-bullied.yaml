@@ -5,7 +5,7 @@ young:
     scene: { room: playground, pose: stand, mood: worried, prop: hat }
     simple: |
       Each day, Brock took {hero}’s hat.
-      He called {them} mean names, too.
+      Brock said mean names, too.
       He did it when the teacher, {adult}, turned away.
       + It was not a game.
     rich: |
@@ -48,7 +48,7 @@ young:
     simple: |
       {hero} held up five fingers for {adult}.
       “That’s how many days Brock was mean.”
-      “It’s not your fault, and I will help,” she said.
+      “It’s not your fault, and I’ll help,” said {adult}.
       + “This is my job now.”
     rich: |
       It was a lot to say, so {hero} let {their} bare hand help.
@@ -61,9 +61,9 @@ young:
     scene: { room: playground, pose: cheer, mood: happy, prop: hat }
     simple: |
       {adult} spoke to Brock and kept close watch.
-      When he tried once more, {hero} told, and she came.
+      He tried once more, and she stopped him.
       + She checked in each day.
-      Soon the red hat was back on the swings.
+      Soon {hero} wore the hat on the swings.
     rich: |
       {adult} got the mitten down, talked with Brock and called both homes.
       After that, he had to spend recess where a grown-up could see him.
@@ -92,7 +92,7 @@ older:
     scene: { room: classroom, pose: sit, mood: sad, prop: book }
     simple: |
       {hero} tried a new way to class.
-      They just waited at the other door.
+      The two kids just waited there.
       {their} books hit the floor again.
       + None of this was {their} fault.
     rich: |
@@ -118,9 +118,9 @@ older:
   attempt:
     scene: { room: classroom, pose: hold, mood: determined, prop: letter }
     simple: |
-      {hero} made a list for {adult}.
-      “This is bullying, and it’s not your fault.”
-      “Let’s plan how to keep you safe,” he said.
+      {hero} listed it all for {adult}.
+      “This is bullying, and not your fault,” he said.
+      “It’s my job to keep you safe.”
       + He read the list twice.
     rich: |
       One thing might sound like nothing, {hero} thought, but a list would not.

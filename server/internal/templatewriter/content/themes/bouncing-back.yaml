@@ -119,7 +119,7 @@ older:
     simple: |
       {hero} fished the music back out.
       “What should I work on?” {they} asked {adult}.
-      “You play well, but you rush.”
+      “You play well, but you rush,” he said.
       + That stung, but it could be fixed.
     rich: |
       The list only said no, and {hero} decided that {they} wanted the rest of the sentence.

@@ -1,34 +1,34 @@
 young:
   titles: ["{hero} and the Worm Log", "Worm Days", "{hero} Asks for a Turn"]
-  slots: { adult: Mr. Lindo, feeling: sadness, trouble: Eli’s new friend, thought: Eli is all done with me, step: ask Eli for a day }
+  slots: { adult: Mr. Lindo, feeling: sadness, trouble: Otis’s new friend, thought: Otis is all done with me, step: ask Otis for a day }
   problem:
     scene: { room: playground, pose: stand, mood: sad }
     simple: |
-      {hero} and Eli always looked for worms.
-      But now Eli played ball with Rosa.
-      “No Eli today?” asked their teacher, {adult}.
+      {hero} and Otis always looked for worms.
+      But now Otis played ball with Rosa.
+      “No Otis today?” asked their teacher, {adult}.
       + It was the third day in a row.
     rich: |
-      Every recess, {hero} and Eli went to the big log to check on the worms.
+      Every recess, {hero} and Otis went to the big log to check on the worms.
       It took two people, one to tip the log and one to say hello.
       + They had named eleven worms so far, and most of them were called Steve.
-      But this week Eli had found out about kickball, and about Rosa.
+      But this week Otis had found out about kickball, and about Rosa.
       “Just you today?” asked their teacher, {adult}.
-      {hero} could hear Eli laughing from all the way across the yard.
+      {hero} could hear Otis laughing from all the way across the yard.
   setback:
     scene: { room: playground, pose: stand, mood: frustrated, prop: ball }
     simple: |
       “Pick me or her!” said {hero}.
-      “But I like you both,” said Eli.
+      “But I like you both,” said Otis.
       He went back to the game.
       + He did not look happy now.
     rich: |
-      When the ball rolled by, {hero} grabbed it and waited for Eli to come.
+      When the ball rolled by, {hero} grabbed it and waited for Otis to come.
       “You can only have one friend, so pick,” {they} said.
-      “But I like you, and I like Rosa too,” said Eli.
+      “But I like you, and I like Rosa too,” said Otis.
       “Then you can’t see the worms ever again.”
       + {hero} had not known that {they} {were} going to say that.
-      Eli took the ball and went slowly back to the game.
+      Otis took the ball and went slowly back to the game.
   low_point:
     scene: { room: playground, pose: sit, mood: sad }
     simple: |
@@ -38,7 +38,7 @@ young:
     rich: |
       {hero} sat by the log, and {their} chest felt just as heavy.
       There were two dents in the dirt where they always sat.
-      + A leaf had already fallen into Eli’s.
+      + A leaf had already fallen into Otis’s.
       “{thought},” {they} thought.
       + Maybe a friend was like a juice box, and one day you got to the bottom.
       It was odd to miss someone who was right over there.
@@ -46,15 +46,15 @@ young:
     scene: { room: playground, pose: wave, mood: determined }
     simple: |
       The job chart gave {hero} an idea.
-      “I miss you, Eli, so can we have a worm day?”
-      “Friday!” said Eli.
+      “I miss you, Otis, so can we have a worm day?”
+      “Friday!” said Otis.
       + He had missed the worms, too.
     rich: |
       {hero} thought of the class job chart, where each thing had its own day.
-      {they} waited by the fence until Eli was done with his turn.
+      {they} waited by the fence until Otis was done with his turn.
       “You don’t have to pick, I just miss you,” {they} said.
       “Could one day be worm day?”
-      + Eli let out a big breath, as if he had been carrying something.
+      + Otis let out a big breath, as if he had been carrying something.
       “Friday, and tell Steve I’m coming,” he said.
   resolution:
     scene: { room: playground, pose: sit, mood: happy }
@@ -62,13 +62,13 @@ young:
       The other days were still a bit sad.
       Then a girl named Wren helped {hero} tip the log.
       + She knew a lot about bugs.
-      On Friday, Eli came, too.
+      On Friday, Otis came, too.
     rich: |
       One day was not the same as all the days, and Wednesday felt long.
       On Thursday, {hero} tried to tip the log alone, and it would not go.
       “Is there anything good under there?” asked a girl named Wren.
-      + She was not Eli, but she knew how to make a pill bug roll up.
-      On Friday, Eli came, just as he had said he would.
+      + She was not Otis, but she knew how to make a pill bug roll up.
+      On Friday, Otis came, just as he had said he would.
       With three of them pushing, the log rolled all the way over.
 older:
   titles: ["{hero} and Season Four", "The Saved Episode", "{hero} Presses Play"]
@@ -134,7 +134,7 @@ older:
       It did not go back to how it was.
       {hero} tried chess club and met Gus.
       + Some days {they} still felt sad.
-      In the hall, Noor gave {them} their old salute.
+      In the hall, Noor still did the secret wave.
     rich: |
       They watched it one Sunday, and it was awful, and they loved it.
       Things did not go back to how they had been.

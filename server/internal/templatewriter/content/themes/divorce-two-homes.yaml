@@ -1,6 +1,6 @@
 young:
   titles: ["{hero} and the Torn Picture", "The Road Made of Tape", "{hero} Has Two Doors"]
-  slots: { adult: Ms. Halloran, feeling: sadness, trouble: the two homes, thought: I made this happen, step: ask the big question }
+  slots: { adult: Ms. Halloran, feeling: sadness, trouble: the two homes, thought: It must be because of me, step: ask the big question }
   problem:
     scene: { room: classroom, pose: hold, mood: worried, prop: crayons }
     simple: |
@@ -76,9 +76,9 @@ older:
   problem:
     scene: { room: classroom, pose: sit, mood: worried, prop: backpack }
     simple: |
-      Since the divorce, {hero} took news from home to home.
+      Since the divorce, {hero} took notes from home to home.
       “Tell your other parent,” each one said.
-      Now {adult} needed the band fee.
+      Now they were fighting over {adult}’s band fee.
       + Each home said it was the other’s turn.
     rich: |
       Since the divorce, {hero} had two keys, two beds and one overworked backpack.
@@ -131,10 +131,10 @@ older:
   resolution:
     scene: { room: classroom, pose: hold, mood: happy, prop: drum }
     simple: |
-      They still slipped, and {hero} said, “Not my job.”
+      {hero}’s parents tried, and at times they slipped.
       At the show, they sat far apart.
       + But they had both come.
-      {they} hit the drum for the whole room.
+      {they} drummed loud enough for both.
     rich: |
       After {adult} called, one parent said sorry, and the other went quiet first.
       They switched to email, and they still slipped now and then.

@@ -96,10 +96,10 @@ older:
       + He put it down and left.
     rich: |
       {hero} had said “it’s fine” so many times that it had worn smooth.
-      Then Greg’s son, Owen, came in drinking out of {their} chipped blue mug.
+      Then Greg’s son, Neil, came in drinking out of {their} chipped blue mug.
       “That’s mine, and you don’t even live here!” {they} yelled.
       + It was a lot of noise to make about a mug.
-      “I kind of have to,” said Owen, and he set it down and left.
+      “I kind of have to,” said Neil, and he set it down and left.
       Greg went after him, and the fish began to stick.
   low_point:
     scene: { room: kitchen, pose: sit, mood: sad }
@@ -125,22 +125,22 @@ older:
       {hero} worked out that it was not the mug, or even the people.
       “I need one thing to stay how it was, and I pick Thursdays,” {they} told {adult}.
       “You’re allowed to miss the old way,” she said, and she called them all in.
-      {hero} said it again, and told Owen that {they} {were} sorry.
+      {hero} said it again, and told Neil that {they} {were} sorry.
       + Then, since it seemed only fair, {they} asked what he would keep.
-      “My whole house,” said Owen, “but I’d take Sunday waffles.”
+      “My whole house,” said Neil, “but I’d take Sunday waffles.”
   resolution:
     scene: { room: kitchen, pose: sit, mood: calm, prop: egg }
     simple: |
       It did not feel like a family yet.
       But {hero} had egg night back.
       + The mug got its own hook.
-      That week, the new boy asked how to flip one.
+      The new boy asked how to flip an egg.
     rich: |
       Both nights went on the calendar, and the blue mug got its own hook.
       No one said that {hero} had to feel like a family by any set date.
       Some days it was still like living in a bus station.
-      + But {they} had not thought before about Owen’s spoons being in the wrong house.
-      The next Thursday, {they} made the eggs, and Owen hung around the stove.
+      + But {they} had not thought before about Neil’s spoons being in the wrong house.
+      The next Thursday, {they} made the eggs, and Neil hung around the stove.
       “Does your dad always whistle?” {they} asked, and he said, “It gets worse.”
 report:
   summaries:

@@ -4,28 +4,28 @@ young:
   problem:
     scene: { room: classroom, pose: stand, mood: sad, prop: box }
     simple: |
-      Max and Ivy made a boat from a box.
+      Rufus and Posy made a boat from a box.
       “It’s full,” they told {hero}.
       {their} teacher, {adult}, was close by, mixing paint.
       + The boat did not look full.
     rich: |
       It was choice time, and {hero}’s teacher, {adult}, had put out a huge box.
       By the time {hero} had washed {their} hands, it was a boat.
-      Max was the captain, and Ivy was the other captain.
+      Rufus was the captain, and Posy was the other captain.
       + They had a paper towel tube for spotting sharks.
       “Can I come too?” asked {hero}.
-      “Sorry, it’s full,” said Max, though a stuffed pig had a whole seat.
+      “Sorry, it’s full,” said Rufus, though a stuffed pig had a whole seat.
   setback:
     scene: { room: classroom, pose: stand, mood: frustrated, prop: box }
     simple: |
       {hero} tried to squeeze in, and the box ripped.
-      “Now we have a leak!” cried Ivy.
+      “Now we have a leak!” cried Posy.
       They turned the boat the other way.
       + That hurt even more.
     rich: |
       {hero} thought that if {they} could just get in, they would let {them} stay.
       {they} pulled on the side of the boat, and it tore with a long rip.
-      “Now we have a leak!” cried Ivy.
+      “Now we have a leak!” cried Posy.
       + She stuffed the pig into the hole, head first.
       The two captains scooted their boat around to face the wall.
       All {hero} could see of the game now was its back.
@@ -91,7 +91,7 @@ older:
     scene: { room: classroom, pose: sit, mood: frustrated }
     simple: |
       “I hate bowling,” {hero} said.
-      “Oh, good, then you won’t mind,” said Tessa.
+      “Oh, good,” said {their} friend Tessa.
       “We might go each week.”
       + That was not the plan at all.
     rich: |

@@ -4,9 +4,9 @@ young:
   problem:
     scene: { room: classroom, pose: stand, mood: worried }
     simple: |
-      “Which pet is best?” asked {hero}’s teacher, {adult}.
+      “What pet do you have?” asked the teacher, {adult}.
       All the kids went to Dog or Cat.
-      {hero} liked snails.
+      But {hero} had a pet snail.
       + There was no spot for that.
     rich: |
       {hero}’s teacher, {adult}, had a game called Find Your Bunch.
@@ -60,9 +60,9 @@ young:
     scene: { room: playground, pose: sit, mood: happy }
     simple: |
       Then two kids came to be with {hero}.
-      {they} {were} still the only one with a snail.
-      + Now it was a good thing to be.
-      “Can we meet him?” they asked.
+      No one else had a snail at home.
+      + But they liked small, damp things too.
+      “Can we meet yours?” they asked.
     rich: |
       Then a boy came over from Cat, and Pia came over from Dog.
       Three was not a big bunch, but it was a bunch.

@@ -1,6 +1,6 @@
 young:
   titles: ["{hero} and the Pancake Song", "Missing Miss Pearl", "{hero} Makes the First One"]
-  slots: { adult: Uncle Ray, feeling: sadness, trouble: missing Miss Pearl, thought: If I’m good she will come back, step: sing the pancake song }
+  slots: { adult: Uncle Ray, feeling: sadness, trouble: missing Miss Pearl, thought: It will always hurt this much, step: sing the pancake song }
   problem:
     scene: { room: kitchen, pose: sit, mood: sad }
     simple: |
@@ -9,21 +9,21 @@ young:
       Today, {adult} got out the pan.
       + It was not the same.
     rich: |
-      Miss Pearl had loved {hero} since {they} {were} a baby, and now she had died.
+      {hero} loved Miss Pearl very much, and Miss Pearl had died.
       {adult} said that her body had stopped working and could not start again.
-      She used to come each Sunday to make pancakes and sing to them.
+      Each Sunday, she used to come and make pancakes, and sing to the pan.
       + She said that they would not puff up unless they heard a song.
       Now it was Sunday, and {adult} was getting out the pan.
       {hero} kept listening for her knock.
   setback:
     scene: { room: kitchen, pose: hold, mood: sad }
     simple: |
-      {hero} set out her cup and waited.
+      {hero} set out Miss Pearl’s cup.
       “She can’t come back, love,” said {adult}.
       “Then no pancakes!” {they} cried.
       + He turned off the stove and stayed.
     rich: |
-      {hero} put her yellow cup on the table, just in case.
+      {hero} put Miss Pearl’s yellow cup on the table, just in case.
       “I wish she could, but when someone dies, they can’t come back,” said {adult}.
       “Then I don’t want pancakes, not ever!” shouted {hero}.
       {they} pushed the bowl away, and flour puffed over the table.
@@ -34,26 +34,26 @@ young:
     simple: |
       {hero} hurt all over, with no place to kiss.
       “{thought},” {they} thought.
-      But nothing {they} did had made her die.
-      + And nothing could undo it.
+      {they} just wanted one of her hugs.
+      + The room was so quiet.
     rich: |
       {hero} hurt all over, but there was no place to put a bandage.
-      {they} had picked up {their} toys all week without being asked.
-      “{thought},” {they} had been thinking.
+      “{thought},” {they} thought.
+      {they} had been extra good all week, in case that would help.
       But nothing {they} did had made her die, and nothing could undo it.
       + That was a very big thing for one person to know.
       + The kitchen was so quiet that {they} could hear the fridge hum.
   attempt:
     scene: { room: kitchen, pose: stand, mood: calm }
     simple: |
-      {hero} found that {they} still knew her song.
+      But {hero} still knew the pancake song.
       “I’ll teach you,” {they} told {adult}.
       They sang it and cried, both at once.
       + He held {them} close.
     rich: |
       Then {hero} noticed that something was going around in {their} head.
       It was the pancake song, and {they} still knew all the words.
-      “You have to sing to them, and I can show you how,” {they} said.
+      “You have to sing to pancakes, and I can show you how,” {they} said.
       They both cried in the middle part, and {adult} held {them} close.
       + “It’s all right for us to cry, because we miss her,” he said.
       “I’m here to take care of you, and we can talk about her any time.”
@@ -61,7 +61,7 @@ young:
     scene: { room: kitchen, pose: sit, mood: calm, prop: flower }
     simple: |
       {hero} still missed her, and would for a long time.
-      {they} put a flower in her cup.
+      {they} put a flower in the cup.
       + {adult} poured, and they sang.
       The first pancake puffed right up.
     rich: |
@@ -120,7 +120,7 @@ older:
     simple: |
       “Can I tell you about Walt?” asked {hero}.
       {they} laughed and cried as {they} told it.
-      “There’s no due date on this,” said {adult}.
+      “It’s okay to still miss him,” said {adult}.
       + She asked to hear more.
     rich: |
       What {hero} wanted, it turned out, was to say his name to someone.
@@ -132,7 +132,7 @@ older:
   resolution:
     scene: { room: kitchen, pose: sit, mood: calm, prop: letter }
     simple: |
-      {adult} found {hero} a group for kids who knew.
+      {adult} helped {hero} meet kids who missed someone too.
       Some days still hurt a lot.
       + Some were good, and that was allowed.
       One night, {they} did a crossword in pen.

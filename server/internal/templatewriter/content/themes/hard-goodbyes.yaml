@@ -100,7 +100,7 @@ older:
       The fifth text got no answer, and {their} thumbs went cold.
       + It probably meant the shower, but {they} could think of other things.
       {they} typed, “stomach hurts, can I come home,” and stared at it.
-      It had worked on Thursday, and that had made Friday twice as hard.
+      Going home had worked on Thursday, and had made Friday twice as hard.
   low_point:
     scene: { room: playground, pose: sit, mood: sad }
     simple: |
@@ -136,7 +136,7 @@ older:
       + The gate was still hard for a while.
       At three, home was right where {they} left it.
     rich: |
-      The fist let go partway through first period, though {hero} missed the moment.
+      {hero}’s stomach let go at some point in first period, without saying when.
       {adult} called home, and they made a plan for the mornings.
       From then on {they} came in early to water the office fern.
       + The gate stayed hard for weeks, and Mondays were the worst.

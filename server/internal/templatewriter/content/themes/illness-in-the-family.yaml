@@ -53,25 +53,25 @@ young:
       {hero} was tired of whispers, so {they} used {their} real voice.
       “What’s wrong with Gran, and did I do it?”
       “No, nothing you did made her sick, and you can’t catch it,” said {adult}.
-      He told {them} the name of it, and that her doctors were working hard.
+      He said what the sickness was called, and that her doctors were working hard.
       + “I don’t know how long it will take, but I’ll tell you when I know more.”
-      “Can a picnic be on a bed?” asked {hero}, and he said he would find out.
+      “Can a picnic be on a bed?” asked {hero}, and {adult} went to ask.
   resolution:
     scene: { room: bedroom, pose: sit, mood: happy, prop: basket }
     simple: |
       Gran was still sick, with good days and bad.
       On a good one, {hero} brought a picnic.
       + They ate it on her bed.
-      “Crunch louder, I’ve missed it,” she said.
+      “Make some noise, I’ve missed it,” said Gran.
     rich: |
       Gran was still sick, and that day she was too tired.
       {adult} took {hero} to the park instead, where {they} could yell.
       But Sunday was a better day, and {they} carried in the basket.
       + {they} had drawn some ants on bits of paper, to make it real.
-      {hero} sat on the quilt and began to suck a cracker.
+      {hero} sat on the quilt and nibbled a cracker without a sound.
       “Crunch it, please,” said Gran, “I have missed that noise.”
 older:
-  titles: ["{hero} and the Pink Laundry", "Everything’s Fine", "{hero} Hands Over the List"]
+  titles: ["{hero} and the Late Essay", "Everything’s Fine", "{hero} Hands Over the List"]
   slots: { adult: Ms. Rahimi, feeling: worry, trouble: things at home, thought: I can’t be one more problem, step: show someone the list }
   problem:
     scene: { room: classroom, pose: sit, mood: sleepy }
@@ -134,7 +134,7 @@ older:
       Aunt Lin told {hero} all that she knew.
       She was still ill, but more adults came to help.
       + {they} kept just one chore.
-      She asked for the pinkest socks.
+      Then the two of them watched a film.
     rich: |
       That night, Aunt Lin told {hero} what the doctors knew and what they did not.
       It was not all good news, but it was less lonely than guessing.

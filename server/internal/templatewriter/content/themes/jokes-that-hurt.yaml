@@ -6,8 +6,8 @@ young:
     simple: |
       {hero}’s teacher, {adult}, was teaching rhymes.
       “Smelly Nelly!” said {hero}.
-      All the kids laughed but one.
-      + That one was Nelly.
+      All the kids laughed, but not Nelly.
+      + It was {their} biggest laugh ever.
     rich: |
       {hero}’s teacher, {adult}, had been teaching the class about rhymes.
       {hero} was good at it, and had already found cat, hat and splat.
@@ -47,8 +47,8 @@ young:
     simple: |
       “Stop, it’s not true,” {hero} told the kids.
       “I’m sorry, Nelly, I won’t say it again.”
-      {they} got her a clean page.
-      + Nelly peeked up.
+      Nelly peeked up from her arms.
+      + The song ran out.
     rich: |
       {hero} had started the song, so {they} thought {they} should be the one to stop it.
       “That one’s no good, and it’s not true, so I’m taking it back,” {they} said.

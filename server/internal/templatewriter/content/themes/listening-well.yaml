@@ -62,7 +62,7 @@ young:
       The next day, Tomas came to {hero} first.
       His cat had been in the shed!
       + {they} only butted in once.
-      “Now tell me yours,” he said.
+      “Now tell me your story,” he said.
     rich: |
       {hero} could not find a cat, but {they} sat with Tomas until snack was over.
       The next morning he came straight to {them} with his coat still on.

@@ -60,9 +60,9 @@ young:
     scene: { room: kitchen, pose: sit, mood: calm, prop: flower }
     simple: |
       {hero} taped the picture low, by Noodle’s spot.
-      Breakfast was still a sad time.
-      + Now {they} saved the crusts for the birds.
-      One fat bird gulped, just like him.
+      {they} saved the crusts for the birds now.
+      + Breakfast was still a sad time.
+      One fat bird gulped, just like Noodle.
     rich: |
       {hero} taped the picture down low, at just the height of a dog.
       The duck came out of the box and went to live on {their} pillow.
@@ -95,7 +95,7 @@ older:
       That made it so much worse.
       + She was not just a cat.
     rich: |
-      “What’s wrong with you today?” whispered Mateo.
+      “What’s wrong with you today?” whispered Ansel.
       “My cat died, but it’s whatever, it’s just a cat,” said {hero}.
       “Oh, okay, so are you getting a new one?”
       + He meant it kindly, and he was only going by what he had been told.
@@ -119,11 +119,11 @@ older:
     simple: |
       “She was not just a cat,” {hero} said.
       {they} told {adult} all about her.
-      “Cats hide being sick, so it’s not your fault.”
+      “You loved her well,” he said.
       + He still had his old dog’s tag.
     rich: |
       {hero} felt that {they} owed Biscuit a correction, and stayed after the bell.
-      “She wasn’t just a cat,” {they} told Mateo and {adult}.
+      “She wasn’t just a cat,” {they} told Ansel and {adult}.
       {they} told them how she stole socks, and then about not knowing she was sick.
       “Cats hide it, even from vets, and you did not fail her,” said {adult}.
       He took out his keys and showed {them} a dog tag, worn almost smooth.
@@ -136,7 +136,7 @@ older:
       + {they} laughed and cried at once.
       There lay nine stolen socks.
     rich: |
-      {adult} said the homework could wait, and Mateo asked to see a picture.
+      {adult} said the homework could wait, and Ansel asked to see a picture.
       Home was still too quiet, and {hero} did not want a new cat yet.
       + {they} still saw her sometimes, until she turned back into a sweater.
       Weeks later, {they} reached behind the bed for a pen and felt something soft.

@@ -5,9 +5,9 @@ young:
     scene: { room: classroom, pose: sit, mood: sad }
     simple: |
       {hero}’s Auntie Mae had to be far away.
-      She gave the best hugs.
-      “Who has news?” asked {their} teacher, {adult}.
-      + {hero} had a loose tooth to show her.
+      So she could not see {their} big news.
+      “A loose tooth!” said {their} teacher, {adult}.
+      + She would have given {them} such a hug.
     rich: |
       Auntie Mae gave the kind of hugs that made {hero} say oof.
       But she had to be far away now, for more sleeps than {they} could count.
@@ -19,7 +19,7 @@ young:
     scene: { room: classroom, pose: sit, mood: frustrated }
     simple: |
       {hero} would not smile or eat {their} snack.
-      The tooth had to wait for her.
+      The tooth had to wait for Auntie Mae.
       But it just got more loose.
       + And {they} got more sad.
     rich: |
@@ -46,7 +46,7 @@ young:
     scene: { room: classroom, pose: hold, mood: determined, prop: crayons }
     simple: |
       “Can you mail a hug?” asked {hero}.
-      {adult} traced {their} arms on long paper.
+      {they} had {adult} trace {their} arms on paper.
       {they} drew the tooth on it, too.
       + It folded up just right.
     rich: |
@@ -117,7 +117,7 @@ older:
   attempt:
     scene: { room: kitchen, pose: hold, mood: determined, prop: letter }
     simple: |
-      It was the small talk that {hero} missed.
+      {hero} missed telling Marco small things.
       {they} stuck a pad by the sink.
       All week, {they} wrote down tiny things.
       + {adult} washed while {they} wrote.

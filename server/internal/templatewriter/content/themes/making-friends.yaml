@@ -132,11 +132,11 @@ older:
     scene: { room: classroom, pose: sit, mood: happy, prop: book }
     simple: |
       Dev and {hero} talked, with some long gaps.
-      The next day, Dev came in late.
-      + There were six free tables.
+      The next day, there were six free tables.
+      + Dev passed them all.
       He put his lunch down next to {theirs}.
     rich: |
-      It turned out that Dev had no idea who had done it, and was stuck.
+      Dev had no idea who had done it, and had been stuck for days.
       He and {hero} went through the suspects, with a few long gaps in the talk.
       + They were not friends yet, exactly, but the gaps were getting shorter.
       The next day Dev came in late, when there were six free tables.

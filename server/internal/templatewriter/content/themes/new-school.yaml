@@ -60,7 +60,7 @@ young:
     scene: { room: classroom, pose: sit, mood: happy, prop: bell }
     simple: |
       {hero} still missed the old school.
-      But {adult} drew {them} a map of the day.
+      But {adult} drew a map of the day.
       + {they} learned one new thing at a time.
       On Friday, {they} got to ring the bell.
     rich: |

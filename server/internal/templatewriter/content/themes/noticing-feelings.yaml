@@ -1,15 +1,15 @@
 young:
-  titles: ["{hero} and the Droopy Shoulders", "Why Won’t Hana Laugh?", "{hero} Takes a Second Look"]
-  slots: { adult: Mr. Ellison, feeling: confusion, trouble: Hana’s quiet day, thought: She doesn’t like me today, step: look closely and ask }
+  titles: ["{hero} and the Droopy Shoulders", "Why Won’t Suki Laugh?", "{hero} Takes a Second Look"]
+  slots: { adult: Mr. Ellison, feeling: confusion, trouble: Suki’s quiet day, thought: She doesn’t like me today, step: look closely and ask }
   problem:
     scene: { room: classroom, pose: stand, mood: happy }
     simple: |
-      {hero}’s duck voice always made Hana laugh.
+      {hero}’s duck voice always made Suki laugh.
       But today, she did not look up.
       Their teacher, {adult}, gave her a soft look.
       + {hero} did not see that.
     rich: |
-      {hero} could do a duck voice, and it always made Hana laugh.
+      {hero} could do a duck voice, and it always made Suki laugh.
       Once it had made milk come out of her nose.
       This morning she was in the book corner, with her coat still on.
       + She had a book on her lap, but she was not turning the pages.
@@ -19,14 +19,14 @@ young:
     scene: { room: classroom, pose: stand, mood: surprised }
     simple: |
       So {hero} quacked louder, right in her ear.
-      “Go away!” cried Hana.
+      “Go away!” cried Suki.
       She hid inside her hood.
       + The duck had never failed before.
     rich: |
       {hero} thought that the duck must not be loud enough.
       {they} did it again, with flapping, right next to her ear.
       + {they} even laid a pretend egg, which {they} had been saving for a special day.
-      “Stop it, and go away!” cried Hana.
+      “Stop it, and go away!” cried Suki.
       She pulled her hood strings until only her nose was left.
       {hero}’s wings came slowly down.
   low_point:
@@ -37,7 +37,7 @@ young:
       + What had gone wrong?
     rich: |
       {hero}’s face felt hot, and {their} tummy did a slow flip.
-      It was the same duck as yesterday, and the same Hana.
+      It was the same duck as yesterday, and the same Suki.
       + It was like pushing the light switch and having the room stay dark.
       “{thought},” {they} thought.
       {they} had been so busy being funny that {they} had hardly looked at her.
@@ -45,12 +45,12 @@ young:
   attempt:
     scene: { room: classroom, pose: sit, mood: calm }
     simple: |
-      {hero} made {their} body droop like Hana’s.
+      {hero} made {their} body droop like Suki’s.
       Oh, that was how sad felt!
       “Are you sad?” {they} asked.
       + The hood nodded.
     rich: |
-      {hero} took a good look at Hana and tried on her shape.
+      {hero} took a good look at Suki and tried on her shape.
       {they} let {their} shoulders droop and tucked {their} chin way down.
       It did not feel like a mad shape at all.
       “Are you sad?” {they} asked, in {their} own plain voice.
@@ -59,15 +59,15 @@ young:
   resolution:
     scene: { room: classroom, pose: sit, mood: calm, prop: book }
     simple: |
-      Hana wanted quiet, so {hero} just sat.
-      She stayed sad for a long time.
+      Suki wanted quiet, so {hero} just sat.
+      Suki stayed sad for a long time.
       + They looked at a book.
       At lunch, she said a very small “quack.”
     rich: |
       {hero} asked if she wanted alone or together, and she picked together.
       So they sat, and {they} turned the pages and did no voices at all.
       + It was harder than the duck, and it took a lot longer.
-      Hana was sad all through the morning, but after a while the hood came off.
+      Suki was sad all through the morning, but after a while the hood came off.
       At lunch she leaned over, not quite smiling.
       “You can do a small one now,” she said.
 older:
@@ -138,7 +138,7 @@ older:
     rich: |
       “I’m sorry I called it easy,” said {hero}.
       {they} guessed that he would want help studying, and guessed wrong.
-      He wanted to not talk about it, next to someone, so they did that.
+      Andre wanted to not talk about it, next to someone, so they did that.
       + It took up most of lunch, and he ate half of {their} chips.
       Two days later, Andre asked to see the A.
       He held it up to the light, cleared his throat and began a speech.

@@ -25,7 +25,7 @@ young:
     rich: |
       They scooted all the way from the red square to the bookshelf.
       Remy had gone stiff, and his shoulders were up by his ears.
-      He looked as if he needed a hug, so {hero} gave him {their} biggest.
+      He looked as if he needed a hug, so {hero} gave him a huge one.
       + It was the one with the squeeze and the little shake at the end.
       “Get off, you’re always on me!” cried Remy.
       He got up and went to sit on the far side of the rug.
@@ -50,7 +50,7 @@ young:
       “High five,” said Remy.
       + “I like you, but not squeezes.”
     rich: |
-      {hero} thought about baths, and how some people like them hotter than others.
+      {hero} thought about swings, and how some people like a big push and some do not.
       Maybe hugs were like that, and the only way to know was to ask.
       After the story, {they} went up to Remy and stopped one whole arm away.
       “Do you want a hug, a wave or a pinkie tap?”
@@ -118,7 +118,7 @@ older:
     scene: { room: classroom, pose: stand, mood: determined }
     simple: |
       {hero} stopped a desk away from Lena.
-      “I’m sorry, so what’s okay with you?”
+      “I’m sorry, and how close is okay?”
       “About here, and hands off my hood.”
       + That was all she wanted.
     rich: |

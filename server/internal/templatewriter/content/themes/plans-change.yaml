@@ -59,7 +59,7 @@ young:
   resolution:
     scene: { room: classroom, pose: cheer, mood: happy, prop: hat }
     simple: |
-      It was not as good as a real cow.
+      A glove of water was not a real cow.
       But {hero} gave it a squeeze.
       + The whole class said, “Moo.”
       It squirted right on {their} boots!

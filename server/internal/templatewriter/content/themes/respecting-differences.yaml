@@ -71,19 +71,19 @@ young:
       Then Jun leaned over and had a long look inside the sandwich.
       “That is new to me,” he said, very politely.
 older:
-  titles: ["{hero} and the Partner Who Looked Away", "How Ezra Listens", "{hero} and the Gray Headphones"]
-  slots: { adult: Ms. Whitfield, feeling: irritation, trouble: working with Ezra, thought: He’s doing it to be rude, step: ask what works for Ezra }
+  titles: ["{hero} and the Partner Who Looked Away", "How Ivo Listens", "{hero} and the Gray Headphones"]
+  slots: { adult: Ms. Whitfield, feeling: irritation, trouble: working with Ivo, thought: He’s doing it to be rude, step: ask what works for Ivo }
   problem:
     scene: { room: classroom, pose: sit, mood: frustrated }
     simple: |
-      {adult} paired {hero} with Ezra.
+      {adult} paired {hero} with Ivo.
       He wore headphones and did not look up.
       He rocked a bit as {they} spoke.
       + Was he even listening?
     rich: |
-      For the history podcast, {adult} paired {hero} with Ezra.
+      For the history podcast, {adult} paired {hero} with Ivo.
       {hero} had a lot of ideas, and {they} began laying them out.
-      Ezra wore gray headphones, looked at the wall and rolled a bit of putty.
+      Ivo wore gray headphones, looked at the wall and rolled a bit of putty.
       He did not nod or say “mm-hm” even once.
       + It was like pitching a movie to a person waiting for a train.
       Where {hero} came from, you looked at people when they talked.
@@ -91,16 +91,16 @@ older:
     scene: { room: classroom, pose: sit, mood: surprised }
     simple: |
       “Can you act normal and look at me?” said {hero}.
-      Ezra did, and it seemed to hurt.
+      Ivo did, and it seemed to hurt.
       Now he could not follow a word.
       + The work ground to a stop.
     rich: |
       “Could you take those off and look at me, like a normal person?” said {hero}.
-      Ezra went still, and then he did it, as if he had been asked many times.
+      Ivo went still, and then he did it, as if he had been asked many times.
       He stared right at {them} and flinched each time a chair scraped.
       + He looked exactly like someone paying attention.
       “So, which idea do you like?” asked {hero}.
-      “I don’t know, I was busy looking at you,” said Ezra.
+      “I don’t know, I was busy looking at you,” said Ivo.
   low_point:
     scene: { room: classroom, pose: think, mood: worried }
     simple: |
@@ -112,19 +112,19 @@ older:
       {they} had gotten just what {they} asked for, and it was worse.
       “{thought},” {they} thought, but it would not quite stick.
       + Rude people did not usually look as if they were holding up a piano.
-      Ezra’s hands lay flat on the desk, next to the putty.
+      Ivo’s hands lay flat on the desk, next to the putty.
       + Twenty minutes had gone by, and their page was blank.
   attempt:
     scene: { room: classroom, pose: sit, mood: calm }
     simple: |
       “That was unfair, so what works for you?” asked {hero}.
       “I hear best when I look away.”
-      Then Ezra listed all six of {their} ideas.
+      Then Ivo listed all six of {their} ideas.
       + He had not missed one.
     rich: |
       {hero} noticed that {they} had been chewing {their} own pen flat, to think.
       “I shouldn’t have said that, so how do you work best?” {they} asked.
-      “These block the room, not you, and I can look or listen,” said Ezra.
+      “These block the room, not you, and I can look or listen,” said Ivo.
       He put them back on, faced the wall and listed {their} first six ideas in order.
       + He added that the fourth was good and the fifth was not.
       {hero} moved {their} chair around so that they both faced the wall.
@@ -132,16 +132,16 @@ older:
     scene: { room: classroom, pose: sit, mood: happy }
     simple: |
       {hero} still liked a sign that {they} had been heard.
-      So Ezra tapped the desk.
+      So Ivo tapped the desk.
       + It took some getting used to.
       {their} best joke got three taps.
     rich: |
       {hero} said that {they} got lost without some sign of being heard.
-      Ezra thought that was odd, but he agreed to tap the desk now and then.
+      Ivo thought that was odd, but he agreed to tap the desk now and then.
       They still got on each other’s nerves, mostly over the theme music.
       + He caught a hum in the recording that no one else could hear.
       On the last day, {hero} tried out a joke about the Romans.
-      Ezra kept his eyes on the wall and tapped three times.
+      Ivo kept his eyes on the wall and tapped three times.
 report:
   summaries:
     - "We read a story in which a classmate did something differently and {hero} spoke too quickly. {hero} apologized, asked a real question and listened to the answer."

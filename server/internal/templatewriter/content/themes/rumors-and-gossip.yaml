@@ -1,16 +1,16 @@
 young:
-  titles: ["{hero} and the Whisper That Grew", "Did Milo Eat a Bug?", "{hero} Chases a Whisper"]
-  slots: { adult: Ms. Thibault, feeling: worry, trouble: the bug story, thought: It’s too late to stop it, step: ask Milo what is true }
+  titles: ["{hero} and the Whisper That Grew", "Did Lenny Eat a Bug?", "{hero} Chases a Whisper"]
+  slots: { adult: Ms. Thibault, feeling: worry, trouble: the bug story, thought: It’s too late to stop it, step: ask Lenny what is true }
   problem:
     scene: { room: classroom, pose: sit, mood: surprised }
     simple: |
-      “Milo ate a bug,” a girl told {hero}.
+      “Lenny ate a bug,” a girl told {hero}.
       Their teacher, {adult}, did not hear.
       It was such big news!
       + It was hard to keep it in.
     rich: |
       {hero}’s teacher, {adult}, was hunting for a book when the whisper came.
-      “Milo ate a bug at lunch,” said Sadie, right into {their} ear.
+      “Lenny ate a bug at lunch,” said Sadie, right into {their} ear.
       She had not seen it, but she knew someone who nearly had.
       It was the biggest news {hero} had ever been given.
       + It felt warm and wiggly, like holding the class hamster.
@@ -20,24 +20,24 @@ young:
     simple: |
       {hero} told just one friend.
       Soon it was ten bugs and a worm.
-      No one would sit by Milo.
+      No one would sit by Lenny.
       + He did not know why.
     rich: |
       {hero} told just one person, and that person told just one person.
       By the time it got around the rug, it was ten bugs and a worm.
       + Some people had heard that he kept more in his socks.
-      When Milo came and sat down, the children on both sides scooted away.
-      “Eww,” said someone, and Milo looked behind him to see what was eww.
+      When Lenny came and sat down, the children on both sides scooted away.
+      “Eww,” said someone, and Lenny looked behind him to see what was eww.
       Then he saw that it was him.
   low_point:
     scene: { room: classroom, pose: think, mood: sad }
     simple: |
       The news was not fun in {hero}’s tummy now.
       “{thought},” {they} thought.
-      + Milo sat very still.
+      + Lenny sat very still.
     rich: |
       The warm, wiggly feeling in {hero}’s tummy had gone cold.
-      There was a ring of bare rug all the way around Milo.
+      There was a ring of bare rug all the way around Lenny.
       + He was doing up the strap of his shoe, over and over.
       “{thought},” {they} thought.
       The whisper had blown all over, like the fluff off a dandelion.
@@ -45,14 +45,14 @@ young:
   attempt:
     scene: { room: classroom, pose: sit, mood: determined }
     simple: |
-      {hero} sat by Milo and asked about lunch.
-      “It was a raisin,” said Milo.
+      {hero} sat by Lenny and asked about lunch.
+      “It was a raisin,” said Lenny.
       “I told it wrong, and I’ll fix it.”
-      + Milo showed {them} the box.
+      + Lenny showed {them} the box.
     rich: |
       {hero} thought of the one person nobody had asked.
       {they} moved into the empty ring and said, “What did you have for lunch?”
-      “Raisins,” said Milo, and he showed {them} the little red box.
+      “Raisins,” said Lenny, and he showed {them} the little red box.
       + To be fair, one of them did look as if it might have had legs.
       “I said it was a bug, and I didn’t even know, and I’m sorry.”
       Then {they} sent a new whisper around, and said it out loud as well.
@@ -62,13 +62,13 @@ young:
       The true news went slowly, so {adult} helped.
       One boy still said, “Bug.”
       + {hero} said, “Raisin,” each time.
-      At snack, Milo gave {hero} the fattest one.
+      At snack, Lenny gave {hero} the fattest one.
     rich: |
       The raisin did not travel as fast as the bug had.
       {hero} had to tell six people, and {adult} had a talk with the whole class.
       One boy still said “bug” the next day, and {hero} said, “No, raisin.”
       + Little by little, the ring of bare rug filled in.
-      At snack, Milo shook his red box and held it out.
+      At snack, Lenny shook his red box and held it out.
       {hero} took the most wrinkly one and ate it where everyone could see.
 older:
   titles: ["{hero} and the Missing Money", "Who Actually Saw It?", "{hero} Follows It Back"]

@@ -1,6 +1,6 @@
 young:
   titles: ["{hero} and the Clay Snail", "The Sorry That Didn’t Stick", "{hero} Holds the Shell"]
-  slots: { adult: Mr. Whitlock, feeling: guilt, trouble: the broken snail, thought: Nia will never like me again, step: offer to fix it }
+  slots: { adult: Mr. Whitlock, feeling: guilt, trouble: the broken snail, thought: Nia will never like me again, step: hold the shell for gluing }
   problem:
     scene: { room: classroom, pose: stand, mood: surprised }
     simple: |
@@ -11,7 +11,7 @@ young:
     rich: |
       Nia had made a clay snail named Kevin, and he was drying on the shelf.
       “Just look with your eyes,” said their teacher, {adult}.
-      But {hero} wanted to see if Kevin had a face underneath.
+      But {hero} picked Kevin up, to see if he had feet.
       + {they} only meant to lift him up the tiniest bit.
       He slipped, and his shell came off and rolled under the sink.
       Nia turned around, and her chin began to shake.
@@ -72,18 +72,18 @@ young:
       “He’s a racing snail now,” she said, and she held out the brush.
 older:
   titles: ["{hero} and the Empty Seat", "Sorry, With No But", "{hero} and the Second Apology"]
-  slots: { adult: Ms. Baptiste, feeling: guilt, trouble: the missed solo, thought: I’ve wrecked this for good, step: apologize with no excuse }
+  slots: { adult: Ms. Baptiste, feeling: guilt, trouble: the missed solo, thought: I’ve wrecked this for good, step: own it with no excuse }
   problem:
     scene: { room: classroom, pose: stand, mood: worried }
     simple: |
-      {hero} had sworn to come to Leo’s solo.
+      {hero} had sworn to come to Lyle’s solo.
       Then {they} went to a movie and forgot.
-      Now Leo sat stiff in {adult}’s class.
+      Now Lyle sat stiff in {adult}’s class.
       + He had saved {them} a seat.
     rich: |
-      Leo had his first trumpet solo on Friday, and {hero} had sworn to be there.
+      Lyle had his first trumpet solo on Friday, and {hero} had sworn to be there.
       Then someone had a spare movie ticket, and it went clean out of {their} head.
-      Leo had saved a seat in the front row with his own coat.
+      Lyle had saved a seat in the front row with his own coat.
       + He had played all sixteen bars to that coat.
       On Monday, in {adult}’s science class, he did not look up.
       They were lab partners, so it was going to be a long hour.
@@ -91,14 +91,14 @@ older:
     scene: { room: classroom, pose: stand, mood: frustrated }
     simple: |
       “Sorry, but you didn’t remind me,” said {hero}.
-      “So it’s my fault?” asked Leo.
+      “So it’s my fault?” asked Lyle.
       He moved his stool away.
       + Now there were two things to be sorry for.
     rich: |
       “Sorry if you’re upset, but you could have reminded me,” said {hero}.
       “And it was only, what, about a minute long?”
       + It had sounded much more reasonable on the way to school.
-      “So it’s my fault, and it didn’t matter,” said Leo.
+      “So it’s my fault, and it didn’t matter,” said Lyle.
       He moved his stool as far off as the table would let him.
       Now {hero} had two things to be sorry for.
   low_point:
@@ -106,13 +106,13 @@ older:
     simple: |
       {hero} felt sick about that saved seat.
       “{thought},” {they} thought.
-      + It was hard to look at Leo.
+      + It was hard to look at Lyle.
     rich: |
       Something sour turned over in {hero}’s stomach.
-      {they} kept seeing Leo checking the door while the lights went down.
+      {they} kept seeing Lyle checking the door while the lights went down.
       + Each excuse held the picture off for a second, and then it came back.
       “{thought},” {they} thought.
-      + It would have been so much easier if Leo had done something wrong too.
+      + It would have been so much easier if Lyle had done something wrong too.
       Between them, the water in the beaker slowly went cold.
   attempt:
     scene: { room: classroom, pose: stand, mood: determined }
@@ -127,21 +127,21 @@ older:
       “I said I’d be there, and I wasn’t, and it was a big deal.”
       “I’m sorry, and I’d like to hear it, if you ever want to play it.”
       + The excuses crowded up behind {their} teeth, and {they} kept them there.
-      “Maybe,” said Leo, and he wrote down the time.
+      “Maybe,” said Lyle, and he wrote down the time.
   resolution:
     scene: { room: classroom, pose: sit, mood: happy }
     simple: |
-      Leo stayed cool for three more days.
+      Lyle stayed cool for three more days.
       {hero} gave him time.
       + {they} wrote the next show on {their} hand.
-      Then Leo showed up with his trumpet.
+      Then Lyle showed up with his trumpet.
     rich: |
-      Leo was polite for three days, which was worse than angry.
+      Lyle was polite for three days, which was worse than angry.
       {hero} did not push, and wrote the spring concert down in two places.
       + More than once {they} nearly asked if they were okay now, and managed not to.
       On Thursday a note turned up that said, “Band room, noon.”
       There was one chair set out, with a coat on it.
-      {hero} moved the coat and sat, and Leo raised the trumpet.
+      {hero} moved the coat and sat, and Lyle raised the trumpet.
 report:
   summaries:
     - "We read a story in which {hero} felt bad about {trouble}. A hurried sorry did not help, so {hero} tried again, named what happened and offered something that would."

@@ -131,7 +131,7 @@ older:
   resolution:
     scene: { room: classroom, pose: cheer, mood: happy, prop: book }
     simple: |
-      {hero} did not redo their parts, which was hard.
+      {hero} let the others do it their way.
       The bridge held five books and came in third.
       + Then it blew apart.
       All three of them cheered.

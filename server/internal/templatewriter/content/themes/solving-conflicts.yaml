@@ -5,7 +5,7 @@ young:
     scene: { room: classroom, pose: hold, mood: frustrated, prop: blocks }
     simple: |
       {hero} needed the long block for {their} zoo.
-      But Omar grabbed the other end.
+      But Tariq grabbed the other end.
       “That’s our last one,” said their teacher, {adult}.
       + No one let go.
     rich: |
@@ -14,19 +14,19 @@ young:
       “There’s one long block left,” said {their} teacher, {adult}.
       {hero} picked up one end of it, and it felt oddly heavy.
       + It also seemed to be trying to go the other way.
-      That was because Omar had picked up the other end.
+      That was because Tariq had picked up the other end.
   setback:
     scene: { room: classroom, pose: stand, mood: frustrated, prop: blocks }
     simple: |
       “Mine!” yelled {hero}, and {they} pulled hard.
       The block swung and hit the zoo.
       Down came a whole wall.
-      + Omar still had his end.
+      + Tariq still had his end.
     rich: |
-      “I had it first,” said {hero}, and Omar said that he had it firster.
+      “I had it first,” said {hero}, and Tariq said that he had it firster.
       {hero} said it louder, in case he had not heard.
       Then they both pulled, and the block swung out like a gate.
-      It knocked down one wall of the zoo and half of Omar’s building, too.
+      It knocked down one wall of the zoo and half of Tariq’s building, too.
       + The zebra lay on his side with his legs sticking out.
       They glared at each other down the whole length of the block.
   low_point:
@@ -34,7 +34,7 @@ young:
     simple: |
       {hero}’s face was hot, and {their} hands hurt.
       “{thought},” {they} thought.
-      + Omar looked about to cry.
+      + Tariq looked about to cry.
     rich: |
       {hero}’s hands hurt from pulling, and {their} face felt tight and hot.
       The block lay on the rug now, right between the two of them.
@@ -46,42 +46,42 @@ young:
     scene: { room: classroom, pose: think, mood: determined, prop: blocks }
     simple: |
       “What do you need it for?” asked {hero}.
-      “For my plane to land on,” said Omar.
+      “For my plane to land on,” said Tariq.
       “Could it land on my roof?”
-      + Omar thought hard.
+      + Tariq thought hard.
     rich: |
       {hero} saw that there was one thing {they} did not know yet.
       “I need it for a roof, but what do you need it for?”
-      “It’s a runway, and my plane has been up for ages,” said Omar.
+      “It’s a runway, and my plane has been up for ages,” said Tariq.
       {hero} looked at the block, first on top and then underneath.
       + The zebra would only be using one side of it.
       “What if I get the bottom, and you get the top?” {they} said.
   resolution:
     scene: { room: classroom, pose: cheer, mood: happy, prop: blocks }
     simple: |
-      {hero} and Omar fixed the wall.
+      {hero} and Tariq fixed the wall.
       It was not quite the zoo {they} had planned.
       + It was a lot more noisy.
       The zebra took the first flight out.
     rich: |
       First they had to fix the walls, and they were both still a bit grumpy.
-      {hero} had to move the zoo over, and Omar had to promise soft landings.
+      {hero} had to move the zoo over, and Tariq had to promise soft landings.
       + It was not quite what either of them had wanted in the first place.
       Then they each took an end and set the long block on top.
       The plane came in low and stopped right over the zebra’s head.
       By cleanup time, the zebra had been to Florida twice.
 older:
   titles: ["{hero} and the Locker Line", "The Tape Down the Middle", "{hero} Draws a New Border"]
-  slots: { adult: Mr. Castellano, feeling: anger, trouble: the shared locker, thought: "Giving in means I lose", step: ask what Priya needs }
+  slots: { adult: Mr. Castellano, feeling: anger, trouble: the shared locker, thought: "Giving in means I lose", step: ask what Meera needs }
   problem:
     scene: { room: classroom, pose: stand, mood: frustrated, prop: backpack }
     simple: |
-      {hero} had to share a locker with Priya.
+      {hero} had to share a locker with Meera.
       Her gear had crushed {their} lunch again.
       “No swaps,” said their teacher, {adult}.
       + It was the third flat lunch that week.
     rich: |
-      The school was short on lockers, so {hero} had to share one with Priya.
+      The school was short on lockers, so {hero} had to share one with Meera.
       They had been friends for years, but that was before hockey season.
       Now her gear bag lived on top of {their} lunch.
       + Today’s sandwich was thin enough to be mailed.
@@ -96,7 +96,7 @@ older:
       + People turned to look.
     rich: |
       {hero} ran a strip of tape down the middle and dumped her bag in the hall.
-      “You always hog the whole thing,” {they} said when Priya showed up.
+      “You always hog the whole thing,” {they} said when Meera showed up.
       “Well, you always stand there for an hour and make me late,” she said.
       + She went on to mention something that had happened in second grade.
       Soon the fight was about who was more selfish in general.
@@ -113,7 +113,7 @@ older:
       + At least one of them was the kind that could never be unsaid.
       “{thought},” {they} thought.
       + There were seven months of school left, and only the one locker.
-      The worst part was that Priya was who {they} would normally complain to.
+      The worst part was that Meera was who {they} would normally complain to.
   attempt:
     scene: { room: classroom, pose: stand, mood: determined }
     simple: |
@@ -124,24 +124,24 @@ older:
     rich: |
       {hero} noticed that {they} did not really want half of a locker.
       “All I need is a lunch that’s not flat, so what do you need?”
-      Priya checked the question for traps before she answered.
+      Meera checked the question for traps before she answered.
       “To get in first, because my next class is way out by the gym.”
       + She had been marked late twice, which {hero} had not known.
       {they} peeled off the tape and stuck it back on sideways, under the top shelf.
   resolution:
     scene: { room: classroom, pose: hold, mood: happy, prop: apple }
     simple: |
-      {hero} got the top shelf, and Priya went first.
+      {hero} got the top shelf, and Meera went first.
       The locker still smelled like socks.
       + They were still working on that.
       At noon, {they} gave her half a plump sandwich.
     rich: |
-      The deal was that {hero} got the shelf and Priya got the first minute.
+      The deal was that {hero} got the shelf and Meera got the first minute.
       She forgot on Thursday, and {they} had to bring it up again.
       + That time it took two sentences, and neither of them contained the word “always.”
       The locker still smelled like hockey, and no deal was going to fix that.
       But on Friday, {hero} took out a sandwich with its full height.
-      Priya measured it with a ruler and asked if she could have half.
+      Meera measured it with a ruler and asked if she could have half.
 report:
   summaries:
     - "We read a story in which {hero} and a friend clashed about {trouble}. Pushing harder made it worse, and asking what the other person needed led to a deal."

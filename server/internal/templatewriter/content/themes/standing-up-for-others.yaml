@@ -45,10 +45,10 @@ young:
   attempt:
     scene: { room: playground, pose: wave, mood: determined }
     simple: |
-      {hero} did not have to talk to them at all.
+      {hero} did not have to face the big kids.
       “Arlo needs help!” {they} called to {adult}.
       Then {they} held out a hand to him.
-      + She came right away.
+      + Help came right away.
     rich: |
       Then {hero} saw that {they} did not have to talk to the big kids at all.
       There were two much better people to talk to.

@@ -46,7 +46,7 @@ young:
     scene: { room: classroom, pose: hold, mood: calm, prop: bunny }
     simple: |
       {hero} thought of a thing with no words.
-      {they} held out a leaf and pointed.
+      {they} gave Danylo a leaf and pointed.
       There sat the class rabbit.
       + Slowly, the coats moved.
     rich: |
@@ -134,7 +134,7 @@ older:
       She did not come that day, so {hero} asked again.
       On the third day, she came.
       + She did not say much at first.
-      But she took off her coat.
+      She sat down and took off her coat.
     rich: |
       Samira did not come that day, and {hero} asked again the next.
       On Wednesday she showed up with a tray, and {they} said her name right for the table.

@@ -20,7 +20,7 @@ young:
     simple: |
       “No fair!” said {hero}, and took it.
       It made {them} tip and miss the story.
-      With no seat, Cal missed it too.
+      With no seat, Cal could not sit still.
       + He rolled into the shelf.
     rich: |
       “No fair,” said {hero}, and when Cal got up for a tissue, {they} took it.
@@ -62,13 +62,13 @@ young:
       {hero} got a spot up front.
       The blue seat still looked a bit fun.
       + But Cal sat still, and {they} could see.
-      That bear had had a hat all along!
+      The bear in the book had a hat!
     rich: |
       “I didn’t know that, and I’m glad you told me,” said {adult}.
       The next day, {hero} had a spot in front, on plain, flat rug.
       {they} still thought that blue was a nice color for a cushion.
       + But Cal wobbled and listened, and nobody hit the shelf.
-      {adult} opened the bear book and started again from the beginning.
+      {adult} opened the book, which was about a bear, and started it over.
       All this time, that bear had been wearing a hat.
 older:
   titles: ["{hero} and the Extra Twenty Minutes", "Pencils Down", "{hero} and the Same Test"]
@@ -78,12 +78,12 @@ older:
     simple: |
       “Time’s up,” said {adult}.
       {hero} still had three problems left.
-      But Sofia got to keep going.
+      But Selma got to keep going.
       + She did on every test.
     rich: |
       “Pencils down,” said {adult}, when {hero} still had three problems left.
       {they} knew how to do all three, which was the maddening part.
-      Sofia came back from the library twenty minutes later, as she did after each test.
+      Selma came back from the library twenty minutes later, as she did after each test.
       She got extra time, and a quiet room to spend it in.
       + {hero} got a seat next to the pencil sharpener.
       Last time, she had beaten {them} by four points.
@@ -91,12 +91,12 @@ older:
     scene: { room: classroom, pose: sit, mood: surprised }
     simple: |
       “I’d get an A too, with extra time,” said {hero}.
-      “Want to trade brains?” said Sofia.
+      “Want to trade brains?” said Selma.
       She looked more tired than mad.
       + It got very quiet.
     rich: |
       “I’d get an A too, if I had all day,” said {hero}, not quite quietly enough.
-      Sofia stopped with her hand on her chair.
+      Selma stopped with her hand on her chair.
       “I read each question four times before it makes sense,” she said.
       “You can have the twenty minutes if you take that too.”
       + She sounded less angry than tired of explaining it.
@@ -117,12 +117,12 @@ older:
   attempt:
     scene: { room: classroom, pose: stand, mood: determined }
     simple: |
-      Less time for Sofia would not help {hero}.
-      {they} told her sorry, then went to {adult}.
+      Less time for Selma would not help {hero}.
+      {they} said sorry, then went to {adult}.
       “I keep running out of time, so can you help?”
-      + He pulled out {their} test.
+      + He got out the test to look.
     rich: |
-      {hero} tried picturing Sofia with no extra time, and {their} own score did not move.
+      {hero} tried picturing Selma with no extra time, and {their} own score did not move.
       So her minutes were not the problem, and {they} went and told her that.
       Then {they} took the real problem to {adult}.
       “I keep running out of time, and I don’t know why.”
@@ -140,7 +140,7 @@ older:
       {they} got a seat far from the sharpener, and two lunches of practice at skipping ahead.
       + It was surprisingly hard to leave a problem lying there.
       On the next test, {they} reached the last line as the pencils went down.
-      Twenty minutes later, Sofia came in and raised her eyebrows.
+      Twenty minutes later, Selma came in and raised her eyebrows.
       “Number six,” said {hero}, and she said, “I know, it was evil.”
 report:
   summaries:
