@@ -17,16 +17,16 @@ pages:
     scene: { pose: think, mood: determined }
     simple: |
       {hero} thought about who was hurt, and how.
-      {they} saved “sorry” for just {their} own part.
-      + The rest was not {their} fault.
+      “Sorry” was only for harm {they} had done.
+      + Lots of hurts are not a kid’s fault.
       To help, {they} could {step}.
     rich: |
       {hero} went over what had happened, like running a thumb along a torn page.
       {they} asked who was hurting, and remembered to count {themself}.
-      What other people did, and what just happens, were not {their} part.
-      + Leaving those out made the rip a good deal shorter.
-      For the rest, {they} found some words and tried them softly.
-      “I’m sorry for any hurt I added, and that includes to me.”
+      What other people did, and what just happens, were not {their} fault.
+      + Those things needed care, but they did not need a sorry from {them}.
+      If {they} had caused a hurt, {they} would say sorry for just that part.
+      If {they} had not, there was nothing at all to take the blame for.
       + The seam might always show, but a mended page can still be read.
       [young] One thing that would help was to {step}, so {they} would offer that.
       [else] The help {they} could offer was to {step}, and it felt solid.

@@ -18,18 +18,18 @@ pages:
     scene: { pose: think, mood: calm }
     simple: |
       {hero}’s first guess was, “{thought}.”
-      Maybe not, or maybe things could change.
+      Maybe not, or maybe there was more to know.
       + Now there were three guesses.
       That second maybe felt a lot lighter.
     rich: |
       {hero} noticed {their} first guess, which was “{thought}.”
       It had grabbed the only chair, so {they} pulled up two more.
-      “Maybe it seems that way because the {feeling} is so loud.
-      Or maybe this can change in a way that I can’t see yet.”
+      “Maybe that’s just the {feeling} talking, and not the truth.
+      Or maybe there is a part of this that I don’t know yet.”
       + {they} looked along the row and gave each of them a fair hearing.
       + The first guess seemed much less sure of itself with company.
       [young] The last maybe fit best, and it made {them} want to find out.
-      [else] The last one fit best, and unlike the first, it could be tested.
+      [else] The last one fit best, and it left {them} somewhere to go.
   again:
     scene: { room: playground, pose: wave, mood: happy }
     simple: |

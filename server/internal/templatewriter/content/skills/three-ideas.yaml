@@ -4,28 +4,28 @@ pages:
     simple: |
       {hero} needed an idea.
       {they} grabbed the first one that came.
-      It was “give up.”
+      It was “pretend it’s all fine.”
       + There had to be two more in there.
     rich: |
       An inventor had once visited {hero}’s school with a box of things that did not work.
       “Ideas are like pancakes, and the first one is mostly a mess,” the inventor had said.
       + She never let herself stop before she had three.
-      {hero} grabbed {their} first one now, and it was “give up.”
+      {hero} grabbed {their} first one now, and it was “pretend it’s all fine.”
       It was burnt on both sides.
       + {they} had not even said what the problem was.
   steps:
     scene: { pose: think, mood: determined }
     simple: |
       {hero}’s problem was about {trouble}.
-      {they} could hide, go to Mars, or {step}.
-      + Mars was a bit far.
+      {they} could hide, yell, or {step}.
+      + Two of those would not help for long.
       {they} picked idea three.
     rich: |
       {hero} named the problem: “I don’t know what to do about {trouble}.”
-      Then {they} went fishing for three ideas, silly or not.
+      Then {they} went fishing for three ideas that might help, even a little.
       [young] One was to live under a blanket, and two was to move to the moon.
-      [else] One was to do nothing forever, and two was to move to Iceland.
-      + The second was so silly that it jiggled something loose.
+      [else] One was to keep it all inside, and two was to move to Iceland.
+      + Neither would work, but they jiggled something loose.
       The third tug on the line was to {step}.
       + It was smaller than the others, but it needed no luggage.
       {they} picked that one to try first, and the {feeling} eased its grip.

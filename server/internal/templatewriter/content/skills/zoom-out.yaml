@@ -2,12 +2,12 @@ pages:
   recall:
     scene: { pose: think, mood: worried }
     simple: |
-      {hero} wanted the {feeling} to look small.
+      {hero} wished the {feeling} would shrink.
       “Who cares?” {they} tried.
       But {they} did care.
-      + Things only look small from far away.
+      + It was okay to care.
     rich: |
-      From the top of a tall building, {hero} had once covered a whole bus with {their} thumb.
+      From the top of a Ferris wheel, {hero} had once covered a whole bus with {their} thumb.
       {they} wondered if that could be done with the {feeling}.
       “It’s no big deal,” {they} told {themself} quickly.
       But it was a big deal, and saying so had not moved {them} an inch.
@@ -17,9 +17,9 @@ pages:
     scene: { pose: think, mood: calm, prop: kite }
     simple: |
       {hero} pictured looking down like a bird.
-      Would this feel so big next week?
-      + There was so much more down there.
-      The park would still be there, and good.
+      Next week, this might still feel big.
+      + But it would not be the only thing.
+      There would still be good things, and help.
     rich: |
       [young] {hero} pictured rising like a bird, until {they} could see the whole town.
       [else] {hero} pictured the map zooming out, until it held the whole town.
@@ -27,8 +27,8 @@ pages:
       “How big will this feel next week?” {they} asked {themself}.
       It might still matter a lot, but it would have seven other days around it.
       + Those days would have breakfasts in them, and weather, and probably a joke or two.
-      And there was the park, which would still be good on Saturday.
-      + {they} kept an eye on that patch of green the whole way down.
+      And there were people down there who cared, which would still be good.
+      + {they} kept an eye on those people the whole way down.
       When {they} landed, the {feeling} no longer filled the frame.
   again:
     scene: { room: kitchen, pose: think, mood: happy }
