@@ -16,6 +16,7 @@ export const buildSyncRoutes = (overrides) => ({
   'GET /billing/entitlement': buildEntitlement(),
   'GET /children': buildList([]),
   'GET /groups': buildList([]),
+  'GET /stories': buildList([]),
   'GET /stories/changes': buildChanges(),
   ...overrides,
 });

@@ -5,8 +5,9 @@ import { requestSync, useSyncStore } from '@/services/sync/sync';
 import { useLibraryStore } from '@/store/library-store';
 import { hydrateStores } from '@/store/persisted-store';
 
+import { buildErrorReply } from '../../support/fake-api';
 import { buildStory } from '../../support/fixtures';
-import { buildChanges, buildSyncRoutes } from '../../support/sync-routes';
+import { buildChanges, buildList, buildSyncRoutes } from '../../support/sync-routes';
 import { setUpSignedIn } from '../../support/test-account';
 
 const getStoryIds = () => useLibraryStore.getState().summaries.map(({ id }) => id);
@@ -24,6 +25,17 @@ it('stores every story of every page of changes', async () => {
   await requestSync();
   expect(await readStoryFile('a')).toMatchObject({ id: 'a' });
   expect(await readStoryFile('b')).toMatchObject({ id: 'b' });
+});
+
+it('has the newest stories before a large first sync has finished', async () => {
+  const { api } = await setUpChanges(({ params }) =>
+    params.cursor
+      ? buildErrorReply(503, 'unavailable')
+      : buildChanges({ items: [buildStory({ id: 'oldest' })], nextCursor: '1', hasMore: true }),
+  );
+  api.routes['GET /stories'] = buildList([buildStory({ id: 'newest' })]);
+  await requestSync();
+  expect(getStoryIds()).toContain('newest');
 });
 
 it('continues from the stored cursor', async () => {

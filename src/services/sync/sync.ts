@@ -9,7 +9,7 @@ import { sendEdit, type Edit } from '@/services/sync/edits';
 import { cacheStories } from '@/services/sync/story-cache';
 import { useAccountStore } from '@/store/account-store';
 import { useConnectivityStore } from '@/store/connectivity-store';
-import { useEditQueueStore } from '@/store/edit-queue-store';
+import { removeQueuedEdit, useEditQueueStore } from '@/store/edit-queue-store';
 import { useLibraryStore } from '@/store/library-store';
 import { useProfileStore } from '@/store/profile-store';
 import { useTokenStore } from '@/store/token-store';
@@ -20,36 +20,34 @@ export const useSyncStore = create<{ error: ApiError | null }>(() => ({ error: n
 let activeSync: Promise<void> | null = null;
 let requestCount = 0;
 
-/** Throws once the session has changed, so that a late reply cannot refill a cleared cache. */
-type SessionGuard = () => void;
-
 function isAlreadyDeleted(edit: Edit, error: ApiError): boolean {
   return edit.type.startsWith('delete') && (error.code === 'not_found' || error.code === 'deleted');
 }
 
-async function pushEdits(assertSameSession: SessionGuard): Promise<void> {
+function changesLibrary({ type }: Edit): boolean {
+  return type === 'updateStory' || type === 'deleteStory' || type === 'deleteChild';
+}
+
+function rejectEdit(edit: Edit, error: ApiError): void {
+  // The server's stories did not change, so only a feed read from its start undoes the local edit.
+  if (changesLibrary(edit)) useLibraryStore.setState({ cursor: undefined });
+  const message = Object.values(error.fields)[0] ?? error.message;
+  useEditQueueStore.setState(({ rejectedEdits }) => ({
+    rejectedEdits: [...rejectedEdits, { edit, message }],
+  }));
+}
+
+async function pushEdits(): Promise<void> {
   const getNextEdit = () => useEditQueueStore.getState().queuedEdits[0];
   for (let edit = getNextEdit(); edit; edit = getNextEdit()) {
     const error = await sendEdit(edit).then(() => null, convertToApiError);
-    assertSameSession();
     if (error?.isTemporary) throw error;
-
-    const rejections =
-      error && !isAlreadyDeleted(edit, error)
-        ? [{ edit, message: Object.values(error.fields)[0] ?? error.message }]
-        : [];
-    useEditQueueStore.setState(({ queuedEdits, rejectedEdits }) => ({
-      queuedEdits: queuedEdits.slice(1),
-      rejectedEdits: [...rejectedEdits, ...rejections],
-    }));
-    // The server's story did not change, so the changes feed would not undo the local edit.
-    if (edit.type === 'updateStory' && error?.code === 'invalid_input') {
-      await cacheStories([await storyApi.getStory(edit.id)]);
-    }
+    if (error && !isAlreadyDeleted(edit, error)) rejectEdit(edit, error);
+    removeQueuedEdit(edit);
   }
 }
 
-async function pullAccount(assertSameSession: SessionGuard): Promise<void> {
+async function pullAccount(): Promise<void> {
   const requestCountAtStart = requestCount;
   const [user, entitlement, children, groups] = await Promise.all([
     accountApi.getUser(),
@@ -57,7 +55,6 @@ async function pullAccount(assertSameSession: SessionGuard): Promise<void> {
     profileApi.listChildren(),
     profileApi.listGroups(),
   ]);
-  assertSameSession();
   // The replies may predate whatever requested another sync, and that sync follows at once.
   if (requestCount !== requestCountAtStart) return;
 
@@ -71,12 +68,15 @@ async function pullAccount(assertSameSession: SessionGuard): Promise<void> {
   useProfileStore.setState({ ...profiles, hasSynced: true });
 }
 
-async function pullStories(assertSameSession: SessionGuard): Promise<void> {
+async function pullStories(): Promise<void> {
   let hasMore = true;
   while (hasMore) {
     const { cursor, hasSynced } = useLibraryStore.getState();
     const changes = await storyApi.listStoryChanges(cursor);
+    // The feed starts with the oldest stories, so a large first sync would show the newest last.
+    const newestStories = !cursor && changes.hasMore ? (await storyApi.listStories({})).items : [];
     assertSameSession();
+    if (newestStories.length > 0) await cacheStories(newestStories);
     const hasChanges = changes.items.length + changes.deletedIds.length > 0;
     if (hasChanges) await cacheStories(changes.items, changes.deletedIds);
     if (hasChanges || !hasSynced)
@@ -91,18 +91,15 @@ async function pullStories(assertSameSession: SessionGuard): Promise<void> {
 async function syncOnce(): Promise<void> {
   const { token } = useTokenStore.getState();
   if (!token || !useConnectivityStore.getState().isOnline) return;
-  const isSameSession = () => useTokenStore.getState().token === token;
-  const assertSameSession = () => {
-    if (!isSameSession()) throw new Error('The session changed during the sync');
-  };
 
   try {
-    await pushEdits(assertSameSession);
-    await pullAccount(assertSameSession);
-    await pullStories(assertSameSession);
+    await pushEdits();
+    await pullAccount();
+    await pullStories();
     useSyncStore.setState({ error: null });
   } catch (error) {
-    useSyncStore.setState({ error: isSameSession() ? convertToApiError(error) : null });
+    const isSameSession = useTokenStore.getState().token === token;
+    useSyncStore.setState({ error: isSameSession ? convertToApiError(error) : null });
   }
 }
 
