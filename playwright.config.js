@@ -46,6 +46,7 @@ module.exports = defineConfig({
   },
   projects: [
     { name: 'e2e' },
+    { name: 'bench', testMatch: '*.bench.js', timeout: 600_000 },
     {
       name: 'screenshots',
       testDir: 'e2e/screens',

@@ -1,6 +1,5 @@
-const { execFileSync } = require('node:child_process');
-
 const { createAccount, readMailbox } = require('./support/account');
+const { readSharedPdf } = require('./support/pdf');
 const {
   chooseMenuItem,
   getOpenPageText,
@@ -134,11 +133,10 @@ for (const heroName of ['Zoë', 'Дарья', '<b>Al</b>']) {
     test.use({ heroName });
 
     test('has a cover and five sheets that name the hero', async ({ page }) => {
-      const download = page.waitForEvent('download', { timeout: 90_000 });
-      await chooseMenuItem(page, 'Share as a book');
-      const text = execFileSync('pdftotext', [await (await download).path(), '-']).toString();
-      const sheets = text.split('\f').slice(0, -1);
-      expect(sheets.map((sheet) => sheet.includes(heroName))).toEqual(Array(6).fill(true));
+      const { pageTexts } = await readSharedPdf(page, () =>
+        chooseMenuItem(page, 'Share as a book'),
+      );
+      expect(pageTexts.map((text) => text.includes(heroName))).toEqual(Array(6).fill(true));
     });
   });
 }

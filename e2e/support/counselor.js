@@ -1,7 +1,5 @@
-const { readFile } = require('node:fs/promises');
-const { extractText } = require('unpdf');
-
 const { createAccount } = require('./account');
+const { readSharedPdf } = require('./pdf');
 const { openTab, pressButton } = require('./test');
 
 const WORRY = { themeId: 'big-worries', skillId: 'belly-breathing' };
@@ -43,14 +41,6 @@ async function openReport(page, story) {
   await pressButton(page, 'Parent Report');
 }
 
-/** Presses Share. The browser's stand-in for the share sheet downloads the file. */
-async function sharePdf(page) {
-  const downloadEvent = page.waitForEvent('download', { timeout: 60_000 });
-  await pressButton(page, 'Share');
-  const download = await downloadEvent;
-  const bytes = await readFile(await download.path());
-  const { text: pageTexts } = await extractText(new Uint8Array(bytes));
-  return { bytes, fileName: download.suggestedFilename(), pageTexts };
-}
+const sharePdf = (page) => readSharedPdf(page, () => pressButton(page, 'Share'));
 
 module.exports = { ANGER, createCounselor, openReport, sharePdf, WORRY };
