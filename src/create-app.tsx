@@ -9,6 +9,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ErrorBoundary } from '@/components/error-boundary';
+import { FailureScreen } from '@/components/failure-screen';
 import { DialogHost } from '@/components/ui/dialog-host';
 import { fontAssets } from '@/constants/font-assets';
 import { useBackgroundSync } from '@/hooks/use-background-sync';
@@ -27,7 +28,6 @@ function LoadedApp() {
   const { colors, isDark } = useTheme();
   useBackgroundSync();
   useMagicLink();
-  useEffect(() => SplashScreen.hide(), []);
   useEffect(() => watchSystemReducedMotion(), []);
   useEffect(
     () =>
@@ -46,25 +46,43 @@ function LoadedApp() {
   );
 }
 
+async function loadApp(): Promise<'loaded' | 'failed'> {
+  // A font that fails to load falls back to the system's.
+  const [, restoration] = await Promise.allSettled([
+    loadAsync({ ...fontAssets, ...Ionicons.font }),
+    restoreSession(),
+  ]);
+  return restoration.status === 'fulfilled' ? 'loaded' : 'failed';
+}
+
+function AppLoader() {
+  const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
+  useEffect(() => {
+    if (status === 'loading') void loadApp().then(setStatus);
+    else SplashScreen.hide();
+  }, [status]);
+
+  if (status === 'loading') return null;
+  if (status === 'loaded') return <LoadedApp />;
+  return (
+    <FailureScreen
+      title="Fablelamp didn’t open"
+      message="We couldn’t read what’s saved on this phone. Free up some space, then try again."
+      action={{ label: 'Retry', onPress: () => setStatus('loading') }}
+    />
+  );
+}
+
 export function createApp(services: Services): ComponentType {
   setServices(services);
   void SplashScreen.preventAutoHideAsync();
 
   return function App() {
-    const [isLoaded, setIsLoaded] = useState(false);
-    useEffect(() => {
-      // A failed font or Keychain read must not hold the splash screen forever.
-      void Promise.allSettled([
-        loadAsync({ ...fontAssets, ...Ionicons.font }),
-        restoreSession(),
-      ]).then(() => setIsLoaded(true));
-    }, []);
-
     return (
       <GestureHandlerRootView>
         <SafeAreaProvider>
           <QueryClientProvider client={queryClient}>
-            {isLoaded && <LoadedApp />}
+            <AppLoader />
           </QueryClientProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>

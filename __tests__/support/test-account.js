@@ -27,8 +27,7 @@ export async function setUpSignedOut(routes) {
   setServices(services);
   await removeToken();
   await requestSync();
-  await resetStores('account');
-  await resetStores('device');
+  await resetStores('cache', 'account', 'device');
   queryClient.clear();
   for (const store of [useConnectivityStore, useDialogStore, useSyncStore])
     store.setState(store.getInitialState());

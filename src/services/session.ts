@@ -1,23 +1,25 @@
+import { clearAccountData } from '@/services/account-data';
+import { removeAccountExport } from '@/services/account-export';
 import { accountApi } from '@/services/api/account-api';
 import type { UserPatch, VerifyInput } from '@/services/api/types';
 import { resetChildLock } from '@/services/child-lock';
-import { queryClient } from '@/services/query-client';
-import { getServices } from '@/services/services';
 import { useAccountStore } from '@/store/account-store';
-import { hydrateStores, resetStores } from '@/store/persisted-store';
+import { hydrateStores } from '@/store/persisted-store';
 import { useSettingsStore } from '@/store/settings-store';
 import { loadToken, removeToken, saveToken } from '@/store/token-store';
 
-export async function restoreSession(): Promise<void> {
-  await hydrateStores();
-  // The iOS Keychain outlives a reinstall, and the stored account does not.
-  await (useAccountStore.getState().user ? loadToken() : removeToken());
+async function endSessionLocally(): Promise<void> {
+  await Promise.all([removeToken(), clearAccountData()]);
 }
 
-async function clearAccountData(): Promise<void> {
-  queryClient.clear();
-  await resetStores('account');
-  await getServices().files.removeDirectory('');
+/** Rejects when the stored data cannot be read. An unreadable token only asks for a new sign-in. */
+export async function restoreSession(): Promise<void> {
+  await hydrateStores();
+  // Without an account, a token or a file is left from an earlier install or an interrupted sign-out.
+  const hasAccount = useAccountStore.getState().user !== null;
+  await Promise.allSettled(
+    hasAccount ? [loadToken(), removeAccountExport()] : [endSessionLocally()],
+  );
 }
 
 export async function signIn(
@@ -28,16 +30,11 @@ export async function signIn(
     role: useSettingsStore.getState().signInRole,
     timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
   });
-  // After an expired session, the same account keeps its cache and its queued edits.
+  // After an expired session, the same account keeps its queued edits.
   if (useAccountStore.getState().user?.id !== user.id) await clearAccountData();
   await resetChildLock();
   useAccountStore.setState({ user });
   await saveToken(token);
-}
-
-async function endSessionLocally(): Promise<void> {
-  await removeToken();
-  await clearAccountData();
 }
 
 export async function signOut(): Promise<void> {

@@ -25,6 +25,17 @@ export const useEditQueueStore = createPersistedStore<EditQueueState>({
   }),
 });
 
+/** Rejects when the queue cannot be stored. `edit` is then queued in memory only. */
+export async function addQueuedEdit(edit: Edit): Promise<void> {
+  await useEditQueueStore.setState(({ queuedEdits }) => ({ queuedEdits: [...queuedEdits, edit] }));
+}
+
+export function removeQueuedEdit(edit: Edit): void {
+  useEditQueueStore.setState(({ queuedEdits }) => ({
+    queuedEdits: queuedEdits.filter((queuedEdit) => queuedEdit !== edit),
+  }));
+}
+
 export function dismissRejectedEdit(dismissed: RejectedEdit): void {
   useEditQueueStore.setState(({ rejectedEdits }) => ({
     rejectedEdits: rejectedEdits.filter((rejected) => rejected !== dismissed),

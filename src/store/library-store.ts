@@ -30,7 +30,7 @@ const librarySchema = z.object({
 
 export const useLibraryStore = createPersistedStore<z.infer<typeof librarySchema>>({
   name: 'library-index.json',
-  scope: 'account',
+  scope: 'cache',
   schema: librarySchema,
   initialState: { summaries: [], hasSynced: false },
   // A file, because Android's AsyncStorage holds 2 MB a row and a large library's index exceeds that.

@@ -14,7 +14,7 @@ const isNamedRecord = (value: unknown) => namedRecordSchema.safeParse(value).suc
 
 export const useProfileStore = createPersistedStore<Profiles & { hasSynced: boolean }>({
   name: 'profiles',
-  scope: 'account',
+  scope: 'cache',
   initialState: { children: [], groups: [], hasSynced: false },
   schema: z.object({
     children: z.array(z.custom<Child>(isNamedRecord)),

@@ -23,9 +23,7 @@ export async function removeToken(): Promise<void> {
   await getServices().secureStorage.removeItem(TOKEN_KEY);
 }
 
-/** Ends the session that the server refused, unless a newer one has replaced it. */
-export async function expireToken(refusedToken: string): Promise<void> {
-  if (useTokenStore.getState().token !== refusedToken) return;
+export async function expireToken(): Promise<void> {
   await removeToken();
   useTokenStore.setState({ hasExpired: true });
 }

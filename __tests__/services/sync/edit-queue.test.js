@@ -1,5 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { useSavedAudioStore } from '@/services/narration/saved-audio';
+import { signOut } from '@/services/session';
+import { cacheStories } from '@/services/sync/story-cache';
 import { queueEdit, submitEdit } from '@/services/sync/edit-queue';
 import { requestSync } from '@/services/sync/sync';
 import { useConnectivityStore } from '@/store/connectivity-store';
@@ -9,7 +12,7 @@ import { useProfileStore } from '@/store/profile-store';
 
 import { buildErrorReply } from '../../support/fake-api';
 import { buildChild, buildGroup, buildStory } from '../../support/fixtures';
-import { buildSyncRoutes } from '../../support/sync-routes';
+import { buildChanges, buildSyncRoutes } from '../../support/sync-routes';
 import { setUpSignedIn } from '../../support/test-account';
 
 const buildSaveEdit = (id, name) => ({
@@ -149,4 +152,75 @@ it('removes every file of the stories deleted with a child', async () => {
   await services.files.writeText('stories/story-1/standard.mp3', 'audio');
   await queueEdit({ type: 'deleteChild', id: 'child-1', stories: 'delete' });
   expect([...services.files.contents.keys()]).toEqual(['library-index.json']);
+});
+
+it('drops the saved-audio entry of a deleted story', async () => {
+  await setUpOffline({ stories: [buildStory()] });
+  useSavedAudioStore.setState({ voices: { 'story-1': ['standard'] } });
+  await queueEdit({ type: 'deleteStory', id: 'story-1' });
+  expect(useSavedAudioStore.getState().voices).toEqual({});
+});
+
+it('keeps no file of a story that arrives while its deletion is queued', async () => {
+  const { services } = await setUpOffline({ stories: [buildStory()] });
+  await queueEdit({ type: 'deleteStory', id: 'story-1' });
+  await cacheStories([buildStory()]);
+  expect([...services.files.contents.keys()]).toEqual(['library-index.json']);
+});
+
+it('keeps a queued rename over an older title from the server', async () => {
+  await setUpOffline({ stories: [buildStory()] });
+  await queueEdit({ type: 'updateStory', id: 'story-1', patch: { title: 'Newer' } });
+  await cacheStories([buildStory({ title: 'Older' })]);
+  expect(useLibraryStore.getState().summaries).toMatchObject([{ title: 'Newer' }]);
+});
+
+it.each([
+  ['DELETE /stories/story-1', { type: 'deleteStory', id: 'story-1' }],
+  ['DELETE /children/child-1', { type: 'deleteChild', id: 'child-1', stories: 'delete' }],
+  ['PATCH /stories/story-1', { type: 'updateStory', id: 'story-1', patch: { title: 'Refused' } }],
+])('restores the story after a rejected %s', async (route, edit) => {
+  const story = buildStory();
+  await setUpOffline({
+    stories: [story],
+    routes: {
+      [route]: buildErrorReply(409, 'conflict'),
+      'GET /stories/changes': ({ params }) => buildChanges({ items: params.cursor ? [] : [story] }),
+    },
+  });
+  useLibraryStore.setState({ cursor: 'end' });
+  await queueEdit(edit);
+  await reconnect();
+  expect(useLibraryStore.getState().summaries).toMatchObject([{ title: story.title }]);
+});
+
+it('queues nothing from a form whose request outlasts the sign-out', async () => {
+  await setUpSignedIn({
+    routes: { 'PUT /children/a': () => signOut().then(() => buildErrorReply(503, 'unavailable')) },
+  });
+  await expect(submitEdit(buildSaveEdit('a', 'Mila'))).rejects.toThrow();
+  expect(useEditQueueStore.getState().queuedEdits).toEqual([]);
+});
+
+it('queues a form’s edit when the session has expired', async () => {
+  await setUpSignedIn({ routes: { 'PUT /children/a': buildErrorReply(401, 'unauthorized') } });
+  await submitEdit(buildSaveEdit('a', 'Mila'));
+  expect(useEditQueueStore.getState().queuedEdits).toHaveLength(1);
+});
+
+describe('on a full disk', () => {
+  it('refuses a form’s offline edit', async () => {
+    await setUpOffline();
+    AsyncStorage.setItem.mockRejectedValueOnce(new Error('Disk full'));
+    await expect(submitEdit(buildSaveEdit('a', 'Mila'))).rejects.toThrow('Free up some space');
+    expect(useEditQueueStore.getState().queuedEdits).toEqual([]);
+  });
+
+  it('still sends a deletion', async () => {
+    const { api } = await setUpOffline({ routes: { 'DELETE /stories/story-1': {} } });
+    AsyncStorage.setItem.mockRejectedValueOnce(new Error('Disk full'));
+    await queueEdit({ type: 'deleteStory', id: 'story-1' });
+    await reconnect();
+    expect(getSentEditRoutes(api)).toEqual(['DELETE /stories/story-1']);
+  });
 });

@@ -1,19 +1,9 @@
 import { waitForSheetDismissal } from '@/components/ui/sheet';
-import { getRemoteFile } from '@/services/api/client';
-import { getServices } from '@/services/services';
 import { deleteAccount, signOut } from '@/services/session';
 import { selectPlan, useAccountStore } from '@/store/account-store';
 import { showDialog } from '@/store/dialog-store';
 import { useEditQueueStore } from '@/store/edit-queue-store';
 import { formatCount } from '@/utils/text';
-
-const EXPORT_PATH = 'exports/fablelamp-export.zip';
-
-export async function shareAccountExport(): Promise<void> {
-  const { files, documents } = getServices();
-  await files.downloadFile(getRemoteFile('/me/export'), EXPORT_PATH);
-  await documents.shareFile(EXPORT_PATH, 'zip');
-}
 
 export async function confirmSignOut(): Promise<void> {
   const unsentEditCount = useEditQueueStore.getState().queuedEdits.length;

@@ -2,17 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { ActivityIndicator } from 'react-native';
 
-import {
-  confirmAccountDeletion,
-  confirmSignOut,
-  shareAccountExport,
-} from '@/components/settings/account-actions';
+import { confirmAccountDeletion, confirmSignOut } from '@/components/settings/account-actions';
 import { Chevron } from '@/components/settings/option-setting';
 import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { Section } from '@/components/ui/section';
 import { useTheme } from '@/hooks/use-theme';
+import { shareAccountExport } from '@/services/account-export';
 import { useIsOnline } from '@/store/connectivity-store';
 
 export function AccountSettings() {

@@ -1,6 +1,7 @@
 import { create, type AxiosRequestConfig } from 'axios';
 
-import { convertToApiError } from '@/services/api/api-error';
+import { clearCachedData } from '@/services/account-data';
+import { ApiError, convertToApiError } from '@/services/api/api-error';
 import { getServices, type RemoteFile } from '@/services/services';
 import { expireToken, useTokenStore } from '@/store/token-store';
 
@@ -17,13 +18,22 @@ export function getRemoteFile(path: string): RemoteFile {
   };
 }
 
+/** Returns a function that throws once the session has changed, so that late data cannot refill a cleared cache. */
+export function createSessionGuard(): () => void {
+  const { token } = useTokenStore.getState();
+  return function assertSameSession() {
+    if (useTokenStore.getState().token !== token)
+      throw new ApiError('unauthorized', 'Please sign in again.');
+  };
+}
+
 /** Resolves to the response body, or rejects with an ApiError. */
 export async function sendRequest<Body = void>(
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE',
   path: string,
   config: AxiosRequestConfig = {},
 ): Promise<Body> {
-  const { token } = useTokenStore.getState();
+  const assertSameSession = createSessionGuard();
   const { url, headers } = getRemoteFile(path);
   try {
     const response = await httpClient.request<Body>({
@@ -32,10 +42,16 @@ export async function sendRequest<Body = void>(
       url,
       headers: { ...headers, ...config.headers },
     });
+    // A deletion returns no data, and deleting the account can itself end the session.
+    if (method !== 'DELETE') assertSameSession();
     return response.data;
   } catch (cause) {
+    assertSameSession();
     const error = convertToApiError(cause);
-    if (error.code === 'unauthorized' && token) await expireToken(token);
+    if (error.code === 'unauthorized' && headers.Authorization) {
+      // The account may have been deleted on another device, so its children's data must not stay.
+      await Promise.allSettled([expireToken(), clearCachedData()]);
+    }
     throw error;
   }
 }

@@ -27,7 +27,7 @@ const narrationFileSchema = z.object({
 /** An index of the audio files by story id, so that a shelf reads no file for its labels. */
 export const useSavedAudioStore = createPersistedStore<{ voices: Record<string, string[]> }>({
   name: 'saved-audio',
-  scope: 'account',
+  scope: 'cache',
   schema: z.object({ voices: z.record(z.string(), z.array(z.string())) }),
   initialState: { voices: {} },
 });
@@ -84,10 +84,16 @@ export async function saveNarration(storyId: string, narration: Narration): Prom
   }));
 }
 
-export async function removeStoryAudio(storyId: string): Promise<void> {
+/** Removes `storyIds` from the index only. The caller removes their files. */
+export function removeSavedVoices(storyIds: string[]): void {
   const voices = { ...useSavedAudioStore.getState().voices };
-  delete voices[storyId];
+  if (!storyIds.some((storyId) => storyId in voices)) return;
+  for (const storyId of storyIds) delete voices[storyId];
   useSavedAudioStore.setState({ voices });
+}
+
+export async function removeStoryAudio(storyId: string): Promise<void> {
+  removeSavedVoices([storyId]);
   await getServices().files.removeDirectory(getAudioDirectory(storyId));
 }
 

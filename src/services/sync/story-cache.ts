@@ -1,5 +1,7 @@
+import { createSessionGuard } from '@/services/api/client';
 import { storyApi } from '@/services/api/story-api';
 import type { Story } from '@/services/api/types';
+import { removeSavedVoices } from '@/services/narration/saved-audio';
 import { queryClient } from '@/services/query-client';
 import { readStoryFile, removeStoryFiles, writeStoryFile } from '@/services/story-files';
 import { applyEditToSummaries } from '@/services/sync/apply-edit';
@@ -10,18 +12,23 @@ export function getStoryQueryKey(storyId: string) {
   return ['story', storyId];
 }
 
+/** Removes the files of each of `storyIds` that the library's index does not list. */
+async function removeUnlistedStories(storyIds: string[]): Promise<void> {
+  const listedIds = new Set(useLibraryStore.getState().summaries.map(({ id }) => id));
+  const unlistedIds = storyIds.filter((id) => !listedIds.has(id));
+  removeSavedVoices(unlistedIds);
+  await removeStoryFiles(unlistedIds);
+}
+
 /** Sets the library's index and removes the files of each story that has left it. */
 export async function replaceSummaries(summaries: StorySummary[]): Promise<void> {
   const previousSummaries = useLibraryStore.getState().summaries;
   if (summaries === previousSummaries) return;
-  const keptIds = new Set(summaries.map(({ id }) => id));
   useLibraryStore.setState({ summaries });
-  await removeStoryFiles(previousSummaries.map(({ id }) => id).filter((id) => !keptIds.has(id)));
+  await removeUnlistedStories(previousSummaries.map(({ id }) => id));
 }
 
-/** Merges ready stories and deletions from the server into the device's library. */
-export async function cacheStories(stories: Story[], deletedIds: string[] = []): Promise<void> {
-  await Promise.all(stories.map(writeStoryFile));
+async function mergeStories(stories: Story[], deletedIds: string[]): Promise<void> {
   for (const story of stories) {
     const queryKey = getStoryQueryKey(story.id);
     if (queryClient.getQueryState(queryKey)) queryClient.setQueryData(queryKey, story);
@@ -36,6 +43,20 @@ export async function cacheStories(stories: Story[], deletedIds: string[] = []):
   await replaceSummaries(
     useEditQueueStore.getState().queuedEdits.reduce(applyEditToSummaries, mergedSummaries),
   );
+}
+
+/** Merges ready stories and deletions from the server into the device's library. */
+export async function cacheStories(stories: Story[], deletedIds: string[] = []): Promise<void> {
+  const assertSameSession = createSessionGuard();
+  try {
+    await Promise.all(stories.map(writeStoryFile));
+    assertSameSession();
+    await mergeStories(stories, deletedIds);
+  } finally {
+    // A queued deletion, a sign-out or a failed write keeps a written story out of the index.
+    await removeUnlistedStories(stories.map(({ id }) => id));
+  }
+  assertSameSession();
 }
 
 /** Reads a story from its file, and refetches it when the file is missing or corrupt. */

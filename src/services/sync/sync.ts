@@ -75,7 +75,6 @@ async function pullStories(): Promise<void> {
     const changes = await storyApi.listStoryChanges(cursor);
     // The feed starts with the oldest stories, so a large first sync would show the newest last.
     const newestStories = !cursor && changes.hasMore ? (await storyApi.listStories({})).items : [];
-    assertSameSession();
     if (newestStories.length > 0) await cacheStories(newestStories);
     const hasChanges = changes.items.length + changes.deletedIds.length > 0;
     if (hasChanges) await cacheStories(changes.items, changes.deletedIds);
