@@ -11,6 +11,8 @@ import (
 	"fablelamp/server/internal/writing"
 )
 
+const petLossSituationID = "pet-loss"
+
 // adventure is a plot at a location, framed by a situation.
 type adventure struct {
 	plot                  library.Plot
@@ -19,9 +21,13 @@ type adventure struct {
 }
 
 func (writer *Writer) writeAdventure(request writing.Request) (writing.Draft, error) {
+	match := writer.MatchSetting(request.Setting)
+	if match.SituationID == petLossSituationID {
+		// A pet in the profile may be the one that died.
+		request.Favorites, request.Interests = filter(request.Favorites, isNotPet), filter(request.Interests, isNotPet)
+	}
 	story := writer.newStory(request)
 	story.setCast()
-	match := writer.MatchSetting(request.Setting)
 
 	location, interest, err := writer.chooseLocation(story, match.LocationID)
 	if err != nil {

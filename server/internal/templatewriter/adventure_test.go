@@ -122,6 +122,13 @@ func TestEveryKindOfFavoriteAppearsInEveryShortStory(t *testing.T) {
 	}
 }
 
+func TestStoryAboutAPetsDeathOmitsTheProfilesPet(t *testing.T) {
+	request := newRequest()
+	request.Setting, request.Favorites = "Missing a pet", []string{"my hamster"}
+
+	assert.Empty(t, findMatches(writeAllPlots(t, request), "hamster"))
+}
+
 func TestSideCharacterNeverHasTheHerosName(t *testing.T) {
 	content := getContent(t)
 	index := slices.IndexFunc(content.Plots, func(plot library.Plot) bool { return plot.ID == "one-crumb-cake" })

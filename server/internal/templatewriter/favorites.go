@@ -76,6 +76,11 @@ func classifyFavorite(words []string) string {
 	}
 }
 
+func isNotPet(text string) bool {
+	_, kind := parseFavorite(text)
+	return kind != library.PetKind
+}
+
 func isSingularCountNoun(words []string) bool {
 	firstWord, lastWord := words[0], words[len(words)-1]
 	return english.StartsInLowerCase(firstWord) && !isGerund(firstWord) && !isGerund(lastWord) &&

@@ -19,7 +19,7 @@ pages:
   - length: short
     scene: { place: 1, pose: hold, mood: worried, companion: worried, prop: star }
     simple: |
-      {team} picked it up.
+      {team} picked up the star.
       + It was as warm as a bun.
       {team} fetched {companion} the {companion.kind}.
       “I want my bed,” it sniffed.

@@ -105,7 +105,7 @@ pages:
   - length: short
     scene: { place: 3, pose: sit, mood: happy, companion: happy, prop: umbrella }
     simple: |
-      [interest] “Start small, like learning about {interest},” said {team}.
+      [interest] {team} sang of {interest}, and asked for one drop.
       [else] “Try just one drop,” said {team}.
       {team} tapped, “{refrain},” and plip!
       + Two fingers tapped, and two drops fell.

@@ -19,7 +19,7 @@ pages:
   - length: short
     scene: { place: 1, pose: stand, mood: surprised, companion: worried, prop: egg }
     simple: |
-      {companion} the {companion.kind} had waited for weeks.
+      {companion} the {companion.kind} showed them a big egg.
       {team} knocked on the shell.
       + Tip, tap, is someone home?
       {team} heard it say, “No.”
@@ -63,7 +63,7 @@ pages:
     simple: |
       [funny] {team} honked horns and yelled, “Come out!”
       [else] {team} banged pots and yelled, “Come out!”
-      [interest] {team} shouted, “We have {interest} out here!”
+      [interest] {team} shouted, “Come and see {interest}!”
       [else] {team} shouted, “It’s fun out here!”
       + Crash, bang, toot, hooray!
       The egg rolled off and hid.

@@ -65,7 +65,7 @@ pages:
       [funny] {team} said hello to it six times.
       [else] {team} passed it again, and again.
       + Was that the very same {boulder}?
-      Oh no, the line was a ring!
+      Oh no, they were going round in a ring!
     rich: |
       To help, {team} got in line, and soon they passed {a boulder}.
       A bit later they passed one just like it, and then one more.

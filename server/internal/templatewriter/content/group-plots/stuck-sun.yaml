@@ -105,7 +105,7 @@ pages:
   - length: short
     scene: { place: 3, pose: hold, mood: determined, companion: happy, prop: rope }
     simple: |
-      [interest] {team} made a song about {interest}.
+      [interest] {team} made a pulling song about {interest}.
       [else] {team} made up a pulling song.
       “{refrain},” sang {team}, pulling.
       + Creak went the rope, and creak went the sun.

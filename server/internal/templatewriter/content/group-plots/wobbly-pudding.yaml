@@ -21,7 +21,8 @@ pages:
     simple: |
       {companion} the {companion.kind} had a huge pudding.
       + It shook if you so much as looked at it.
-      {team} read the tag: “For the Queen.”
+      [short] {team} read the tag: “For the Tiny Queen.”
+      [else] {team} read the tag: “For the Queen.”
       [interest] {team} added a flag about {interest}.
       [else] {team} put a cherry on top.
     rich: |
@@ -65,7 +66,7 @@ pages:
     simple: |
       [funny] {team} carried it, wibble, blurp!
       [else] {team} carried it, wibble, wobble!
-      Each step made it slip.
+      With each step, it slid off the plate.
       + Over it leaned, more and more.
       {team} saved it just in time.
     rich: |
@@ -107,10 +108,10 @@ pages:
   - length: short
     scene: { place: 3, pose: hold, mood: determined, companion: happy, prop: cake }
     simple: |
-      “Let’s pass it along,” said {team}.
+      “Keep still, and pass it,” said {team}.
       “{refrain},” said {team}, handing it on.
       + The line went on and on, like a long snake.
-      “{refrain},” they said, and it got there.
+      “{refrain},” they said, right up to the Queen.
     rich: |
       “What if we keep still, and just the pudding goes?” said {team}.
       They made a line, and those at the back kept joining the front.
@@ -162,7 +163,8 @@ pages:
       + {companion} opened {companion.their} mouth, thought for a bit, and shut it again.
 return:
   simple: |
-    “My new bed!” squealed the tiny Queen, bouncing them back.
+    [short] “A bouncy bed!” cheered the Queen, and bounced them back.
+    [else] “My new bed!” squealed the tiny Queen, bouncing them back.
   rich: |
     “My new bed!” cried the Queen, who was a flea, and she bounced for joy.
     + She said that it beat her old mattress by a mile.

@@ -91,8 +91,8 @@ pages:
       [funny] Boing, bonk, the toys flew OUT, onto {companion}!
       [else] Boing, bop, bonk, the toys flew OUT!
       + @echo
-      [interest] “Leave my book on {interest},” said {hero}, but IN it went.
-      [else] “Leave that ball OUT,” said {hero}, but IN it went.
+      [interest] “My book on {interest} stays OUT,” said {hero}, but IN it went.
+      [else] “That ball stays OUT,” said {hero}, but IN it went.
     rich: |
       [funny] At {place3}, {hero} said, “Toys in,” and they landed on {companion}.
       [calm] At {place3}, {hero} gently said, “Toys in,” and out came more.
@@ -108,7 +108,7 @@ pages:
     simple: |
       {hero} had a little test for them.
       [team] “Do not pat {companion},” said {partners}.
-      [else] “Do not pat {companion},” {they} said.
+      [else] “Do not pat {companion},” said {hero}.
       Pat, pat, pat, they all went.
       + {companion} liked that test a lot.
     rich: |
@@ -121,7 +121,7 @@ pages:
   - length: short
     scene: { place: 3, pose: cheer, mood: happy, companion: happy, prop: box }
     simple: |
-      [short] Aha, {hero} had a backward idea!
+      [short] That gave {hero} an idea!
       [else] Now {hero} knew just what to say.
       “Do NOT pick up those toys!”
       + “And do not be quick!”

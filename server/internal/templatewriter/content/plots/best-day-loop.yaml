@@ -142,7 +142,7 @@ pages:
     scene: { place: 3, pose: stand, mood: happy, companion: happy, prop: bell }
     simple: |
       “I keep rewinding my best day,” said {companion}.
-      [interest] “I found {interest} after mine,” said {hero}.
+      [interest] “Tomorrow, I’ll show you {interest},” said {hero}.
       [else] “What if the next one beats it?” asked {hero}.
       {companion} gulped, and let the clock tick on.
       + Sunday felt odd, and new, and not bad.
@@ -190,7 +190,7 @@ return:
   simple: |
     [food] Sunday came with {favorite}, and {hero} went back.
     [color] Sunday dawned bright {favorite}, and {hero} went back.
-    [favorite] {hero} went back, to new days with {favorite}.
+    [favorite] {hero} went back with a fair poster of {favorite}.
     [else] One tick later, the real day was back.
   rich: |
     The next tick was an ordinary one, and so was the next.

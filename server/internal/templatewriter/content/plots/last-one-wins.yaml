@@ -198,9 +198,9 @@ return:
 bedtime:
   scene: { room: bedroom, pose: sleep, mood: sleepy, prop: star }
   simple: |
-    [the-dark] In the dark, {hero} had one last race.
+    [the-dark] The dark felt slow and soft to {hero} now.
     [else] In bed, {hero} had one last slow race.
-    + Which eye would be the last to close?
+    + Even the shadows had stopped to rest.
     Slow, slow, slower blinked {their} eyes, and shut.
   rich: |
     In bed, {hero} held a race to see which eye could close last.

@@ -87,9 +87,11 @@ pages:
   - length: short
     scene: { place: 3, pose: think, mood: frustrated, companion: worried, prop: lantern }
     simple: |
-      {hero} was sure there must be a tunnel.
-      [funny] {helper} checked, and found a lot of floor.
-      [else] {helper} tapped each inch, and found none.
+      {hero} guessed there was a tunnel.
+      [team] {partners} tapped the floor, and found none.
+      [friend] {friend} tapped the floor, and found none.
+      [funny] There was just a lot of floor.
+      [else] But the floor was solid rock.
       + @echo
       But who else had a key?
     rich: |
@@ -136,7 +138,7 @@ pages:
   - length: short
     scene: { place: 3, pose: cheer, mood: happy, companion: happy, prop: blanket }
     simple: |
-      [interest] {hero} dreamed of {interest}, and guards dream of guarding.
+      [interest] {hero} always dreamed of {interest}, so did {companion} dream of work?
       [else] Then {hero} thought about that lump.
       “You moved it in your sleep!”
       That lump was the {treasure}!
@@ -188,7 +190,7 @@ return:
   simple: |
     [food] Paid in {favorite}, {hero} went back.
     [color] {hero} went back with {a favorite} badge.
-    [favorite] Case closed, {hero} went back to {favorite}.
+    [favorite] {hero} went back, doodling {favorite} on the file.
     [else] That closed the case, so {hero} went back.
   rich: |
     [food] With the case closed, {hero} agreed to take a reward in {favorite}.

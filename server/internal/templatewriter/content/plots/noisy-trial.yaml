@@ -139,10 +139,10 @@ pages:
   - length: short
     scene: { place: 3, pose: cheer, mood: happy, companion: happy, prop: cake }
     simple: |
-      [interest] With {interest}, {hero} liked to show, not tell.
+      [interest] {hero} put down {their} notes, all doodles of {interest}.
       [else] Maybe it was best to show them.
       “Sneak, {companion},” said {hero}, and the walls shook.
-      Off fell the wig, and out fell the cake!
+      Off fell the wig, and there was the cake!
       + She had set her wig down on the plate.
     rich: |
       [interest] When people didn’t get {interest}, {hero} never made speeches; {they} just showed them.
@@ -198,7 +198,7 @@ return:
 bedtime:
   scene: { room: bedroom, pose: sleep, mood: sleepy, prop: blanket }
   simple: |
-    In bed, {hero} called for quiet in the court.
+    In bed, {hero} called for quiet in court.
     + [the-dark] The dark was found not guilty.
     [else] One by one, {their} thoughts sat down.
     [the-dark] The dark had done no harm, so {they} slept.

@@ -116,7 +116,8 @@ pages:
   - length: short
     scene: { place: 3, pose: cheer, mood: happy, companion: happy, prop: cake }
     simple: |
-      Then {hero} thought of how small Dot was.
+      [short] Then {hero} thought of how small Dot was.
+      [else] So it was not too little after all!
       {hero} stuck a wee candle in the crumb.
       + “Surprise!” they all whispered.
       “A cake just my size!” cried Dot.

@@ -92,7 +92,7 @@ pages:
       [funny] {hero} yelled, and was handed a Yelling Form.
       [else] {hero} yelled, and had to start again.
       + @echo
-      So {they} cooled off instead.
+      Yelling was no use here.
     rich: |
       [team] With {partners} checking each line, {hero} finished all nine forms.
       [friend] With {friend} checking each line, {hero} finished all nine forms.
@@ -140,7 +140,7 @@ pages:
   - length: short
     scene: { place: 1, pose: cheer, mood: happy, companion: happy, prop: letter }
     simple: |
-      [interest] {hero} had an eye for detail, from {interest}.
+      [interest] {hero} thought of {interest}, calmed down, and looked.
       [else] Then {hero} took a calm look.
       “Rule One has no stamp, so it doesn’t count!”
       {companion} gasped, and let them all go.
@@ -195,9 +195,9 @@ return:
     [else] The trip back took no forms at all.
   rich: |
     [color] {companion} stamped {hero}’s hand, in {favorite} ink for a change.
-    [favorite] Asked for a reason to go home, {hero} just said {favorite}.
+    [favorite] On the way out, {hero} drew {favorite} on the back of form nine.
     [else] {companion} found the box that had been checked by mistake and erased it.
-    + There was a smudge, and nobody minded.
+    + It came out a bit smudged, and nobody minded.
     With one last thud of the stamp, everything was back in place.
 bedtime:
   scene: { room: bedroom, pose: sleep, mood: sleepy, prop: blanket }

@@ -138,10 +138,10 @@ pages:
   - length: short
     scene: { place: 3, pose: stand, mood: happy, companion: happy, prop: hat }
     simple: |
-      [interest] {hero} would want a lost book on {interest} back.
+      [interest] {hero} once lost a book on {interest}, and understood.
       [else] {hero} bet the guard just wanted it back.
-      So {they} just knocked, and {companion} owned up.
-      The guard hugged them both with joy.
+      “He just wants it back, so let’s knock.”
+      {companion} owned up, and the guard cheered!
       + He had thought it was all his fault.
     rich: |
       [interest] {hero} had once lost a book on {interest}, and had only wanted it back.

@@ -72,8 +72,10 @@ pages:
     scene: { place: 3, pose: hold, mood: sad, companion: worried, prop: basket }
     simple: |
       {hero} went out and bought it all.
-      [funny] {helper} just made {companion} sad, with mops.
-      [else] {helper} piled it up, but {companion} sighed.
+      [team] {partners} piled it up, but {companion} sighed.
+      [friend] {friend} piled it up, but {companion} sighed.
+      [funny] Now {companion} was sad, with mops.
+      [else] The pile just made {companion} sigh.
       + @echo
       What if it was a code?
     rich: |
@@ -138,9 +140,9 @@ pages:
   - length: short
     scene: { place: 1, pose: hold, mood: happy, companion: happy, prop: letter }
     simple: |
-      [interest] {hero} used first letters to recall facts on {interest}.
+      [interest] {hero} knew a trick from learning about {interest}.
       [else] {hero} read just the first letters.
-      These ones spelled MISS YOU.
+      The first letters spelled MISS YOU.
       {companion} wrote back: Mud, Eggs, Tape, Oil, Oars.
       + You can work that one out.
     rich: |

@@ -138,7 +138,7 @@ pages:
   - length: short
     scene: { place: 3, pose: cheer, mood: happy, companion: happy, prop: trophy }
     simple: |
-      [interest] When stuck on {interest}, {hero} switched things around.
+      [interest] {hero} tried a chat about {interest}, then had it!
       [else] Then {hero} thought of a switch.
       “Swap carts, then go fast, so your OWN comes last!”
       Off they zoomed, and it was a tie.

@@ -87,7 +87,8 @@ pages:
     scene: { place: 2, pose: hold, mood: frustrated, companion: worried, prop: rope }
     simple: |
       [team] {hero} and {partners} pulled hard on {a rope}.
-      [else] {hero} tied on {a rope}, and {helper} pulled hard.
+      [friend] {hero} and {friend} pulled hard on {a rope}.
+      [else] {hero} tied on {a rope} and pulled hard.
       [funny] {companion} got mad and swelled like bread.
       [else] {companion} got mad, and stuck tighter.
       + @echo

@@ -88,7 +88,7 @@ pages:
       {hero} counted out 100 big steps.
       [food] They stopped for {favorite}, but saw no peak.
       [color] They saw {favorite} flowers, but no peak.
-      [favorite] {hero} doodled {favorite} while {helper} dug up nothing.
+      [favorite] {hero} saw a cloud like {favorite}, but no peak.
       [else] {helper} dug, but found no prize and no peak.
       + @echo
       [funny] “It moved,” guessed {companion}.

@@ -140,9 +140,9 @@ pages:
   - length: short
     scene: { place: 1, pose: cheer, mood: happy, companion: happy, prop: drum }
     simple: |
-      [interest] Someone once taught {hero} about {interest}, for free.
+      [interest] {hero} threw in a free fact about {interest}.
       [else] {hero} saw that someone had to start.
-      So {they} handed over the rope.
+      Then {they} let go of the rope, first.
       The baker blushed, and held out the drum!
       + Soon the whole town was trading.
     rich: |

@@ -89,7 +89,8 @@ pages:
   - length: short
     scene: { place: 1, pose: stand, mood: frustrated, companion: worried, prop: blocks }
     simple: |
-      {helper} stacked blocks, tip, top, tippy-top.
+      [short] {helper} stacked blocks, tip, top, tippy-top.
+      [else] {helper} built again, high, higher, highest.
       [interest] {hero} added one last book, about {interest}.
       [else] {hero} added just one more.
       [funny] Wibble, wobble, CRASH, bonk, ow!
@@ -115,7 +116,7 @@ pages:
     scene: { place: 1, pose: hold, mood: frustrated, companion: worried, prop: blocks }
     simple: |
       {hero} picked up a block to throw.
-      {they} squeezed it hard, and then {they} stopped.
+      {they} felt so mad, but {they} stopped.
       + It had not meant to fall.
       {they} set it down with a small click.
     rich: |
@@ -143,8 +144,10 @@ pages:
   - length: short
     scene: { place: 1, pose: think, mood: happy, companion: happy, prop: blocks }
     simple: |
-      [toy] {hero} felt mad, but hugged {favorite} and looked again.
-      [pet] {hero} felt mad, but patted {favorite} and looked again.
+      [short toy] {hero} felt mad, but hugged {favorite} and looked again.
+      [short pet] {hero} felt mad, but patted {favorite} and looked again.
+      [toy] {hero} gave {favorite} a hug, and looked again.
+      [pet] {hero} gave {favorite} a pat, and looked again.
       [short] {hero} felt mad, but breathed, and looked again.
       [else] {hero} took one more breath, and looked again.
       The blocks lay in heaps: low, high, higher.

@@ -137,9 +137,9 @@ pages:
   - length: short
     scene: { place: 3, pose: breathe, mood: calm, companion: sleepy, prop: box }
     simple: |
-      [interest] {hero} liked {interest} without having all the answers.
+      [interest] “What if you forget {interest}?” it asked {hero}.
       [else] {hero} saw that the box fed on answers.
-      So {they} said, “{refrain}.”
+      {they} just shrugged, “{refrain}.”
       With no answers to eat, the box stopped.
       + It was so quiet that {companion} yawned.
     rich: |
@@ -189,6 +189,7 @@ return:
     [favorite] {hero} drifted back to thoughts of {favorite}.
     [else] The way back was nice and quiet.
   rich: |
+    [color] In the hush, {hero} watched the sky turn a calm, deep {favorite}.
     [favorite] In the hush, {hero} found {their} thoughts wandering off to {favorite}, and let them.
     [else] The hush that followed was as deep and soft as a pillow.
     + For once, nobody had a single question.

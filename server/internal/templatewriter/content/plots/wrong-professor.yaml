@@ -124,7 +124,7 @@ pages:
       [interest] {hero} had learned about {interest} by asking.
       [else] {hero} was sick of faking it.
       “I’m no expert, so what did you three see?”
-      There was {a thing} in the hinge!
+      “There’s {a thing} in the hinge!”
       + They had known for a month.
     rich: |
       [interest] All that {hero} knew about {interest} had begun with not knowing and saying so.

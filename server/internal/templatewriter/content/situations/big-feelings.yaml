@@ -104,7 +104,7 @@ endings:
       + The hot feeling had cooled right down.
       “{I/We} got mad, but then {I/we} {feat}.”
     rich: |
-      {hero} thought of how well {they} had helped {companion}, and went to get some help too.
+      {hero} had helped {companion}, and now {they} went to get help from a grown-up.
       “I got really mad, and I didn’t know how to stop,” {they} said.
       + The grown-up knew that feeling well and loved {them} right through it.
       They sat side by side and talked until the last of it had cooled.

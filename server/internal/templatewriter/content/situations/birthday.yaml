@@ -73,7 +73,7 @@ echoes:
       {hero} could have used the birthday wish, but this called for a real idea.
   - ages: any
     simple: |
-      But {hero} {was} a year older now.
+      Still, {hero} {was} a year older now.
     rich: |
       Last year {hero} might have given up, but that was a whole year ago.
   - ages: any
@@ -92,8 +92,8 @@ endings:
     rich: |
       The lights went down, and in came the cake, glowing like a small town.
       Everyone sang to {hero}, each in a key of their own.
-      + The wish arrived just in time, and it is still a secret.
-      It may have had something to do with {companion}, and it took out every candle.
+      + For a moment, {they} could not think of a single thing to ask for.
+      Then {they} wished to see {companion} again, and blew out every candle.
   - ages: any
     scene: { room: living_room, pose: cheer, mood: happy, prop: balloon }
     simple: |
@@ -113,10 +113,9 @@ endings:
       That called for a big slice of cake.
     rich: |
       Somewhere along the way, {hero} had started to feel a year older.
-      It fit well, with a little room to grow.
-      + The best part was that it had only just begun.
-      It was, after all, the year in which {they} had {feat}.
-      Then {they} cut the first slice of birthday cake.
+      It was already the year in which {they} had {feat}.
+      + It fit well, with a little room to grow.
+      That called for cake, and {they} cut the first slice.
   - ages: any
     scene: { room: living_room, pose: hold, mood: happy, prop: box }
     simple: |

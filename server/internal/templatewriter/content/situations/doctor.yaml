@@ -101,7 +101,7 @@ endings:
       It went {sound}, {sound}, just like {companion}!
     rich: |
       When it was {their} turn, the doctor let {hero} listen to {their} own {heart/hearts}.
-      It had been on quite a trip, and it was still going strong.
+      After such a trip, the beat was still going strong.
       + If you listened the right way, it sounded a bit like {companion}.
       {they} could have sworn it said {sound}, and {they} grinned and took a big breath.
   - ages: any

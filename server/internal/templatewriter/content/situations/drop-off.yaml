@@ -137,4 +137,4 @@ endings:
       {hero} had gone a very long way, and here {they} {were} again.
       So that was how it worked, and it worked for grown-ups too.
       + They went off, did what they had to, and came back with things to tell.
-      {they} would have {companion} to tell about, so {they} went over to join the others.
+      Pickup time would come, so {they} went to tell the others about {companion}.

@@ -103,8 +103,8 @@ endings:
     rich: |
       The room looked the same, but now {hero} saw what it could be.
       Two chairs and a blanket soon became a very fine hideout.
-      + All it needed was a password that no one else would guess.
-      “{land},” {they} said at the door, and in {they} went.
+      + It had a roof, a door, and room for one {companion.kind}.
+      The password was “{land},” and in {they} went.
   - ages: older
     scene: { room: living_room, pose: hold, mood: happy, prop: book }
     simple: |

@@ -125,4 +125,4 @@ endings:
       {hero} did not feel all better, but {they} did feel less gloomy.
       It was not everyone who could go so far on a sick day.
       + There was plenty to think about now, with {their} eyes closed.
-      {they} got as far as meeting {companion}, and dozed off under the warm covers.
+      {they} went over it all again, and dozed off at the part with {companion}.

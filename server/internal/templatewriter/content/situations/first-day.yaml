@@ -65,7 +65,7 @@ echoes:
     simple: |
       It was all so new, like a first day.
     rich: |
-      Nothing here worked the way {hero} was used to, just like on a first day.
+      Nothing here worked the way {hero} {was} used to, just like on a first day.
   - ages: any
     simple: |
       The first-day flutters came back.

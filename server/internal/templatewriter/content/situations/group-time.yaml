@@ -99,7 +99,7 @@ endings:
     simple: |
       {hero} found a spot in the circle.
       + There was just enough room.
-      {they} listened, as {they} had to {companion}.
+      {they} listened well, just as in {land}.
     rich: |
       [group] {hero} shuffled and scooted until the circle had room for everyone.
       [else] The circle shuffled a little, and there was room for {hero}.
@@ -122,7 +122,7 @@ endings:
     simple: |
       In the circle, {hero} waited for a turn.
       + It was worth the wait!
-      “{I/We} {feat},” {they} said, to gasps.
+      “Guess what, {I/we} {feat}!”
     rich: |
       Back in the circle, {hero} waited until it was time to speak.
       Then the teacher nodded and asked if {they} had something to share.

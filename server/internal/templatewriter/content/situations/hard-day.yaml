@@ -70,12 +70,12 @@ echoes:
       Of course it had gone wrong, thought {hero}, on a day like this one.
   - ages: any
     simple: |
-      The hard day felt heavy again.
+      {hero}’s hard day was not getting easier.
     rich: |
       The whole hard day came back and sat on {hero}’s shoulders.
   - ages: any
     simple: |
-      But the day was not over yet.
+      Still, {hero}’s day was not over yet.
     rich: |
       It had been a rotten day so far, but it was not over yet.
   - ages: any

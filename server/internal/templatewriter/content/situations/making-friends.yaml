@@ -74,12 +74,12 @@ echoes:
       This was as hard as a first hello, and {hero} knew how hard those were.
   - ages: any
     simple: |
-      But a new friend was counting on {hero}.
+      Still, a new friend was counting on {hero}.
     rich: |
-      But someone who had been a stranger an hour ago was counting on {hero}.
+      Still, someone who had been a stranger an hour ago was counting on {hero}.
   - ages: any
     simple: |
-      {hero} did not want to just watch.
+      {hero} felt shy again, but stayed to help.
     rich: |
       {hero} had done enough watching from the edge for one day.
 

@@ -110,8 +110,8 @@ endings:
     rich: |
       Adventures, it turned out, made {hero} very hungry indeed.
       {they} started with something {they} knew and worked up to the rest.
-      + There was plenty to talk about between one mouthful and the next.
-      {they} got as far as meeting {companion}, and loaded up the fork again.
+      + The plate seemed to be getting emptier all by itself.
+      Between bites, {they} told the whole table about {companion}.
   - ages: any
     scene: { room: kitchen, pose: hold, mood: calm }
     simple: |

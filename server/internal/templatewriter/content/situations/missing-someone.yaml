@@ -130,4 +130,4 @@ endings:
       {hero} still missed that someone and supposed {they} would go on missing.
       But {they} had that person’s favorite song, and nobody could take it away.
       + {they} even had the part that the person always got wrong.
-      “You would have liked {companion},” {they} said, and then sang every verse.
+      “You’d like {companion},” {they} said, and then sang every verse.

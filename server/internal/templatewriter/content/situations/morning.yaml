@@ -78,7 +78,7 @@ echoes:
       As with getting ready, {hero} had to work out what came first.
   - ages: any
     simple: |
-      {hero} felt wide awake now!
+      It was a lot, so early in {hero}’s day.
     rich: |
       {hero} had been half asleep before, but {they} {were} wide awake now.
 

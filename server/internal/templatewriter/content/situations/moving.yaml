@@ -123,4 +123,4 @@ endings:
       On the new street, {hero} set out to explore, one corner at a time.
       There was a good wall, a friendly cat, and a kid on some steps.
       + The kid lifted one hand, not quite sure about it.
-      That was how it had begun with {companion}, so {they} waved right back.
+      {companion} had been a stranger once too, so {they} waved.

@@ -62,7 +62,7 @@ openings:
 echoes:
   - ages: any
     simple: |
-      Being the big one was hard work.
+      Being big was hard work for {hero}.
     rich: |
       Being the big one was hard, when {hero} did not feel big at all.
   - ages: any

@@ -71,7 +71,7 @@ echoes:
       {hero} wished {their} pet were there, just to keep {them} company.
   - ages: any
     simple: |
-      The sad feeling had come along too.
+      {hero} still felt sad, but wanted to help.
     rich: |
       The sadness had come along on the trip, and {hero} let it stay.
   - ages: any
@@ -83,7 +83,7 @@ echoes:
     simple: |
       {hero} knew how to care for a friend.
     rich: |
-      {hero} had learned a lot about caring from a pet, and none of it was lost.
+      {hero} knew from having a pet that you do not give up on someone.
 
 endings:
   - ages: any

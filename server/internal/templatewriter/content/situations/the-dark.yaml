@@ -33,8 +33,8 @@ openings:
   - ages: young
     scene: { room: bedroom, pose: think, mood: worried, prop: lantern }
     simple: |
-      {hero} saw a lumpy shape in the dark.
-      + Was it a monster, or was it just a coat?
+      {hero} did not like the shapes in the dark.
+      + Was that a monster, or was it just a coat?
     rich: |
       There was a lumpy shape in the dark, and {hero} had an eye on it.
       By day it was a coat, but now it looked like a monster.
@@ -79,7 +79,7 @@ echoes:
       Not knowing what to do felt a lot like lying in the dark.
   - ages: any
     simple: |
-      But {hero} had faced the dark, and could face this.
+      {hero} had felt this way in the dark, too.
     rich: |
       Still, {hero} knew that even in the dark, you see more if you wait.
   - ages: any
@@ -89,9 +89,9 @@ echoes:
       {hero} wished there were a switch to flip that would make it all plain.
   - ages: any
     simple: |
-      The worry grew big, like a shadow.
+      {hero}’s worry grew big, like a shadow.
     rich: |
-      The worry stretched up tall, the way a small thing’s shadow does.
+      {hero} knew from the dark that a small problem can throw a big shadow.
 
 endings:
   - ages: any

@@ -72,7 +72,7 @@ openings:
 echoes:
   - ages: any
     simple: |
-      {hero} felt stuck, just like at stopping time.
+      {hero} felt stuck, like at stopping time.
     rich: |
       {hero} knew this stuck feeling, because it came whenever it was time to stop.
   - ages: any
@@ -87,7 +87,7 @@ echoes:
       Letting go of a plan was as hard as leaving a good game.
   - ages: any
     simple: |
-      {hero} wished for five more minutes.
+      {hero} had to stop and think again.
     rich: |
       {hero} wished for five more minutes, and not for the first time that day.
 
@@ -110,10 +110,10 @@ endings:
       + It would all be there next time.
       So would {companion}, so {they} moved on.
     rich: |
-      {hero} found a decent stopping place and made a note of it.
-      Once it was written down, {their} {mind/minds} agreed to let go of it.
+      {hero} found a decent place to stop, and stopped there.
+      It was easier than it had looked a little while ago.
       + Nobody even had to call twice, which caused some surprise.
-      It would keep, and so would {land}, so {they} got on with the day.
+      The fun would keep, and so would {land}, so {they} got on with the day.
   - ages: any
     scene: { room: living_room, pose: walk, mood: happy }
     simple: |
@@ -122,7 +122,7 @@ endings:
       “All done,” {they} called, and came along.
     rich: |
       This time {hero} did the counting, from five all the way down to one.
-      Where the zero should have gone, {they} put one of {companion}’s best {sound} noises.
+      Where the zero should have gone, {they} went {sound}, just like {companion}.
       + Stopping felt different when it was {their} own idea.
       Then {they} put everything down and went on to the next thing.
   - ages: any

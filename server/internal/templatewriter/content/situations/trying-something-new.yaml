@@ -66,7 +66,7 @@ openings:
 echoes:
   - ages: any
     simple: |
-      {hero} had not got it, not yet.
+      {hero} could not do it, not yet.
     rich: |
       The words “I can’t” showed up, and {hero} quietly added a “yet.”
   - ages: any

@@ -70,7 +70,7 @@ echoes:
       But anyone with two homes knows there is more than one way to do a thing.
   - ages: any
     simple: |
-      It was not {hero}’s fault, and that helped.
+      It was not {hero}’s fault, and {they} knew that.
     rich: |
       Some things go wrong without being your fault, and {hero} held on to that.
   - ages: any
@@ -112,7 +112,7 @@ endings:
       {hero} turned a page sideways, and both homes fit with room to spare.
       {they} drew {themself} on the path between, with an arm out to each.
       + Then {they} made a copy, since there were two fridges to think of.
-      {companion} went on the path too, and {they} hung up the first one.
+      {companion} went on the path too, and {they} hung it up by the bed.
   - ages: any
     scene: { room: bedroom, pose: sit, mood: happy, prop: star }
     simple: |

@@ -75,22 +75,22 @@ openings:
 echoes:
   - ages: any
     simple: |
-      The mean words buzzed back again.
+      {hero} thought of those mean words again.
     rich: |
       The unkind words came buzzing back, asking if they had been right.
   - ages: any
     simple: |
-      But mean words did not know {hero} at all.
+      {hero} knew how it felt to have a bad day.
     rich: |
-      But whoever said those words had never seen what {hero} could do.
+      Still, whoever said those words had never seen what {hero} could do.
   - ages: any
     simple: |
-      {hero} knew how it felt to be hurt.
+      {hero} had been hurt today, and stayed kind.
     rich: |
       {hero} knew how it felt to be let down and would not pass that on.
   - ages: any
     simple: |
-      Some things are too big to hold alone.
+      {hero} felt glad to be needed here.
     rich: |
       Like the hurt from before, this was a lot to carry without telling anyone.
 
