@@ -15,7 +15,7 @@ import { fontAssets } from '@/constants/font-assets';
 import { useBackgroundSync } from '@/hooks/use-background-sync';
 import { useMagicLink } from '@/hooks/use-magic-link';
 import { watchSystemReducedMotion } from '@/hooks/use-reduced-motion';
-import { useTheme } from '@/hooks/use-theme';
+import { useTheme, watchSystemColorScheme } from '@/hooks/use-theme';
 import { RootNavigator } from '@/navigation/root-navigator';
 import { queryClient } from '@/services/query-client';
 import { getServices, setServices, type Services } from '@/services/services';
@@ -29,6 +29,7 @@ function LoadedApp() {
   useBackgroundSync();
   useMagicLink();
   useEffect(() => watchSystemReducedMotion(), []);
+  useEffect(() => watchSystemColorScheme(), []);
   useEffect(
     () =>
       getServices().watchConnectivity((isOnline) => useConnectivityStore.setState({ isOnline })),

@@ -17,7 +17,7 @@ export const moments = {
   tidyUp: { label: 'Tidy up', pictogram: 'broom' },
   napTime: { label: 'Nap time', pictogram: 'sleeping-face' },
   mealtime: { label: 'Mealtime', pictogram: 'sandwich' },
-  lineUp: { label: 'Line up', pictogram: 'footprints' },
+  lineUp: { label: 'Line up', pictogram: 'running-shoe' },
   goingOutside: { label: 'Going outside', pictogram: 'sun' },
   washingUp: { label: 'Washing up', pictogram: 'soap' },
   dropOff: { label: 'Drop-off', pictogram: 'waving-hand' },
@@ -30,7 +30,7 @@ export const moments = {
   somethingNew: { label: 'Trying something new', pictogram: 'seedling' },
   gettingReady: { label: 'Getting ready', pictogram: 'alarm-clock' },
   pottyTime: { label: 'Potty time', pictogram: 'roll-of-paper' },
-  doctor: { label: 'Doctor’s visit', pictogram: 'stethoscope' },
+  doctor: { label: 'Doctor’s visit', pictogram: 'adhesive-bandage' },
   dentist: { label: 'Dentist', pictogram: 'tooth' },
   feelingSick: { label: 'Feeling sick', pictogram: 'thermometer' },
   birthday: { label: 'Birthday', pictogram: 'birthday-cake' },
@@ -38,7 +38,7 @@ export const moments = {
   moving: { label: 'Moving house', pictogram: 'package' },
   twoHomes: { label: 'Two homes', pictogram: 'houses' },
   missingSomeone: { label: 'Missing someone', pictogram: 'love-letter' },
-  missingPet: { label: 'Missing a pet', pictogram: 'paw-prints' },
+  missingPet: { label: 'Missing a pet', pictogram: 'dog-face' },
 } as const satisfies Record<string, Moment>;
 
 export const parentMoments: [Moment, ...Moment[]] = [

@@ -24,7 +24,7 @@ export const skillCategories = {
   movement: { title: 'Movement', pictogram: 'waving-hand' },
   reappraisal: { title: 'Helpful thinking', pictogram: 'light-bulb' },
   problem_solving: { title: 'Problem solving', pictogram: 'compass' },
-  gradual_approach: { title: 'Small brave steps', pictogram: 'footprints' },
+  gradual_approach: { title: 'Small brave steps', pictogram: 'running-shoe' },
   asking_for_help: { title: 'Asking for help', pictogram: 'speech-balloon' },
 } satisfies Record<string, CatalogSection>;
 

@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { builderSchema, OWN_IDEA, type BuilderValues } from '@/components/builder/builder-form';
+import { BuilderPreview } from '@/components/builder/builder-preview';
 import { CreateFooter } from '@/components/builder/create-footer';
 import { FirstChildFields } from '@/components/builder/first-child-fields';
 import { HeroPicker, type HeroSelection } from '@/components/builder/hero-picker';
@@ -18,6 +19,7 @@ import { useAddedChild } from '@/hooks/use-added-child';
 import { useCreateStory } from '@/hooks/use-create-story';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useLatestHero } from '@/hooks/use-latest-hero';
+import { useLayout } from '@/hooks/use-layout';
 import type { ScreenProps } from '@/navigation/routes';
 import { submitEdit } from '@/services/sync/edit-queue';
 import { useAccountStore } from '@/store/account-store';
@@ -52,6 +54,7 @@ export function BuilderScreen({ route: { params } }: ScreenProps<'Builder'>) {
   const presets = useAccountStore((state) =>
     state.user?.role === 'provider' ? providerMoments : parentMoments,
   );
+  const { isTablet } = useLayout();
   const latestHero = useLatestHero();
   const initialChildId = params?.childId ?? latestHero?.id;
   const { createStory } = useCreateStory();
@@ -119,6 +122,7 @@ export function BuilderScreen({ route: { params } }: ScreenProps<'Builder'>) {
         />
       }
     >
+      {isTablet && !isFirstChild && <BuilderPreview childIds={childIds} />}
       {isFirstChild ? (
         <FirstChildFields control={control} />
       ) : (

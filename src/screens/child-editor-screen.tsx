@@ -29,6 +29,11 @@ import { selectMode, useAccountStore } from '@/store/account-store';
 import { useChild } from '@/store/profile-store';
 import { suggestReadingLevel } from '@/utils/children';
 import { setServerErrors } from '@/utils/forms';
+import { fitsHeadline } from '@/utils/text';
+
+function getProfileTitle(name: string): string {
+  return fitsHeadline(name) ? `${name}’s profile` : 'Profile';
+}
 
 export function ChildEditorScreen({ navigation, route: { params } }: ScreenProps<'ChildEditor'>) {
   const isCounselorMode = useAccountStore(selectMode) === 'counselor';
@@ -99,7 +104,7 @@ export function ChildEditorScreen({ navigation, route: { params } }: ScreenProps
 
   return (
     <Screen
-      title={child ? `${child.heroFirstName}’s profile` : newTitle}
+      title={child ? getProfileTitle(child.heroFirstName) : newTitle}
       footer={
         <SaveFooter
           onSave={saveChild}

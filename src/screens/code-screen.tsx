@@ -8,6 +8,7 @@ import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { SpotImage } from '@/components/ui/spot-image';
 import { Text } from '@/components/ui/text';
+import { spacing } from '@/constants/theme';
 import type { ScreenProps } from '@/navigation/routes';
 import { accountApi } from '@/services/api/account-api';
 import { convertToApiError } from '@/services/api/api-error';
@@ -65,7 +66,7 @@ export function CodeScreen({
     >
       <View style={styles.intro}>
         <SpotImage name="mail" size={132} />
-        <Text color="mutedText" isCentered>
+        <Text color="mutedText" isCentered style={styles.message}>
           We sent a 6-digit code and a link to
         </Text>
         <Text variant="label" isCentered style={styles.email}>
@@ -92,7 +93,7 @@ export function CodeScreen({
       {resend.isSuccess && <Notice kind="success" message="A new code is on its way." />}
       {resendDelay > 0 ? (
         <Text variant="caption" color="mutedText" isCentered>
-          Nothing yet? You can ask for a new code in {resendDelay} s.
+          Nothing yet? You can ask for a new code in {resendDelay}&nbsp;s.
         </Text>
       ) : (
         <Button
@@ -106,4 +107,8 @@ export function CodeScreen({
   );
 }
 
-const styles = StyleSheet.create({ intro: { alignItems: 'center' }, email: { maxWidth: '100%' } });
+const styles = StyleSheet.create({
+  intro: { alignItems: 'center' },
+  message: { marginTop: spacing.md },
+  email: { maxWidth: '100%' },
+});

@@ -9,6 +9,7 @@ import { RejectedEdits } from '@/components/sync/rejected-edits';
 import { Screen } from '@/components/ui/screen';
 import { SpotImage } from '@/components/ui/spot-image';
 import { useForegroundTime } from '@/hooks/use-foreground-time';
+import { useLayout } from '@/hooks/use-layout';
 import { selectMode, useAccountStore } from '@/store/account-store';
 import { getDayPeriod } from '@/utils/dates';
 
@@ -21,11 +22,12 @@ function AudienceCard({ now }: { now: Date }) {
 
 export function HomeScreen() {
   const now = useForegroundTime();
+  const { hasLargeText } = useLayout();
   return (
     <Screen
-      overline={format(now, 'EEEE, MMMM d')}
+      overline={hasLargeText ? undefined : format(now, 'EEEE, MMMM d')}
       title={`Good ${getDayPeriod(now)}`}
-      headerAction={<SpotImage name="mascot" size={60} />}
+      headerAction={!hasLargeText && <SpotImage name="mascot" size={60} />}
     >
       <RejectedEdits />
       <ModeSwitch />

@@ -80,7 +80,7 @@ export function LibraryScreen() {
   }
 
   return (
-    <Screen title="Library" hasOwnScroll isWide>
+    <Screen title="Library" hasOwnScroll>
       {summaries.length > 0 && (
         <View style={styles.controls}>
           <SearchField label="Search titles and pages" value={query} onChangeText={setQuery} />

@@ -3,12 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { WaitlistCard, type WaitlistCardProps } from '@/components/story-type/waitlist-card';
 import { Card } from '@/components/ui/card';
+import { Grid } from '@/components/ui/grid';
 import { Icon } from '@/components/ui/icon';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { spotImages } from '@/constants/spot-images';
 import { fixedColors, radii, spacing } from '@/constants/theme';
+import { useLayout } from '@/hooks/use-layout';
 import { useWaitlistRefresh } from '@/hooks/use-waitlists';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -35,8 +37,9 @@ const UPCOMING_TYPES: WaitlistCardProps[] = [
 
 export function StoryTypeScreen({ navigation }: ScreenProps<'StoryType'>) {
   useWaitlistRefresh();
+  const { isTablet } = useLayout();
   return (
-    <Screen title="Pick a story type">
+    <Screen title="Pick a story type" isWide>
       <Touchable aria-label="Personalized Story" onPress={() => navigation.navigate('Builder')}>
         <Card isFlush style={styles.activeCard}>
           <Image aria-hidden alt="" source={spotImages['card-personalized']} style={styles.image} />
@@ -53,9 +56,11 @@ export function StoryTypeScreen({ navigation }: ScreenProps<'StoryType'>) {
           </View>
         </Card>
       </Touchable>
-      {UPCOMING_TYPES.map((type) => (
-        <WaitlistCard key={type.mode} {...type} />
-      ))}
+      <Grid columnCount={isTablet ? 3 : 1} gap={spacing.lg}>
+        {UPCOMING_TYPES.map((type) => (
+          <WaitlistCard key={type.mode} {...type} />
+        ))}
+      </Grid>
     </Screen>
   );
 }

@@ -10,6 +10,13 @@ export function countCharacters(text: string): number {
   return countGraphemes(normalizeText(text));
 }
 
+const MAX_HEADLINE_NAME_LENGTH = 14;
+
+/** A longer name would break mid-word in display type on a narrow screen. */
+export function fitsHeadline(name: string): boolean {
+  return name.split(/[ -]/).every((word) => countCharacters(word) <= MAX_HEADLINE_NAME_LENGTH);
+}
+
 /** Removes case and accents, for search and for comparing names. */
 export function foldText(text: string): string {
   return normalizeText(text)

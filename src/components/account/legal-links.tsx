@@ -26,7 +26,7 @@ const styles = StyleSheet.create({
   links: {
     flexDirection: 'row',
     justifyContent: 'center',
-    gap: spacing.lg,
+    gap: spacing.xxl,
     marginTop: -spacing.xs,
   },
 });

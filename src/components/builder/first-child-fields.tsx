@@ -16,6 +16,7 @@ import { Section } from '@/components/ui/section';
 import { Sheet } from '@/components/ui/sheet';
 import { interestOptions } from '@/constants/interest-options';
 import { spacing } from '@/constants/theme';
+import { useLayout } from '@/hooks/use-layout';
 import { toggleMember } from '@/utils/lists';
 
 const SUGGESTED_INTEREST_COUNT = 6;
@@ -26,13 +27,14 @@ export function FirstChildFields({ control }: { control: Control<BuilderValues> 
   const { field: interests, fieldState } = useController({ control, name: 'interests' });
   const { field: appearance } = useController({ control, name: 'appearance' });
   const [isLookSheetOpen, setIsLookSheetOpen] = useState(false);
+  const { hasLargeText } = useLayout();
   const hero = { age: age.value, appearance: appearance.value ?? undefined };
   const closeLookSheet = () => setIsLookSheetOpen(false);
 
   return (
     <>
       <View style={styles.row}>
-        <View style={styles.name}>
+        <View style={hasLargeText ? styles.fullWidth : styles.name}>
           <FormTextField
             control={control}
             name="name"
@@ -88,6 +90,7 @@ export function FirstChildFields({ control }: { control: Control<BuilderValues> 
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.lg },
+  fullWidth: { width: '100%' },
   name: { flexGrow: 3, flexBasis: 130 },
   age: { flexGrow: 1, flexBasis: 132 },
 });

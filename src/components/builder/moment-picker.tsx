@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { OWN_IDEA, type BuilderValues } from '@/components/builder/builder-form';
 import { MomentSheet } from '@/components/builder/moment-sheet';
@@ -61,7 +61,7 @@ export function MomentPicker({
         ))}
       </Grid>
       {field.value === OWN_IDEA && (
-        <>
+        <View style={styles.ownIdea}>
           <FormTextField
             control={control}
             name="setting"
@@ -72,7 +72,7 @@ export function MomentPicker({
             hint={`The story won’t quote you. ${countCharacters(setting)} of ${limits.settingLength}`}
           />
           <SettingMatch text={setting} />
-        </>
+        </View>
       )}
       {isSheetOpen && (
         <MomentSheet
@@ -85,4 +85,7 @@ export function MomentPicker({
   );
 }
 
-const styles = StyleSheet.create({ link: { marginVertical: -spacing.sm } });
+const styles = StyleSheet.create({
+  link: { marginVertical: -spacing.sm },
+  ownIdea: { gap: spacing.sm, marginTop: spacing.sm },
+});

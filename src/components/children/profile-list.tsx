@@ -12,6 +12,7 @@ import { listContentStyle } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
 import { Section } from '@/components/ui/section';
 import { spacing } from '@/constants/theme';
+import { useLayout } from '@/hooks/use-layout';
 import { useProfileStore } from '@/store/profile-store';
 import { formatCount } from '@/utils/text';
 
@@ -20,6 +21,8 @@ export function ProfileList({ isCounselorMode }: { isCounselorMode: boolean }) {
   const navigation = useNavigation();
   const children = useProfileStore((state) => state.children);
   const groups = useProfileStore((state) => state.groups);
+  const { isTablet, hasLargeText } = useLayout();
+  const columnCount = isTablet && !hasLargeText ? 2 : 1;
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
   const matchingChildren = useMemo(
@@ -73,9 +76,13 @@ export function ProfileList({ isCounselorMode }: { isCounselorMode: boolean }) {
 
   return (
     <FlatList
+      key={columnCount}
+      numColumns={columnCount}
       data={matchingChildren}
       renderItem={({ item }) => (
-        <ChildRow child={item} showsStudentRef={isCounselorMode} onPress={openChild} />
+        <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>
+          <ChildRow child={item} showsStudentRef={isCounselorMode} onPress={openChild} />
+        </View>
       )}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
@@ -95,4 +102,9 @@ export function ProfileList({ isCounselorMode }: { isCounselorMode: boolean }) {
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: spacing.md }, list: { gap: spacing.sm } });
+const styles = StyleSheet.create({
+  // The cells' padding forms the gutter between columns, and is taken from the list's own.
+  list: { gap: spacing.sm, paddingHorizontal: spacing.screenMargin - spacing.xs },
+  header: { gap: spacing.md, paddingHorizontal: spacing.xs },
+  cell: { paddingHorizontal: spacing.xs },
+});

@@ -11,6 +11,7 @@ import { useLayout } from '@/hooks/use-layout';
 import { useReducedMotion } from '@/hooks/use-reduced-motion';
 import { useTheme } from '@/hooks/use-theme';
 import type { Story, StoryStep } from '@/services/api/types';
+import { fitsHeadline } from '@/utils/text';
 
 const STEPS: { id: StoryStep; label: string; icon: IconName; percentage: number }[] = [
   { id: 'writing', label: 'Writing', icon: 'pencil', percentage: 30 },
@@ -20,7 +21,7 @@ const STEPS: { id: StoryStep; label: string; icon: IconName; percentage: number 
 
 function getHeadline(story: Story | null): string {
   const heroName = story?.heroes.length === 1 && story.heroes[0]?.name;
-  return `${heroName ? `${heroName}’s` : 'Your'} story\nis on its way`;
+  return `${heroName && fitsHeadline(heroName) ? `${heroName}’s` : 'Your'} story\nis on its way`;
 }
 
 export function GenerationProgress({ story }: { story: Story | null }) {

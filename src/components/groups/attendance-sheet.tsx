@@ -26,7 +26,7 @@ export function AttendanceSheet({ group, onClose }: { group: Group; onClose: () 
       onClose={onClose}
       footer={<Button label="Done" onPress={onClose} />}
     >
-      <Text color="mutedText" aria-live="polite">
+      <Text color="mutedText" aria-live="polite" style={styles.summary}>
         {presentMembers.length} of {members.length} here. Tap anyone who is away. This resets
         tomorrow.
       </Text>
@@ -70,6 +70,7 @@ export function AttendanceSheet({ group, onClose }: { group: Group; onClose: () 
 }
 
 const styles = StyleSheet.create({
+  summary: { marginBottom: spacing.sm },
   // Leaves room for "Away", so that a tap does not move the other children.
   member: { minHeight: 104, alignItems: 'center', marginBottom: -spacing.sm },
   absentAvatar: { opacity: 0.35 },

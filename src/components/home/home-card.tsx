@@ -5,6 +5,7 @@ import { FreeStoryCount } from '@/components/billing/free-story-count';
 import { SceneView } from '@/components/scene/scene-view';
 import { Card } from '@/components/ui/card';
 import { spacing } from '@/constants/theme';
+import { useLayout } from '@/hooks/use-layout';
 import type { Scene, StoryHero } from '@/services/api/types';
 
 /** Home's main card: a picture, the audience's own controls and the free stories left. */
@@ -13,10 +14,22 @@ export function HomeCard({
   heroes,
   children,
 }: PropsWithChildren<{ scene: Scene; heroes: StoryHero[] }>) {
+  const { isTablet, isLandscape } = useLayout();
+  const isSideBySide = isTablet && isLandscape;
   return (
-    <Card isFlush>
-      <SceneView scene={scene} heroes={heroes} style={styles.picture} />
-      <View style={styles.content}>
+    <Card isFlush style={isSideBySide && styles.row}>
+      <SceneView
+        scene={scene}
+        heroes={heroes}
+        style={isSideBySide ? styles.sidePicture : styles.picture}
+      />
+      <View
+        style={[
+          styles.content,
+          isTablet && styles.tabletContent,
+          isSideBySide && styles.sideContent,
+        ]}
+      >
         {children}
         <FreeStoryCount />
       </View>
@@ -25,6 +38,10 @@ export function HomeCard({
 }
 
 const styles = StyleSheet.create({
-  picture: { width: '100%', aspectRatio: 1.7 },
+  row: { flexDirection: 'row' },
+  picture: { width: '100%', aspectRatio: 1.7, maxHeight: 380 },
+  sidePicture: { flex: 1, minHeight: 320 },
   content: { padding: 14, gap: spacing.md },
+  tabletContent: { padding: spacing.xl, gap: spacing.lg },
+  sideContent: { width: '45%', justifyContent: 'center' },
 });

@@ -7,11 +7,13 @@ import { coverHero, dayScene, nightScene } from '@/constants/sample-scenes';
 import { useLatestHero } from '@/hooks/use-latest-hero';
 import { convertToHero } from '@/utils/children';
 import { getDayPeriod } from '@/utils/dates';
+import { fitsHeadline } from '@/utils/text';
 
 export function ParentCard({ now }: { now: Date }) {
   const navigation = useNavigation();
   const child = useLatestHero();
   const isEvening = getDayPeriod(now) === 'evening';
+  const heroName = child && fitsHeadline(child.heroFirstName) ? child.heroFirstName : 'your hero';
 
   return (
     <HomeCard
@@ -20,7 +22,7 @@ export function ParentCard({ now }: { now: Date }) {
     >
       <Text variant="storyTitle">
         {child
-          ? `Where will ${child.heroFirstName} go ${isEvening ? 'tonight' : 'today'}?`
+          ? `Where will ${heroName} go ${isEvening ? 'tonight' : 'today'}?`
           : 'Make your child the hero'}
       </Text>
       <Button icon="sparkles" label="New story" onPress={() => navigation.navigate('StoryType')} />

@@ -11,13 +11,12 @@ import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
 import { SpotImage } from '@/components/ui/spot-image';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
+import { useLayout } from '@/hooks/use-layout';
 import { requestSync, useSyncStore } from '@/services/sync/sync';
 import { selectMode, useAccountStore } from '@/store/account-store';
 import { useLibraryStore } from '@/store/library-store';
 
-const RECENT_STORY_COUNT = 3;
-
-function EmptyShelf() {
+function EmptyShelf({ coverCount }: { coverCount: number }) {
   const hasSynced = useLibraryStore((state) => state.hasSynced);
   const syncError = useSyncStore((state) => state.error);
 
@@ -44,7 +43,7 @@ function EmptyShelf() {
     );
   return (
     <Skeleton label="Loading stories" style={styles.skeleton}>
-      {Array.from({ length: RECENT_STORY_COUNT }, (_, index) => (
+      {Array.from({ length: coverCount }, (_, index) => (
         <SkeletonBlock key={index} style={styles.skeletonCover} />
       ))}
     </Skeleton>
@@ -55,9 +54,9 @@ export function RecentStories() {
   const navigation = useNavigation();
   const mode = useAccountStore(selectMode);
   const summaries = useLibraryStore((state) => state.summaries);
-  const recentSummaries = summaries
-    .filter((summary) => summary.mode === mode)
-    .slice(0, RECENT_STORY_COUNT);
+  const { isTablet } = useLayout();
+  const coverCount = isTablet ? 4 : 3;
+  const recentSummaries = summaries.filter((summary) => summary.mode === mode).slice(0, coverCount);
   const hasStories = recentSummaries.length > 0;
 
   return (
@@ -75,13 +74,13 @@ export function RecentStories() {
       }
     >
       {hasStories ? (
-        <Grid columnCount={RECENT_STORY_COUNT} gap={spacing.md}>
+        <Grid columnCount={coverCount} gap={isTablet ? spacing.lg : spacing.md}>
           {recentSummaries.map((summary) => (
             <BookCover key={summary.id} summary={summary} />
           ))}
         </Grid>
       ) : (
-        <EmptyShelf />
+        <EmptyShelf coverCount={coverCount} />
       )}
     </Section>
   );

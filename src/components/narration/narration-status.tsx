@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SeekBar } from '@/components/narration/seek-bar';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
-import { sizes } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useTheme } from '@/hooks/use-theme';
 import type { Story } from '@/services/api/types';
@@ -35,7 +35,11 @@ export function NarrationStatus({ story, pageNumber }: { story: Story; pageNumbe
 
   if (errorMessage) {
     const action = { label: 'Retry', onPress: () => playNarration(story, pageNumber) };
-    return <Notice kind="error" message={errorMessage} action={action} />;
+    return (
+      <View style={styles.error}>
+        <Notice kind="error" message={errorMessage} action={action} />
+      </View>
+    );
   }
   if (durationMs !== undefined) return <SeekBar durationMs={durationMs} />;
   return (
@@ -59,6 +63,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
   },
+  error: { marginBottom: spacing.sm },
   dot: { width: 8, height: 8, borderRadius: 4 },
   currentDot: { width: 22 },
 });

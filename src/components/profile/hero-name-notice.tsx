@@ -39,5 +39,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   message: { flexShrink: 1 },
-  link: { flexShrink: 1, marginVertical: -spacing.xs, paddingHorizontal: 0 },
+  link: { flexShrink: 1, marginVertical: -spacing.xs },
 });

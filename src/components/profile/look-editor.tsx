@@ -120,5 +120,5 @@ export function LookEditor({ appearance, age, onChange }: LookEditorProps) {
 }
 
 const styles = StyleSheet.create({
-  link: { flexShrink: 1, marginVertical: -11, paddingHorizontal: 0 },
+  link: { flexShrink: 1, marginVertical: -11 },
 });

@@ -13,6 +13,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
+    columnGap: spacing.lg,
     marginVertical: -spacing.sm,
   },
 });

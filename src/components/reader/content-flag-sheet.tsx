@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
 import { Button } from '@/components/ui/button';
@@ -11,6 +12,7 @@ import { OptionRow } from '@/components/ui/option-row';
 import { Sheet } from '@/components/ui/sheet';
 import { limits } from '@/constants/limits';
 import type { Option } from '@/constants/story-options';
+import { spacing } from '@/constants/theme';
 import { storyApi } from '@/services/api/story-api';
 import type { ContentFlagInput } from '@/services/api/types';
 import { setServerErrors } from '@/utils/forms';
@@ -75,12 +77,16 @@ export function ContentFlagSheet({ storyId, onClose }: { storyId: string; onClos
           onPress={() => reason.onChange(value)}
         />
       ))}
-      <FormTextField
-        control={form.control}
-        name="comment"
-        label="Tell us more (optional)"
-        multiline
-      />
+      <View style={styles.comment}>
+        <FormTextField
+          control={form.control}
+          name="comment"
+          label="Tell us more (optional)"
+          multiline
+        />
+      </View>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ comment: { marginTop: spacing.sm } });

@@ -1,8 +1,10 @@
 import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { JoinInCue } from '@/components/reader/join-in-cue';
 import { PageFrame, type PageProps } from '@/components/reader/page-frame';
 import { Text } from '@/components/ui/text';
+import { spacing } from '@/constants/theme';
 import { useLayout } from '@/hooks/use-layout';
 import { getDedication, getHeroLabel } from '@/utils/stories';
 import { addDirectionMark, getDirectionMark } from '@/utils/text';
@@ -18,6 +20,7 @@ export const CoverPage = memo(function CoverPage(props: PageProps) {
         variant={isTablet ? 'largeDisplay' : 'display'}
         color="pageText"
         isCentered
+        style={styles.title}
       >
         {addDirectionMark(story.title)}
       </Text>
@@ -29,3 +32,5 @@ export const CoverPage = memo(function CoverPage(props: PageProps) {
     </PageFrame>
   );
 });
+
+const styles = StyleSheet.create({ title: { marginTop: spacing.sm } });

@@ -1,8 +1,9 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useEffect, useRef, type PropsWithChildren } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { PageScrollView } from '@/components/reader/page-scroll-view';
 import { getPageScene } from '@/components/reader/reader-layout';
 import { SceneView } from '@/components/scene/scene-view';
 import { radii, spacing } from '@/constants/theme';
@@ -12,12 +13,14 @@ import { useTheme } from '@/hooks/use-theme';
 import type { Story } from '@/services/api/types';
 
 /** Fractions of the window's height. The picture shrinks to the minimum before the text scrolls. */
-const MIN_PICTURE_HEIGHT = 0.27;
+const MIN_PICTURE_HEIGHT = 0.3;
 const MIN_LARGE_PICTURE_HEIGHT = 0.38;
 const MAX_PICTURE_HEIGHT = 0.53;
 const MAX_LARGE_PICTURE_HEIGHT = 0.66;
 const PANEL_OVERLAP = 20;
 const TOP_BAR_HEIGHT = 76;
+/** Less than the top bar's height: its buttons may cover hair, but not a face. */
+const CAST_TOP_INSET = 48;
 
 export interface PageProps {
   story: Story;
@@ -44,23 +47,18 @@ export function PageFrame({
   const { height, isLandscape, isTablet, hasLargeText } = useLayout();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
-  const scrollView = useRef<ScrollView>(null);
-  const heights = useRef({ content: 0, viewport: 0 });
   const scene = getPageScene(story, pageNumber);
-
-  useEffect(() => {
-    if (scrollFraction === undefined) return;
-    const { content, viewport } = heights.current;
-    const y = Math.min(scrollFraction * content - viewport / 4, content - viewport);
-    scrollView.current?.scrollTo({ y: Math.max(y, 0), animated: !isMotionReduced });
-  }, [scrollFraction, isMotionReduced]);
 
   const minFraction =
     hasLargePicture && !hasLargeText ? MIN_LARGE_PICTURE_HEIGHT : MIN_PICTURE_HEIGHT;
   const maxFraction = hasLargePicture || isTablet ? MAX_LARGE_PICTURE_HEIGHT : MAX_PICTURE_HEIGHT;
   const pictureStyle = isLandscape
     ? { flex: hasLargePicture ? 1.3 : 1 }
-    : { flexGrow: 1, flexBasis: height * minFraction, maxHeight: height * maxFraction };
+    : {
+        flexGrow: 1,
+        flexBasis: height * minFraction + insets.top,
+        maxHeight: height * maxFraction,
+      };
   const panelStyle = isLandscape
     ? [styles.spreadPanel, { paddingTop: insets.top + TOP_BAR_HEIGHT, paddingRight: insets.right }]
     : styles.panel;
@@ -72,22 +70,15 @@ export function PageFrame({
           scene={scene}
           heroes={story.heroes}
           isAnimated={isCurrent && !isMotionReduced}
+          topInset={insets.top + CAST_TOP_INSET}
+          bottomInset={isLandscape ? 0 : PANEL_OVERLAP}
           style={pictureStyle}
         />
       )}
       <View style={[panelStyle, { backgroundColor: colors.page }]}>
-        <ScrollView
-          ref={scrollView}
-          tabIndex={isCurrent ? 0 : -1}
-          persistentScrollbar
-          onLayout={(event) => (heights.current.viewport = event.nativeEvent.layout.height)}
-          onContentSizeChange={(_, contentHeight) => (heights.current.content = contentHeight)}
-          style={styles.scrollView}
-          contentContainerStyle={[styles.content, isTablet && styles.tabletContent]}
-        >
+        <PageScrollView isCurrent={isCurrent} scrollFraction={scrollFraction}>
           {children}
-        </ScrollView>
-        <LinearGradient colors={[`${colors.page}00`, colors.page]} style={styles.bottomFade} />
+        </PageScrollView>
         {isLandscape && (
           <LinearGradient
             colors={[colors.shadow, `${colors.page}00`]}
@@ -112,21 +103,5 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.lg,
   },
   spreadPanel: { flex: 1, justifyContent: 'center' },
-  scrollView: { flexGrow: 0 },
-  content: {
-    gap: spacing.md,
-    paddingHorizontal: spacing.xl,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.lg,
-  },
-  tabletContent: { paddingHorizontal: 56, paddingTop: spacing.xl },
-  bottomFade: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
-    height: spacing.lg,
-    pointerEvents: 'none',
-  },
   gutter: { position: 'absolute', top: 0, bottom: 0, width: spacing.xl, pointerEvents: 'none' },
 });

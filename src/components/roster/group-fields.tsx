@@ -13,7 +13,7 @@ export function GroupFields({ control }: { control: Control<RosterValues> }) {
   const existingGroup = useProfileStore(({ groups }) => findGroupByName(groups, groupName));
 
   return (
-    <View style={{ gap: spacing.sm }}>
+    <View style={{ gap: spacing.lg }}>
       <OptionRow
         role="checkbox"
         label="Save as a group"

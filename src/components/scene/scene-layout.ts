@@ -20,6 +20,12 @@ export interface Size {
   height: number;
 }
 
+/** The heights that other views cover at the viewport's edges. */
+export interface SceneInsets {
+  top: number;
+  bottom: number;
+}
+
 export interface SceneLayout {
   backdropBox: Box;
   layers: SceneLayer[];
@@ -29,19 +35,28 @@ export interface SceneLayout {
  * Positions a scene in viewport coordinates. The backdrop covers the viewport; a cast that would
  * be cropped with it is scaled down instead.
  */
-export function getSceneLayout(scene: Scene, heroes: HeroIdentity[], viewport: Size): SceneLayout {
+export function getSceneLayout(
+  scene: Scene,
+  heroes: HeroIdentity[],
+  viewport: Size,
+  insets: SceneInsets = { top: 0, bottom: 0 },
+): SceneLayout {
   const cast = arrangeCast(scene, heroes);
   const coverScale = Math.max(viewport.width, viewport.height) / SCENE_SIZE;
+  const groundDepth = Math.min(
+    viewport.height * BOTTOM_MARGIN + insets.bottom,
+    (SCENE_SIZE - GROUND_Y) * coverScale,
+  );
+  const groundY = viewport.height - groundDepth;
   const fitScale = Math.min(
     (viewport.width * (1 - 2 * SIDE_MARGIN)) / cast.width,
-    (viewport.height * (1 - TOP_MARGIN - BOTTOM_MARGIN)) / cast.height,
-    (viewport.height * BOTTOM_MARGIN) / cast.depth,
+    (groundY - Math.max(viewport.height * TOP_MARGIN, insets.top)) / cast.height,
+    groundDepth / cast.depth,
   );
   const castScale = Math.min(fitScale, coverScale * (scene.framing === 'close' ? CLOSE_ZOOM : 1));
   const backdropScale = Math.max(coverScale, castScale);
 
   const backdropSize = SCENE_SIZE * backdropScale;
-  const groundY = viewport.height * (1 - BOTTOM_MARGIN);
   const castX = (viewport.width - cast.width * castScale) / 2;
   return {
     backdropBox: {

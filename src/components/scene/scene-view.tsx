@@ -19,6 +19,9 @@ interface SceneViewProps {
   style?: StyleProp<ViewStyle>;
   /** Adds ambient motion, unless the system asks for reduced motion. */
   isAnimated?: boolean;
+  /** The heights that other views cover at the edges. The cast stays clear of them. */
+  topInset?: number;
+  bottomInset?: number;
 }
 
 export const SceneView = memo(function SceneView({
@@ -26,12 +29,15 @@ export const SceneView = memo(function SceneView({
   heroes,
   style,
   isAnimated = false,
+  topInset = 0,
+  bottomInset = 0,
 }: SceneViewProps) {
   const [viewport, setViewport] = useState<Size>();
   const hasMotion = !useReducedMotion() && isAnimated;
   const layout = useMemo(
-    () => viewport && getSceneLayout(scene, heroes, viewport),
-    [scene, heroes, viewport],
+    () =>
+      viewport && getSceneLayout(scene, heroes, viewport, { top: topInset, bottom: bottomInset }),
+    [scene, heroes, viewport, topInset, bottomInset],
   );
 
   return (

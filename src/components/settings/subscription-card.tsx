@@ -10,11 +10,13 @@ import { SpotImage } from '@/components/ui/spot-image';
 import { Text } from '@/components/ui/text';
 import { planDetails } from '@/constants/plans';
 import { spacing } from '@/constants/theme';
+import { useLayout } from '@/hooks/use-layout';
 import { selectPlan, useAccountStore } from '@/store/account-store';
 
 export function SubscriptionCard() {
   const navigation = useNavigation();
   const email = useAccountStore((state) => state.user?.email);
+  const { hasLargeText } = useLayout();
   const plan = useAccountStore(selectPlan);
   const { planRenewsAt, willRenew, managementUrl } =
     useAccountStore((state) => state.entitlement) ?? {};
@@ -22,7 +24,7 @@ export function SubscriptionCard() {
   return (
     <Card>
       <View style={styles.header}>
-        <SpotImage name="mascot" size={56} />
+        {!hasLargeText && <SpotImage name="mascot" size={56} />}
         <View style={styles.text}>
           <Text variant="section">{planDetails[plan].name} plan</Text>
           <Text variant="caption" color="mutedText">

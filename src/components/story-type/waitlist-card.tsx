@@ -20,17 +20,18 @@ export interface WaitlistCardProps {
 }
 
 export function WaitlistCard({ mode, title, description, image }: WaitlistCardProps) {
-  const { hasLargeText } = useLayout();
+  const { isTablet, hasLargeText } = useLayout();
+  const isStacked = isTablet || hasLargeText;
   const { isOnList, error, joinWaitlist } = useWaitlist(mode);
   useAnnouncement(isOnList ? `On the list for ${title}` : null);
 
   return (
-    <Card role="group" aria-label={title} style={[styles.card, !hasLargeText && styles.row]}>
+    <Card role="group" aria-label={title} style={[styles.card, !isStacked && styles.row]}>
       <Image
         aria-hidden
         alt=""
         source={spotImages[image]}
-        style={[styles.image, hasLargeText ? styles.wideImage : styles.narrowImage]}
+        style={[styles.image, isStacked ? styles.wideImage : styles.narrowImage]}
       />
       <View style={styles.content}>
         <Text variant="captionBold" color="accent">
@@ -61,11 +62,11 @@ export function WaitlistCard({ mode, title, description, image }: WaitlistCardPr
 }
 
 const styles = StyleSheet.create({
-  card: { padding: spacing.md },
+  card: { flexGrow: 1, padding: spacing.md },
   row: { flexDirection: 'row' },
   image: { borderRadius: radii.sm },
   narrowImage: { width: '40%' },
   wideImage: { aspectRatio: 1.6 },
   content: { flexGrow: 1, flexShrink: 1, gap: 2 },
-  action: { minHeight: 48, marginTop: spacing.xs, justifyContent: 'center' },
+  action: { minHeight: 52, marginTop: 'auto', paddingTop: spacing.xs, justifyContent: 'center' },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
+import { spacing } from '@/constants/theme';
 import type { RosterInput } from '@/services/api/types';
 import type { Edit } from '@/services/sync/edits';
 import { dismissRejectedEdit, useEditQueueStore } from '@/store/edit-queue-store';
@@ -69,5 +70,10 @@ export function RejectedEdits() {
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.xl,
+  },
 });

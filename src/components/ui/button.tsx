@@ -32,9 +32,10 @@ export function Button({
   const { colors } = useTheme();
   const { color, ...variantStyle } = {
     primary: {
-      color: fixedColors.onPrimaryButton,
       minHeight: sizes.primaryButton,
-      boxShadow: isDisabled ? undefined : `0 6px 20px ${fixedColors.glow}`,
+      ...(isDisabled
+        ? { color: colors.text, backgroundColor: colors.cardBorder }
+        : { color: fixedColors.onPrimaryButton, boxShadow: `0 6px 20px ${fixedColors.glow}` }),
     },
     secondary: {
       color: colors.text,
@@ -43,7 +44,7 @@ export function Button({
       backgroundColor: colors.surface,
     },
     danger: { color: colors.danger, borderWidth: 1.5, borderColor: colors.danger },
-    link: { color: colors.accent, minHeight: sizes.touchTarget, paddingHorizontal: spacing.sm },
+    link: { color: colors.accent, minHeight: sizes.touchTarget, paddingHorizontal: 0 },
   }[variant];
 
   return (
@@ -54,7 +55,7 @@ export function Button({
       onPress={onPress}
       style={[styles.button, variantStyle, style]}
     >
-      {variant === 'primary' && (
+      {variant === 'primary' && !isDisabled && (
         <LinearGradient colors={fixedColors.primaryButton} style={styles.gradient} />
       )}
       {isLoading ? (
@@ -63,7 +64,7 @@ export function Button({
         icon && <Icon name={icon} size={variant === 'primary' ? 22 : 19} fixedColor={color} />
       )}
       <Text
-        variant={variant === 'primary' ? 'button' : 'label'}
+        variant={variant === 'primary' ? 'button' : 'smallButton'}
         isCentered
         style={[styles.label, { color }]}
       >

@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/text';
 import type { SpotName } from '@/constants/spot-images';
 import { spacing } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useLayout } from '@/hooks/use-layout';
 import { convertToApiError } from '@/services/api/api-error';
 
 interface EmptyStateProps {
@@ -24,9 +25,11 @@ export function EmptyState({
   imageSize = 180,
   children,
 }: PropsWithChildren<EmptyStateProps>) {
+  const { isTablet, hasLargeText } = useLayout();
+  const phoneImageScale = hasLargeText ? 0.6 : 1;
   return (
     <View style={styles.state}>
-      <SpotImage name={image} size={imageSize} />
+      <SpotImage name={image} size={imageSize * (isTablet ? 1.4 : phoneImageScale)} />
       <Text role="heading" aria-level={2} variant="storyTitle" isCentered>
         {title}
       </Text>

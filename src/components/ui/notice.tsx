@@ -5,7 +5,11 @@ import { Icon, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { radii, spacing } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useLayout } from '@/hooks/use-layout';
 import { useTheme } from '@/hooks/use-theme';
+
+/** With less room than this beside the message, the action moves below it. */
+const MIN_MESSAGE_WIDTH = 190;
 
 const APPEARANCES = {
   info: { icon: 'information-circle', color: 'accent' },
@@ -23,6 +27,7 @@ interface NoticeProps {
 
 export function Notice({ message, kind = 'info', icon, action }: NoticeProps) {
   const { colors } = useTheme();
+  const { textScale } = useLayout();
   useAnnouncement(message);
   if (!message) return null;
   const appearance = APPEARANCES[kind];
@@ -38,7 +43,7 @@ export function Notice({ message, kind = 'info', icon, action }: NoticeProps) {
         },
       ]}
     >
-      <View style={styles.content}>
+      <View style={[styles.content, { flexBasis: MIN_MESSAGE_WIDTH * textScale }]}>
         <Icon name={icon ?? appearance.icon} size={20} color={appearance.color} />
         <Text variant="caption" style={styles.message}>
           {message}
@@ -55,6 +60,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
+    columnGap: spacing.md,
     paddingHorizontal: spacing.md,
     borderWidth: 1,
     borderRadius: radii.sm,
@@ -62,7 +68,6 @@ const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 190,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

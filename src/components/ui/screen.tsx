@@ -22,7 +22,7 @@ interface ScreenProps {
   footer?: ReactNode;
   /** For a screen whose child is a list. Give that list `listContentStyle`. */
   hasOwnScroll?: boolean;
-  /** Lets shelves use a tablet's width. */
+  /** Uses a tablet's width, as every tab does. */
   isWide?: boolean;
 }
 
@@ -41,7 +41,7 @@ export function Screen({
   const isTab = use(BottomTabBarHeightContext) !== undefined;
   const columnStyle = [
     styles.column,
-    { maxWidth: isWide ? sizes.wideMaxWidth : sizes.formMaxWidth },
+    { maxWidth: isWide || isTab ? sizes.wideMaxWidth : sizes.formMaxWidth },
   ];
 
   return (

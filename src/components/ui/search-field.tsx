@@ -1,5 +1,6 @@
 import { IconButton } from '@/components/ui/icon-button';
 import { TextField } from '@/components/ui/text-field';
+import { useLayout } from '@/hooks/use-layout';
 
 interface SearchFieldProps {
   label: string;
@@ -8,11 +9,12 @@ interface SearchFieldProps {
 }
 
 export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
+  const { hasLargeText } = useLayout();
   return (
     <TextField
       label={label}
       isLabelHidden
-      placeholder={label}
+      placeholder={hasLargeText ? 'Search' : label}
       icon="search"
       value={value}
       onChangeText={onChangeText}

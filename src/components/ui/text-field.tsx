@@ -32,7 +32,7 @@ export function TextField({
   ...props
 }: TextFieldProps) {
   const { colors } = useTheme();
-  const { fontFamily, fontSize } = useTextStyle('body');
+  const { fontFamily, fontSize, lineHeight } = useTextStyle('body');
   const [isFocused, setIsFocused] = useState(false);
   const focusColor = isFocused ? colors.accent : colors.inputBorder;
   const borderColor = error ? colors.danger : focusColor;
@@ -68,7 +68,7 @@ export function TextField({
           }}
           style={[
             styles.input,
-            props.multiline && styles.multiline,
+            props.multiline && [styles.multiline, { minHeight: 3 * lineHeight + spacing.xxl }],
             { fontFamily, fontSize, color: colors.text },
             style,
           ]}
@@ -105,5 +105,5 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 96, textAlignVertical: 'top' },
+  multiline: { textAlignVertical: 'top' },
 });

@@ -17,7 +17,7 @@ export function Tile({ label, pictogram, ...props }: TileProps) {
   return (
     <Selectable aria-label={label} {...props} style={styles.tile}>
       <Pictogram name={pictogram} />
-      <Text variant="captionBold" isCentered>
+      <Text variant="tile" isCentered>
         {label}
       </Text>
       {props.isSelected && (
