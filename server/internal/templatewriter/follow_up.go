@@ -68,10 +68,10 @@ func (writer *Writer) writeFollowUp(story *story, followUp library.FollowUp, the
 	}
 	scenario := theme.GetScenario(story.ageBand).ApplyRecap()
 	parts := followUp.MergeSkillParts(skill)
-	rename := writer.newCharacterRenamer(slices.Concat(scenario.Parts(), parts), scenario, story.listRealNames())
-	resolve := story.newScenarioResolver(scenario, rename)
-	story.slots[library.PremiseSlot] = renderSentenceValue(scenario.Recap.Premise.MapLiterals(rename), resolve)
-	story.slots[library.OutcomeSlot] = renderSentenceValue(scenario.Recap.Outcome.MapLiterals(rename), resolve)
+	story.rename = writer.newCharacterRenamer(joinScenarioText(slices.Concat(scenario.Parts(), parts), scenario), story.listRealNames())
+	resolve := story.newScenarioResolver(scenario)
+	story.slots[library.PremiseSlot] = renderSentenceValue(scenario.Recap.Premise.MapLiterals(story.rename), resolve)
+	story.slots[library.OutcomeSlot] = renderSentenceValue(scenario.Recap.Outcome.MapLiterals(story.rename), resolve)
 
 	var pages []page
 	for _, part := range library.FilterParts(parts, story.request.Length) {
@@ -79,11 +79,11 @@ func (writer *Writer) writeFollowUp(story *story, followUp library.FollowUp, the
 		if spec.Place == 0 {
 			spec.Room = cmp.Or(spec.Room, scenario.Problem.Scene.Room)
 		}
-		pages = append(pages, page{text: story.renderSessionPart(part, rename, resolve), spec: spec})
+		pages = append(pages, page{text: renderLines(story.selectRenamedLines(part), resolve), spec: spec})
 	}
 
 	draft := story.buildDraft(pages, locationID)
-	draft.Title = followUp.Title.MapLiterals(rename).RenderTitle(resolve)
+	draft.Title = followUp.Title.MapLiterals(story.rename).RenderTitle(resolve)
 	draft.PlotID = formatFollowUpPlotID(theme.ID, followUp.ID)
 	return draft, nil
 }

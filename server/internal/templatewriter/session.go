@@ -59,14 +59,6 @@ func (writer *Writer) writeScenario(story *story, theme library.Theme, skill lib
 	return draft, nil
 }
 
-func (story *story) renderSessionPart(part library.Part, rename func(string) string, resolve textblock.Resolver) string {
-	lines := story.selectLines(part)
-	for index, line := range lines {
-		lines[index].Template = line.MapLiterals(rename)
-	}
-	return renderLines(lines, resolve)
-}
-
 func (writer *Writer) findSessionContent(themeID, skillID string) (library.Theme, library.Skill, error) {
 	theme, isThemeFound := writer.content.FindTheme(themeID)
 	skill, isSkillFound := writer.content.FindSkill(skillID)
