@@ -60,8 +60,8 @@ young:
     scene: { room: playground, pose: cheer, mood: happy }
     simple: |
       “You do know your numbers,” said {hero}.
-      They came in last, but wrote down both.
-      + Then they looked from the side.
+      Then they both looked from the side.
+      + They tipped their heads.
       From there, it was a snail.
     rich: |
       Felix came around, and his mouth fell open.

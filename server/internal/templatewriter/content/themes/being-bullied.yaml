@@ -73,7 +73,7 @@ young:
       Then one cold day the red hat went out to the swings, and stayed on.
 older:
   titles: ["{hero} and the List of Dates", "The Long Way to Math", "{hero} Puts It on Paper"]
-  slots: { adult: Mr. Sandoval, feeling: dread, trouble: the hallway stuff, thought: Telling will only make it worse, step: report all of it }
+  slots: { adult: Mr. Sandoval, feeling: dread, trouble: the bullying, thought: Telling will only make it worse, step: tell a teacher everything }
   problem:
     scene: { room: classroom, pose: stand, mood: worried, prop: backpack }
     simple: |
@@ -133,9 +133,9 @@ older:
     scene: { room: classroom, pose: wave, mood: calm }
     simple: |
       The school stepped in, and {adult} watched the hall.
-      One more post came, and {hero} showed him.
-      + He dealt with that, too.
-      Weeks later, {they} raised {their} hand in class.
+      It happened once more, and he dealt with it.
+      + He checked in each week.
+      Weeks later, {hero} spoke up in class again.
     rich: |
       The school called all three homes, and {adult} stood in the hall at each bell.
       It did not stop all at once, and there was one more post.

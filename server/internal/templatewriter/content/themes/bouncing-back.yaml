@@ -59,7 +59,7 @@ young:
   resolution:
     scene: { room: classroom, pose: cheer, mood: happy, prop: flower }
     simple: |
-      {hero} gave it one spoon of water a day.
+      {hero} gave the new bean one sip a day.
       For six days, there was just dirt.
       + The other beans got tall.
       Then up came one tiny green loop!

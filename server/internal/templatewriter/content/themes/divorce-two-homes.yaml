@@ -62,7 +62,7 @@ young:
       {adult} called, and both parents said, “Not your fault.”
       {hero} still wished for one home.
       + But the tape made a good road.
-      {they} drew {themself} on it, waving both ways.
+      {they} drew {themself} in both, waving.
     rich: |
       {adult} called both homes, and each parent told {hero}, “It was never you.”
       They did not move back together, and {hero} still wished that they would.

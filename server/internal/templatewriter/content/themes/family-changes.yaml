@@ -62,7 +62,7 @@ young:
       Now {hero} had lap time each day.
       The baby was still too loud.
       + {they} did not have to like that.
-      But once, he grabbed {their} finger and held on.
+      But once, a tiny hand held {their} finger.
     rich: |
       They read the whole bear book, and {adult} did all the voices.
       After that, {hero} had ten minutes each day, though some days they came late.

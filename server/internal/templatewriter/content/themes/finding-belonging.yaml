@@ -78,8 +78,8 @@ older:
     simple: |
       At the club fair, each table had its crowd.
       {hero} did not fit any of them.
-      “Find one?” asked {adult}, who ran it.
-      + {they} liked to make up maps.
+      {adult} had no club for drawing made-up maps.
+      + That was what {they} loved.
     rich: |
       At the club fair, the whole school sorted itself out like coins in a machine.
       {hero} had been around all the tables twice.
@@ -132,7 +132,7 @@ older:
     scene: { room: classroom, pose: sit, mood: happy, prop: map }
     simple: |
       The first week, {hero} sat with just {adult}.
-      The next week, two kids did.
+      The next week, two kids came.
       + They were not just like {them}, and it was fine.
       One had a whole world in her bag.
     rich: |

@@ -91,7 +91,7 @@ older:
     scene: { room: classroom, pose: stand, mood: frustrated }
     simple: |
       “I just didn’t feel like it,” said {hero}.
-      “Then you’ll need to stay after school.”
+      “Then stay after school,” said {adult}.
       But who would make dinner?
       + Now it was all worse.
     rich: |
@@ -134,7 +134,7 @@ older:
       Aunt Lin told {hero} all that she knew.
       She was still ill, but more adults came to help.
       + {they} kept just one chore.
-      Then the two of them watched a film.
+      That night, someone else made dinner.
     rich: |
       That night, Aunt Lin told {hero} what the doctors knew and what they did not.
       It was not all good news, but it was less lonely than guessing.

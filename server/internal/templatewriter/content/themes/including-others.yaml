@@ -134,7 +134,7 @@ older:
       It was stiff at first, and they came in fourth.
       But Marta was funny, which {hero} had not known.
       + She got all the rivers.
-      Next time, {they} asked her first.
+      Next time, {they} asked Marta first.
     rich: |
       It was stiff at first, and she sat a little way back from the table.
       {hero} moved {their} chair to make it a circle, and explained the old jokes.

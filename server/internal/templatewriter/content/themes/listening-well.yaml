@@ -92,7 +92,7 @@ older:
     simple: |
       “Ha, nice,” said {hero}, and told the joke.
       “What did I just say?” asked Farah.
-      {they} had no clue.
+      {hero} had no clue.
       + She took her cart and left.
     rich: |
       When the sound stopped, {hero} said, “Ha, nice,” and told the box story.
@@ -119,7 +119,7 @@ older:
     simple: |
       “I missed it, so please tell me again,” said {hero}.
       “We’re moving in June,” said Farah.
-      {they} stayed quiet, and she said more.
+      {hero} stayed quiet and heard the rest.
       + There was a lot more.
     rich: |
       {hero} decided to go over there with nothing prepared at all.

@@ -134,7 +134,7 @@ older:
       Home was still too quiet for {hero}.
       Weeks later, {they} looked under the bed.
       + {they} laughed and cried at once.
-      There lay nine stolen socks.
+      There lay nine socks that Biscuit had stolen.
     rich: |
       {adult} said the homework could wait, and Ansel asked to see a picture.
       Home was still too quiet, and {hero} did not want a new cat yet.

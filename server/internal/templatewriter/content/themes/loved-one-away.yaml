@@ -92,7 +92,7 @@ older:
     simple: |
       “What’s new?” asked Marco.
       “Not much,” said {hero}, and then time was up.
-      {they} had wasted the whole call.
+      The whole call was gone.
       + The next was a week off.
     rich: |
       “So, what’s new?” asked Marco.

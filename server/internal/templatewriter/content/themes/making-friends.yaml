@@ -6,7 +6,7 @@ young:
     simple: |
       A girl was making a huge sand hill.
       {hero} wanted so much to dig with her.
-      {their} teacher, {adult}, held out a scoop.
+      The teacher, {adult}, held out a scoop.
       + But how did you start?
     rich: |
       At recess, a girl in frog boots was making the biggest sand hill ever.
@@ -19,8 +19,8 @@ young:
     scene: { room: playground, pose: hold, mood: worried }
     simple: |
       {hero} came close, but “hi” got stuck.
-      “Are you waiting for my pail?” she asked.
-      {they} just shook {their} head and backed off.
+      “Do you want my pail?” asked the girl.
+      {hero} just shook {their} head.
       + The girl went back to her hill.
     rich: |
       {hero} went to the edge of the sandbox and waited to be noticed.
@@ -47,7 +47,7 @@ young:
     simple: |
       Then {hero} saw what the hill did not have.
       “Does it need a tunnel?” {they} asked.
-      “Yes, but my arm is too short!” she said.
+      “Yes, but my arm is too short!” said the girl.
       + So they each took a side.
     rich: |
       When {hero} looked at the hill again, {they} saw a hole in one side.

@@ -118,7 +118,7 @@ older:
     scene: { room: kitchen, pose: hold, mood: determined, prop: letter }
     simple: |
       {hero} circled the best parts of the plan.
-      They were screaming, fries and cousin Bea.
+      Most of all, {they} had wanted to scream.
       “Can we take a kite up the hill?”
       + {adult} got his keys.
     rich: |

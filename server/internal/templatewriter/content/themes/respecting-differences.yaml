@@ -62,7 +62,7 @@ young:
       Jun ate it all up, and {hero} ate {theirs}.
       They each liked their own lunch best.
       + That was just fine.
-      “But why is there a pickle?” asked Jun.
+      “Now, what is yours called?” asked Jun.
     rich: |
       “It’s not eww, it’s onigiri,” {hero} told the other two.
       Jun ate the first one behind his hand, and the second one out in the open.

@@ -90,7 +90,7 @@ older:
   setback:
     scene: { room: classroom, pose: sit, mood: worried }
     simple: |
-      “I’m not saying she took it,” said {hero}.
+      “Maybe Dara took it,” {hero} told {their} table.
       By noon, the whole grade said she had.
       Kids moved their bags when Dara sat down.
       + She saw them do it.

@@ -5,7 +5,7 @@ young:
     scene: { room: playground, pose: sit, mood: frustrated }
     simple: |
       Each day, Gemma made {hero} be the puppy.
-      She patted {their} head too hard.
+      The puppy got hard pats on the head.
       Their teacher, {adult}, thought it was fun for both.
       + It was not.
     rich: |

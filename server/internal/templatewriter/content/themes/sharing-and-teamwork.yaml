@@ -45,7 +45,7 @@ young:
   attempt:
     scene: { room: classroom, pose: hold, mood: determined, prop: paintbrush }
     simple: |
-      Could a dragon have four heads, {hero} wondered?
+      Maybe four heads were fine, {hero} thought.
       {they} poured the green into four cups.
       “What else does it need?” {they} asked.
       + “Skates,” said Kit.

@@ -60,9 +60,9 @@ young:
     scene: { room: classroom, pose: sit, mood: happy, prop: bunny }
     simple: |
       “Rabbit,” said {hero}.
-      “Krolyk,” said Danylo, and {they} tried it, too.
+      “Krolyk,” said Danylo, in his own words.
       + He was still shy for days.
-      But the next day, he brought two carrots.
+      The next day, he brought a carrot for each.
     rich: |
       They fed the rabbit side by side and listened to it crunch.
       “Rabbit,” said {hero}, and Danylo said, “Krolyk.”

@@ -61,8 +61,8 @@ young:
     simple: |
       {hero} got a spot up front.
       The blue seat still looked a bit fun.
-      + But Cal sat still, and {they} could see.
-      The bear in the book had a hat!
+      + Cal wobbled on it and listened.
+      But now {they} could see every page!
     rich: |
       “I didn’t know that, and I’m glad you told me,” said {adult}.
       The next day, {hero} had a spot in front, on plain, flat rug.
