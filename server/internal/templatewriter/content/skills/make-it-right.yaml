@@ -28,8 +28,8 @@ pages:
       If {they} had caused a hurt, {they} would say sorry for just that part.
       If {they} had not, there was nothing at all to take the blame for.
       + The seam might always show, but a mended page can still be read.
-      [young] One thing that would help was to {step}, so {they} would offer that.
-      [else] The help {they} could offer was to {step}, and it felt solid.
+      [young] One thing that would help was to {step}, so {they} would start there.
+      [else] The thing that would help now was to {step}, and it felt solid.
   again:
     scene: { room: classroom, pose: hold, mood: calm, prop: paintbrush }
     simple: |

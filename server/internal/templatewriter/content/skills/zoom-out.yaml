@@ -27,7 +27,7 @@ pages:
       “How big will this feel next week?” {they} asked {themself}.
       It might still matter a lot, but it would have seven other days around it.
       + Those days would have breakfasts in them, and weather, and probably a joke or two.
-      And there were people down there who cared, which would still be good.
+      One thing would still be good, and that was the people who cared.
       + {they} kept an eye on those people the whole way down.
       When {they} landed, the {feeling} no longer filled the frame.
   again:
