@@ -41,7 +41,7 @@ pages:
       {team} found a book on weather and read the main parts out loud.
       “It says that you just let something fall,” said {team}.
       + The cloud nodded all the way through, as if it knew what was going on.
-      Then it screwed up its face, turned dark gray, and dropped a sock.
+      The cloud screwed up its face, turned dark gray, and dropped a sock.
       “That was not it, was it?” the cloud asked in a small voice.
       + No one knew whose sock it was, and no one ever found out.
   - length: long
@@ -59,7 +59,7 @@ pages:
       {companion} sobbed for ten minutes, but the cloud stayed quite dry.
       + It did say that it hoped things would work out for the sock.
   - length: short
-    scene: { place: 2, pose: cheer, mood: worried, companion: worried, prop: umbrella }
+    scene: { place: 2, pose: hold, mood: worried, companion: worried, prop: umbrella }
     simple: |
       [calm] {team} said, “Try a big storm.”
       [else] {team} cheered, “Do a big storm!”

@@ -98,7 +98,7 @@ pages:
       {team} had been handed the mayor’s tea, and was trying to save it.
       Each quick move to catch the slosh just sent it higher up the cup.
       + In the end, there was nothing to do but hold it loosely and wait.
-      The tea rocked, rocked a bit less, and lay flat.
+      Left alone, the tea rocked, rocked a bit less, and lay flat.
       “That’s us,” said {team}, “we’re not the fix, we’re the slosh.”
       + It was not flattering, but it did fit the facts.
   - length: short

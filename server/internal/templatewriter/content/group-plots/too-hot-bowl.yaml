@@ -129,7 +129,7 @@ pages:
       {team} dragged over a spoon as long as a canoe.
       {team} brought a loaf of bread, for dipping.
       + “How kind,” said {companion}, “but whatever are those for?”
-      Then {companion.they} went away and came back with a fluffy towel.
+      Then {companion} went away and came back with a fluffy towel.
       “That is a very big napkin,” the children said to each other.
       + Still, it was a lot of soup, and some people are messy.
   - length: long

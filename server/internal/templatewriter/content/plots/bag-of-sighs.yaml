@@ -131,7 +131,7 @@ pages:
       [food] “She makes the best {favorite},” said {companion}.
       [color] “She has {a favorite} hat,” said {companion}.
       [character] “She loves {favorite}, like you,” said {companion}.
-      [other] {companion} told it all, and heard about {favorite} in turn.
+      [other] “She loves {favorite}, like you,” said {companion}.
       [else] “She snores like a tuba,” said {companion}.
       + It felt good to say it out loud.
       Up, up floated the sighs, and turned into lights!

@@ -79,7 +79,7 @@ pages:
       [friend] {friend} tickled something big and round, but it was just {a boulder}.
       [else] {they} tickled something big and round, but it was just {a boulder}.
       + It took the tickling very well, and did not so much as smile.
-      {they} even found {a local} who had been hiding since last spring.
+      {hero} even found {a local} who had been hiding since last spring.
       + “Did I win?” it asked, and {hero} said yes, by quite a lot.
   - length: short
     scene: { place: 3, pose: think, mood: worried }
@@ -153,7 +153,7 @@ pages:
       [interest] {hero} sang a silly song about {interest}.
       [else] {hero} sang, “I keep jelly in my sock!”
       Hee, hee, HA, that hill was {companion}!
-      + [short] That hill had {a companion.part}!
+      + [short] No hill ever laughed like that.
       [else] “But I don’t want the fun to end.”
       [short]
       [else] “Now YOU go and seek your supper,” said {hero}.

@@ -188,8 +188,10 @@ pages:
       + “I still think it would look nice in boots,” {companion.they} said.
 return:
   simple: |
-    [team] They undid the knot, and laughed their way back.
-    [else] {hero} undid the knot, and laughed all the way back.
+    [short team] They undid the knot, and laughed their way back.
+    [short] {hero} undid the knot, and laughed all the way back.
+    [team] The children drummed their way back.
+    [else] {hero} drummed all the way back.
   rich: |
     {companion} promised that next time, {companion.they} would look first and run later.
     + Behind them, very softly, something went clatter-bump, and no one jumped.

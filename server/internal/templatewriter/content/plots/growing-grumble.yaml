@@ -12,7 +12,8 @@ departure:
     [else] Then some grumpy fuzz rolled by.
     {party} chased it to {land}.
   rich: |
-    Just then a bit of purple fuzz rolled by, muttering to itself.
+    [color] Just then a bit of {favorite} fuzz rolled by, muttering to itself.
+    [else] Just then a bit of purple fuzz rolled by, muttering to itself.
     + Fuzz does not mutter as a rule, so this was worth a look.
     [team] {hero} and {partners} followed it around three corners and into {land}.
     [friend] {hero} and {their} friend {friend} followed it around three corners and into {land}.
@@ -133,6 +134,7 @@ pages:
       “{refrain},” whispered {hero}, “so I need something nice to say softly.”
       [interest] {they} could never stay cross while thinking of {interest}, so {they} whispered about that.
       [else] {they} whispered about warm socks, and slow boats, and toast.
+      [color] {companion} listened, and let out a breath that went on and on.
       [favorite] When {they} ran out, {they} whispered about {favorite}, and {companion} breathed out slowly.
       [else] {companion} listened, and let out a breath that went on and on.
       + The hot, tight feeling in {companion.their} middle began to come undone.

@@ -134,7 +134,10 @@ pages:
       {they} wrapped both arms around {themself}, gave a big squeeze, and pointed at {companion}.
       “Oh, a HUG!” cried the {crowd}, “why didn’t you say so?”
       + They joined on, one after another, around the side and around the back.
-      [favorite] The hug went all the way around, as good as {favorite}.
+      [toy] The hug went all the way around, with {favorite} tucked inside it.
+      [pet] The hug went all the way around, with {favorite} joining in.
+      [color] The hug went all the way around, like a big {favorite} scarf.
+      [favorite] The hug went all the way around, and {hero} liked it even more than {favorite}.
       [else] The hug went all the way around, and it met itself coming back.
   - length: long
     scene: { place: 3, pose: hold, mood: happy, companion: happy }

@@ -149,7 +149,7 @@ pages:
       “Tell me when we’re getting near the end,” said {companion}, dreamily.
       “We went over it a while ago,” said {hero}, and pointed behind them.
       The lamps had been lit, and the judge had fallen asleep in a chair.
-      The snail had been back so long that it had put on its slipper.
+      The snail had been back so long that it had put on its one slipper.
       + “I have never been beaten by so much,” it said, with deep respect.
       + “You must tell me all that you saw, and don’t rush.”
   - length: medium
@@ -184,8 +184,8 @@ pages:
       + {companion} smiled, and it took a lovely long time to reach both ends.
 return:
   simple: |
-    [food] {hero} rode back, with {favorite} for a prize.
-    [color] {hero} rode back, with {a favorite} ribbon.
+    [food] {companion} won, and shared {favorite} before {hero} left.
+    [color] {companion} won {a favorite} cup, and {hero} rode back.
     [short team] {companion} won the cup, and they all rode back.
     [short] {companion} won the cup, and {hero} rode back.
     [team] The snail bus took the children back.

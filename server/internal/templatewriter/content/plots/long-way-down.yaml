@@ -90,8 +90,8 @@ pages:
     simple: |
       [short brave] {hero} went up and said, “Just zoom down!”
       [short] {hero} went up and said, “Just don’t look.”
-      [funny] At the top, {hero} said, “Shoo, wobbles!”
-      [else] At the top, {hero} said, “Just don’t look.”
+      [funny] Up on the ramp, {hero} said, “Shoo, wobbles!”
+      [else] {hero} joined {companion}, and said, “Just don’t look.”
       But {companion} looked, and shook like jelly.
       + @echo
       “Let’s go bit by bit,” said {helper}.

@@ -62,7 +62,7 @@ pages:
       She had come to get a permit for her tenth birthday party.
       “I’m on form eight,” she said, “so it shouldn’t be long now.”
       [team] {partners} asked who had made Rule One, but she had no idea.
-      [else] {they} asked who had made Rule One, but she had no idea.
+      [else] {hero} asked who had made Rule One, but she had no idea.
       “It was up there when I came,” she said.
       “I’ve been too mad to look at it since.”
       + She still had the candles in her bag.

@@ -95,7 +95,7 @@ pages:
     rich: |
       The main plan was to lower the {treasure} through the roof.
       [team] {partners} held the rope while {hero} steered it toward the empty case.
-      [friend] {hero} had sent for {their} friend {friend}, who held the rope while {they} steered.
+      [friend] {hero} had sent for {their} friend {friend}, who held the rope.
       [else] {hero} let it down on {a rope}, right over the empty case.
       It swung, missed, and came back up wearing the guard’s hat.
       “Now we have two things to put back,” whispered {companion}.
@@ -209,5 +209,5 @@ bedtime:
     {hero} had a plan for getting to sleep, and it had forty-one steps.
     [the-dark] {they} crossed out all the ones about the dark, which was only good cover.
     [else] {they} crossed out the sheep, the counting, and the turning of the pillow.
-    + That left one step, and it needed no rope or special training.
-    {they} shut {their} eyes, and went in by the front door.
+    + Out went the ropes, the code names, and the trained moth.
+    With the one step that was left, {they} shut {their} eyes and slept.

@@ -190,10 +190,12 @@ return:
   simple: |
     [food] {hero} was mailed back, packed with {favorite}.
     [color] {hero} was mailed back with {a favorite} stamp.
-    [favorite] {hero} went back, putting {favorite} into code.
+    [favorite] {hero} was mailed back with a stamp of {favorite}.
     [else] The last mail went straight back.
   rich: |
-    [favorite] {hero} caught the last mail, turning {favorite} into a shopping list on the way.
+    [food] {hero} caught the last mail, in a parcel packed with {favorite} for the trip.
+    [color] {hero} caught the last mail, in a smart {favorite} envelope.
+    [favorite] {hero} caught the last mail, under a new stamp with a picture of {favorite}.
     [else] {hero} caught the last mail, marked THIS WAY UP and HANDLE WITH CARE.
     + The trip was smooth, apart from the slot.
     The stamp peeled off, and there was the room, back where it belonged.

@@ -138,13 +138,13 @@ pages:
   - length: short
     scene: { place: 3, pose: cheer, mood: happy, companion: happy, prop: trophy }
     simple: |
-      [interest] {hero} tried a chat about {interest}, then had it!
+      [interest] {hero} daydreamed about {interest}, and an idea came.
       [else] Then {hero} thought of a switch.
       “Swap carts, then go fast, so your OWN comes last!”
       Off they zoomed, and it was a tie.
       + Both of them claimed it was the plan.
     rich: |
-      [interest] When {hero} got stuck with {interest}, it helped to change one thing.
+      [interest] {hero} tried thinking about {interest} instead, and the answer strolled in by itself.
       [else] {hero} could not change the rule or the racers, which left only one thing.
       “Swap carts,” {they} said, and waited for that to sink in.
       If {companion} won with Dot’s cart, then {companion.their} own would come last.

@@ -61,9 +61,9 @@ pages:
     simple: |
       {hero} went to {place2} for more stuff.
       [team] {partners} found {a stick} and {a boulder}.
-      [else] They took {a stick} and {a boulder}.
+      [else] There was {a stick}, and {a boulder}.
       + Oof, what a heavy load!
-      “To move it all, {knack},” {they} said.
+      Rumble, rumble, they rolled it all back.
     rich: |
       “We need bigger stuff,” said {hero}, so they went hunting at {place2}.
       [team] {partners} found {a stick}, {a cover}, and a fine, fat {boulder}.

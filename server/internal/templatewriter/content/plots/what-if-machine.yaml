@@ -178,8 +178,8 @@ pages:
     rich: |
       Much later, the machine stirred and pushed out one last, faint slip.
       {companion} opened one eye, but did not get up.
-      It would most likely do that now and then.
-      {hero} picked it up and read, “What if it all turns out fine?”
+      The thing would most likely do that now and then.
+      {hero} picked up the slip and read, “What if it all turns out fine?”
       They thought about it, and then they left that one unanswered as well.
       + It lay on the floor between them, not bothering anyone.
       + All over {land}, people were slowly taking off their helmets.

@@ -206,6 +206,6 @@ bedtime:
   rich: |
     [the-dark] {hero} did not know what every sound in the dark was, and admitted it.
     [else] {hero} had no idea how falling asleep was done, and admitted it.
-    It was restful, not having to be the expert on anything.
-    + The pillow had been trying to get a word in for some time.
+    + It was restful, not having to be the expert on anything.
+    The pillow had been trying to get a word in for some time.
     {they} let it finish, and it turned out to know exactly what to do.

@@ -43,7 +43,7 @@ openings:
       + It did not seem fair that a good day had to end at all.
       But the lamp clicked off, and moonlight spread across the floor.
   - ages: any
-    scene: { room: bedroom, pose: think, mood: calm, prop: star }
+    scene: { room: bedroom, pose: sit, mood: calm, prop: star }
     simple: |
       {hero} {was} in bed, waiting for sleep.
       + Where could it be hiding?

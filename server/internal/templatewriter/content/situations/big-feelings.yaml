@@ -124,7 +124,7 @@ endings:
     simple: |
       Helping {companion} had cooled {hero} down.
       + Now there was room to think.
-      {they} went back in, with gentle hands.
+      Now {they} felt ready to be gentle again.
     rich: |
       {hero} took three slow breaths, and the air still smelled faintly of {land}.
       By the third, there was room in {their} {head/heads} to think.

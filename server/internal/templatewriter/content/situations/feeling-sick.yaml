@@ -105,7 +105,7 @@ endings:
       + The blanket got straightened, and the pillow got plumped.
       {they} had looked after {companion}, and now it was {their} turn to rest.
   - ages: any
-    scene: { room: bedroom, pose: hold, mood: calm, prop: book }
+    scene: { room: bedroom, pose: sit, mood: calm, prop: blanket }
     simple: |
       {hero} made a nest of pillows.
       + The fun would still be there next week.

@@ -117,7 +117,7 @@ endings:
     simple: |
       “One bite for {companion},” said {hero}.
       + Up came the spoon, with just a bit on top.
-      That went well, so the {crowd} got one too.
+      Munch, then one for each of the {crowd}!
     rich: |
       {hero} scooped up the smallest bit that could still be called a bite.
       “This one is for {companion},” {they} told the spoon, and in it went.

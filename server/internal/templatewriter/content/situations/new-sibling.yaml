@@ -31,8 +31,8 @@ openings:
   - ages: any
     scene: { room: bedroom, pose: hold, mood: worried, prop: blanket }
     simple: |
-      Would a new baby leave love for {hero}?
-      + It seemed to need such a lot.
+      {hero} worried about the new baby.
+      + Would there be enough love to go around?
     rich: |
       {hero} found one of the new baby’s socks, no longer than a thumb.
       It was odd that someone so small could change so much.
@@ -120,7 +120,7 @@ endings:
     simple: |
       “{I/We} need a hug too,” said {hero}.
       + The baby things could wait a bit.
-      It was as big as {land}, and all {theirs}.
+      The hug was as big as {land}, and all {theirs}.
     rich: |
       {companion} had asked for help, so {hero} asked for a turn too.
       The grown-up put down the tiny laundry right away.

@@ -109,7 +109,7 @@ endings:
       + For a while they just missed together, which was better than doing it alone.
       Then {they} said, “Remember the time,” and told the funniest one.
   - ages: any
-    scene: { room: playground, pose: hold, mood: calm, prop: flower }
+    scene: { room: playground, pose: sit, mood: calm }
     simple: |
       {hero} had kept {a thing} from {land}.
       + It was just right for remembering.
@@ -120,11 +120,11 @@ endings:
       + Nothing {they} did had made the goodbye happen, and all the love still counted.
       {they} set it down gently and said thank you for everything.
   - ages: any
-    scene: { room: living_room, pose: hold, mood: calm, prop: box }
+    scene: { room: living_room, pose: sit, mood: calm, prop: box }
     simple: |
-      {hero} told the pet’s photo all about {companion}.
-      + It was still good at listening.
-      “{I/We} miss you,” {they} said, and held it close.
+      {hero} put the pet’s things in a special box.
+      + It would be for keeping and for looking.
+      {they} told it all about {companion}, and felt close.
     rich: |
       {hero} found a box and filled it with things {their} pet had loved.
       The missing did not go away, but now it had somewhere to live.

@@ -111,7 +111,7 @@ endings:
   - ages: any
     scene: { room: classroom, pose: stand, mood: determined }
     simple: |
-      {hero} tried just the first small bit.
+      Then {hero} had a try at the new thing.
       + The rest could wait its turn.
       Far away, {companion} gave a proud {sound}.
     rich: |

@@ -94,9 +94,9 @@ endings:
   - ages: any
     scene: { room: living_room, pose: sit, mood: calm }
     simple: |
-      {hero} told one home all about {companion}.
+      {hero} told a grown-up all about {companion}.
       + “It’s okay to love both,” said {their} grown-up.
-      Then {they} called the other, and told it twice!
+      Then {they} called the other home to tell it twice!
     rich: |
       {companion} had said what was wrong, so {hero} admitted to missing the other home.
       The grown-up said that was fine, and that loving both took nothing from either.

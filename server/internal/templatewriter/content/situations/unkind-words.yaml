@@ -90,7 +90,7 @@ echoes:
       {hero} knew how it felt to be let down and would not pass that on.
   - ages: any
     simple: |
-      {hero} felt glad to be needed here.
+      {hero} knew that friends keep trying.
     rich: |
       Like the hurt from before, this was a lot to carry without telling anyone.
 
