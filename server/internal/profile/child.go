@@ -139,7 +139,11 @@ func prepareDetails(details ChildDetails) (ChildDetails, error) {
 	if err := validation.CheckStruct(details); err != nil {
 		return ChildDetails{}, err
 	}
-	details.HeroFirstName = cmp.Or(details.HeroFirstName, GetFirstWord(details.Name))
+	details.Name = CapitalizeName(details.Name)
+	details.HeroFirstName = cmp.Or(CapitalizeName(details.HeroFirstName), GetFirstWord(details.Name))
+	for index, friend := range details.Friends {
+		details.Friends[index] = CapitalizeName(friend)
+	}
 	// ExcludedTopics is not screened: it is where a parent names what is too frightening.
 	return details, validation.ScreenFields(map[string][]string{
 		"interests":     details.Interests,

@@ -1,10 +1,13 @@
 package profile
 
 import (
+	"regexp"
 	"slices"
 	"strings"
 
 	"github.com/google/uuid"
+	"golang.org/x/text/cases"
+	"golang.org/x/text/language"
 	"gorm.io/gorm"
 )
 
@@ -14,6 +17,16 @@ type Names struct {
 	FirstNames []string
 	// PrivateTerms holds each studentRef and every other name part.
 	PrivateTerms []string
+}
+
+var lowerCaseNamePattern = regexp.MustCompile(`^[\p{Ll} '’-]+$`)
+
+// CapitalizeName turns "mary-kate" into "Mary-Kate". A name with any capital letter or symbol stays as typed.
+func CapitalizeName(name string) string {
+	if !lowerCaseNamePattern.MatchString(name) {
+		return name
+	}
+	return cases.Title(language.Und).String(name)
 }
 
 // GetFirstWord returns the part of a normalized name that stories use by default.

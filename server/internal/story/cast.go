@@ -50,7 +50,7 @@ func buildQuickGroupCast(quickGroup QuickGroup) cast {
 	children := make([]profile.Child, len(names))
 	for index, name := range names {
 		children[index].ChildDetails = profile.ChildDetails{
-			HeroFirstName: profile.GetFirstWord(name), Age: quickGroup.Age, ReadingLevel: quickGroup.ReadingLevel,
+			HeroFirstName: profile.GetFirstWord(profile.CapitalizeName(name)), Age: quickGroup.Age, ReadingLevel: quickGroup.ReadingLevel,
 		}
 	}
 	return cast{children: children, isGroup: true, historyKey: quickGroupHistoryKey}

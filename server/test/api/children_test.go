@@ -73,6 +73,14 @@ func TestHeroFirstNameDefaultsToFirstWord(t *testing.T) {
 	assert.Equal(t, "Mary-Kate", child.HeroFirstName)
 }
 
+func TestOnlyLowerCaseNamesAreCapitalized(t *testing.T) {
+	t.Parallel()
+	child := startAPI(t).SignUp(account.Free).CreateChild(object{"name": "mary-kate", "friends": []string{"zoë", "deShawn", "%s"}})
+
+	assert.Equal(t, "Mary-Kate", child.HeroFirstName)
+	assert.Equal(t, []string{"Zoë", "deShawn", "%s"}, child.Friends)
+}
+
 func TestChildTextIsNormalized(t *testing.T) {
 	t.Parallel()
 	child := startAPI(t).SignUp(account.Free).CreateChild(object{"name": "\u200b Zoe\u0308 \t Lee ", "interests": []string{" Space", "space"}})
