@@ -3,7 +3,7 @@ import { createAudioPlayer } from 'expo-audio';
 import { useEffect, useState } from 'react';
 
 import { narrationApi } from '@/services/api/narration-api';
-import { configureAudioSession } from '@/services/narration/audio-session';
+import { configureAudioSession, tryToPlay } from '@/services/narration/audio-session';
 import { pauseNarration } from '@/services/narration/player';
 import { getServices } from '@/services/services';
 import { usePlayerStore } from '@/store/player-store';
@@ -25,10 +25,11 @@ export function useVoicePreview() {
   useEffect(() => {
     if (!uri) return;
     const player = createAudioPlayer({ uri });
+    const endPreview = () => setPreviewedVoice(null);
     const subscription = player.addListener('playbackStatusUpdate', ({ didJustFinish, error }) => {
-      if (didJustFinish || error) setPreviewedVoice(null);
+      if (didJustFinish || error) endPreview();
     });
-    player.play();
+    if (!tryToPlay(player)) endPreview();
     return () => {
       subscription.remove();
       player.pause();

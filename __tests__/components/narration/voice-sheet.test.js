@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { VoiceSheet } from '@/components/narration/voice-sheet';
 import { useSettingsStore } from '@/store/settings-store';
 
-import { getLatestPlayer } from '../../support/fake-audio';
+import { createAudioPlayer, getLatestPlayer } from '../../support/fake-audio';
 import { renderScreen } from '../../support/render-screen';
 import { setUpSignedIn } from '../../support/test-account';
 
@@ -44,6 +44,18 @@ it('previews a locked voice', async () => {
       playing: true,
     }),
   );
+});
+
+it('stays open when the system refuses a preview during a call', async () => {
+  const player = createAudioPlayer(null);
+  jest.spyOn(player, 'play').mockImplementation(() => {
+    throw new Error('Session activation failed');
+  });
+  createAudioPlayer.mockReturnValueOnce(player);
+  await renderSheet('free');
+  await pressButton('Preview Alder');
+  await waitFor(() => expect(player.release).toHaveBeenCalled());
+  expect(screen.getByRole('button', { name: 'Preview Alder' })).toBeOnTheScreen();
 });
 
 it('says when a preview does not load', async () => {

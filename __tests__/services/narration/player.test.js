@@ -6,7 +6,11 @@ import {
   seekToPage,
   stopNarration,
 } from '@/services/narration/player';
-import { getSavedAudioByteCount, removeSavedAudio } from '@/services/narration/saved-audio';
+import {
+  getSavedAudioByteCount,
+  removeSavedAudio,
+  useSavedAudioStore,
+} from '@/services/narration/saved-audio';
 import { setSleepTimer } from '@/services/narration/sleep-timer';
 import { signOut } from '@/services/session';
 import { queueEdit } from '@/services/sync/edit-queue';
@@ -125,6 +129,30 @@ describe('loading', () => {
     (await startPlaying()).emitStatus({ error: 'Source error' });
     await waitFor(() => expect(files.contents.has(AUDIO_PATH)).toBe(false));
     expect(getPlayerState().status).toBe('failed');
+  });
+
+  it('stays failed through the updates that follow a playback error', async () => {
+    const player = await startPlaying();
+    player.emitStatus({ error: 'Source error' });
+    player.emitStatus({ playing: false });
+    expect(getPlayerState().status).toBe('failed');
+  });
+
+  it('fails when the system refuses to play during a call', async () => {
+    const player = await startPlaying();
+    pauseNarration();
+    jest.spyOn(player, 'play').mockImplementation(() => {
+      throw new Error('Session activation failed');
+    });
+    await playNarration(story, 0);
+    expect(getPlayerState().status).toBe('failed');
+  });
+
+  it('keeps preparing when another story’s audio is saved', async () => {
+    const playing = playNarration(story, 0);
+    useSavedAudioStore.setState({ voices: { 'story-2': ['standard'] } });
+    await playing;
+    await waitFor(() => expect(getPlayerState().status).toBe('playing'));
   });
 
   it('stays silent when the preparation was cancelled', async () => {

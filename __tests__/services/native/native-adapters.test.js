@@ -1,10 +1,12 @@
 import NetInfo from '@react-native-community/netinfo';
+import { Asset } from 'expo-asset';
 import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
 import { createNativeServices } from '@/services/native/native-services';
 
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
@@ -66,6 +68,41 @@ it('shares a printed PDF under its own name and type', async () => {
   expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/Report\.pdf$/), {
     mimeType: 'application/pdf',
     UTI: 'com.adobe.pdf',
+  });
+});
+
+it('prints at the document’s own text size', async () => {
+  const printedFile = new File(Paths.cache, 'printed.pdf');
+  printedFile.write('%PDF');
+  printToFileAsync.mockResolvedValue({ uri: printedFile.uri });
+  await documents.printPdf('<p>Hi</p>', 'stories/a/Report.pdf');
+  expect(printToFileAsync.mock.lastCall[0].textZoom).toBe(100);
+});
+
+describe('an image of an Android release build', () => {
+  let downloadAsset;
+
+  beforeEach(() => {
+    const resource = new Asset({ name: 'sky', type: 'webp', hash: 'a1', uri: 'assets_sky' });
+    Object.assign(resource, { localUri: 'assets_sky', downloaded: true });
+    jest.spyOn(Asset, 'fromModule').mockReturnValue(resource);
+    const extractedFile = new File(Paths.cache, 'sky.webp');
+    extractedFile.write('sky');
+    // Like the real method, it skips an asset that is marked as downloaded.
+    downloadAsset = jest.spyOn(Asset.prototype, 'downloadAsync').mockReset();
+    downloadAsset.mockImplementation(async function () {
+      if (!this.downloaded) this.localUri = extractedFile.uri;
+      return this;
+    });
+  });
+
+  it('is inlined from a copy of its resource', async () => {
+    expect(await documents.getAssetDataUri(1)).toBe(`data:image/webp;base64,${btoa('sky')}`);
+  });
+
+  it('has one download for the pages that share it', async () => {
+    await Promise.all([documents.getAssetDataUri(2), documents.getAssetDataUri(2)]);
+    expect(new Set(downloadAsset.mock.contexts).size).toBe(1);
   });
 });
 

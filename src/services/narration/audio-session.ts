@@ -1,4 +1,4 @@
-import { setAudioModeAsync, type AudioMetadata } from 'expo-audio';
+import { setAudioModeAsync, type AudioMetadata, type AudioPlayer } from 'expo-audio';
 
 import type { Story } from '@/services/api/types';
 
@@ -9,6 +9,16 @@ export function configureAudioSession(): Promise<void> {
     shouldPlayInBackground: true,
     interruptionMode: 'doNotMix',
   });
+}
+
+/** Returns false when the system refuses, as iOS does during a call. */
+export function tryToPlay(player: AudioPlayer): boolean {
+  try {
+    player.play();
+    return true;
+  } catch {
+    return false;
+  }
 }
 
 /** A counselor story's title names the student, and anyone can read a lock screen. */

@@ -3,7 +3,11 @@ import { createAudioPlayer, type AudioPlayer, type AudioStatus } from 'expo-audi
 import { getErrorMessage } from '@/services/api/api-error';
 import type { Story } from '@/services/api/types';
 import { watchHeadphoneDisconnection } from '@/services/narration/audio-output';
-import { configureAudioSession, getLockScreenMetadata } from '@/services/narration/audio-session';
+import {
+  configureAudioSession,
+  getLockScreenMetadata,
+  tryToPlay,
+} from '@/services/narration/audio-session';
 import { loadNarration } from '@/services/narration/load-narration';
 import { removeStoryAudio, useSavedAudioStore } from '@/services/narration/saved-audio';
 import { applySleepTimer, clearExpiredSleepTimer } from '@/services/narration/sleep-timer';
@@ -92,13 +96,14 @@ export function seekToPage(storyId: string, pageNumber: number): void {
 
 function resumePlayer(player: AudioPlayer): void {
   clearExpiredSleepTimer();
-  player.play();
-  usePlayerStore.setState({ status: 'playing' });
+  if (tryToPlay(player)) usePlayerStore.setState({ status: 'playing' });
+  else failNarration(PLAYBACK_ERROR_MESSAGE);
 }
 
 /** Pauses the audio, or cancels its preparation. */
 export function pauseNarration(): void {
-  if (!playback?.player || usePlayerStore.getState().status === 'preparing') return stopNarration();
+  const { status } = usePlayerStore.getState();
+  if (!playback?.player || status === 'preparing' || status === 'failed') return stopNarration();
   playback.player.pause();
   usePlayerStore.setState({ status: 'paused' });
 }
@@ -116,6 +121,8 @@ async function startPlayer(current: Playback, player: AudioPlayer): Promise<void
 }
 
 function handleStatus(current: Playback, player: AudioPlayer, status: AudioStatus): void {
+  // Android follows an error with ordinary updates, which would turn `failed` into `paused`.
+  if (usePlayerStore.getState().status === 'failed') return;
   if (status.error) {
     // The file may be damaged, so Retry downloads it again.
     failNarration(PLAYBACK_ERROR_MESSAGE);
@@ -159,9 +166,10 @@ function watchStores(current: Playback): void {
   current.cleanups.push(
     useTokenStore.subscribe(({ token }) => token === null && stopNarration()),
     useLibraryStore.subscribe(() => !isStoryInLibrary(story.id) && stopNarration()),
-    useSavedAudioStore.subscribe(({ voices }) => {
+    useSavedAudioStore.subscribe(({ voices }, previous) => {
+      const wasRemoved = story.id in previous.voices && !(story.id in voices);
       const hasFailed = usePlayerStore.getState().status === 'failed';
-      if (!(story.id in voices) && !hasFailed) stopNarration();
+      if (wasRemoved && !hasFailed) stopNarration();
     }),
     useSettingsStore.subscribe(({ narrationRate, narrationVoice }, previous) => {
       if (narrationVoice !== initialVoice) changeVoice(story);
