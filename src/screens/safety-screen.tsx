@@ -8,6 +8,7 @@ import { Screen } from '@/components/ui/screen';
 import { SpotImage } from '@/components/ui/spot-image';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
+import { showDialog } from '@/store/dialog-store';
 
 const STEPS: { icon: IconName; title: string; detail: string }[] = [
   {
@@ -32,11 +33,25 @@ const STEPS: { icon: IconName; title: string; detail: string }[] = [
   },
 ];
 
+async function callCrisisLine(): Promise<void> {
+  try {
+    await openURL('tel:988');
+  } catch {
+    // A tablet has no dialer.
+    await showDialog({
+      title: 'Call or text 988 from a phone',
+      message: 'The call didn’t start on this device. In the US, 988 answers at any hour.',
+      actions: [],
+      cancelLabel: 'OK',
+    });
+  }
+}
+
 export function SafetyScreen() {
   return (
     <Screen
       title="Let’s pause here"
-      footer={<Button icon="call" label="Call 988" onPress={() => openURL('tel:988')} />}
+      footer={<Button icon="call" label="Call 988" onPress={callCrisisLine} />}
     >
       <View style={styles.intro}>
         <SpotImage name="safety" size={140} />

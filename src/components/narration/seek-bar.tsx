@@ -28,7 +28,8 @@ export function SeekBar({ durationMs }: { durationMs: number }) {
         {formatPlaybackTime(shownMs)}
       </Text>
       <Slider
-        aria-label="Narration position"
+        // A native component ignores `aria-label`, which only the core components translate.
+        accessibilityLabel="Narration position"
         aria-valuemin={0}
         aria-valuemax={durationMs}
         aria-valuenow={shownMs}

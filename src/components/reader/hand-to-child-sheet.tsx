@@ -6,6 +6,7 @@ import { DigitField } from '@/components/ui/digit-field';
 import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { hasSavedPin, lockToStory, PIN_DIGIT_COUNT, savePin } from '@/services/child-lock';
 
 /** Asks twice, because a mistyped PIN would lock its owner out. */
@@ -15,6 +16,7 @@ function NewPinForm({ onSaved }: { onSaved: () => void }) {
   const [hasMismatch, setHasMismatch] = useState(false);
   const saving = useMutation({ mutationFn: savePin, onSuccess: onSaved });
   const label = firstPin === null ? 'Choose a 4-digit PIN' : 'Enter the PIN again';
+  useAnnouncement(label);
 
   function changeDigits(nextDigits: string) {
     const isComplete = nextDigits.length === PIN_DIGIT_COUNT;
@@ -27,7 +29,7 @@ function NewPinForm({ onSaved }: { onSaved: () => void }) {
 
   return (
     <>
-      <Text variant="label" isCentered aria-live="polite">
+      <Text variant="label" isCentered>
         {label}
       </Text>
       <DigitField

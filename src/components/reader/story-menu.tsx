@@ -93,7 +93,11 @@ export function StoryMenu({ story, onCircleTime }: { story: Story; onCircleTime:
     <>
       {sharing.isPending ? (
         <View style={styles.progress}>
-          <ActivityIndicator aria-label="Making your book" color={fixedColors.onScrim} />
+          <ActivityIndicator
+            accessible
+            accessibilityLabel="Making your book"
+            color={fixedColors.onScrim}
+          />
         </View>
       ) : (
         <IconButton

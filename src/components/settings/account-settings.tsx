@@ -30,7 +30,11 @@ export function AccountSettings() {
             isDisabled={!isOnline || dataExport.isPending}
             trailing={
               dataExport.isPending && (
-                <ActivityIndicator aria-label="Preparing the export" color={colors.accent} />
+                <ActivityIndicator
+                  accessible
+                  accessibilityLabel="Preparing the export"
+                  color={colors.accent}
+                />
               )
             }
             onPress={dataExport.mutate}
