@@ -4,7 +4,7 @@ import { useLibraryStore } from '@/store/library-store';
 import { buildStory } from '../support/fixtures';
 import { setUpSignedIn } from '../support/test-account';
 
-const search = (text, cursor) =>
+const searchLibrary = (text, cursor) =>
   searchCachedStories(useLibraryStore.getState().summaries, text, cursor);
 
 it.each(['ZOE', 'zoë  lantern', 'piñata', 'PINATA'])(
@@ -16,7 +16,7 @@ it.each(['ZOE', 'zoë  lantern', 'piñata', 'PINATA'])(
         buildStory({ id: 'other', pages: ['Nothing here.'] }),
       ],
     });
-    expect((await search(text)).storyIds).toEqual(['match']);
+    expect((await searchLibrary(text)).storyIds).toEqual(['match']);
   },
 );
 
@@ -24,8 +24,8 @@ it('pages through more matches than fit one page', async () => {
   await setUpSignedIn({
     stories: Array.from({ length: 31 }, (_, index) => buildStory({ id: `story-${index}` })),
   });
-  const firstPage = await search('mila');
-  const secondPage = await search('mila', firstPage.nextCursor);
+  const firstPage = await searchLibrary('mila');
+  const secondPage = await searchLibrary('mila', firstPage.nextCursor);
   expect(new Set([...firstPage.storyIds, ...secondPage.storyIds]).size).toBe(31);
   expect(secondPage.nextCursor).toBeNull();
 });

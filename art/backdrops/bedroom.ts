@@ -1,6 +1,6 @@
 import { pickCyclic, repeatShape } from '../shared/layout';
 import { drawPath, drawShadow, shadeCylinder } from '../shared/shapes';
-import { placeAt, type Svg } from '../shared/svg';
+import { positionSvg, type Svg } from '../shared/svg';
 import {
   drawBlocks,
   drawBooks,
@@ -29,8 +29,8 @@ const playTent: Svg = [
   drawShadow(0, 0, 160),
   drawPath('M-92 -190H92L112 0H-112Z', shadeCylinder('#FFEFD6')),
   drawLitPane('M0 -160Q18 -56 66 0H-66Q-18 -56 0 -160Z', ['#C98F86', '#EBB98F']),
-  placeAt(0, -26, 0.68, drawCushion(TEAL), 10),
-  placeAt(0, -292, 0.7, drawFlag(GOLD)),
+  positionSvg(0, -26, 0.68, drawCushion(TEAL), 10),
+  positionSvg(0, -292, 0.7, drawFlag(GOLD)),
   drawPath('M0 -300Q40 -220 110 -186H-110Q-40 -220 0 -300Z', shadeCylinder(CORAL)),
   drawPath('M0 -300Q12 -220 36 -186H-36Q-12 -220 0 -300Z', CREAM),
   repeatShape(6, (index) =>
@@ -42,7 +42,7 @@ const playTent: Svg = [
 export const bedroom: Svg[] = [
   [
     drawWall('#B9BDF2'),
-    drawWallpaper(placeAt(0, 0, 0.36, drawStar(CREAM))),
+    drawWallpaper(positionSvg(0, 0, 0.36, drawStar(CREAM))),
     drawWainscot('#9A9BE0'),
     drawPlankFloor(),
     drawWindow(500, 250, 320),
@@ -51,20 +51,20 @@ export const bedroom: Svg[] = [
     drawStringLights([500, 70, 1010, 60, 50], 8),
     drawHangingStar(110, 230, GOLD),
     drawHangingStar(190, 270, '#FFE9A8'),
-    placeAt(860, 270, 1, drawRainbowPicture(GOLD), 4),
+    positionSvg(860, 270, 1, drawRainbowPicture(GOLD), 4),
     drawShelf(740, 420, 210),
     drawBooks(756, 420, 6),
-    placeAt(910, 420, 0.5, drawPottedPlant(TEAL)),
-    placeAt(500, 738, 1, drawDrawers(2, 1, TEAL)),
-    placeAt(455, 650, 0.55, drawBlocks()),
-    placeAt(550, 622, 0.55, drawClock(CORAL)),
-    placeAt(865, 748, 1, drawDrawers(2, 2, '#FFC98A')),
+    positionSvg(910, 420, 0.5, drawPottedPlant(TEAL)),
+    positionSvg(500, 738, 1, drawDrawers(2, 1, TEAL)),
+    positionSvg(455, 650, 0.55, drawBlocks()),
+    positionSvg(550, 622, 0.55, drawClock(CORAL)),
+    positionSvg(865, 748, 1, drawDrawers(2, 2, '#FFC98A')),
     drawRug('#6FC5C4'),
-    placeAt(830, 608, 0.95, drawLamp(48)),
-    placeAt(130, 756, 1.08, playTent),
-    placeAt(950, 830, 0.9, drawBall(CORAL)),
+    positionSvg(830, 608, 0.95, drawLamp(48)),
+    positionSvg(130, 756, 1.08, playTent),
+    positionSvg(950, 830, 0.9, drawBall(CORAL)),
     drawLightPool(),
-    placeAt(50, 965, 3.2, drawStar('#7668C9'), 18),
-    placeAt(965, 1000, 1.25, drawBlocks()),
+    positionSvg(50, 965, 3.2, drawStar('#7668C9'), 18),
+    positionSvg(965, 1000, 1.25, drawBlocks()),
   ],
 ];

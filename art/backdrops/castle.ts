@@ -18,7 +18,7 @@ import {
   shadeVertically,
   traceArch,
 } from '../shared/shapes';
-import { addMirrorImage, clipToPath, makeEmissive, placeAt, type Svg } from '../shared/svg';
+import { addMirrorImage, clipToPath, makeEmissive, positionSvg, type Svg } from '../shared/svg';
 import { drawCurtains, drawRoomFrame, drawTileFloor, drawWall, drawWindow } from './parts/interior';
 import {
   drawFireflies,
@@ -54,23 +54,23 @@ const drawTower = (height: number, roofColor: string): Svg => [
   drawRect(-48, -height, 96, height, shadeCylinder(STONE)),
   drawBricks(height, 5, [-24, 110 - height, 42, height - 140], '#C9A9B8'),
   drawRect(-56, -height - 4, 112, 22, shadeCylinder('#E6C8C6'), 6),
-  placeAt(0, -height - 124, 0.75, drawFlag(GOLD)),
+  positionSvg(0, -height - 124, 0.75, drawFlag(GOLD)),
   drawPath(
     `M-66 ${-height}Q-24 ${-height - 50} 0 ${-height - 134}Q24 ${-height - 50} 66 ${-height}Z`,
     shadeCylinder(roofColor),
   ),
-  placeAt(0, 92 - height, 0.72, drawArchedWindow()),
+  positionSvg(0, 92 - height, 0.72, drawArchedWindow()),
 ];
 
 const drawBanner = (color: string): Svg => [
   drawPath('M-32 0H32V130L0 106L-32 130Z', shadeVertically(color)),
   drawStroke('M-40 0H40', GOLD, 7),
-  placeAt(0, 50, 0.8, drawStar()),
+  positionSvg(0, 50, 0.8, drawStar()),
 ];
 
 const keep: Svg = [
-  addMirrorImage(placeAt(105, -100, 0.85, drawTower(290, VIOLET)), 0),
-  placeAt(0, -100, 1.05, drawTower(320, '#EE7F9A')),
+  addMirrorImage(positionSvg(105, -100, 0.85, drawTower(290, VIOLET)), 0),
+  positionSvg(0, -100, 1.05, drawTower(320, '#EE7F9A')),
   drawRect(-250, -230, 500, 230, shadeVertically('#E6C3B8')),
   repeatShape(11, (index) => drawRect(index * 44 - 234, -254, 28, 30, '#EACDBD', 4)),
   drawBricks(3, 14, [-200, -210, 400, 180], '#C9A9B8'),
@@ -80,8 +80,8 @@ const keep: Svg = [
     [
       drawPath('M-68 0V-118A68 68 0 0 1 -14 -185V0Z', shadeVertically('#B5744C')),
       drawStroke('M-66 -110H-18M-66 -44H-18', NAVY, 6, 0.6),
-      placeAt(-140, -200, 0.8, drawBanner(BLUE)),
-      placeAt(-245, 0, 1.05, drawTower(290, '#6C8BE8')),
+      positionSvg(-140, -200, 0.8, drawBanner(BLUE)),
+      positionSvg(-245, 0, 1.05, drawTower(290, '#6C8BE8')),
     ],
     0,
   ),
@@ -94,8 +94,11 @@ const castleGate: Svg = [
   drawTreeLine(4, 670, '#8CC8A0'),
   drawMeadow(13),
   drawTrail(500, 726),
-  placeAt(500, 730, 1, keep),
-  addMirrorImage([placeAt(50, 760, 1.2, drawTree()), placeAt(165, 760, 0.7, drawBush(LEAF, PINK))]),
+  positionSvg(500, 730, 1, keep),
+  addMirrorImage([
+    positionSvg(50, 760, 1.2, drawTree()),
+    positionSvg(165, 760, 0.7, drawBush(LEAF, PINK)),
+  ]),
   drawFireflies(10),
   drawLeafFrame(),
 ];
@@ -115,7 +118,7 @@ const roseBush: Svg = [drawBush(PINE), scatterShapes(3, 6, [-70, -74, 140, 52], 
 const roseArch: Svg = [
   drawStroke('M-170 0V-220a170 170 0 0 1 340 0V0M-140 0V-220a140 140 0 0 1 280 0V0', CREAM, 8),
   repeatShape(11, (index) =>
-    placeAt(0, -220, 1, placeAt(0, -156, 0.36, drawFoliage(index, LEAF)), index * 18 - 90),
+    positionSvg(0, -220, 1, positionSvg(0, -156, 0.36, drawFoliage(index, LEAF)), index * 18 - 90),
   ),
   addMirrorImage(
     [
@@ -125,11 +128,11 @@ const roseArch: Svg = [
     0,
   ),
   repeatShape(13, (index) =>
-    placeAt(
+    positionSvg(
       0,
       -220,
       1,
-      placeAt(0, -146 - (index % 2) * 22, 1, drawNthRose(index)),
+      positionSvg(0, -146 - (index % 2) * 22, 1, drawNthRose(index)),
       index * 15 - 90,
     ),
   ),
@@ -152,7 +155,7 @@ const fountain: Svg = [
 const roseGarden: Svg = [
   drawSky(11, 250, 180, GOLDEN_SKY),
   drawHills(3, 560, 50, ['#B9D3CC', '#DCEBD0']),
-  placeAt(800, 560, 0.46, keep),
+  positionSvg(800, 560, 0.46, keep),
   drawTreeLine(5, 610, '#9AD0A6'),
   addMirrorImage([
     drawRect(-20, 622, 350, 120, shadeVertically('#4FA677'), 36),
@@ -160,15 +163,18 @@ const roseGarden: Svg = [
   ]),
   drawMeadow(14, [PINK, WHITE]),
   drawTrail(500, 718, '#FBE3CB'),
-  placeAt(500, 730, 0.95, fountain),
-  placeAt(500, 736, 1.05, roseArch),
+  positionSvg(500, 730, 0.95, fountain),
+  positionSvg(500, 736, 1.05, roseArch),
   drawFloodlight(500, 580, 300),
-  placeAt(150, 750, 1.1, drawLampPost()),
-  addMirrorImage(placeAt(60, 810, 1.25, roseBush)),
-  placeAt(260, 430, 1.1, drawButterfly(VIOLET), -20),
+  positionSvg(150, 750, 1.1, drawLampPost()),
+  addMirrorImage(positionSvg(60, 810, 1.25, roseBush)),
+  positionSvg(260, 430, 1.1, drawButterfly(VIOLET), -20),
   drawFireflies(11),
   drawLeafFrame(),
-  addMirrorImage([placeAt(50, 930, 1.5, drawNthRose(0)), placeAt(115, 975, 1.2, drawNthRose(1))]),
+  addMirrorImage([
+    positionSvg(50, 930, 1.5, drawNthRose(0)),
+    positionSvg(115, 975, 1.2, drawNthRose(1)),
+  ]),
 ];
 
 const candle: Svg = [
@@ -203,7 +209,7 @@ const greatHall: Svg = [
     traceArch(835, 550, 130, 340),
     makeEmissive(
       repeatGrid(5, 12, (column, row) =>
-        placeAt(
+        positionSvg(
           750 + column * 44 + (row % 2) * 22,
           210 + row * 32,
           1,
@@ -223,19 +229,19 @@ const greatHall: Svg = [
     drawRect(270, 690, 82, 44, shadeCylinder(STONE), 6),
     drawPath('M-20 0H500V30Q350 30 346 190H276Q270 50 130 50T-20 190Z', shadeVertically('#B593C6')),
     drawRect(268, 182, 86, 22, shadeCylinder(STONE), 6),
-    placeAt(311, 270, 1.1, drawBanner(BLUE)),
-    placeAt(90, 780, 1, [
+    positionSvg(311, 270, 1.1, drawBanner(BLUE)),
+    positionSvg(90, 780, 1, [
       drawGlow(0, -220, 220),
       drawStroke('M0 0V-190M-40 -170C-40 -110 40 -110 40 -170M-28 0H28', '#E5A640', 8),
-      placeAt(0, -190, 1, candle),
-      placeAt(-40, -170, 1, candle),
-      placeAt(40, -170, 1, candle),
+      positionSvg(0, -190, 1, candle),
+      positionSvg(-40, -170, 1, candle),
+      positionSvg(40, -170, 1, candle),
     ]),
   ]),
   drawPath('M410 720H590L900 1000H100Z', GOLD),
   drawPath('M420 720H580L876 1000H124Z', ['#E8687E', '#C4466C']),
   drawRect(376, 706, 248, 28, shadeVertically('#D65672'), 6),
-  placeAt(500, 708, 0.95, throne),
+  positionSvg(500, 708, 0.95, throne),
   drawFloodlight(500, 520, 300),
   drawGlow(500, 190, 260),
   drawStroke(
@@ -243,7 +249,7 @@ const greatHall: Svg = [
     '#E5A640',
     7,
   ),
-  [400, 450, 550, 600].map((x) => placeAt(x, 200, 1, candle)),
+  [400, 450, 550, 600].map((x) => positionSvg(x, 200, 1, candle)),
   drawRoomFrame(),
 ];
 

@@ -9,7 +9,7 @@ import {
   shadeVertically,
   traceCircle,
 } from '../shared/shapes';
-import { applyOpacity, placeAt, type Svg } from '../shared/svg';
+import { applyOpacity, positionSvg, type Svg } from '../shared/svg';
 import {
   drawBlocks,
   drawBooks,
@@ -49,14 +49,14 @@ const chalkboard: Svg = [
   drawRect(-220, -135, 440, 270, shadeVertically(WOOD), 14),
   drawRect(-205, -120, 410, 240, ['#2F7D72', '#3E9482'], 6),
   applyOpacity(0.9, [
-    placeAt(-130, -56, 1, [
+    positionSvg(-130, -56, 1, [
       drawStroke(traceCircle(0, 0, 20), GOLD, 4),
       repeatRadially(9, drawStroke('M0 -30v-12', GOLD, 4)),
     ]),
     drawStroke('M-44 86V10H52V86M-58 14L4 -48L66 14M-8 86V44H18V86M-180 88Q0 80 180 90', CREAM, 4),
     drawStroke('M130 86V36M130 70q-22 -2 -24 -20M-130 86V56', '#BDEBA4', 4),
-    placeAt(130, 20, 1.6, drawBlossom(PINK)),
-    placeAt(-130, 46, 1.1, drawBlossom(CREAM)),
+    positionSvg(130, 20, 1.6, drawBlossom(PINK)),
+    positionSvg(-130, 46, 1.1, drawBlossom(CREAM)),
     drawStroke('M88 -56a14 14 0 0 1 8 -26a22 22 0 0 1 42 -2a14 14 0 0 1 12 28Z', '#BDE3FA', 4),
   ]),
   drawShelf(-228, 128, 456),
@@ -68,7 +68,7 @@ const cubbies: Svg = [
   drawShadow(0, 0, 250),
   drawRect(-205, -112, 410, 112, shadeVertically('#E8B67E'), 8),
   repeatShape(5, (index) =>
-    placeAt(index * 80 - 195, -100, 1, [
+    positionSvg(index * 80 - 195, -100, 1, [
       drawRect(0, 0, 70, 88, '#B98257', 5),
       drawRect(5, 34, 60, 54, shadeVertically(pickCyclic(ACCENT_COLORS, index)), 7),
       drawRect(23, 46, 24, 8, CREAM, 4),
@@ -98,24 +98,24 @@ export const classroom: Svg[] = [
     drawWainscot('#8FD0C6'),
     drawPlankFloor('#E8BB85'),
     drawWindow(120, 190, 320),
-    placeAt(500, 430, 1, chalkboard),
+    positionSvg(500, 430, 1, chalkboard),
     drawBunting([-10, 50, 500, 60, 46], 9),
     drawBunting([500, 60, 1010, 50, 46], 9),
-    placeAt(500, 215, 0.95, drawClock(CORAL)),
-    placeAt(815, 330, 0.85, drawRainbowPicture(WHITE), -6),
-    placeAt(925, 350, 0.85, drawFlowerPicture(WHITE), 5),
+    positionSvg(500, 215, 0.95, drawClock(CORAL)),
+    positionSvg(815, 330, 0.85, drawRainbowPicture(WHITE), -6),
+    positionSvg(925, 350, 0.85, drawFlowerPicture(WHITE), 5),
     drawShelf(756, 450, 230),
     [CORAL, BLUE, VIOLET].map((color, index) =>
-      placeAt(796 + index * 74, 462, 1, drawBackpack(color)),
+      positionSvg(796 + index * 74, 462, 1, drawBackpack(color)),
     ),
-    placeAt(500, 738, 1, cubbies),
+    positionSvg(500, 738, 1, cubbies),
     drawBooks(440, 626, 6),
-    placeAt(130, 760, 1, drawTable(220, 112)),
-    placeAt(170, 648, 1, globe),
+    positionSvg(130, 760, 1, drawTable(220, 112)),
+    positionSvg(170, 648, 1, globe),
     drawBooks(46, 648, 3),
-    placeAt(880, 762, 1, drawTable(190, 96, '#F2B64F')),
-    placeAt(850, 666, 0.7, drawBlocks()),
-    placeAt(930, 666, 0.55, drawPottedPlant()),
+    positionSvg(880, 762, 1, drawTable(190, 96, '#F2B64F')),
+    positionSvg(850, 666, 0.7, drawBlocks()),
+    positionSvg(930, 666, 0.55, drawPottedPlant()),
     drawRug('#74A7EE'),
     drawPendantLamp(280, 235, GOLD),
     drawPendantLamp(720, 235, GOLD),

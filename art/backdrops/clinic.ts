@@ -1,7 +1,7 @@
 import { darkenColor } from '../shared/color';
 import { pickCyclic, repeatGrid, repeatShape } from '../shared/layout';
 import { drawCircle, drawPath, drawRect, drawStroke, shadeVertically } from '../shared/shapes';
-import { placeAt, type Svg } from '../shared/svg';
+import { positionSvg, type Svg } from '../shared/svg';
 import {
   drawDrawers,
   drawJar,
@@ -41,7 +41,7 @@ const HEART_PATH = 'M0 26C-52 -8 -22 -42 0 -16C22 -42 52 -8 0 26Z';
 
 const examinationTable: Svg = [
   drawDrawers(3, 2, '#A8CDF2'),
-  placeAt(130, -160, 1, drawRect(-60, -16, 110, 36, shadeVertically(TEAL), 18), -26),
+  positionSvg(130, -160, 1, drawRect(-60, -16, 110, 36, shadeVertically(TEAL), 18), -26),
   drawRect(-172, -166, 280, 40, shadeVertically(TEAL), 18),
   drawPath('M-110 -168H0V-112l-14 6l-14 -6l-14 6l-13 -6l-14 6l-14 -6l-14 6l-13 -6Z', WHITE),
 ];
@@ -50,7 +50,7 @@ const medicineCabinet: Svg = [
   drawRect(-95, -110, 190, 220, shadeVertically(WHITE), 14),
   drawRect(-82, -97, 164, 194, '#CDE7F2', 7),
   repeatGrid(3, 2, (column, row) =>
-    placeAt(
+    positionSvg(
       column * 50 - 50,
       row * 94 - 6,
       1.05,
@@ -69,7 +69,7 @@ const heightChart: Svg = [
     drawStroke(`M-34 ${-24 - index * 25}h${index % 2 === 0 ? 20 : 10}`, CORAL, 3),
   ),
   drawVine([10, -10, 10, -370, 0], 9, LEAF),
-  placeAt(6, -394, 3, drawBlossom(GOLD)),
+  positionSvg(6, -394, 3, drawBlossom(GOLD)),
 ];
 
 const stethoscope: Svg = [
@@ -83,25 +83,25 @@ const stethoscope: Svg = [
 export const clinic: Svg[] = [
   [
     drawWall('#BFE9E2'),
-    drawWallpaper(placeAt(0, 0, 0.13, drawCloud())),
+    drawWallpaper(positionSvg(0, 0, 0.13, drawCloud())),
     drawWainscot('#FFE6BC'),
     drawTileFloor('#F1F2F4', '#D5E3F0'),
     drawWindow(850, 210, 300),
     drawAwning(730, 226, 6, '#F2B64F'),
-    placeAt(490, 430, 0.95, medicineCabinet),
-    placeAt(330, 380, 1, stethoscope),
-    placeAt(655, 380, 0.8, drawPicture(BLUE, drawPath(HEART_PATH, CORAL))),
-    placeAt(190, 700, 1, heightChart),
-    placeAt(70, 340, 0.85, drawRainbowPicture(GOLD)),
-    placeAt(160, 170, 0.9, drawClock(BLUE)),
-    placeAt(510, 740, 1, examinationTable),
-    placeAt(860, 756, 1, drawTable(170, 100, '#F2B64F')),
-    placeAt(860, 656, 1, [
+    positionSvg(490, 430, 0.95, medicineCabinet),
+    positionSvg(330, 380, 1, stethoscope),
+    positionSvg(655, 380, 0.8, drawPicture(BLUE, drawPath(HEART_PATH, CORAL))),
+    positionSvg(190, 700, 1, heightChart),
+    positionSvg(70, 340, 0.85, drawRainbowPicture(GOLD)),
+    positionSvg(160, 170, 0.9, drawClock(BLUE)),
+    positionSvg(510, 740, 1, examinationTable),
+    positionSvg(860, 756, 1, drawTable(170, 100, '#F2B64F')),
+    positionSvg(860, 656, 1, [
       drawStroke('M-18 -56v-14h36v14', darkenColor(CORAL), 7),
       drawRect(-48, -58, 96, 58, shadeVertically(CORAL), 12),
-      placeAt(0, -28, 0.55, drawPath(HEART_PATH, WHITE)),
+      positionSvg(0, -28, 0.55, drawPath(HEART_PATH, WHITE)),
     ]),
-    placeAt(65, 765, 1.4, drawPottedPlant(GOLD)),
+    positionSvg(65, 765, 1.4, drawPottedPlant(GOLD)),
     drawPendantLamp(350, 190, PINK),
     drawPendantLamp(640, 190, PINK),
     drawRug('#FFD08A'),

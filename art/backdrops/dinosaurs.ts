@@ -10,7 +10,7 @@ import {
   shadeVertically,
   traceCircle,
 } from '../shared/shapes';
-import { applyOpacity, flipHorizontally, makeEmissive, placeAt, type Svg } from '../shared/svg';
+import { applyOpacity, flipHorizontally, makeEmissive, positionSvg, type Svg } from '../shared/svg';
 import { drawCaveWalls } from './parts/cave';
 import { drawCrystals, drawFireflies, drawFloodlight, drawGlow } from './parts/lights';
 import {
@@ -48,7 +48,7 @@ import {
 import { drawPalm, drawTreeLine } from './parts/trees';
 
 const volcano: Svg = [
-  placeAt(0, -296, 1.5, drawSteam()),
+  positionSvg(0, -296, 1.5, drawSteam()),
   drawPath('M-360 0Q-140 -90 -58 -280Q0 -296 58 -280Q140 -90 360 0Z', [
     '#8563B0',
     '#AE8FC9',
@@ -65,7 +65,7 @@ const volcano: Svg = [
 ];
 
 const footprints: Svg = repeatShape(5, (index) =>
-  placeAt(
+  positionSvg(
     290 + index * 100,
     950 + (index % 2) * 24,
     1,
@@ -76,16 +76,16 @@ const footprints: Svg = repeatShape(5, (index) =>
 const fernMeadow: Svg = [
   drawSky(7, 240, 210, GOLDEN_SKY),
   drawHills(2, 570, 60, ['#C3BEE6', '#E8DFDD']),
-  placeAt(490, 660, 1.05, volcano),
+  positionSvg(490, 660, 1.05, volcano),
   drawHills(5, 650, 30, '#9ACFAE'),
-  scatterShapes(3, 9, [0, 690, 1000, 14], () => placeAt(0, 0, 0.7, drawFern('#62B48C'))),
-  placeAt(170, 710, 0.72, drawPalm('#6DBA98', '#C4A68F')),
+  scatterShapes(3, 9, [0, 690, 1000, 14], () => positionSvg(0, 0, 0.7, drawFern('#62B48C'))),
+  positionSvg(170, 710, 0.72, drawPalm('#6DBA98', '#C4A68F')),
   drawMeadow(11, [PINK, GOLD]),
-  placeAt(40, 780, 1.35, drawPalm(PINE)),
-  flipHorizontally(placeAt(50, 770, 1.2, drawPalm(LEAF))),
-  placeAt(110, 790, 0.95, drawFern(PINE)),
-  placeAt(890, 785, 1, drawFern(PINE)),
-  placeAt(490, 730, 0.55, drawFern('#3F9E68')),
+  positionSvg(40, 780, 1.35, drawPalm(PINE)),
+  flipHorizontally(positionSvg(50, 770, 1.2, drawPalm(LEAF))),
+  positionSvg(110, 790, 0.95, drawFern(PINE)),
+  positionSvg(890, 785, 1, drawFern(PINE)),
+  positionSvg(490, 730, 0.55, drawFern('#3F9E68')),
   footprints,
   drawFireflies(7),
   drawFernFrame(),
@@ -93,25 +93,25 @@ const fernMeadow: Svg = [
 
 const warmLake: Svg = [
   drawSky(8, 480, 330, GOLDEN_SKY),
-  placeAt(210, 560, 0.72, volcano),
-  placeAt(820, 560, 0.72, drawMountain('#B5A2DA', '#C9B9E6')),
+  positionSvg(210, 560, 0.72, volcano),
+  positionSvg(820, 560, 0.72, drawMountain('#B5A2DA', '#C9B9E6')),
   drawTreeLine(3, 580, '#94CBAA'),
   drawWater('M0 566Q500 548 1000 566V780H0Z', ['#FFF0CC', '#7FDCD5', '#3CB4C6', '#35A2C4']),
   makeEmissive(drawHalo(480, 610, 130, 90, '#FFF3C9', 0.6)),
   drawRipples(2, 14, [80, 580, 840, 120]),
   scatterShapes(4, 4, [220, 610, 600, 50], () => applyOpacity(0.7, drawSteam())),
-  placeAt(350, 650, 0.5, drawRock('#B9A0B8')),
-  placeAt(720, 630, 0.7, drawRock('#B9A0B8')),
+  positionSvg(350, 650, 0.5, drawRock('#B9A0B8')),
+  positionSvg(720, 630, 0.7, drawRock('#B9A0B8')),
   drawGround(['#F7E2AC', '#E9C48C', '#C99B7B']),
   drawPebbles(3, '#B98C6C'),
-  placeAt(30, 790, 1.3, drawPalm()),
+  positionSvg(30, 790, 1.3, drawPalm()),
   flipHorizontally([
-    placeAt(110, 740, 0.85, drawPalm(LIME)),
-    placeAt(10, 790, 1.45, drawPalm(PINE)),
+    positionSvg(110, 740, 0.85, drawPalm(LIME)),
+    positionSvg(10, 790, 1.45, drawPalm(PINE)),
   ]),
-  placeAt(140, 745, 1, drawReeds()),
-  placeAt(60, 810, 1.1, drawRock('#B9A0B8')),
-  placeAt(940, 810, 0.75, drawFern()),
+  positionSvg(140, 745, 1, drawReeds()),
+  positionSvg(60, 810, 1.1, drawRock('#B9A0B8')),
+  positionSvg(940, 810, 0.75, drawFern()),
   drawFireflies(8),
   drawLeafFrame(),
 ];
@@ -132,12 +132,12 @@ const nest: Svg = [
   drawGlow(0, -70, 280),
   drawShadow(0, 0, 190),
   drawEllipse(0, -58, 128, 26, BARK),
-  placeAt(-56, -30, 0.9, drawEgg(TEAL), -16),
-  placeAt(58, -30, 0.9, drawEgg(VIOLET), 16),
-  placeAt(0, -30, 1.1, drawEgg(CORAL)),
+  positionSvg(-56, -30, 0.9, drawEgg(TEAL), -16),
+  positionSvg(58, -30, 0.9, drawEgg(VIOLET), 16),
+  positionSvg(0, -30, 1.1, drawEgg(CORAL)),
   drawPath('M-136 -62Q0 -26 136 -62Q130 4 0 4T-136 -62Z', shadeVertically(WOOD)),
   scatterShapes(2, 24, [-104, -44, 208, 32], (index) =>
-    placeAt(
+    positionSvg(
       0,
       0,
       1,
@@ -154,8 +154,8 @@ const drawCeilingRock = (index: number, wallColor: string): Svg =>
   ]);
 
 const nestCave: Svg = [
-  placeAt(0, 220, 1, drawSkyGradient(9)),
-  placeAt(590, 440, 0.6, drawSunOrMoon(true)),
+  positionSvg(0, 220, 1, drawSkyGradient(9)),
+  positionSvg(590, 440, 0.6, drawSunOrMoon(true)),
   drawHills(2, 610, 40, '#BFC6E4'),
   drawTreeLine(1, 690, '#8CC8A4'),
   drawCaveWalls('#FBC08F', '#7A4488', drawCeilingRock),
@@ -164,11 +164,11 @@ const nestCave: Svg = [
   drawVine([110, -10, 130, 430, 0], 13, LEAF),
   drawVine([50, -10, 40, 300, 0], 9),
   drawVine([900, -10, 880, 370, 0], 11, LEAF),
-  placeAt(495, 738, 1.2, nest),
+  positionSvg(495, 738, 1.2, nest),
   drawFloodlight(495, 640, 380),
-  placeAt(130, 760, 1, drawCrystals(GOLD)),
-  placeAt(880, 765, 1.15, drawCrystals(PINK)),
-  placeAt(40, 800, 0.9, drawRock('#B07C92')),
+  positionSvg(130, 760, 1, drawCrystals(GOLD)),
+  positionSvg(880, 765, 1.15, drawCrystals(PINK)),
+  positionSvg(40, 800, 0.9, drawRock('#B07C92')),
   drawFireflies(9, [150, 300, 700, 350]),
   drawFernFrame(),
 ];

@@ -15,7 +15,7 @@ import {
   applyOpacity,
   flipHorizontally,
   makeEmissive,
-  placeAt,
+  positionSvg,
   type Svg,
 } from '../shared/svg';
 import {
@@ -77,7 +77,7 @@ const barn: Svg = [
     ],
     0,
   ),
-  placeAt(0, -206, 1, drawArchedWindow()),
+  positionSvg(0, -206, 1, drawArchedWindow()),
   drawGlow(0, -70, 230),
 ];
 
@@ -90,7 +90,7 @@ const hayBale: Svg = [
 
 const drawSunflower = (height: number): Svg => [
   drawVine([0, 0, 0, -height, 0], 4),
-  placeAt(0, -height, 1, [
+  positionSvg(0, -height, 1, [
     repeatRadially(12, drawEllipse(0, -25, 7, 14, GOLD)),
     drawCircle(0, 0, 17, shadeVertically(BARK)),
   ]),
@@ -115,13 +115,13 @@ const redBarn: Svg = [
   drawFields(1),
   drawFence(-4, 720, 33),
   drawMeadow(15),
-  placeAt(485, 732, 1.05, barn),
+  positionSvg(485, 732, 1.05, barn),
   drawFloodlight(120, 620, 180),
-  placeAt(960, 745, 1.35, drawTree()),
-  placeAt(880, 790, 1, hayBale),
-  placeAt(905, 728, 0.85, hayBale),
-  placeAt(50, 800, 1.1, drawSunflower(230), -3),
-  placeAt(135, 780, 1, drawSunflower(170), 4),
+  positionSvg(960, 745, 1.35, drawTree()),
+  positionSvg(880, 790, 1, hayBale),
+  positionSvg(905, 728, 0.85, hayBale),
+  positionSvg(50, 800, 1.1, drawSunflower(230), -3),
+  positionSvg(135, 780, 1, drawSunflower(170), 4),
   drawFireflies(12),
   drawLeafFrame(),
 ];
@@ -129,8 +129,8 @@ const redBarn: Svg = [
 const windmill: Svg = [
   drawPath('M-56 0L-34 -190H34L56 0Z', shadeCylinder(CREAM)),
   drawPath('M-42 -188Q0 -270 42 -188Z', shadeCylinder(CORAL)),
-  placeAt(0, -16, 0.75, drawArchedWindow(WOOD)),
-  placeAt(
+  positionSvg(0, -16, 0.75, drawArchedWindow(WOOD)),
+  positionSvg(
     0,
     -190,
     1,
@@ -154,28 +154,28 @@ const drawDuck = (color: string): Svg => [
 
 const lilyPad: Svg = [
   drawPath('M0 0L30 -5A34 10 0 1 0 32 4Z', LEAF),
-  placeAt(-6, -7, 0.8, drawBlossom(PINK)),
+  positionSvg(-6, -7, 0.8, drawBlossom(PINK)),
 ];
 
 const duckPond: Svg = [
   drawSky(13, 740, 210, GOLDEN_SKY),
-  placeAt(0, -50, 1, drawFields(4)),
-  placeAt(800, 540, 0.34, barn),
-  placeAt(400, 560, 0.95, windmill),
+  positionSvg(0, -50, 1, drawFields(4)),
+  positionSvg(800, 540, 0.34, barn),
+  positionSvg(400, 560, 0.95, windmill),
   drawHills(2, 590, 14, ['#A9D98A', '#7DC46E']),
   drawMeadow(16),
   drawEllipse(500, 668, 420, 80, '#E8DCA0'),
   drawWater('M96 666a404 70 0 1 1 808 0a404 70 0 1 1 -808 0Z'),
   drawRipples(3, 9, [200, 620, 600, 90]),
   scatterShapes(2, 4, [170, 640, 700, 70], () => lilyPad),
-  placeAt(540, 670, 1.1, drawDuck(WHITE)),
-  placeAt(462, 676, 0.55, drawDuck('#FFDB5E')),
-  placeAt(410, 668, 0.55, drawDuck('#FFDB5E')),
+  positionSvg(540, 670, 1.1, drawDuck(WHITE)),
+  positionSvg(462, 676, 0.55, drawDuck('#FFDB5E')),
+  positionSvg(410, 668, 0.55, drawDuck('#FFDB5E')),
   drawFloodlight(480, 600, 260),
-  placeAt(30, 740, 1.7, drawTree(LIME)),
-  placeAt(140, 745, 1, drawReeds()),
-  placeAt(860, 740, 1.15, drawReeds()),
-  placeAt(950, 770, 1.05, drawLampPost()),
+  positionSvg(30, 740, 1.7, drawTree(LIME)),
+  positionSvg(140, 745, 1, drawReeds()),
+  positionSvg(860, 740, 1.15, drawReeds()),
+  positionSvg(950, 770, 1.05, drawLampPost()),
   drawFireflies(13),
   drawFernFrame(),
 ];
@@ -194,7 +194,7 @@ const appleTree: Svg = [
 
 const appleBasket: Svg = [
   drawShadow(0, 0, 66),
-  scatterShapes(1, 7, [-36, -62, 72, 12], () => placeAt(0, 0, 1.4, apple)),
+  scatterShapes(1, 7, [-36, -62, 72, 12], () => positionSvg(0, 0, 1.4, apple)),
   drawPath('M-48 -50H48L38 0H-38Z', shadeCylinder('#E0A468')),
   drawStroke('M-48 -50H48M-43 -32H43M-40 -15H40', BARK, 4, 0.6),
 ];
@@ -202,10 +202,10 @@ const appleBasket: Svg = [
 const orchard: Svg = [
   drawSky(14, 680, 150, GOLDEN_SKY),
   drawFields(6),
-  repeatShape(8, (index) => placeAt(40 + index * 132, 684, 0.45, applyOpacity(0.7, appleTree))),
+  repeatShape(8, (index) => positionSvg(40 + index * 132, 684, 0.45, applyOpacity(0.7, appleTree))),
   drawMeadow(17),
-  placeAt(490, 732, 1.25, appleTree),
-  placeAt(
+  positionSvg(490, 732, 1.25, appleTree),
+  positionSvg(
     556,
     738,
     1,
@@ -215,15 +215,15 @@ const orchard: Svg = [
     ],
     -9,
   ),
-  placeAt(60, 780, 1.75, appleTree),
-  flipHorizontally(placeAt(50, 780, 1.7, appleTree)),
+  positionSvg(60, 780, 1.75, appleTree),
+  flipHorizontally(positionSvg(50, 780, 1.7, appleTree)),
   drawStringLights([150, 480, 380, 500, 34], 5),
   drawStringLights([610, 500, 860, 486, 34], 5),
   drawFloodlight(490, 520, 280),
-  placeAt(430, 742, 0.75, appleBasket),
-  placeAt(140, 805, 1, appleBasket),
-  placeAt(880, 810, 0.85, drawCrate()),
-  placeAt(880, 732, 1.2, apple),
+  positionSvg(430, 742, 0.75, appleBasket),
+  positionSvg(140, 805, 1, appleBasket),
+  positionSvg(880, 810, 0.85, drawCrate()),
+  positionSvg(880, 732, 1.2, apple),
   drawFireflies(14),
   drawLeafFrame(),
 ];

@@ -12,7 +12,7 @@ import {
   traceArch,
   traceCircle,
 } from '../shared/shapes';
-import { addMirrorImage, placeAt, scaleAxes, type Svg } from '../shared/svg';
+import { addMirrorImage, positionSvg, scaleAxes, type Svg } from '../shared/svg';
 import {
   drawFireflies,
   drawHangingLantern,
@@ -50,27 +50,27 @@ import {
 
 const clearing: Svg = [
   drawSky(1, 640, 200),
-  placeAt(300, 640, 1, drawMountain('#9DB2E6')),
-  placeAt(560, 660, 1.12, drawMountain('#8CA4E0')),
+  positionSvg(300, 640, 1, drawMountain('#9DB2E6')),
+  positionSvg(560, 660, 1.12, drawMountain('#8CA4E0')),
   drawPineLine(1, 620, '#A5D3C2'),
   drawMist(640),
   drawPineLine(2, 700, '#6DB79C'),
   drawMeadow(1),
-  placeAt(215, 730, 1.05, drawPine('#47A183')),
-  placeAt(800, 728, 1.15, drawTree(LIME)),
-  placeAt(60, 780, 1.95, drawPine()),
-  placeAt(960, 780, 1.8, drawPine()),
+  positionSvg(215, 730, 1.05, drawPine('#47A183')),
+  positionSvg(800, 728, 1.15, drawTree(LIME)),
+  positionSvg(60, 780, 1.95, drawPine()),
+  positionSvg(960, 780, 1.8, drawPine()),
   drawSunbeams(640, 200, -6),
-  placeAt(500, 732, 1, [
+  positionSvg(500, 732, 1, [
     drawShadow(0, 0, 80),
     drawPath('M-58 0Q-38 -14 -38 -50H38Q38 -14 58 0Z', shadeCylinder(BARK)),
     drawEllipse(0, -50, 38, 11, '#EBC48F'),
-    placeAt(0, -104, 0.95, drawLantern()),
+    positionSvg(0, -104, 0.95, drawLantern()),
   ]),
-  placeAt(120, 810, 0.9, drawMushroom()),
-  placeAt(78, 822, 0.6, drawMushroom()),
-  placeAt(915, 810, 0.75, drawBush(LEAF, WHITE)),
-  placeAt(440, 570, 1, drawButterfly(GOLD), -20),
+  positionSvg(120, 810, 0.9, drawMushroom()),
+  positionSvg(78, 822, 0.6, drawMushroom()),
+  positionSvg(915, 810, 0.75, drawBush(LEAF, WHITE)),
+  positionSvg(440, 570, 1, drawButterfly(GOLD), -20),
   drawFireflies(1),
   drawFernFrame(),
 ];
@@ -84,7 +84,7 @@ const footbridge: Svg = [
   drawStroke('M226 652Q500 462 774 652', '#EBB87C', 14),
   addMirrorImage([
     drawRect(232, 540, 22, 150, shadeCylinder(WOOD), 7),
-    placeAt(243, 486, 1, drawLantern()),
+    positionSvg(243, 486, 1, drawLantern()),
   ]),
 ];
 
@@ -99,14 +99,14 @@ const creekBridge: Svg = [
   ),
   drawRipples(1, 7, [380, 650, 250, 56]),
   footbridge,
-  placeAt(200, 708, 0.75, drawRock()),
-  placeAt(800, 706, 0.8, drawBush(LEAF, PINK)),
+  positionSvg(200, 708, 0.75, drawRock()),
+  positionSvg(800, 706, 0.8, drawBush(LEAF, PINK)),
   drawMeadow(5),
-  placeAt(50, 770, 1.9, drawTree()),
-  placeAt(950, 770, 1.9, drawPine()),
-  placeAt(150, 760, 0.9, drawReeds()),
-  placeAt(890, 800, 0.7, drawRock()),
-  placeAt(560, 430, 1, drawButterfly(PINK), 20),
+  positionSvg(50, 770, 1.9, drawTree()),
+  positionSvg(950, 770, 1.9, drawPine()),
+  positionSvg(150, 760, 0.9, drawReeds()),
+  positionSvg(890, 800, 0.7, drawRock()),
+  positionSvg(560, 430, 1, drawButterfly(PINK), 20),
   drawFireflies(2),
   drawLeafFrame(),
 ];
@@ -132,7 +132,7 @@ const oakTrunk: Svg = [
   drawPath(traceArch(500, 740, 84, 129), shadeVertically(TEAL)),
   drawLitPane(traceCircle(500, 654, 16)),
   drawCircle(526, 696, 5, GOLD),
-  placeAt(498, 540, 0.95, drawArchedWindow('#E0A468')),
+  positionSvg(498, 540, 0.95, drawArchedWindow('#E0A468')),
 ];
 
 const oldOak: Svg = [
@@ -148,17 +148,17 @@ const oldOak: Svg = [
   drawStroke('M150 300V660M222 300V660', '#E8CC98', 4),
   drawRect(134, 654, 104, 14, shadeVertically(WOOD), 6),
   oakTrunk,
-  placeAt(370, 150, 1.6, drawFoliage(1, LIME)),
-  placeAt(620, 160, 1.55, drawFoliage(2, '#74BE62')),
-  placeAt(170, 260, 1.35, drawFoliage(3, LEAF)),
-  placeAt(830, 270, 1.3, drawFoliage(4, LEAF)),
-  placeAt(500, 275, 1.5, drawFoliage(5, '#63B765')),
+  positionSvg(370, 150, 1.6, drawFoliage(1, LIME)),
+  positionSvg(620, 160, 1.55, drawFoliage(2, '#74BE62')),
+  positionSvg(170, 260, 1.35, drawFoliage(3, LEAF)),
+  positionSvg(830, 270, 1.3, drawFoliage(4, LEAF)),
+  positionSvg(500, 275, 1.5, drawFoliage(5, '#63B765')),
   drawHangingLantern(310, 400, 30),
   drawHangingLantern(700, 400, 46),
-  placeAt(385, 750, 0.6, drawMushroom()),
-  placeAt(835, 775, 0.9, drawMushroom()),
-  placeAt(970, 780, 1, drawBush(LEAF, WHITE)),
-  placeAt(20, 790, 0.9, drawBush()),
+  positionSvg(385, 750, 0.6, drawMushroom()),
+  positionSvg(835, 775, 0.9, drawMushroom()),
+  positionSvg(970, 780, 1, drawBush(LEAF, WHITE)),
+  positionSvg(20, 790, 0.9, drawBush()),
   drawFireflies(3),
   drawFernFrame(),
 ];

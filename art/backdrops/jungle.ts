@@ -19,7 +19,7 @@ import {
   shadeVertically,
   traceArch,
 } from '../shared/shapes';
-import { addMirrorImage, makeEmissive, placeAt, type Svg } from '../shared/svg';
+import { addMirrorImage, makeEmissive, positionSvg, type Svg } from '../shared/svg';
 import {
   drawFireflies,
   drawFloodlight,
@@ -38,7 +38,7 @@ const drawJungleDistance = (seed: number, sunX: number): Svg => [
   drawSky(seed, sunX, 205, ['#7FD0DE', '#B8EBDD', '#F2F7C9', '#FFF0BE']),
   drawHills(seed, 470, 90, ['#A3D6C4', '#D2EDD0']),
   scatterShapes(seed, 6, [0, 600, 1000, 30], () =>
-    placeAt(0, 0, 0.6, drawPalm('#8CCBAE', '#9CCBB0')),
+    positionSvg(0, 0, 0.6, drawPalm('#8CCBAE', '#9CCBB0')),
   ),
   drawTreeLine(seed, 620, '#7CC49C'),
   drawMist(660),
@@ -53,15 +53,15 @@ const drawJungleFrame = (seed: number): Svg => [
   addMirrorImage([
     drawPath('M-20 800V0H56Q30 400 62 680Q74 770 130 800Z', shadeCylinder('#7A5648')),
     drawVine([100, 0, 110, 390, 0], 11, LEAF),
-    placeAt(20, 30, 1.6, drawFoliage(seed, PINE)),
-    placeAt(230, -24, 1.2, drawFoliage(seed + 1, '#3A9A6C')),
-    placeAt(-10, 150, 1.5, drawLeafFan('#2F9468'), 100),
-    placeAt(70, 805, 1.4, drawLeafFan('#3FA56A'), 8),
+    positionSvg(20, 30, 1.6, drawFoliage(seed, PINE)),
+    positionSvg(230, -24, 1.2, drawFoliage(seed + 1, '#3A9A6C')),
+    positionSvg(-10, 150, 1.5, drawLeafFan('#2F9468'), 100),
+    positionSvg(70, 805, 1.4, drawLeafFan('#3FA56A'), 8),
   ]),
   drawVine([230, 30, 780, 20, 74], 18),
-  placeAt(105, 755, 1, tropicalFlower),
-  placeAt(915, 735, 1.15, tropicalFlower),
-  placeAt(880, 110, 0.9, tropicalFlower),
+  positionSvg(105, 755, 1, tropicalFlower),
+  positionSvg(915, 735, 1.15, tropicalFlower),
+  positionSvg(880, 110, 0.9, tropicalFlower),
   drawFireflies(seed, [100, 340, 800, 440]),
   drawLeafFrame(),
 ];
@@ -77,15 +77,15 @@ const waterfall: Svg = [
     shadeVertically(LIME),
   ),
   addMirrorImage([
-    placeAt(372, 500, 1.3, drawRock('#9B98C9')),
-    placeAt(250, 590, 1.5, drawRock('#A9A2CC')),
-    placeAt(366, 672, 1.75, drawRock('#8C8CC0')),
-    placeAt(190, 676, 1.3, drawRock('#9B98C9')),
+    positionSvg(372, 500, 1.3, drawRock('#9B98C9')),
+    positionSvg(250, 590, 1.5, drawRock('#A9A2CC')),
+    positionSvg(366, 672, 1.75, drawRock('#8C8CC0')),
+    positionSvg(190, 676, 1.3, drawRock('#9B98C9')),
   ]),
-  placeAt(330, 322, 0.7, drawBush()),
-  placeAt(690, 336, 0.8, drawLeafFan(PINE)),
-  placeAt(300, 600, 0.7, drawLeafFan(LEAF), -10),
-  placeAt(700, 520, 0.62, drawBush(LEAF, PINK)),
+  positionSvg(330, 322, 0.7, drawBush()),
+  positionSvg(690, 336, 0.8, drawLeafFan(PINE)),
+  positionSvg(300, 600, 0.7, drawLeafFan(LEAF), -10),
+  positionSvg(700, 520, 0.62, drawBush(LEAF, PINK)),
   drawVine([300, 380, 296, 500, 0], 5, LEAF),
   drawFloodlight(500, 520, 380),
   drawWater('M0 660H1000V780H0Z'),
@@ -100,8 +100,8 @@ const waterfall: Svg = [
   ]),
   drawRipples(2, 8, [200, 690, 600, 18]),
   drawMeadow(20, [CORAL, GOLD]),
-  placeAt(320, 730, 0.6, drawRock()),
-  placeAt(700, 730, 0.8, drawRock()),
+  positionSvg(320, 730, 0.6, drawRock()),
+  positionSvg(700, 730, 0.8, drawRock()),
   drawJungleFrame(1),
 ];
 
@@ -123,7 +123,7 @@ const ropeBridge: Svg = [
   drawStroke(traceSpan([170, 388, 830, 388, 76]), '#B9824C', 9),
   drawStroke(traceSpan([170, 490, 830, 490, 76]), BARK, 7),
   repeatAlongSpan(BRIDGE_DECK, 19, (index, degrees) =>
-    placeAt(
+    positionSvg(
       0,
       0,
       1,
@@ -133,7 +133,7 @@ const ropeBridge: Svg = [
   ),
   addMirrorImage([
     drawRect(160, 366, 22, 122, shadeCylinder(BARK), 7),
-    placeAt(171, 314, 0.95, drawLantern()),
+    positionSvg(171, 314, 0.95, drawLantern()),
   ]),
   drawHangingLantern(500, 566, 14),
   drawFloodlight(500, 500, 340),
@@ -145,7 +145,7 @@ const TEMPLE_STONE = '#D9C49C';
 
 const temple: Svg = [
   repeatShape(4, (index) =>
-    placeAt(0, -index * 62, 1, [
+    positionSvg(0, -index * 62, 1, [
       drawRect(
         index * 52 - 300,
         -62,
@@ -169,20 +169,20 @@ const temple: Svg = [
   ]),
   drawVine([-110, -384, 20, -400, 24], 6, LEAF),
   drawVine([100, -380, 106, -270, 0], 5, LEAF),
-  placeAt(-190, -186, 0.42, drawBush()),
-  placeAt(232, -124, 0.5, drawLeafFan(LEAF)),
-  addMirrorImage(placeAt(150, -56, 1, drawLantern()), 0),
+  positionSvg(-190, -186, 0.42, drawBush()),
+  positionSvg(232, -124, 0.5, drawLeafFan(LEAF)),
+  addMirrorImage(positionSvg(150, -56, 1, drawLantern()), 0),
   drawGlow(0, -290, 220),
 ];
 
 const stoneSteps: Svg = [
   drawJungleDistance(20, 290),
   drawMeadow(22, [CORAL, GOLD]),
-  placeAt(500, 732, 1, temple),
+  positionSvg(500, 732, 1, temple),
   drawFloodlight(500, 620, 260),
   drawEllipse(500, 752, 70, 10, '#E8DBB4'),
   drawEllipse(470, 784, 54, 11, '#E8DBB4', 0.7),
-  placeAt(780, 740, 0.6, drawFern()),
+  positionSvg(780, 740, 0.6, drawFern()),
   drawJungleFrame(5),
 ];
 

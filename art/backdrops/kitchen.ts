@@ -9,7 +9,7 @@ import {
   shadeCylinder,
   shadeVertically,
 } from '../shared/shapes';
-import { placeAt, scaleAxes, type Svg } from '../shared/svg';
+import { positionSvg, scaleAxes, type Svg } from '../shared/svg';
 import {
   drawDrawers,
   drawJar,
@@ -47,10 +47,10 @@ const refrigerator: Svg = [
   drawRect(-88, -390, 176, 388, shadeCylinder('#F58F7C'), 34),
   drawStroke('M-86 -258H86', darkenColor(CORAL), 4),
   drawStroke('M62 -330v46M62 -230v70', CREAM, 9),
-  placeAt(-12, -186, 0.7, drawRainbowPicture(WHITE), -7),
+  positionSvg(-12, -186, 0.7, drawRainbowPicture(WHITE), -7),
   drawCircle(-16, -218, 6, BLUE),
-  placeAt(-20, -320, 0.7, drawStar()),
-  placeAt(10, -390, 0.7, drawPottedPlant(GOLD)),
+  positionSvg(-20, -320, 0.7, drawStar()),
+  positionSvg(10, -390, 0.7, drawPottedPlant(GOLD)),
 ];
 
 const stove: Svg = [
@@ -64,7 +64,7 @@ const stove: Svg = [
   drawStroke('M-26 -204C-30 -256 30 -256 26 -204', NAVY, 6),
   drawStroke('M-30 -180L-54 -206', darkenColor(CORAL, 0.1), 12),
   drawPath('M-40 -158C-50 -234 50 -234 40 -158Z', shadeCylinder(CORAL)),
-  placeAt(-62, -228, 0.45, scaleAxes(-1, 1, drawSteam())),
+  positionSvg(-62, -228, 0.45, scaleAxes(-1, 1, drawSteam())),
 ];
 
 const fryingPan: Svg = [
@@ -84,13 +84,13 @@ export const kitchen: Svg[] = [
     drawTileFloor('#FFF1DA', '#EFCBAA'),
     drawWindow(500, 230, 300),
     drawAwning(360, 226, 7, CORAL),
-    placeAt(570, 548, 0.5, drawPottedPlant()),
-    placeAt(435, 738, 1.08, drawDrawers(4, 2, '#6DBFB4')),
+    positionSvg(570, 548, 0.5, drawPottedPlant()),
+    positionSvg(435, 738, 1.08, drawDrawers(4, 2, '#6DBFB4')),
     drawStroke('M490 584V530C490 496 450 496 450 526', '#8F9BC4', 10),
     drawRect(400, 584, 140, 58, shadeVertically(WHITE), 12),
-    placeAt(945, 738, 1.08, drawDrawers(2, 2, '#6DBFB4')),
-    placeAt(745, 740, 1, stove),
-    placeAt(115, 748, 1.05, refrigerator),
+    positionSvg(945, 738, 1.08, drawDrawers(2, 2, '#6DBFB4')),
+    positionSvg(745, 740, 1, stove),
+    positionSvg(115, 748, 1.05, refrigerator),
     [
       drawCircle(272, 552, 16, CORAL),
       drawCircle(316, 552, 16, LIME),
@@ -99,16 +99,16 @@ export const kitchen: Svg[] = [
     drawPath('M246 556H342Q332 588 294 588T246 556Z', shadeVertically(BLUE)),
     drawShelf(690, 330, 280),
     repeatShape(5, (index) =>
-      placeAt(
+      positionSvg(
         726 + index * 52,
         330,
         1 + (index % 2) * 0.2,
         drawJar(pickCyclic(ACCENT_COLORS, index)),
       ),
     ),
-    placeAt(850, 344, 1, fryingPan),
-    placeAt(925, 344, 0.8, fryingPan),
-    placeAt(110, 150, 1, drawClock(TEAL)),
+    positionSvg(850, 344, 1, fryingPan),
+    positionSvg(925, 344, 0.8, fryingPan),
+    positionSvg(110, 150, 1, drawClock(TEAL)),
     drawPendantLamp(285, 230, TEAL),
     drawPendantLamp(715, 170, TEAL),
     drawRoomFrame(),

@@ -8,7 +8,7 @@ import {
   shadeVertically,
   traceArch,
 } from '../shared/shapes';
-import { addMirrorImage, makeEmissive, placeAt, type Svg } from '../shared/svg';
+import { addMirrorImage, makeEmissive, positionSvg, type Svg } from '../shared/svg';
 import {
   drawCushion,
   drawFlowerPicture,
@@ -43,8 +43,8 @@ const sofa: Svg = [
     ],
     0,
   ),
-  placeAt(-128, -140, 1.05, drawCushion(GOLD), -12),
-  placeAt(128, -140, 1.05, drawCushion(CORAL), 12),
+  positionSvg(-128, -140, 1.05, drawCushion(GOLD), -12),
+  positionSvg(128, -140, 1.05, drawCushion(CORAL), 12),
   drawPath('M-30 -218H50V-122H-30Z', shadeVertically(CREAM)),
   drawStroke('M-28 -140H48M-28 -154H48', PINK, 5),
 ];
@@ -64,8 +64,8 @@ const fireplace: Svg = [
   drawStroke('M-46 -8L44 -18M-44 -18L46 -8', BARK, 14),
   drawShelf(-136, -222, 272),
   drawGlow(0, -70, 340),
-  placeAt(30, -260, 0.76, drawClock(TEAL)),
-  placeAt(92, -222, 0.5, drawPottedPlant(GOLD)),
+  positionSvg(30, -260, 0.76, drawClock(TEAL)),
+  positionSvg(92, -222, 0.5, drawPottedPlant(GOLD)),
 ];
 
 export const livingRoom: Svg[] = [
@@ -75,15 +75,15 @@ export const livingRoom: Svg[] = [
     drawPlankFloor('#D39A68'),
     drawWindow(900, 200, 330),
     drawCurtains(900, 160, 180, '#F2B64F'),
-    placeAt(390, 390, 1.05, drawFlowerPicture(WOOD)),
-    placeAt(520, 350, 1.15, drawRainbowPicture(TEAL)),
-    placeAt(640, 410, 0.8, drawPicture(CORAL, placeAt(0, 2, 1.2, drawStar()))),
+    positionSvg(390, 390, 1.05, drawFlowerPicture(WOOD)),
+    positionSvg(520, 350, 1.15, drawRainbowPicture(TEAL)),
+    positionSvg(640, 410, 0.8, drawPicture(CORAL, positionSvg(0, 2, 1.2, drawStar()))),
     drawRug('#E98A7B'),
-    placeAt(505, 738, 1, sofa),
-    placeAt(112, 738, 1, fireplace),
+    positionSvg(505, 738, 1, sofa),
+    positionSvg(112, 738, 1, fireplace),
     drawPendantLamp(510, 170, CORAL),
-    placeAt(790, 742, 0.95, drawLamp(270)),
-    placeAt(925, 765, 1.35, drawPottedPlant(BLUE)),
+    positionSvg(790, 742, 0.95, drawLamp(270)),
+    positionSvg(925, 765, 1.35, drawPottedPlant(BLUE)),
     drawRoomFrame(),
   ],
 ];

@@ -20,7 +20,7 @@ import {
   traceCircle,
   traceStar,
 } from '../shared/shapes';
-import { addMirrorImage, makeEmissive, placeAt, type Svg } from '../shared/svg';
+import { addMirrorImage, makeEmissive, positionSvg, type Svg } from '../shared/svg';
 import {
   drawFlowerPicture,
   drawHangingStar,
@@ -80,7 +80,13 @@ const drawNotes = (seed: number, count: number, area: Area): Svg =>
       drawEllipse(36, -8, 13, 10, color),
       drawStroke('M10 -2V-44L46 -52V-10', color, 6),
     ];
-    return placeAt(0, 0, 1, makeEmissive(index % 2 === 0 ? single : beamed), (index % 3) * 12 - 12);
+    return positionSvg(
+      0,
+      0,
+      1,
+      makeEmissive(index % 2 === 0 ? single : beamed),
+      (index % 3) * 12 - 12,
+    );
   });
 
 const drawDrum = (color: string): Svg => [
@@ -110,14 +116,14 @@ const pavilion: Svg = [
     ],
     0,
   ),
-  placeAt(-34, -56, 0.9, drawDrum(CORAL)),
-  placeAt(52, -56, 0.66, guitar, 8),
+  positionSvg(-34, -56, 0.9, drawDrum(CORAL)),
+  positionSvg(52, -56, 0.66, guitar, 8),
   drawRect(-232, -56, 464, 56, shadeVertically('#E8B9A0'), 6),
   drawRect(-240, -62, 480, 14, CREAM, 6),
   repeatShape(3, (index) =>
     drawRect(-70 - index * 14, index * 17 - 48, 140 + index * 28, 17, [CREAM, '#E3CDB8'], 4),
   ),
-  placeAt(0, -420, 0.8, drawFlag(CORAL)),
+  positionSvg(0, -420, 0.8, drawFlag(CORAL)),
   drawPath('M-250 -290Q-80 -330 0 -430Q80 -330 250 -290Z', shadeCylinder(TEAL)),
   addMirrorImage(drawPath('M-150 -290Q-50 -340 0 -430Q-14 -340 -50 -290Z', CREAM), 0),
   repeatShape(10, (index) =>
@@ -134,10 +140,10 @@ const bandstand: Svg = [
   drawMeadow(23),
   drawBunting([0, 380, 270, 440, 34], 6),
   drawBunting([730, 440, 1000, 380, 34], 6),
-  placeAt(500, 734, 1, pavilion),
+  positionSvg(500, 734, 1, pavilion),
   addMirrorImage([
-    placeAt(0, 760, 1.55, drawTree('#F29AB5')),
-    placeAt(160, 750, 0.7, drawBush(LEAF, WHITE)),
+    positionSvg(0, 760, 1.55, drawTree('#F29AB5')),
+    positionSvg(160, 750, 0.7, drawBush(LEAF, WHITE)),
   ]),
   drawNotes(1, 5, [580, 220, 280, 140]),
   drawFireflies(26),
@@ -152,7 +158,7 @@ const drawPaintCan = (color: string): Svg => [
 
 const brushJar: Svg = [
   [CORAL, BLUE, GOLD].map((color, index) =>
-    placeAt(
+    positionSvg(
       0,
       -8,
       1,
@@ -169,7 +175,7 @@ const easel: Svg = [
   drawRect(-128, -350, 256, 204, '#E3D2BC', 6),
   drawRect(-128, -350, 250, 198, '#FFFDF5', 6),
   drawRect(-114, -336, 222, 170, ['#9FD6F7', '#FFF0CC'], 10),
-  placeAt(-4, -196, 0.8, drawRainbow()),
+  positionSvg(-4, -196, 0.8, drawRainbow()),
   drawCircle(76, -304, 17, GOLD),
   drawPath('M-114 -166V-206Q-60 -226 0 -196Q60 -220 108 -204V-166Z', LIME),
   drawShelf(-142, -150, 284),
@@ -181,7 +187,7 @@ const palette: Svg = [
     shadeVertically('#F0C48F'),
   ),
   ACCENT_COLORS.map((color, index) =>
-    placeAt(-4, 0, 1, drawCircle(-44, 0, 11, color), index * 42 - 64),
+    positionSvg(-4, 0, 1, drawCircle(-44, 0, 11, color), index * 42 - 64),
   ),
 ];
 
@@ -202,20 +208,25 @@ const paintShop: Svg = [
   [330, 440, 550].map((y, row) => [
     drawShelf(30, y, 290),
     repeatShape(4, (column) =>
-      placeAt(76 + column * 66, y, 1.05, drawPaintCan(pickCyclic(ACCENT_COLORS, column + row * 2))),
+      positionSvg(
+        76 + column * 66,
+        y,
+        1.05,
+        drawPaintCan(pickCyclic(ACCENT_COLORS, column + row * 2)),
+      ),
     ),
   ]),
   drawStroke(traceSpan([-10, 70, 1010, 60, 40]), BARK, 3),
-  placeAt(130, 136, 0.9, drawFlowerPicture(WHITE), 6),
-  placeAt(300, 150, 0.9, drawPicture(WHITE, placeAt(0, 2, 1.3, drawStar(VIOLET))), -3),
-  placeAt(700, 146, 0.9, drawRainbowPicture(WHITE), 3),
-  placeAt(870, 126, 0.9, drawPicture(WHITE, drawNotes(1, 2, [-40, 20, 50, 4])), -6),
-  placeAt(495, 738, 1, easel),
-  placeAt(850, 755, 1, drawTable(220, 110)),
-  placeAt(910, 645, 1, brushJar),
-  placeAt(812, 602, 0.8, palette, -10),
-  placeAt(95, 790, 1.5, drawPaintCan(BLUE)),
-  placeAt(172, 765, 1.1, drawPaintCan(CORAL)),
+  positionSvg(130, 136, 0.9, drawFlowerPicture(WHITE), 6),
+  positionSvg(300, 150, 0.9, drawPicture(WHITE, positionSvg(0, 2, 1.3, drawStar(VIOLET))), -3),
+  positionSvg(700, 146, 0.9, drawRainbowPicture(WHITE), 3),
+  positionSvg(870, 126, 0.9, drawPicture(WHITE, drawNotes(1, 2, [-40, 20, 50, 4])), -6),
+  positionSvg(495, 738, 1, easel),
+  positionSvg(850, 755, 1, drawTable(220, 110)),
+  positionSvg(910, 645, 1, brushJar),
+  positionSvg(812, 602, 0.8, palette, -10),
+  positionSvg(95, 790, 1.5, drawPaintCan(BLUE)),
+  positionSvg(172, 765, 1.1, drawPaintCan(CORAL)),
   drawFloodlight(180, 460, 300),
   drawFloodlight(850, 620, 200),
   drawPendantLamp(495, 230, TEAL),
@@ -226,14 +237,14 @@ const drumKit: Svg = [
   addMirrorImage(
     [
       drawStroke('M-112 0V-160M-132 0l20 -30l20 30', '#C9D2F0', 4),
-      placeAt(-112, -162, 1, drawEllipse(0, 0, 44, 7, shadeVertically(GOLD)), 10),
-      placeAt(-40, -112, 0.68, drawDrum(TEAL), -8),
+      positionSvg(-112, -162, 1, drawEllipse(0, 0, 44, 7, shadeVertically(GOLD)), 10),
+      positionSvg(-40, -112, 0.68, drawDrum(TEAL), -8),
     ],
     0,
   ),
   drawCircle(0, -62, 64, TEAL),
   drawCircle(0, -62, 53, shadeVertically(CREAM)),
-  placeAt(0, -60, 1.4, drawStar(CORAL)),
+  positionSvg(0, -60, 1.4, drawStar(CORAL)),
 ];
 
 const loudspeaker: Svg = [
@@ -251,10 +262,10 @@ const bigStage: Svg = [
     day: drawRect(0, 0, 1000, 730, ['#7C6FDB', '#C48FE0', '#FFC9B8']),
     night: drawRect(0, 0, 1000, 730, ['#1F1D6E', '#4A359E', '#A85CAE']),
   },
-  placeAt(500, 640, 1, repeatRadially(16, drawPath('M0 0L-70 -720H70Z', WHITE, 0.1))),
+  positionSvg(500, 640, 1, repeatRadially(16, drawPath('M0 0L-70 -720H70Z', WHITE, 0.1))),
   drawPlankFloor('#EBAE6E'),
   drawGlow(500, 410, 260),
-  placeAt(
+  positionSvg(
     500,
     410,
     1,
@@ -268,13 +279,13 @@ const bigStage: Svg = [
     ]),
   ),
   drawRect(340, 706, 320, 30, shadeVertically(VIOLET), 6),
-  placeAt(500, 706, 1, drumKit),
+  positionSvg(500, 706, 1, drumKit),
   drawNotes(2, 3, [210, 330, 150, 150]),
   drawNotes(5, 3, [640, 310, 150, 150]),
   addMirrorImage([
     drawHangingStar(340, 230, GOLD),
-    placeAt(250, 120, 1, drawBeam(800, 380, '#FFF0C2', 0.34), -14),
-    placeAt(215, 738, 0.9, loudspeaker),
+    positionSvg(250, 120, 1, drawBeam(800, 380, '#FFF0C2', 0.34), -14),
+    positionSvg(215, 738, 0.9, loudspeaker),
     drawPath('M0 0H250Q230 360 90 520Q140 640 150 776Q70 796 0 780Z', shadeCylinder('#E04F6A')),
     drawStroke(
       'M70 40Q70 340 30 510M150 40Q140 340 56 512M40 550Q46 680 40 770M70 550Q96 660 100 772',
@@ -285,17 +296,17 @@ const bigStage: Svg = [
     drawRect(-10, 512, 112, 20, GOLD, 10),
   ]),
   repeatShape(5, (index) =>
-    placeAt(index * 200, 0, 1, [
+    positionSvg(index * 200, 0, 1, [
       drawPath('M-10 0H210V84Q100 180 -10 84Z', ['#B53660', '#EE6478']),
       drawStroke('M0 92Q100 172 200 92', GOLD, 8),
     ]),
   ),
-  placeAt(880, 800, 0.95, guitar, 10),
+  positionSvg(880, 800, 0.95, guitar, 10),
   drawFloodlight(500, 620, 300),
   drawLightPool(),
   drawRect(0, 962, 1000, 38, ['#6B3F72', '#452F66']),
   repeatShape(9, (index) =>
-    placeAt(60 + index * 110, 966, 1, [
+    positionSvg(60 + index * 110, 966, 1, [
       drawGlow(0, -8, 70),
       makeEmissive(drawPath('M-16 0a16 16 0 0 1 32 0Z', '#FFF1BE')),
     ]),

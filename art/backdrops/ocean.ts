@@ -17,7 +17,7 @@ import {
   applyOpacity,
   clipToPath,
   makeEmissive,
-  placeAt,
+  positionSvg,
   scaleAxes,
   type Svg,
 } from '../shared/svg';
@@ -75,7 +75,7 @@ const drawBranchCoral = (color: string): Svg => [
 
 const drawFanCoral = (color: string): Svg =>
   repeatShape(7, (index) =>
-    placeAt(
+    positionSvg(
       0,
       0,
       1,
@@ -92,7 +92,7 @@ const drawFanCoral = (color: string): Svg =>
 
 const drawTubeSponge = (color: string): Svg =>
   [78, 118, 60].map((height, index) =>
-    placeAt(
+    positionSvg(
       index * 24 - 24,
       0,
       1,
@@ -107,13 +107,13 @@ const drawTubeSponge = (color: string): Svg =>
 
 const drawKelp = (segmentCount: number, color: string): Svg =>
   repeatShape(segmentCount, (index) =>
-    placeAt(
+    positionSvg(
       0,
       -index * 110,
       1,
       scaleAxes(index % 2 === 0 ? 1 : -1, 1, [
         drawStroke('M0 0Q26 -55 0 -110', color, 7),
-        placeAt(
+        positionSvg(
           11,
           -36,
           1,
@@ -122,7 +122,7 @@ const drawKelp = (segmentCount: number, color: string): Svg =>
             color,
           ]),
         ),
-        placeAt(
+        positionSvg(
           6,
           -92,
           1,
@@ -140,8 +140,8 @@ const drawKelp = (segmentCount: number, color: string): Svg =>
 const seabed: Svg = [
   drawGround(['#F9E5B0', '#E9C69C', '#B496A6']),
   drawPebbles(4, '#B5939A'),
-  placeAt(250, 962, 0.9, drawStar(CORAL), 20),
-  placeAt(740, 975, 0.26, drawFanCoral(PINK), 14),
+  positionSvg(250, 962, 0.9, drawStar(CORAL), 20),
+  positionSvg(740, 975, 0.26, drawFanCoral(PINK), 14),
 ];
 
 const drawForeground = (seed: number): Svg => [
@@ -152,8 +152,8 @@ const drawForeground = (seed: number): Svg => [
     ]),
   ),
   addMirrorImage([
-    placeAt(14, 1040, 0.9, drawKelp(3, '#14687A'), -2),
-    placeAt(84, 1050, 0.75, drawKelp(2, '#11556F'), 8),
+    positionSvg(14, 1040, 0.9, drawKelp(3, '#14687A'), -2),
+    positionSvg(84, 1050, 0.75, drawKelp(2, '#11556F'), 8),
   ]),
 ];
 
@@ -166,21 +166,21 @@ const coralGarden: Svg = [
     'M-20 760V690Q60 640 170 690Q240 730 310 690Q380 620 500 630T700 690Q770 720 830 680Q930 640 1020 690V760Z',
     ['#7480D6', '#525FB8'],
   ),
-  placeAt(500, 640, 1.75, drawBranchCoral('#FF8FA8')),
-  placeAt(385, 690, 1.3, drawFanCoral(VIOLET), -16),
-  placeAt(625, 690, 1.25, drawTubeSponge(GOLD), 10),
-  placeAt(500, 735, 1.7, drawRock('#7F86D6')),
-  placeAt(150, 720, 1.6, drawBranchCoral('#FF9A6B')),
-  placeAt(860, 700, 1.7, drawFanCoral(PINK), 6),
+  positionSvg(500, 640, 1.75, drawBranchCoral('#FF8FA8')),
+  positionSvg(385, 690, 1.3, drawFanCoral(VIOLET), -16),
+  positionSvg(625, 690, 1.25, drawTubeSponge(GOLD), 10),
+  positionSvg(500, 735, 1.7, drawRock('#7F86D6')),
+  positionSvg(150, 720, 1.6, drawBranchCoral('#FF9A6B')),
+  positionSvg(860, 700, 1.7, drawFanCoral(PINK), 6),
   seabed,
-  placeAt(440, 738, 0.6, drawFanCoral('#5FDBC4')),
-  placeAt(560, 738, 0.5, drawBranchCoral(CORAL)),
-  placeAt(70, 780, 1.3, drawRock('#7F86D6')),
-  placeAt(140, 785, 0.9, drawTubeSponge(VIOLET)),
-  placeAt(920, 780, 1.05, drawBranchCoral(GOLD)),
+  positionSvg(440, 738, 0.6, drawFanCoral('#5FDBC4')),
+  positionSvg(560, 738, 0.5, drawBranchCoral(CORAL)),
+  positionSvg(70, 780, 1.3, drawRock('#7F86D6')),
+  positionSvg(140, 785, 0.9, drawTubeSponge(VIOLET)),
+  positionSvg(920, 780, 1.05, drawBranchCoral(GOLD)),
   scatterShapes(4, 6, [560, 220, 330, 130], () => drawFish(GOLD)),
-  placeAt(210, 400, 1.2, scaleAxes(-1, 1, drawFish(CORAL))),
-  placeAt(200, 200, 1.1, drawJellyfish(PINK), -10),
+  positionSvg(210, 400, 1.2, scaleAxes(-1, 1, drawFish(CORAL))),
+  positionSvg(200, 200, 1.1, drawJellyfish(PINK), -10),
   drawForeground(1),
 ];
 
@@ -193,21 +193,21 @@ const kelpForest: Svg = [
   scatterShapes(5, 6, [120, 740, 760, 10], (index) => drawKelp(4 + (index % 2), '#36AE9A')),
   seabed,
   addMirrorImage([
-    placeAt(160, 750, 1.1, drawKelp(6, '#6FBF6A'), -2),
-    placeAt(50, 790, 1.35, drawKelp(6, '#248F78'), 1),
+    positionSvg(160, 750, 1.1, drawKelp(6, '#6FBF6A'), -2),
+    positionSvg(50, 790, 1.35, drawKelp(6, '#248F78'), 1),
   ]),
-  placeAt(130, 790, 0.9, drawRock('#7F86D6')),
-  placeAt(880, 785, 0.8, drawTubeSponge(CORAL)),
-  placeAt(495, 738, 1, [
+  positionSvg(130, 790, 0.9, drawRock('#7F86D6')),
+  positionSvg(880, 785, 0.8, drawTubeSponge(CORAL)),
+  positionSvg(495, 738, 1, [
     drawShadow(0, 0, 100),
-    placeAt(0, -10, 0.85, drawFanCoral(PINK)),
+    positionSvg(0, -10, 0.85, drawFanCoral(PINK)),
     drawPath('M-78 -30Q0 -14 78 -30Q60 6 0 6T-78 -30Z', shadeVertically('#F27FA5')),
     drawGlow(0, -44, 170),
     makeEmissive(drawCircle(0, -44, 22, [WHITE, '#FFE3C9'])),
   ]),
   scatterShapes(7, 6, [330, 330, 320, 150], () => drawFish('#FF9450')),
-  placeAt(620, 170, 0.9, drawJellyfish('#C9A8FF'), 10),
-  placeAt(370, 210, 0.6, drawJellyfish(PINK), -10),
+  positionSvg(620, 170, 0.9, drawJellyfish('#C9A8FF'), 10),
+  positionSvg(370, 210, 0.6, drawJellyfish(PINK), -10),
   drawForeground(2),
 ];
 
@@ -220,8 +220,8 @@ const ship: Svg = [
     'M-104 -434H104Q132 -340 104 -250L70 -272L48 -240L14 -268L-26 -236L-50 -270L-96 -246Q-74 -340 -104 -434Z',
     shadeCylinder('#F7EEDD'),
   ),
-  placeAt(10, -354, 1.6, drawStar(CORAL)),
-  placeAt(0, -490, 1, drawFlag(GOLD)),
+  positionSvg(10, -354, 1.6, drawStar(CORAL)),
+  positionSvg(0, -490, 1, drawFlag(GOLD)),
   drawPath(HULL_PATH, ['#C98A5E', '#7E566A']),
   clipToPath(
     HULL_PATH,
@@ -259,15 +259,15 @@ const treasureChest: Svg = [
 const sunkenShip: Svg = [
   drawOpenWater(5),
   scatterShapes(2, 5, [0, 740, 1000, 10], () => drawKelp(2, '#3AA2BC')),
-  placeAt(495, 716, 1, ship, -7),
+  positionSvg(495, 716, 1, ship, -7),
   drawFloodlight(480, 400, 280),
   seabed,
-  placeAt(250, 740, 0.75, drawFanCoral(VIOLET)),
-  placeAt(720, 735, 0.7, drawBranchCoral(PINK)),
-  placeAt(125, 790, 1, treasureChest),
-  placeAt(890, 780, 1.1, drawTubeSponge(GOLD)),
+  positionSvg(250, 740, 0.75, drawFanCoral(VIOLET)),
+  positionSvg(720, 735, 0.7, drawBranchCoral(PINK)),
+  positionSvg(125, 790, 1, treasureChest),
+  positionSvg(890, 780, 1.1, drawTubeSponge(GOLD)),
   scatterShapes(3, 5, [680, 200, 240, 130], () => drawFish(CORAL)),
-  placeAt(150, 290, 0.95, drawJellyfish('#C9A8FF'), -8),
+  positionSvg(150, 290, 0.95, drawJellyfish('#C9A8FF'), -8),
   drawForeground(3),
 ];
 

@@ -8,7 +8,7 @@ import {
   drawStroke,
   shadeVertically,
 } from '../shared/shapes';
-import { addMirrorImage, placeAt, type Svg } from '../shared/svg';
+import { addMirrorImage, positionSvg, type Svg } from '../shared/svg';
 import { drawFireflies, drawFloodlight, drawHangingLantern, drawLampPost } from './parts/lights';
 import { ACCENT_COLORS, BARK, BLUE, CORAL, GOLD, LIME, NAVY, TEAL, WOOD } from './parts/palette';
 import { drawLeafFrame, drawMeadow } from './parts/plants';
@@ -29,7 +29,7 @@ const slideTower: Svg = [
   drawHangingLantern(0, -320, 16),
   drawRoundedPath('M-88 -318L0 -396L88 -318Z', CORAL, 7),
   drawPath('M0 -402L94 -312H30Z', NAVY, 0.14),
-  placeAt(0, -400, 0.8, drawFlag(GOLD)),
+  positionSvg(0, -400, 0.8, drawFlag(GOLD)),
   drawStroke('M76 -176C170 -176 160 -18 280 -18', '#F0A53C', 30),
   drawStroke('M76 -188C176 -188 166 -30 284 -30', '#FFD866', 14),
 ];
@@ -52,12 +52,12 @@ export const playground: Svg[] = [
     drawFence(0, 722, 33),
     drawMeadow(4),
     drawEllipse(500, 842, 470, 112, ['#FBE5B4', '#EDC78E']),
-    placeAt(975, 730, 1.7, drawTree(LIME)),
-    placeAt(15, 720, 1.55, drawTree()),
-    placeAt(195, 740, 1.1, swingSet),
-    placeAt(490, 740, 1, slideTower),
-    placeAt(825, 745, 1.1, drawLampPost()),
-    placeAt(920, 830, 0.9, drawBall(BLUE)),
+    positionSvg(975, 730, 1.7, drawTree(LIME)),
+    positionSvg(15, 720, 1.55, drawTree()),
+    positionSvg(195, 740, 1.1, swingSet),
+    positionSvg(490, 740, 1, slideTower),
+    positionSvg(825, 745, 1.1, drawLampPost()),
+    positionSvg(920, 830, 0.9, drawBall(BLUE)),
     drawFloodlight(480, 640, 440),
     drawFireflies(5),
     drawLeafFrame(),

@@ -11,7 +11,7 @@ import {
   traceArch,
   traceCircle,
 } from '../shared/shapes';
-import { addMirrorImage, makeEmissive, placeAt, scaleAxes, type Svg } from '../shared/svg';
+import { addMirrorImage, makeEmissive, positionSvg, scaleAxes, type Svg } from '../shared/svg';
 import { drawDrawers, drawJar } from './parts/furniture';
 import { drawPendantLamp, drawTileFloor, drawWall, drawWindow } from './parts/interior';
 import {
@@ -64,8 +64,8 @@ const gauge: Svg = [
 ];
 
 const gearFrame: Svg = addMirrorImage([
-  placeAt(10, 970, 1.7, drawGear('#46509C'), 10),
-  placeAt(152, 1012, 0.95, drawGear('#5A62B0')),
+  positionSvg(10, 970, 1.7, drawGear('#46509C'), 10),
+  positionSvg(152, 1012, 0.95, drawGear('#5A62B0')),
 ]);
 
 const drawButtons = (x: number, y: number, count: number): Svg =>
@@ -83,8 +83,8 @@ const pegboard: Svg = [
   drawStroke('M-60 60V-40M-76 -72v16a16 16 0 0 0 32 0v-16', '#6A74B0', 13),
   drawStroke('M6 -20V60', '#6A74B0', 6),
   drawStroke('M6 -68V-22', TEAL, 19),
-  placeAt(100, -34, 0.72, drawGear(BLUE)),
-  placeAt(134, 34, 0.52, drawGear(CORAL), 14),
+  positionSvg(100, -34, 0.72, drawGear(BLUE)),
+  positionSvg(134, 34, 0.52, drawGear(CORAL), 14),
 ];
 
 const robotArm: Svg = [
@@ -94,7 +94,7 @@ const robotArm: Svg = [
   drawCircle(-30, -100, 6, CREAM),
   drawPath('M-40 0C-40 -46 40 -46 40 0Z', shadeCylinder(CORAL)),
   drawGlow(88, -144, 90),
-  placeAt(88, -144, 0.7, makeEmissive(drawStar())),
+  positionSvg(88, -144, 0.7, makeEmissive(drawStar())),
 ];
 
 const workshop: Svg = [
@@ -102,29 +102,29 @@ const workshop: Svg = [
   drawBricks(3, 30, [0, 20, 1000, 660], '#D2F0E3'),
   drawTileFloor('#F2E3CE', '#DCC9BC'),
   drawPipe('M-20 90H240Q280 90 280 50V-20M1020 130H720Q680 130 680 90V-20M110 90V480', COPPER),
-  placeAt(110, 250, 1.1, gauge),
+  positionSvg(110, 250, 1.1, gauge),
   drawWindow(860, 180, 290),
-  placeAt(500, 400, 1, pegboard),
-  placeAt(500, 738, 1.05, drawDrawers(4, 2, BLUE)),
-  placeAt(400, 591, 0.62, robotArm),
-  placeAt(560, 591, 1, [
+  positionSvg(500, 400, 1, pegboard),
+  positionSvg(500, 738, 1.05, drawDrawers(4, 2, BLUE)),
+  positionSvg(400, 591, 0.62, robotArm),
+  positionSvg(560, 591, 1, [
     drawStroke('M-20 -46v-14h40v14', NAVY, 6),
     drawRect(-54, -48, 108, 48, shadeVertically(CORAL), 7),
     drawStroke('M-52 -30H52M0 -34v12', CREAM, 4),
   ]),
-  placeAt(660, 591, 0.9, drawJar(GOLD)),
-  placeAt(125, 755, 1, [
+  positionSvg(660, 591, 0.9, drawJar(GOLD)),
+  positionSvg(125, 755, 1, [
     drawShadow(0, 0, 130),
     drawRect(-95, -300, 190, 300, shadeCylinder(VIOLET), 26),
     drawRect(-72, -270, 144, 104, NAVY, 14),
     makeEmissive(drawStroke('M-54 -218q9 -44 18 0t18 0t18 0t18 0t18 0t18 0', '#8CF5D0', 5)),
     drawGlow(0, -218, 170, '#8CF5D0'),
     drawButtons(-56, -138, 5),
-    placeAt(-34, -70, 0.9, gauge),
-    placeAt(42, -70, 0.48, drawGear(GOLD)),
+    positionSvg(-34, -70, 0.9, gauge),
+    positionSvg(42, -70, 0.48, drawGear(GOLD)),
   ]),
-  placeAt(890, 770, 1.2, drawCrate()),
-  placeAt(890, 630, 0.74, drawGear(GOLD)),
+  positionSvg(890, 770, 1.2, drawCrate()),
+  positionSvg(890, 630, 0.74, drawGear(GOLD)),
   drawPendantLamp(370, 200, GOLD),
   drawPendantLamp(620, 220, GOLD),
   drawLightPool(),
@@ -140,7 +140,7 @@ const crane: Svg = [
   drawRect(-34, -466, 92, 64, shadeVertically(CORAL), 12),
   drawLitPane('M6 -456H48V-424H6Z'),
   drawGlow(26, -440, 130),
-  placeAt(
+  positionSvg(
     330,
     -336,
     1,
@@ -156,9 +156,9 @@ const unfinishedBuilding: Svg = [
   drawPath('M-180 0V-200H-60V-170H0V-136H60V-100H180V0Z', shadeVertically('#F5B48C')),
   drawBricks(2, 10, [-150, -90, 300, 64], '#D97F68'),
   [
-    placeAt(-120, -116, 0.8, drawArchedWindow()),
-    placeAt(-120, -18, 0.8, drawArchedWindow()),
-    placeAt(120, -18, 0.8, drawArchedWindow()),
+    positionSvg(-120, -116, 0.8, drawArchedWindow()),
+    positionSvg(-120, -18, 0.8, drawArchedWindow()),
+    positionSvg(120, -18, 0.8, drawArchedWindow()),
   ],
   drawLitPane(traceArch(0, 0, 60, 84)),
   drawStroke(
@@ -185,21 +185,21 @@ const buildingSite: Svg = [
   drawPath('M690 730Q770 600 820 616Q870 630 940 730Z', shadeVertically('#F2C47C')),
   drawGround(['#F5DCA8', '#E8BF8C', '#C4957C']),
   drawPebbles(7, '#B5856C'),
-  placeAt(180, 730, 1, crane),
-  placeAt(510, 732, 1, unfinishedBuilding),
+  positionSvg(180, 730, 1, crane),
+  positionSvg(510, 732, 1, unfinishedBuilding),
   drawFloodlight(420, 440, 380),
-  placeAt(900, 790, 1.05, barrier),
-  placeAt(70, 790, 1, drawBarrel(BLUE)),
-  placeAt(145, 805, 0.95, drawTrafficCone()),
+  positionSvg(900, 790, 1.05, barrier),
+  positionSvg(70, 790, 1, drawBarrel(BLUE)),
+  positionSvg(145, 805, 0.95, drawTrafficCone()),
   gearFrame,
 ];
 
 const tower: Svg = [
-  placeAt(-124, -330, 1.35, drawGear(GOLD), 8),
-  placeAt(130, -250, 1.6, drawGear(CORAL)),
-  placeAt(-150, -186, 1.05, drawGear(VIOLET), 20),
+  positionSvg(-124, -330, 1.35, drawGear(GOLD), 8),
+  positionSvg(130, -250, 1.6, drawGear(CORAL)),
+  positionSvg(-150, -186, 1.05, drawGear(VIOLET), 20),
   drawPipe('M100 -70H220Q250 -70 250 -100V-170M-100 -60H-210Q-240 -60 -240 -30V0', COPPER),
-  placeAt(250, -200, 0.8, drawSteam()),
+  positionSvg(250, -200, 0.8, drawSteam()),
   drawPath('M-130 0L-92 -440H92L130 0Z', shadeCylinder('#5FBFC4')),
   [-444, -140].map((y, index) => [
     drawRect(-108 - index * 18, y, 216 + index * 36, 20, shadeCylinder(COPPER), 8),
@@ -210,9 +210,9 @@ const tower: Svg = [
   makeEmissive(drawCircle(0, -594, 12, GOLD)),
   drawPath('M-96 -442C-96 -570 96 -570 96 -442Z', shadeCylinder(COPPER)),
   drawLitPane(traceCircle(0, -484, 19)),
-  placeAt(0, -350, 1.25, drawClock(GOLD)),
-  placeAt(-28, -226, 0.8, drawGear(GOLD)),
-  placeAt(46, -190, 0.56, drawGear(CREAM), 12),
+  positionSvg(0, -350, 1.25, drawClock(GOLD)),
+  positionSvg(-28, -226, 0.8, drawGear(GOLD)),
+  positionSvg(46, -190, 0.56, drawGear(CREAM), 12),
   drawPath(traceArch(0, 0, 96, 110), COPPER),
   drawLitPane(traceArch(0, 0, 72, 98)),
   drawFloodlight(0, -270, 340),
@@ -220,20 +220,20 @@ const tower: Svg = [
 
 const gearTower: Svg = [
   drawSky(28, 190, 180, GOLDEN_SKY),
-  placeAt(830, 600, 2.8, drawGear('#CFCBEA')),
-  placeAt(150, 640, 2.4, drawGear('#CFCBEA'), 10),
+  positionSvg(830, 600, 2.8, drawGear('#CFCBEA')),
+  positionSvg(150, 640, 2.4, drawGear('#CFCBEA'), 10),
   drawMist(620),
-  placeAt(0, 250, 1, scaleAxes(1, 0.66, drawSkyline(6, 710, '#A9B9E6'))),
+  positionSvg(0, 250, 1, scaleAxes(1, 0.66, drawSkyline(6, 710, '#A9B9E6'))),
   drawGround(['#F7DDBF', '#DDB9C0', '#9484C9']),
   drawBricks(4, 18, [0, 760, 1000, 220], '#B596C0'),
   drawShadow(500, 734, 260),
-  placeAt(500, 734, 1, tower),
+  positionSvg(500, 734, 1, tower),
   addMirrorImage([
-    placeAt(140, 756, 1, drawLampPost()),
-    placeAt(50, 790, 1, [
+    positionSvg(140, 756, 1, drawLampPost()),
+    positionSvg(50, 790, 1, [
       drawStroke('M0 0V-150', BARK, 12),
-      placeAt(0, -190, 1, drawGear(LEAF)),
-      placeAt(44, -116, 0.5, drawGear(LIME)),
+      positionSvg(0, -190, 1, drawGear(LEAF)),
+      positionSvg(44, -116, 0.5, drawGear(LIME)),
     ]),
   ]),
   gearFrame,

@@ -10,7 +10,7 @@ import {
   drawStroke,
   traceCircle,
 } from '../shared/shapes';
-import { addMirrorImage, makeEmissive, placeAt, type Svg } from '../shared/svg';
+import { addMirrorImage, makeEmissive, positionSvg, type Svg } from '../shared/svg';
 import { drawCaveWalls } from './parts/cave';
 import {
   drawCrystals,
@@ -39,8 +39,8 @@ const snowGround: Svg = [
 const drawSnowfall = (seed: number): Svg => [
   addMirrorImage([
     drawPath('M0 1000V900Q90 880 150 950Q220 950 260 1000Z', ['#A9BFEE', '#849CDD']),
-    placeAt(-10, 1000, 0.9, drawFrond('#2A5F86'), -52),
-    placeAt(20, 1020, 0.7, drawFrond('#234C78'), -24),
+    positionSvg(-10, 1000, 0.9, drawFrond('#2A5F86'), -52),
+    positionSvg(20, 1020, 0.7, drawFrond('#234C78'), -24),
   ]),
   makeEmissive([
     scatterShapes(seed, 60, [0, 0, 1000, 760], (index) =>
@@ -68,7 +68,7 @@ const aurora: Svg = {
 };
 
 const cabin: Svg = [
-  placeAt(46, -200, 0.7, drawSteam()),
+  positionSvg(46, -200, 0.7, drawSteam()),
   drawCottage('#E08A62', BARK),
   drawStroke('M-90 -114L0 -191L90 -114', WHITE, 17),
   drawEllipse(0, 2, 104, 10, WHITE),
@@ -103,8 +103,8 @@ const sled: Svg = [
 const snowyHill: Svg = [
   drawSky(21, 230, 200, WINTER_SKY),
   aurora,
-  placeAt(800, 600, 1.1, drawMountain('#7C93DE')),
-  placeAt(170, 640, 0.95, drawMountain('#90A5E6')),
+  positionSvg(800, 600, 1.1, drawMountain('#7C93DE')),
+  positionSvg(170, 640, 0.95, drawMountain('#90A5E6')),
   drawPineLine(2, 660, '#86B7CC'),
   drawPath('M-20 740C240 700 300 470 520 470S820 660 1020 700V780H-20Z', [WHITE, '#C9D9F7']),
   drawPath('M560 472C720 490 820 660 1020 700V780H640Q720 600 560 472Z', '#A9BFEE', 0.4),
@@ -113,15 +113,15 @@ const snowyHill: Svg = [
     '#A9BFEE',
     4,
   ),
-  placeAt(520, 480, 0.72, cabin),
-  placeAt(630, 520, 0.42, drawPine(PINE, true)),
-  placeAt(690, 570, 0.5, drawPine(PINE, true)),
-  placeAt(370, 556, 0.4, drawPine(PINE, true)),
-  placeAt(500, 640, 0.9, sled, -18),
+  positionSvg(520, 480, 0.72, cabin),
+  positionSvg(630, 520, 0.42, drawPine(PINE, true)),
+  positionSvg(690, 570, 0.5, drawPine(PINE, true)),
+  positionSvg(370, 556, 0.4, drawPine(PINE, true)),
+  positionSvg(500, 640, 0.9, sled, -18),
   snowGround,
-  placeAt(960, 780, 1.6, drawPine(PINE, true)),
-  placeAt(20, 750, 1.4, drawPine(PINE, true)),
-  placeAt(135, 790, 1, snowman),
+  positionSvg(960, 780, 1.6, drawPine(PINE, true)),
+  positionSvg(20, 750, 1.4, drawPine(PINE, true)),
+  positionSvg(135, 790, 1, snowman),
   drawFloodlight(135, 680, 170),
   drawSnowfall(1),
 ];
@@ -129,12 +129,12 @@ const snowyHill: Svg = [
 const frozenPond: Svg = [
   drawSky(22, 740, 190, WINTER_SKY),
   aurora,
-  placeAt(440, 560, 1, drawMountain('#7C93DE')),
+  positionSvg(440, 560, 1, drawMountain('#7C93DE')),
   drawPineLine(5, 570, '#86B7CC'),
   drawHills(3, 580, 20, [WHITE, '#DCE7FB']),
-  placeAt(720, 590, 0.6, cabin),
+  positionSvg(720, 590, 0.6, cabin),
   [200, 270, 820].map((x, index) =>
-    placeAt(x, 596, 0.6 - (index % 2) * 0.16, drawPine('#4A9C94', true)),
+    positionSvg(x, 596, 0.6 - (index % 2) * 0.16, drawPine('#4A9C94', true)),
   ),
   snowGround,
   drawEllipse(500, 684, 436, 88, '#B9CDF2'),
@@ -149,10 +149,10 @@ const frozenPond: Svg = [
   ]),
   drawStringLights([140, 440, 860, 440, 56], 14),
   addMirrorImage([
-    placeAt(140, 700, 1.1, drawLampPost()),
-    placeAt(20, 780, 1.55, drawPine(PINE, true)),
+    positionSvg(140, 700, 1.1, drawLampPost()),
+    positionSvg(20, 780, 1.55, drawPine(PINE, true)),
   ]),
-  placeAt(900, 830, 1.1, sled),
+  positionSvg(900, 830, 1.1, sled),
   drawSnowfall(3),
 ];
 
@@ -166,8 +166,8 @@ const drawIcicles = (index: number, wallColor: string): Svg =>
   });
 
 const iceCave: Svg = [
-  placeAt(0, 180, 1, [drawSkyGradient(4, WINTER_SKY), aurora]),
-  placeAt(560, 700, 0.8, drawMountain('#90A5E6')),
+  positionSvg(0, 180, 1, [drawSkyGradient(4, WINTER_SKY), aurora]),
+  positionSvg(560, 700, 0.8, drawMountain('#90A5E6')),
   drawPineLine(5, 730, '#A5C9DA'),
   {
     day: drawCaveWalls('#DDF6FF', '#4A8FDD', drawIcicles),
@@ -175,12 +175,12 @@ const iceCave: Svg = [
   },
   drawGround(['#EAFAFF', '#BFE5FA', '#7FB0EA']),
   drawStroke('M240 800l80 -30M290 806l50 -18M640 960l110 -36M700 962l60 -20', WHITE, 6, 0.5),
-  placeAt(490, 734, 1.45, drawCrystals('#6FD6F2')),
-  placeAt(130, 760, 1.4, drawCrystals('#A99CF5'), 6),
-  placeAt(875, 765, 1.5, drawCrystals('#7FE3E0'), -6),
-  placeAt(595, 682, 1, drawLantern()),
+  positionSvg(490, 734, 1.45, drawCrystals('#6FD6F2')),
+  positionSvg(130, 760, 1.4, drawCrystals('#A99CF5'), 6),
+  positionSvg(875, 765, 1.5, drawCrystals('#7FE3E0'), -6),
+  positionSvg(595, 682, 1, drawLantern()),
   scatterShapes(5, 14, [40, 60, 920, 480], () => drawSparkle(WHITE)),
-  addMirrorImage(placeAt(30, 1030, 1.25, drawCrystals('#4470D6'), 16)),
+  addMirrorImage(positionSvg(30, 1030, 1.25, drawCrystals('#4470D6'), 16)),
 ];
 
 export const snow = [snowyHill, frozenPond, iceCave];

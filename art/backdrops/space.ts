@@ -13,7 +13,7 @@ import {
   traceArch,
   traceCircle,
 } from '../shared/shapes';
-import { addMirrorImage, clipToPath, makeEmissive, placeAt, type Svg } from '../shared/svg';
+import { addMirrorImage, clipToPath, makeEmissive, positionSvg, type Svg } from '../shared/svg';
 import { drawCrystals, drawGlow, drawLitPane, drawStar } from './parts/lights';
 import { CORAL, CREAM, GOLD, LEAF, NAVY, PINK, VIOLET, WHITE } from './parts/palette';
 import { drawLeaf, drawLeafFan } from './parts/plants';
@@ -59,7 +59,7 @@ const earth: Svg = makeEmissive([
 
 const comet: Svg = makeEmissive([
   drawPath('M0 -7L190 0L0 7Z', { horizontal: [CREAM, `${CREAM}/0`] }),
-  placeAt(0, 0, 0.6, drawStar('#FFF1BE')),
+  positionSvg(0, 0, 0.6, drawStar('#FFF1BE')),
 ]);
 
 function drawCrater(color: string): Svg {
@@ -73,22 +73,22 @@ const drawCrateredGround = (seed: number, color: string): Svg => [
   drawGround([lightenColor(color, 0.35), color, mixColors(color, '#4A42B4', 0.55)]),
   drawPebbles(seed, darkenColor(color, 0.3)),
   [
-    placeAt(95, 815, 1, drawCrater(color)),
-    placeAt(900, 850, 1.1, drawCrater(color)),
-    placeAt(520, 965, 0.9, drawCrater(color)),
-    placeAt(610, 750, 0.5, drawCrater(color)),
+    positionSvg(95, 815, 1, drawCrater(color)),
+    positionSvg(900, 850, 1.1, drawCrater(color)),
+    positionSvg(520, 965, 0.9, drawCrater(color)),
+    positionSvg(610, 750, 0.5, drawCrater(color)),
   ],
   addMirrorImage([
-    placeAt(20, 1010, 2, drawRock('#4A42A0')),
-    placeAt(160, 1015, 0.9, drawRock('#39348A')),
+    positionSvg(20, 1010, 2, drawRock('#4A42A0')),
+    positionSvg(160, 1015, 0.9, drawRock('#39348A')),
   ]),
 ];
 
 const habitatDome: Svg = [
   drawShadow(0, 0, 240),
   drawLitPane('M-170 -70a170 170 0 0 1 340 0Z', ['#D6F6FF', '#7CCBEA']),
-  placeAt(0, -50, 0.5, drawTree()),
-  addMirrorImage(placeAt(96, -66, 0.55, drawLeafFan(LEAF)), 0),
+  positionSvg(0, -50, 0.5, drawTree()),
+  addMirrorImage(positionSvg(96, -66, 0.55, drawLeafFan(LEAF)), 0),
   drawStroke(
     'M-170 -70a170 170 0 0 1 340 0M-84 -70a84 170 0 0 1 168 0M-146 -156Q0 -136 146 -156',
     WHITE,
@@ -116,34 +116,34 @@ const rocket: Svg = [
 
 const moonBase: Svg = [
   drawSpaceSky(1),
-  placeAt(690, 220, 1.15, earth),
-  placeAt(300, 170, 1, comet, -24),
+  positionSvg(690, 220, 1.15, earth),
+  positionSvg(300, 170, 1, comet, -24),
   drawHills(2, 590, 70, ['#B6A2E6', '#D9BFE6']),
   drawHills(5, 670, 40, '#A395DA'),
   drawCrateredGround(1, '#B9B0F2'),
   drawRect(660, 676, 190, 40, shadeVertically('#E4E0FA')),
-  placeAt(860, 726, 0.52, habitatDome),
-  placeAt(860, 600, 1, [
+  positionSvg(860, 726, 0.52, habitatDome),
+  positionSvg(860, 600, 1, [
     drawStroke('M0 0V-60L22 -96', '#E4E0FA', 6),
     drawPath('M-36 -106Q-30 -30 44 -56Z', shadeVertically(WHITE)),
     makeEmissive(drawCircle(22, -98, 7, CORAL)),
   ]),
-  placeAt(500, 732, 1.15, habitatDome),
-  placeAt(170, 750, 1.1, rocket),
+  positionSvg(500, 732, 1.15, habitatDome),
+  positionSvg(170, 750, 1.1, rocket),
 ];
 
 const crystalCrater: Svg = [
   drawSpaceSky(4),
-  placeAt(290, 220, 1.15, drawRingedPlanet('#FFAE73'), -18),
-  placeAt(790, 170, 0.4, earth),
-  placeAt(650, 310, 0.8, comet, -24),
+  positionSvg(290, 220, 1.15, drawRingedPlanet('#FFAE73'), -18),
+  positionSvg(790, 170, 0.4, earth),
+  positionSvg(650, 310, 0.8, comet, -24),
   drawHills(1, 560, 70, ['#C79FE3', '#F2C4E0']),
   drawPath('M-40 760Q90 700 150 600Q500 520 850 600Q910 700 1040 760Z', ['#B79AE8', '#8873CF']),
   drawEllipse(500, 610, 352, 62, '#DCC8F7'),
   drawEllipse(500, 614, 324, 48, ['#5B49AE', '#86C9EE']),
-  placeAt(340, 650, 0.95, drawCrystals(PINK), -10),
-  placeAt(670, 650, 1, drawCrystals(GOLD), 10),
-  placeAt(500, 668, 2.1, drawCrystals('#62D8EE')),
+  positionSvg(340, 650, 0.95, drawCrystals(PINK), -10),
+  positionSvg(670, 650, 1, drawCrystals(GOLD), 10),
+  positionSvg(500, 668, 2.1, drawCrystals('#62D8EE')),
   drawPath('M148 610C190 690 810 690 852 610Q910 700 1040 760H-40Q90 700 148 610Z', [
     '#A283E0',
     '#6F58C0',
@@ -153,20 +153,20 @@ const crystalCrater: Svg = [
   ),
   drawStroke('M152 612C200 686 800 686 848 612', '#DCC8F7', 12),
   drawCrateredGround(2, '#B9A2E8'),
-  placeAt(70, 780, 1.5, drawCrystals(VIOLET), 8),
-  placeAt(935, 785, 1.3, drawCrystals(PINK), -8),
+  positionSvg(70, 780, 1.5, drawCrystals(VIOLET), 8),
+  positionSvg(935, 785, 1.3, drawCrystals(PINK), -8),
 ];
 
 const drawStarFlower = (height: number, color: string): Svg => [
   drawStroke(`M0 0Q-22 ${-height / 2} 0 ${-height}`, '#3FB5A6', 7),
-  placeAt(-6, -height * 0.2, 0.55, drawLeaf('#4CC7B0'), -56),
-  placeAt(-10, -height * 0.4, 0.5, drawLeaf('#4CC7B0'), 54),
+  positionSvg(-6, -height * 0.2, 0.55, drawLeaf('#4CC7B0'), -56),
+  positionSvg(-10, -height * 0.4, 0.5, drawLeaf('#4CC7B0'), 54),
   drawGlow(0, -height, 120, color),
-  placeAt(
+  positionSvg(
     0,
     -height,
     1.9,
-    makeEmissive([drawStar(color), placeAt(0, 0, 0.5, drawStar('#FFFBE3'))]),
+    makeEmissive([drawStar(color), positionSvg(0, 0, 0.5, drawStar('#FFFBE3'))]),
     height % 30,
   ),
 ];
@@ -175,21 +175,21 @@ const STAR_COLORS = ['#FFD666', '#FFA9C6', '#8FE8F0'];
 
 const starGarden: Svg = [
   drawSpaceSky(6),
-  placeAt(760, 180, 0.85, drawRingedPlanet(PINK), 16),
-  placeAt(250, 190, 0.8, drawSunOrMoon(true)),
+  positionSvg(760, 180, 0.85, drawRingedPlanet(PINK), 16),
+  positionSvg(250, 190, 0.8, drawSunOrMoon(true)),
   drawHills(4, 580, 60, ['#A795E3', '#D3B3E6']),
   drawHills(7, 660, 34, '#6FAFCB'),
   scatterShapes(3, 12, [0, 670, 1000, 36], (index) =>
-    placeAt(0, 0, 0.45, drawStarFlower(150, pickCyclic(STAR_COLORS, index))),
+    positionSvg(0, 0, 0.45, drawStarFlower(150, pickCyclic(STAR_COLORS, index))),
   ),
   drawCrateredGround(3, '#72C9C6'),
-  placeAt(495, 732, 1.5, drawStarFlower(222, '#FFD666')),
-  placeAt(370, 728, 1, drawStarFlower(250, '#FFA9C6'), -10),
-  placeAt(630, 728, 1, drawStarFlower(262, '#8FE8F0'), 12),
-  placeAt(160, 760, 1.15, drawStarFlower(280, '#FFD666'), -4),
-  placeAt(60, 780, 1, drawStarFlower(190, '#8FE8F0'), -6),
-  placeAt(850, 760, 1.15, drawStarFlower(304, '#FFA9C6'), 5),
-  placeAt(945, 790, 1, drawStarFlower(200, '#FFD666'), 4),
+  positionSvg(495, 732, 1.5, drawStarFlower(222, '#FFD666')),
+  positionSvg(370, 728, 1, drawStarFlower(250, '#FFA9C6'), -10),
+  positionSvg(630, 728, 1, drawStarFlower(262, '#8FE8F0'), 12),
+  positionSvg(160, 760, 1.15, drawStarFlower(280, '#FFD666'), -4),
+  positionSvg(60, 780, 1, drawStarFlower(190, '#8FE8F0'), -6),
+  positionSvg(850, 760, 1.15, drawStarFlower(304, '#FFA9C6'), 5),
+  positionSvg(945, 790, 1, drawStarFlower(200, '#FFD666'), 4),
 ];
 
 export const space = [moonBase, crystalCrater, starGarden];

@@ -12,7 +12,7 @@ import {
   traceCircle,
   traceStar,
 } from '../shared/shapes';
-import { addMirrorImage, clipToPath, makeEmissive, placeAt, type Svg } from '../shared/svg';
+import { addMirrorImage, clipToPath, makeEmissive, positionSvg, type Svg } from '../shared/svg';
 import {
   drawBeam,
   drawFloodlight,
@@ -47,7 +47,7 @@ import { drawHills, GRASS } from './parts/terrain';
 import { drawTree, drawTreeLine } from './parts/trees';
 
 const floodlightMast: Svg = [
-  { night: placeAt(0, -420, 1, drawBeam(620, 460, '#FFF0C2', 0.24), -34) },
+  { night: positionSvg(0, -420, 1, drawBeam(620, 460, '#FFF0C2', 0.24), -34) },
   drawStroke('M0 0V-400', '#7F88B8', 10),
   drawGlow(0, -424, 200),
   drawRect(-52, -458, 104, 68, NAVY, 12),
@@ -73,7 +73,7 @@ const grandstand: Svg = [
   ]),
   drawStroke('M-210 0V-240M210 0V-240', CREAM, 10),
   drawAwning(-220, -262, 11, CORAL),
-  [-210, 0, 210].map((x) => placeAt(x, -268, 0.8, drawFlag(GOLD))),
+  [-210, 0, 210].map((x) => positionSvg(x, -268, 0.8, drawFlag(GOLD))),
 ];
 
 const goal: Svg = [
@@ -105,7 +105,7 @@ const soccerField: Svg = [
   drawSky(23, 620, 160),
   drawHills(2, 520, 50, ['#B3C7E8', '#DCEBE0']),
   drawTreeLine(2, 590, '#7CBF96'),
-  addMirrorImage([placeAt(60, 670, 0.8, grandstand), placeAt(150, 690, 1, floodlightMast)]),
+  addMirrorImage([positionSvg(60, 670, 0.8, grandstand), positionSvg(150, 690, 1, floodlightMast)]),
   repeatShape(10, (index) =>
     drawRect(
       index * 100,
@@ -127,11 +127,11 @@ const soccerField: Svg = [
   ),
   drawLightPool(),
   drawBunting([150, 330, 850, 330, 56], 14),
-  placeAt(500, 730, 1, goal),
+  positionSvg(500, 730, 1, goal),
   drawFloodlight(500, 580, 260),
-  placeAt(500, 706, 0.85, soccerBall),
-  placeAt(70, 830, 1, drawTrafficCone()),
-  placeAt(940, 800, 1.8, drawFlag(CORAL)),
+  positionSvg(500, 706, 0.85, soccerBall),
+  positionSvg(70, 830, 1, drawTrafficCone()),
+  positionSvg(940, 800, 1.8, drawFlag(CORAL)),
   drawLeafFrame(),
 ];
 
@@ -140,7 +140,7 @@ const finishGate: Svg = [
     [
       drawRect(-352, -400, 20, 400, shadeCylinder(CREAM), 8),
       [CORAL, GOLD, BLUE].map((color, index) =>
-        placeAt(
+        positionSvg(
           -342,
           -390,
           1,
@@ -166,7 +166,7 @@ const raceTrack: Svg = [
   drawSky(24, 330, 150, GOLDEN_SKY),
   drawHills(4, 520, 50, ['#B3C7E8', '#DCEBE0']),
   drawTreeLine(5, 590, '#86C49A'),
-  placeAt(500, 660, 0.8, grandstand),
+  positionSvg(500, 660, 0.8, grandstand),
   drawRect(0, 654, 1000, 346, GRASS),
   drawPath('M1000 660H300C-140 670 -200 960 120 966H1000V736H330C220 730 230 690 340 688H1000Z', [
     '#F59A7C',
@@ -186,11 +186,11 @@ const raceTrack: Svg = [
     ),
   ),
   drawLightPool(),
-  placeAt(500, 736, 1, finishGate),
+  positionSvg(500, 736, 1, finishGate),
   drawFloodlight(500, 500, 400),
-  placeAt(30, 660, 1.15, drawTree()),
-  placeAt(975, 660, 1.1, drawTree(LIME)),
-  placeAt(935, 728, 0.7, drawTrafficCone()),
+  positionSvg(30, 660, 1.15, drawTree()),
+  positionSvg(975, 660, 1.1, drawTree(LIME)),
+  positionSvg(935, 728, 0.7, drawTrafficCone()),
   drawLeafFrame(),
 ];
 
@@ -229,13 +229,13 @@ const ballCourt: Svg = [
     0.8,
   ),
   drawLightPool(),
-  placeAt(10, 720, 1.6, drawTree(LIME)),
-  placeAt(190, 722, 0.95, floodlightMast),
-  placeAt(495, 728, 1, hoop),
+  positionSvg(10, 720, 1.6, drawTree(LIME)),
+  positionSvg(190, 722, 0.95, floodlightMast),
+  positionSvg(495, 728, 1, hoop),
   drawFloodlight(495, 430, 260),
-  placeAt(890, 742, 1, drawBench()),
-  placeAt(870, 698, 0.8, drawBall('#FF9245')),
-  placeAt(85, 830, 1.15, drawBall('#FF9245')),
+  positionSvg(890, 742, 1, drawBench()),
+  positionSvg(870, 698, 0.8, drawBall('#FF9245')),
+  positionSvg(85, 830, 1.15, drawBall('#FF9245')),
   drawLeafFrame(),
 ];
 

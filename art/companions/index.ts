@@ -14,21 +14,20 @@ const PIXEL_SIZE = 720;
 const VIEW_BOX = `-250 ${-500 * COMPANION_BASELINE} 500 500`;
 
 /** Each faces left and fits 500 by 480 units, with the origin on the ground under its center. */
-export const companionRenderers: Record<CompanionId, (expression: CompanionExpression) => string> =
-  {
-    dinosaur: drawDinosaur,
-    alien: drawAlien,
-    whale: drawWhale,
-    fox: drawFox,
-    dragon: drawDragon,
-    cow: drawCow,
-    engine: drawEngine,
-    monkey: drawMonkey,
-    penguin: drawPenguin,
-    kangaroo: drawKangaroo,
-    toucan: drawToucan,
-    robot: drawRobot,
-  };
+const companionRenderers: Record<CompanionId, (expression: CompanionExpression) => string> = {
+  dinosaur: drawDinosaur,
+  alien: drawAlien,
+  whale: drawWhale,
+  fox: drawFox,
+  dragon: drawDragon,
+  cow: drawCow,
+  engine: drawEngine,
+  monkey: drawMonkey,
+  penguin: drawPenguin,
+  kangaroo: drawKangaroo,
+  toucan: drawToucan,
+  robot: drawRobot,
+};
 
 export const companionDocuments = Object.fromEntries(
   Object.entries(companionRenderers).flatMap(([id, drawCompanion]) =>

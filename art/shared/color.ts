@@ -1,3 +1,7 @@
+import { mixColors } from '@/components/hero/svg-shapes';
+
+export { mixColors };
+
 type Channels = [red: number, green: number, blue: number];
 
 function parseColor(color: string): Channels {
@@ -11,16 +15,6 @@ function parseColor(color: string): Channels {
 function formatColor(channels: Channels): string {
   const bytes = channels.map((channel) => Math.round(Math.min(255, Math.max(0, channel))));
   return `#${Buffer.from(bytes).toString('hex')}`;
-}
-
-export function mixColors(from: string, to: string, ratio: number): string {
-  const [red, green, blue] = parseColor(from);
-  const [toRed, toGreen, toBlue] = parseColor(to);
-  return formatColor([
-    red + (toRed - red) * ratio,
-    green + (toGreen - green) * ratio,
-    blue + (toBlue - blue) * ratio,
-  ]);
 }
 
 /** Highlights shift toward warm cream, because pure white looks chalky. */

@@ -1,4 +1,4 @@
-import { placeAt, type Svg } from './svg';
+import { positionSvg, type Svg } from './svg';
 
 export type Area = [x: number, y: number, width: number, height: number];
 
@@ -25,7 +25,7 @@ export const repeatShape = (count: number, drawShape: (index: number) => Svg): S
   Array.from({ length: count }, (_, index) => drawShape(index));
 
 export const repeatRadially = (count: number, shape: Svg): Svg =>
-  repeatShape(count, (index) => placeAt(0, 0, 1, shape, (index * 360) / count));
+  repeatShape(count, (index) => positionSvg(0, 0, 1, shape, (index * 360) / count));
 
 export const repeatGrid = (
   columnCount: number,
@@ -51,7 +51,7 @@ export function scatterShapes(
   }));
   return placements
     .sort((first, second) => first.y - second.y)
-    .map(({ index, x, y, scale }) => placeAt(x, y, scale, drawShape(index)));
+    .map(({ index, x, y, scale }) => positionSvg(x, y, scale, drawShape(index)));
 }
 
 /** A parabola between two points that hangs `sag` below their midpoint, or arches if negative. */
@@ -71,7 +71,7 @@ export function repeatAlongSpan(
     const ratio = (index + 0.5) / count;
     const y = startY + (endY - startY) * ratio + 4 * sag * ratio * (1 - ratio);
     const radians = Math.atan2(endY - startY + 4 * sag * (1 - 2 * ratio), endX - startX);
-    return placeAt(
+    return positionSvg(
       startX + (endX - startX) * ratio,
       y,
       1,

@@ -1,6 +1,6 @@
 import { convertToNight } from './color';
 
-export const CANVAS_SIZE = 1000;
+const CANVAS_SIZE = 1000;
 export const TIMES_OF_DAY = ['day', 'night'] as const;
 export type TimeOfDay = (typeof TIMES_OF_DAY)[number];
 
@@ -38,7 +38,7 @@ const createGroup = (attributes: string, svg: Svg): Svg => [`<g ${attributes}>`,
 /** Exempts `svg` from the night conversion, for objects that emit their own light. */
 export const makeEmissive = (svg: Svg): Svg => ({ day: svg, night: svg });
 
-export const placeAt = (x: number, y: number, scale: number, svg: Svg, degrees = 0): Svg =>
+export const positionSvg = (x: number, y: number, scale: number, svg: Svg, degrees = 0): Svg =>
   createGroup(`transform="translate(${x} ${y}) rotate(${degrees}) scale(${scale})"`, svg);
 
 export const scaleAxes = (scaleX: number, scaleY: number, svg: Svg): Svg =>

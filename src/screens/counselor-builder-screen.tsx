@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { CreateFooter } from '@/components/builder/create-footer';
+import { LengthPicker } from '@/components/builder/length-picker';
 import {
   convertToStoryInput,
   counselorSchema,
@@ -14,9 +15,6 @@ import { StudentPicker } from '@/components/counselor/student-picker';
 import { ThemePicker } from '@/components/counselor/theme-picker';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { Screen } from '@/components/ui/screen';
-import { Section } from '@/components/ui/section';
-import { SegmentedControl } from '@/components/ui/segmented-control';
-import { lengthOptions } from '@/constants/story-options';
 import { findSkill, findTheme, type Theme } from '@/data/sel-catalog';
 import { useAddedChild } from '@/hooks/use-added-child';
 import { useCreateStory } from '@/hooks/use-create-story';
@@ -127,14 +125,7 @@ export function CounselorBuilderScreen({ route: { params } }: ScreenProps<'Couns
           onChange={(override) => setValue('readingLevel', override)}
         />
       )}
-      <Section title="Length">
-        <SegmentedControl
-          label="Length"
-          options={lengthOptions}
-          value={length}
-          onChange={(value) => setValue('length', value)}
-        />
-      </Section>
+      <LengthPicker value={length} onChange={(value) => setValue('length', value)} />
     </Screen>
   );
 }

@@ -2,8 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { useSavedAudioStore } from '@/services/narration/saved-audio';
 import { signOut } from '@/services/session';
-import { cacheStories } from '@/services/sync/story-cache';
 import { queueEdit, submitEdit } from '@/services/sync/edit-queue';
+import { cacheStories } from '@/services/sync/story-cache';
 import { requestSync } from '@/services/sync/sync';
 import { useConnectivityStore } from '@/store/connectivity-store';
 import { useEditQueueStore } from '@/store/edit-queue-store';
@@ -30,7 +30,7 @@ async function setUpOffline(options) {
   return context;
 }
 
-function reconnect() {
+function reconnectAndSync() {
   useConnectivityStore.setState({ isOnline: true });
   return requestSync();
 }
@@ -61,7 +61,7 @@ it('sends queued edits in order', async () => {
   await queueEdit(buildSaveEdit('a', 'Mila'));
   await queueEdit(buildSaveEdit('b', 'Theo'));
   await queueEdit({ type: 'deleteChild', id: 'a', stories: 'keep' });
-  await reconnect();
+  await reconnectAndSync();
   expect(getSentEditRoutes(api)).toEqual([
     'PUT /children/a',
     'PUT /children/b',
@@ -73,7 +73,7 @@ it('sends the time of the edit, not of the sync', async () => {
   const { api } = await setUpOffline({ routes: { 'PUT /children/a': {} } });
   await queueEdit(buildSaveEdit('a', 'Mila'));
   const [{ editedAt }] = useEditQueueStore.getState().queuedEdits;
-  await reconnect();
+  await reconnectAndSync();
   expect(api.getRequests('PUT /children/a')[0].body.editedAt).toBe(editedAt);
 });
 
@@ -86,7 +86,7 @@ it('records a rejected edit and sends the next one', async () => {
   });
   await queueEdit(buildSaveEdit('a', 'Mila'));
   await queueEdit(buildSaveEdit('b', 'Theo'));
-  await reconnect();
+  await reconnectAndSync();
   expect(getSentEditRoutes(api)).toContain('PUT /children/b');
   expect(useEditQueueStore.getState()).toMatchObject({
     queuedEdits: [],
@@ -102,14 +102,14 @@ it.each([
 ])('keeps an edit that meets %i', async (status, code) => {
   await setUpOffline({ routes: { 'PUT /children/a': buildErrorReply(status, code) } });
   await queueEdit(buildSaveEdit('a', 'Mila'));
-  await reconnect();
+  await reconnectAndSync();
   expect(useEditQueueStore.getState().queuedEdits).toHaveLength(1);
 });
 
 it('treats the deletion of a missing story as done', async () => {
   await setUpOffline({ routes: { 'DELETE /stories/story-1': buildErrorReply(404, 'not_found') } });
   await queueEdit({ type: 'deleteStory', id: 'story-1' });
-  await reconnect();
+  await reconnectAndSync();
   expect(useEditQueueStore.getState()).toEqual({ queuedEdits: [], rejectedEdits: [] });
 });
 
@@ -190,7 +190,7 @@ it.each([
   });
   useLibraryStore.setState({ cursor: 'end' });
   await queueEdit(edit);
-  await reconnect();
+  await reconnectAndSync();
   expect(useLibraryStore.getState().summaries).toMatchObject([{ title: story.title }]);
 });
 
@@ -220,7 +220,7 @@ describe('on a full disk', () => {
     const { api } = await setUpOffline({ routes: { 'DELETE /stories/story-1': {} } });
     AsyncStorage.setItem.mockRejectedValueOnce(new Error('Disk full'));
     await queueEdit({ type: 'deleteStory', id: 'story-1' });
-    await reconnect();
+    await reconnectAndSync();
     expect(getSentEditRoutes(api)).toEqual(['DELETE /stories/story-1']);
   });
 });

@@ -2,7 +2,7 @@ import { WHITE } from './palette';
 import { mixColors } from '../../shared/color';
 import { repeatAlongSpan, scatterShapes } from '../../shared/layout';
 import { drawEllipse, drawRoundedPath } from '../../shared/shapes';
-import { addMirrorImage, placeAt, scaleAxes, type Svg } from '../../shared/svg';
+import { addMirrorImage, positionSvg, scaleAxes, type Svg } from '../../shared/svg';
 
 const OPENING_PATH =
   'M-310 60L-300 -60L-322 -120L-276 -200L-280 -262L-204 -322L-170 -384L-70 -392L-10 -428L84 -396L150 -392L206 -318L272 -280L282 -190L320 -124L298 -50L310 60Z';
@@ -28,5 +28,5 @@ export const drawCaveWalls = (
         0,
       ),
     ];
-    return placeAt(500, 720, scale, scaleAxes(index % 2 === 0 ? 1 : -1, 1, wall));
+    return positionSvg(500, 720, scale, scaleAxes(index % 2 === 0 ? 1 : -1, 1, wall));
   });

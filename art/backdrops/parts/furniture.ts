@@ -26,7 +26,7 @@ import {
   shadeCylinder,
   shadeVertically,
 } from '../../shared/shapes';
-import { addMirrorImage, makeEmissive, placeAt, type Svg } from '../../shared/svg';
+import { addMirrorImage, makeEmissive, positionSvg, type Svg } from '../../shared/svg';
 
 export const drawShelf = (x: number, y: number, width: number, color = WOOD): Svg => [
   drawRect(x + 4, y + 10, width - 8, 18, [`${NAVY}/0.22`, `${NAVY}/0`]),
@@ -50,7 +50,7 @@ export const drawBooks = (x: number, baseY: number, count: number): Svg =>
   });
 
 export const drawPottedPlant = (potColor = CORAL): Svg => [
-  placeAt(0, -44, 0.9, drawLeafFan(LEAF)),
+  positionSvg(0, -44, 0.9, drawLeafFan(LEAF)),
   drawPath('M-30 -48H30L22 -4Q0 3 -22 -4Z', shadeCylinder(potColor)),
   drawRect(-34, -56, 68, 14, lightenColor(potColor), 5),
 ];
@@ -63,12 +63,12 @@ export const drawPicture = (frameColor: string, content: Svg): Svg => [
 ];
 
 export const drawRainbowPicture = (frameColor: string): Svg =>
-  drawPicture(frameColor, placeAt(0, 17, 0.34, drawRainbow()));
+  drawPicture(frameColor, positionSvg(0, 17, 0.34, drawRainbow()));
 
 export const drawFlowerPicture = (frameColor: string): Svg =>
   drawPicture(frameColor, [
-    placeAt(-17, 30, 1.3, drawFlower(CORAL)),
-    placeAt(19, 30, 1, drawFlower(VIOLET)),
+    positionSvg(-17, 30, 1.3, drawFlower(CORAL)),
+    positionSvg(19, 30, 1, drawFlower(VIOLET)),
   ]);
 
 export const drawDrawers = (columnCount: number, rowCount: number, color: string): Svg => {
@@ -79,7 +79,7 @@ export const drawDrawers = (columnCount: number, rowCount: number, color: string
     drawStroke(`M${16 - width / 2} 0v-20M${width / 2 - 16} 0v-20`, BARK, 10),
     drawRect(-width / 2, -height, width, height - 14, darkenColor(color, 0.12), 6),
     repeatGrid(columnCount, rowCount, (column, row) =>
-      placeAt(column * 100 - width / 2, row * 52 - height, 1, [
+      positionSvg(column * 100 - width / 2, row * 52 - height, 1, [
         drawRect(7, 8, 86, 45, shadeVertically(color), 6),
         drawRect(37, 26, 26, 7, CREAM, 4),
       ]),
@@ -101,7 +101,7 @@ export const drawBlocks = (): Svg => [
   drawRect(-22, -80, 40, 40, shadeVertically(GOLD), 6),
   drawRoundedPath('M-20 -84L-2 -108L16 -84Z', TEAL, 4),
   drawCircle(-22, -20, 9, CREAM),
-  placeAt(22, -20, 0.5, drawStar(CREAM)),
+  positionSvg(22, -20, 0.5, drawStar(CREAM)),
 ];
 
 export const drawCushion = (color: string): Svg => [
@@ -121,5 +121,5 @@ export const drawTable = (width: number, height: number, color = WOOD): Svg => [
 export const drawHangingStar = (x: number, y: number, color: string): Svg => [
   drawStroke(`M${x} 0V${y}`, CREAM, 2, 0.7),
   drawGlow(x, y, 80),
-  placeAt(x, y, 1, makeEmissive(drawStar(color))),
+  positionSvg(x, y, 1, makeEmissive(drawStar(color))),
 ];

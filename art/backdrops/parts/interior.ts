@@ -22,7 +22,7 @@ import {
   applyOpacity,
   clipToPath,
   makeEmissive,
-  placeAt,
+  positionSvg,
   scaleAxes,
   type Svg,
 } from '../../shared/svg';
@@ -36,7 +36,7 @@ export const drawWallpaper = (motif: Svg): Svg =>
   applyOpacity(
     0.35,
     repeatGrid(11, 7, (column, row) =>
-      placeAt(column * 100 + (row % 2) * 50, 36 + row * 84, 1, motif),
+      positionSvg(column * 100 + (row % 2) * 50, 36 + row * 84, 1, motif),
     ),
   );
 
@@ -91,11 +91,11 @@ export const drawRug = (color: string): Svg => [
 ];
 
 /** Draws the outdoors inside `pathData`, with the sun or moon at (`sunX`, `sunY`). */
-export const drawOutdoorView = (pathData: string, sunX: number, sunY: number): Svg =>
+const drawOutdoorView = (pathData: string, sunX: number, sunY: number): Svg =>
   clipToPath(pathData, [
     drawSkyGradient(4, ['#4FA8EE', '#7CC4F5', '#BFE6F7', '#FFF0CC']),
-    placeAt(sunX, sunY, 0.5, drawSunOrMoon(true)),
-    placeAt(sunX - 110, sunY + 84, 0.5, drawCloud()),
+    positionSvg(sunX, sunY, 0.5, drawSunOrMoon(true)),
+    positionSvg(sunX - 110, sunY + 84, 0.5, drawCloud()),
     drawHills(2, 490, 36, '#A9D6B8'),
     drawTreeLine(3, 570, '#6FBB84'),
   ]);
@@ -113,7 +113,7 @@ export const drawWindow = (x: number, width: number, height: number): Svg => [
 export const drawCurtains = (x: number, halfWidth: number, top: number, color: string): Svg => [
   drawStroke(`M${x - halfWidth - 14} ${top + 8}H${x + halfWidth + 14}`, BARK, 10),
   addMirrorImage(
-    placeAt(
+    positionSvg(
       x - halfWidth,
       top,
       1,
@@ -136,11 +136,11 @@ export const drawCurtains = (x: number, halfWidth: number, top: number, color: s
 ];
 
 export const drawPendantLamp = (x: number, y: number, color: string): Svg => [
-  { night: placeAt(x, y - 14, 1, drawBeam(480, 520, '#FFD98A', 0.16)) },
+  { night: positionSvg(x, y - 14, 1, drawBeam(480, 520, '#FFD98A', 0.16)) },
   drawFloodlight(x, y + 200, 340),
   drawGlow(x, y, 170),
   drawStroke(`M${x} 0V${y - 50}`, NAVY, 3.5),
-  placeAt(
+  positionSvg(
     x,
     y,
     1,
@@ -162,6 +162,6 @@ export const drawLamp = (stemHeight: number): Svg => [
 
 export const drawRoomFrame = (): Svg => [
   drawLightPool(),
-  placeAt(-6, 1020, 1.7, drawLeafFan('#23786C'), 24),
-  placeAt(1010, 1030, 1.4, drawLeafFan('#23786C'), -24),
+  positionSvg(-6, 1020, 1.7, drawLeafFan('#23786C'), 24),
+  positionSvg(1010, 1030, 1.4, drawLeafFan('#23786C'), -24),
 ];

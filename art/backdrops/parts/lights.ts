@@ -21,7 +21,7 @@ import {
   traceStar,
   type Paint,
 } from '../../shared/shapes';
-import { applyBlendMode, makeEmissive, placeAt, type Svg } from '../../shared/svg';
+import { applyBlendMode, makeEmissive, positionSvg, type Svg } from '../../shared/svg';
 
 /** Color dodge brightens moonlit surfaces without losing contrast; overlay then warms their hue. */
 const drawIllumination = (
@@ -72,13 +72,13 @@ export const drawLantern = (color = NAVY): Svg => [
 
 export const drawHangingLantern = (x: number, y: number, length: number): Svg => [
   drawStroke(`M${x} ${y}v${length}`, NAVY, 2.5),
-  placeAt(x, y + length, 0.9, drawLantern()),
+  positionSvg(x, y + length, 0.9, drawLantern()),
 ];
 
 export const drawLampPost = (color = NAVY): Svg => [
   drawShadow(0, 0, 44),
   drawRoundedPath('M-13 0L-8 -36L-3 -44V-220H3V-44L8 -36L13 0ZM-12 -196H12', color, 3),
-  placeAt(0, -286, 1.2, drawLantern(color)),
+  positionSvg(0, -286, 1.2, drawLantern(color)),
 ];
 
 export const drawStringLights = (span: Span, count: number): Svg => [
@@ -108,7 +108,7 @@ export const drawBeam = (length: number, width: number, color: string, opacity: 
 export function drawSunbeams(x: number, y: number, degrees: number): Svg {
   const drawFan = (color: string, opacity: number) =>
     repeatShape(4, (index) =>
-      placeAt(
+      positionSvg(
         x,
         y,
         1,
@@ -140,12 +140,12 @@ export function drawCrystals(color: string): Svg {
   return [
     drawGlow(0, -70, 190, color),
     makeEmissive([
-      placeAt(-14, 0, 0.72, prism, -27),
-      placeAt(14, 0, 0.8, prism, 22),
+      positionSvg(-14, 0, 0.72, prism, -27),
+      positionSvg(14, 0, 0.8, prism, 22),
       prism,
-      placeAt(-24, 4, 0.42, prism, -52),
-      placeAt(22, 5, 0.45, prism, 50),
+      positionSvg(-24, 4, 0.42, prism, -52),
+      positionSvg(22, 5, 0.45, prism, 50),
     ]),
-    placeAt(-12, -128, 1, drawSparkle(WHITE)),
+    positionSvg(-12, -128, 1, drawSparkle(WHITE)),
   ];
 }

@@ -19,7 +19,7 @@ import {
   shadeVertically,
   traceCircle,
 } from '../../shared/shapes';
-import { addMirrorImage, makeEmissive, placeAt, scaleAxes, type Svg } from '../../shared/svg';
+import { addMirrorImage, makeEmissive, positionSvg, scaleAxes, type Svg } from '../../shared/svg';
 
 export const LEAF_PATH = 'M0 0C-34 -26 -28 -72 0 -100C28 -72 34 -26 0 0Z';
 
@@ -36,14 +36,20 @@ export const drawLeaf = (color: string): Svg => [
 
 export const drawLeafFan = (color: string): Svg =>
   [-66, 62, -34, 32, -2].map((degrees, index) =>
-    placeAt(0, 0, 0.8 + index * 0.08, drawLeaf(darkenColor(color, 0.2 - index * 0.05)), degrees),
+    positionSvg(
+      0,
+      0,
+      0.8 + index * 0.08,
+      drawLeaf(darkenColor(color, 0.2 - index * 0.05)),
+      degrees,
+    ),
   );
 
 export function drawFrond(color: string): Svg {
   const stem: Span = [0, 0, 220, 0, -28];
   const drawLeaflets = (index: number, degrees: number) =>
     [32, 148].map((offset) =>
-      placeAt(
+      positionSvg(
         0,
         0,
         0.52 - index * 0.033,
@@ -57,8 +63,8 @@ export function drawFrond(color: string): Svg {
 export const drawFern = (color = LEAF): Svg =>
   addMirrorImage(
     [
-      placeAt(0, 0, 0.8, drawFrond(darkenColor(color, 0.14)), -24),
-      placeAt(0, 0, 1, drawFrond(color), -60),
+      positionSvg(0, 0, 0.8, drawFrond(darkenColor(color, 0.14)), -24),
+      positionSvg(0, 0, 1, drawFrond(color), -60),
     ],
     0,
   );
@@ -70,11 +76,11 @@ export const drawBlossom = (color: string): Svg => [
 
 export const drawFlower = (color: string): Svg => [
   drawStroke('M0 0Q3 -14 0 -28', PINE, 2.6),
-  placeAt(1, -3, 0.17, drawPath(LEAF_PATH, PINE), 50),
-  placeAt(0, -30, 0.9, drawBlossom(color)),
+  positionSvg(1, -3, 0.17, drawPath(LEAF_PATH, PINE), 50),
+  positionSvg(0, -30, 0.9, drawBlossom(color)),
 ];
 
-export const drawTuft = (color: string): Svg =>
+const drawTuft = (color: string): Svg =>
   drawPath(
     'M-10 0Q-11 -12 -19 -20Q-7 -16 -4 -6Q-5 -20 1 -30Q5 -18 4 -6Q9 -17 19 -20Q11 -10 10 0Z',
     color,
@@ -92,7 +98,7 @@ export const drawMushroom = (color = CORAL): Svg => [
 
 export const drawReeds = (): Svg =>
   [-16, 2, 17].map((degrees, index) =>
-    placeAt(
+    positionSvg(
       index * 10,
       0,
       1 + (index % 2) * 0.2,
@@ -107,7 +113,7 @@ export const drawReeds = (): Svg =>
 
 export function drawVine(span: Span, leafCount: number, color = PINE): Svg {
   const drawVineLeaf = (index: number, degrees: number) =>
-    placeAt(
+    positionSvg(
       0,
       0,
       0.36,
@@ -137,13 +143,13 @@ export function drawMeadow(seed: number, flowerColors = [WHITE, PINK, WHITE, GOL
 
 export const drawFernFrame = (): Svg =>
   addMirrorImage([
-    placeAt(-14, 990, 1.15, drawFrond('#23756A'), -72),
-    placeAt(-10, 1020, 1.1, drawFrond('#175A5C'), -44),
-    placeAt(20, 1035, 0.9, drawFrond('#124A52'), -18),
+    positionSvg(-14, 990, 1.15, drawFrond('#23756A'), -72),
+    positionSvg(-10, 1020, 1.1, drawFrond('#175A5C'), -44),
+    positionSvg(20, 1035, 0.9, drawFrond('#124A52'), -18),
   ]);
 
 export const drawLeafFrame = (): Svg =>
   addMirrorImage([
-    placeAt(0, 1010, 1.8, drawLeafFan('#1F7564'), 22),
-    placeAt(120, 1030, 0.95, drawLeafFan('#175A58'), 10),
+    positionSvg(0, 1010, 1.8, drawLeafFan('#1F7564'), 22),
+    positionSvg(120, 1030, 0.95, drawLeafFan('#175A58'), 10),
   ]);

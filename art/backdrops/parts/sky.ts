@@ -9,9 +9,9 @@ import {
   drawStroke,
   traceCircle,
 } from '../../shared/shapes';
-import { applyOpacity, makeEmissive, placeAt, scaleAxes, type Svg } from '../../shared/svg';
+import { applyOpacity, makeEmissive, positionSvg, scaleAxes, type Svg } from '../../shared/svg';
 
-export const DAY_SKY = ['#6DB9F2', '#A5D8F7', '#E0F2EE', '#FFF0CC'];
+const DAY_SKY = ['#6DB9F2', '#A5D8F7', '#E0F2EE', '#FFF0CC'];
 export const GOLDEN_SKY = ['#6FBDE8', '#B3DFEB', '#FFEBC4', '#FFCFA0'];
 const NIGHT_SKY = ['#151A5C', '#28277F', '#4F3A9C', '#9A5FAE', '#EB98A4', '#FFC29C'];
 const CLOUD_PATH =
@@ -20,11 +20,11 @@ const CLOUD_PATH =
 export const drawCloud = (): Svg => ({
   day: [
     drawPath(CLOUD_PATH, [WHITE, WHITE, '#E3EEFB']),
-    placeAt(34, 0, 0.52, drawPath(CLOUD_PATH, WHITE)),
+    positionSvg(34, 0, 0.52, drawPath(CLOUD_PATH, WHITE)),
   ],
   night: [
     drawPath(CLOUD_PATH, ['#8A6CC6', '#5E49A6']),
-    placeAt(34, 0, 0.52, drawPath(CLOUD_PATH, ['#9577CE', '#6A52B0'])),
+    positionSvg(34, 0, 0.52, drawPath(CLOUD_PATH, ['#9577CE', '#6A52B0'])),
   ],
 });
 
@@ -66,13 +66,13 @@ export function drawSky(seed: number, sunX: number, sunY: number, dayColors = DA
   const bird = drawStroke('M-15 -3Q-7 -9 0 2Q7 -9 15 -3', '#5F7FB5', 2.6);
   return [
     drawSkyGradient(seed, dayColors),
-    placeAt(sunX, sunY, 1, drawSunOrMoon(seed % 2 === 0)),
+    positionSvg(sunX, sunY, 1, drawSunOrMoon(seed % 2 === 0)),
     applyOpacity(
       0.45,
       scatterShapes(seed, 4, [-60, 430, 1120, 130], () => scaleAxes(1.5, 1.2, drawCloud())),
     ),
-    placeAt(oppositeX, 150 + ((seed * 37) % 90), 1.05, drawCloud()),
-    placeAt(sunX + 95, sunY + 78, 0.7, scaleAxes(-1, 1, drawCloud())),
+    positionSvg(oppositeX, 150 + ((seed * 37) % 90), 1.05, drawCloud()),
+    positionSvg(sunX + 95, sunY + 78, 0.7, scaleAxes(-1, 1, drawCloud())),
     { day: scatterShapes(seed, 3, [430, 90, 150, 80], () => bird) },
   ];
 }

@@ -23,7 +23,7 @@ import {
   traceArch,
   traceCircle,
 } from '../../shared/shapes';
-import { applyOpacity, placeAt, type Svg } from '../../shared/svg';
+import { applyOpacity, positionSvg, type Svg } from '../../shared/svg';
 
 export const drawFence = (x: number, baseY: number, postCount: number, color = CREAM): Svg => [
   drawStroke(
@@ -39,7 +39,7 @@ export const drawFence = (x: number, baseY: number, postCount: number, color = C
 export const drawBunting = (span: Span, count: number): Svg => [
   drawStroke(traceSpan(span), CREAM, 2.5),
   repeatAlongSpan(span, count, (index, degrees) =>
-    placeAt(
+    positionSvg(
       0,
       0,
       1,
@@ -76,7 +76,7 @@ export const drawCottage = (wallColor: string, roofColor: string): Svg => [
   drawPath('M-76 0V-112L0 -176L76 -112V0Z', shadeVertically(wallColor)),
   drawStroke('M-88 -104L0 -180L88 -104', roofColor, 20),
   drawPath(traceArch(32, 0, 38, 72), roofColor),
-  placeAt(-32, -34, 0.7, drawArchedWindow()),
+  positionSvg(-32, -34, 0.7, drawArchedWindow()),
   drawLitPane(traceCircle(0, -124, 13)),
 ];
 

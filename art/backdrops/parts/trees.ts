@@ -11,7 +11,7 @@ import {
   shadeVertically,
   traceCircle,
 } from '../../shared/shapes';
-import { addMirrorImage, clipToPath, placeAt, type Svg } from '../../shared/svg';
+import { addMirrorImage, clipToPath, positionSvg, type Svg } from '../../shared/svg';
 
 function traceScallops(seed: number, radiusX: number, radiusY: number): string {
   const random = createRandom(seed);
@@ -27,30 +27,30 @@ function traceScallops(seed: number, radiusX: number, radiusY: number): string {
 
 export const drawFoliage = (seed: number, color: string): Svg => [
   drawPath(traceScallops(seed, 100, 72), [color, darkenColor(color, 0.26)]),
-  placeAt(
+  positionSvg(
     -12,
     -18,
     1,
     drawPath(traceScallops(seed + 1, 76, 50), [lightenColor(color, 0.26), color]),
   ),
   scatterShapes(seed, 9, [-80, -48, 160, 96], (index) =>
-    placeAt(0, 0, 0.14, drawPath(LEAF_PATH, lightenColor(color, 0.45), 0.6), index * 50),
+    positionSvg(0, 0, 0.14, drawPath(LEAF_PATH, lightenColor(color, 0.45), 0.6), index * 50),
   ),
 ];
 
 export const drawBush = (color = LEAF, blossomColor?: string): Svg => [
   drawShadow(0, 0, 120),
-  clipToPath('M-140 -140H140V-4Q0 10 -140 -4Z', placeAt(0, -24, 0.85, drawFoliage(4, color))),
+  clipToPath('M-140 -140H140V-4Q0 10 -140 -4Z', positionSvg(0, -24, 0.85, drawFoliage(4, color))),
   blossomColor ? scatterShapes(5, 7, [-72, -72, 144, 56], () => drawBlossom(blossomColor)) : [],
 ];
 
 export const drawTree = (color = LEAF): Svg => [
   drawShadow(0, 0, 110),
   drawPath('M-24 0Q-10 -40 -13 -190H13Q10 -40 26 0Z', shadeCylinder(BARK)),
-  placeAt(0, -262, 0.92, drawFoliage(1, lightenColor(color, 0.08))),
+  positionSvg(0, -262, 0.92, drawFoliage(1, lightenColor(color, 0.08))),
   drawStroke('M0 -90Q-20 -130 -56 -160M2 -104Q24 -136 56 -166', BARK, 11),
-  placeAt(-64, -198, 0.74, drawFoliage(2, color)),
-  placeAt(62, -200, 0.76, drawFoliage(3, darkenColor(color, 0.06))),
+  positionSvg(-64, -198, 0.74, drawFoliage(2, color)),
+  positionSvg(62, -200, 0.76, drawFoliage(3, darkenColor(color, 0.06))),
 ];
 
 const TIER_PATH =
@@ -62,7 +62,7 @@ export const drawPine = (color = PINE, hasSnow = false): Svg => [
   drawShadow(0, 0, 100),
   drawRect(-11, -50, 22, 52, shadeCylinder(BARK), 4),
   repeatShape(4, (index) =>
-    placeAt(0, -42 - index * 62, 1.05 - index * 0.17, [
+    positionSvg(0, -42 - index * 62, 1.05 - index * 0.17, [
       drawPath(TIER_PATH, {
         horizontal: [
           lightenColor(color, 0.16 + index * 0.04),
@@ -77,7 +77,7 @@ export const drawPine = (color = PINE, hasSnow = false): Svg => [
 export const drawPineLine = (seed: number, y: number, color: string): Svg => [
   scatterShapes(seed, 22, [-20, y, 1040, 20], () =>
     repeatShape(3, (index) =>
-      placeAt(0, -index * 42, 0.6 - index * 0.11, drawPath(TIER_PATH, color)),
+      positionSvg(0, -index * 42, 0.6 - index * 0.11, drawPath(TIER_PATH, color)),
     ),
   ),
   drawRect(0, y - 40, 1000, 840 - y, color),
@@ -103,15 +103,15 @@ export function drawPalm(color = LEAF, trunkColor = WOOD): Svg {
     repeatAlongSpan([0, -20, 6, -200, 0], 5, () =>
       drawStroke('M-11 0q11 7 22 0', darkenColor(trunkColor), 3, 0.5),
     ),
-    placeAt(
+    positionSvg(
       42,
       -340,
       1,
       addMirrorImage(
         [
-          placeAt(0, 0, 0.8, frond, -52),
-          placeAt(0, 0, 0.8, frond, 42),
-          placeAt(0, 0, 1, frond, -8),
+          positionSvg(0, 0, 0.8, frond, -52),
+          positionSvg(0, 0, 0.8, frond, 42),
+          positionSvg(0, 0, 1, frond, -8),
         ],
         0,
       ),

@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useRef, useState, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { SessionCard } from '@/components/counselor/session-card';
@@ -8,7 +8,7 @@ import type { SessionRow } from '@/components/counselor/sessions';
 import { useSessionMenu } from '@/components/counselor/use-session-menu';
 import { listContentStyle } from '@/components/ui/screen';
 import { spacing } from '@/constants/theme';
-import { requestSync } from '@/services/sync/sync';
+import { usePullToSync } from '@/hooks/use-pull-to-sync';
 
 interface SessionListProps {
   rows: SessionRow[];
@@ -17,15 +17,9 @@ interface SessionListProps {
 
 export function SessionList({ rows, emptyState }: SessionListProps) {
   const { openMenu, sheets } = useSessionMenu();
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshProps = usePullToSync();
   const listRef = useRef<FlatList<SessionRow>>(null);
   useScrollToTop(listRef);
-
-  async function refreshSessions() {
-    setIsRefreshing(true);
-    await requestSync();
-    setIsRefreshing(false);
-  }
 
   function renderRow({ item: row }: { item: SessionRow }) {
     switch (row.type) {
@@ -47,8 +41,7 @@ export function SessionList({ rows, emptyState }: SessionListProps) {
         ListEmptyComponent={emptyState}
         initialNumToRender={14}
         windowSize={7}
-        refreshing={isRefreshing}
-        onRefresh={refreshSessions}
+        {...refreshProps}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[listContentStyle, styles.content]}

@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { useMemo, useRef, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { BookCover, COVER_ASPECT_RATIO } from '@/components/library/book-cover';
@@ -10,7 +10,7 @@ import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import { useLayout } from '@/hooks/use-layout';
-import { requestSync } from '@/services/sync/sync';
+import { usePullToSync } from '@/hooks/use-pull-to-sync';
 import type { StorySummary } from '@/store/library-store';
 
 function useColumnCount(): number {
@@ -27,15 +27,9 @@ interface ShelfProps {
 export function Shelf({ summaries, emptyState, onEndReached }: ShelfProps) {
   const columnCount = useColumnCount();
   const rows = useMemo(() => buildShelfRows(summaries, columnCount), [summaries, columnCount]);
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshProps = usePullToSync();
   const listRef = useRef<FlatList<ShelfRow>>(null);
   useScrollToTop(listRef);
-
-  async function refreshShelf() {
-    setIsRefreshing(true);
-    await requestSync();
-    setIsRefreshing(false);
-  }
 
   return (
     <FlatList
@@ -65,8 +59,7 @@ export function Shelf({ summaries, emptyState, onEndReached }: ShelfProps) {
       maxToRenderPerBatch={3}
       windowSize={5}
       onEndReached={onEndReached}
-      refreshing={isRefreshing}
-      onRefresh={refreshShelf}
+      {...refreshProps}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={listContentStyle}

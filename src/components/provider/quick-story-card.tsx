@@ -4,6 +4,7 @@ import { useController, useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { MomentSheet } from '@/components/builder/moment-sheet';
+import { getVisibleMoments } from '@/components/builder/visible-moments';
 import { HomeCard } from '@/components/home/home-card';
 import { CardLinkRow } from '@/components/provider/card-link-row';
 import {
@@ -22,7 +23,6 @@ import { Notice } from '@/components/ui/notice';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Text } from '@/components/ui/text';
 import { Tile } from '@/components/ui/tile';
-import { moments } from '@/constants/moment-options';
 import { useCreateStory } from '@/hooks/use-create-story';
 import { useIsOnline } from '@/store/connectivity-store';
 import { suggestReadingLevel } from '@/utils/children';
@@ -49,12 +49,7 @@ export function QuickStoryCard({ now, children }: PropsWithChildren<{ now: Date 
   const setting = useController({ control, name: 'setting' });
   const namesText = useWatch({ control, name: 'namesText' });
 
-  // A moment from the full list replaces the last tile, so that the selection is always visible.
-  const roomMoments = getRoomMoments(now);
-  const extraMoment = Object.values(moments).find(
-    (moment) => moment.label === setting.field.value && !roomMoments.includes(moment),
-  );
-  const tiles = extraMoment ? [...roomMoments.slice(0, -1), extraMoment] : roomMoments;
+  const tiles = getVisibleMoments(getRoomMoments(now), setting.field.value);
 
   const startStory = handleSubmit(async (values) => {
     const { names, error: message } = parseQuickNames(values.namesText);

@@ -29,7 +29,6 @@ const valuesSchema = z.object({
 });
 
 export type RosterValues = z.infer<typeof valuesSchema>;
-export type RosterRow = RosterValues['rows'][number];
 
 export function findGroupByName(groups: Group[], name: string): Group | undefined {
   return groups.find((group) => foldText(group.name) === foldText(name));

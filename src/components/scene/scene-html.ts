@@ -1,6 +1,7 @@
 import { createFigureSvg } from '@/components/hero/draw-hero';
 import type { HeroIdentity } from '@/components/hero/hero-look';
 import type { Box } from '@/components/hero/svg-shapes';
+import { escapeHtml } from '@/components/pdf/html';
 import type { Scene } from '@/services/api/types';
 
 import type { SceneLayer } from './scene-cast';
@@ -10,10 +11,6 @@ import { getSceneLayout, SHADOW_COLOR } from './scene-layout';
 type GetImageDataUri = (asset: number) => Promise<string>;
 
 const PERCENT_VIEWPORT = { width: 100, height: 100 };
-
-function escapeAttribute(text: string) {
-  return text.replace(/[&"<>]/g, (character) => `&#${character.charCodeAt(0)};`);
-}
 
 function formatPosition({ x, y, width, height }: Box) {
   const [left, top, boxWidth, boxHeight] = [x, y, width, height].map((value) => value.toFixed(2));
@@ -47,5 +44,5 @@ export async function renderSceneHtml(
   const backdrop = renderImage(await getImageDataUri(getBackdropImage(scene)), backdropBox);
   const cast = await Promise.all(layers.map((layer) => renderLayer(layer, getImageDataUri)));
   const style = 'position:relative;width:100%;padding-top:100%;overflow:hidden;line-height:0';
-  return `<div role="img" aria-label="${escapeAttribute(scene.description)}" style="${style}">${backdrop}${cast.join('')}</div>`;
+  return `<div role="img" aria-label="${escapeHtml(scene.description)}" style="${style}">${backdrop}${cast.join('')}</div>`;
 }
