@@ -1,4 +1,4 @@
-import { mixColors } from '@/components/hero/svg-shapes';
+import { mixColors } from '../../src/components/hero/svg-shapes';
 
 export { mixColors };
 

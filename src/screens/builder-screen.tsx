@@ -7,14 +7,15 @@ import { BuilderPreview } from '@/components/builder/builder-preview';
 import { CreateFooter } from '@/components/builder/create-footer';
 import { FirstChildFields } from '@/components/builder/first-child-fields';
 import { HeroPicker, type HeroSelection } from '@/components/builder/hero-picker';
+import { LengthPicker } from '@/components/builder/length-picker';
 import { MomentPicker } from '@/components/builder/moment-picker';
 import { getPresentChildIds } from '@/components/groups/use-attendance';
+import { DEFAULT_AGE } from '@/components/profile/child-form';
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
-import { SegmentedControl } from '@/components/ui/segmented-control';
 import { parentMoments, providerMoments } from '@/constants/moment-options';
-import { lengthOptions, toneOptions } from '@/constants/story-options';
+import { toneOptions } from '@/constants/story-options';
 import { useAddedChild } from '@/hooks/use-added-child';
 import { useCreateStory } from '@/hooks/use-create-story';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
@@ -26,8 +27,6 @@ import { useAccountStore } from '@/store/account-store';
 import { suggestReadingLevel } from '@/utils/children';
 import { setServerErrors } from '@/utils/forms';
 import { normalizeText } from '@/utils/text';
-
-const DEFAULT_AGE = 5;
 
 async function saveFirstChild({
   name,
@@ -133,14 +132,7 @@ export function BuilderScreen({ route: { params } }: ScreenProps<'Builder'>) {
         />
       )}
       <MomentPicker control={control} presets={presets} />
-      <Section title="Length">
-        <SegmentedControl
-          label="Length"
-          options={lengthOptions}
-          value={length}
-          onChange={(value) => setValue('length', value)}
-        />
-      </Section>
+      <LengthPicker value={length} onChange={(value) => setValue('length', value)} />
       <Section title="Tone">
         <ChipRow role="radiogroup" aria-label="Tone">
           {toneOptions.map(({ value, label }) => (

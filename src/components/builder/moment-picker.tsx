@@ -5,13 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { OWN_IDEA, type BuilderValues } from '@/components/builder/builder-form';
 import { MomentSheet } from '@/components/builder/moment-sheet';
 import { SettingMatch } from '@/components/builder/setting-match';
+import { getVisibleMoments } from '@/components/builder/visible-moments';
 import { Button } from '@/components/ui/button';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { Grid } from '@/components/ui/grid';
 import { Section } from '@/components/ui/section';
 import { Tile } from '@/components/ui/tile';
 import { limits } from '@/constants/limits';
-import { moments, type Moment } from '@/constants/moment-options';
+import type { Moment } from '@/constants/moment-options';
 import { spacing } from '@/constants/theme';
 import { countCharacters } from '@/utils/text';
 
@@ -28,14 +29,7 @@ export function MomentPicker({
   const setting = useWatch({ control, name: 'setting' });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  // A moment from the full list replaces the last preset, so that the selection is always visible.
-  const extraMoment = Object.values(moments).find(
-    (moment) => moment.label === field.value && !presets.includes(moment),
-  );
-  const tiles = [
-    ...(extraMoment ? [...presets.slice(0, -1), extraMoment] : presets),
-    OWN_IDEA_TILE,
-  ];
+  const tiles = [...getVisibleMoments(presets, field.value), OWN_IDEA_TILE];
 
   return (
     <Section
