@@ -39,7 +39,6 @@ export type StackParams = {
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
 
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's way to type useNavigation.
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Merges with the library's declaration.
     interface RootParamList extends StackParams {}

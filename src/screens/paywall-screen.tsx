@@ -1,8 +1,8 @@
-import { LegalLinks } from '@/components/account/legal-links';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { LegalLinks } from '@/components/account/legal-links';
 import { PaywallIntro } from '@/components/billing/paywall-intro';
 import { PlanCard } from '@/components/billing/plan-card';
 import { formatPrice, getRequiredPlan, includesPlan } from '@/components/billing/plan-offers';
