@@ -91,6 +91,24 @@ func TestGroupWithoutNamesGetsAValidStory(t *testing.T) {
 	})
 }
 
+func TestOlderGroupHasAPluralPossessive(t *testing.T) {
+	request := newRequest()
+	request.IsGroup, request.Heroes, request.Setting = true, nil, "Birthday"
+
+	text := writeAllPlots(t, request)
+
+	assert.Contains(t, text, "kids’ birthday")
+	assert.NotContains(t, text, "kids’s")
+}
+
+func TestOlderGroupFirstGetsThePlotsWrittenForItsAge(t *testing.T) {
+	request := newRequest()
+	request.IsGroup, request.Age = true, 13
+	for _, draft := range writeSeries(t, request, 4) {
+		assert.Contains(t, []string{"escape-room", "one-fan-race", "silent-premiere", "tipping-town"}, draft.PlotID)
+	}
+}
+
 func TestFiveCoHeroesGetAGroupPlot(t *testing.T) {
 	request := newRequest()
 	request.Heroes = createMembers(5)

@@ -16,7 +16,10 @@ type subject struct {
 	isPlural bool
 }
 
-var groupNouns = map[library.AgeBand]string{library.Young: "the children", library.Older: "the kids"}
+var groupNouns = map[library.AgeBand]textblock.Value{
+	library.Young: {Text: "the children"},
+	library.Older: {Text: "the kids", EndsInPluralS: true},
+}
 
 func newHeroSubject(hero writing.Hero) subject {
 	return subject{name: joinNames(hero.FirstName), pronouns: parsePronouns(hero)}
@@ -26,7 +29,7 @@ func newHeroSubject(hero writing.Hero) subject {
 func newCastSubject(request writing.Request) subject {
 	switch {
 	case usesGroupPlot(request):
-		return subject{name: textblock.Value{Text: groupNouns[library.GetAgeBand(request.Age)]}, pronouns: pluralThey, isPlural: true}
+		return subject{name: groupNouns[library.GetAgeBand(request.Age)], pronouns: pluralThey, isPlural: true}
 	case len(request.Heroes) > 1:
 		return subject{name: joinNames(request.HeroNames()...), pronouns: pluralThey, isPlural: true}
 	default:

@@ -41,6 +41,8 @@ type Value struct {
 	Text string
 	// KeepsCase is true for names, which are never capitalized.
 	KeepsCase bool
+	// EndsInPluralS is true for a value such as "the kids", whose possessive is an apostrophe alone.
+	EndsInPluralS bool
 }
 
 // Resolver returns the value of a slot. It is called once per slot, in reading order.
@@ -132,12 +134,12 @@ func (template Template) RenderPhrase(resolve Resolver) string {
 
 func (template Template) render(resolve Resolver, convertValueCase, convertStartCase func(string) string) string {
 	var output strings.Builder
-	previousValue := ""
+	var previousValue Value
 	for _, segment := range template.segments {
 		value := Value{Text: joinAfterValue(previousValue, segment.literal)}
 		if segment.slotName != "" {
 			value = resolveSegment(segment, resolve, convertValueCase)
-			previousValue = value.Text
+			previousValue = value
 		}
 		if !value.KeepsCase && isAtSentenceStart(output.String()) {
 			value.Text = convertStartCase(value.Text)
@@ -171,9 +173,12 @@ func resolveSegment(slot segment, resolve Resolver, convertCase func(string) str
 	return value
 }
 
-// joinAfterValue adapts the start of literal to a preceding value that ends in terminal punctuation.
-func joinAfterValue(value, literal string) string {
-	if strings.TrimRight(value, ".!?") == value {
+// joinAfterValue adapts the start of literal to a preceding value that ends in a plural s or in terminal punctuation.
+func joinAfterValue(value Value, literal string) string {
+	if remainder, found := strings.CutPrefix(literal, "’s"); found && value.EndsInPluralS {
+		return "’" + remainder
+	}
+	if strings.TrimRight(value.Text, ".!?") == value.Text {
 		return literal
 	}
 	if remainder, found := strings.CutPrefix(literal, " "); found && !english.StartsInLowerCase(remainder) {

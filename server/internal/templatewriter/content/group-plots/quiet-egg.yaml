@@ -63,7 +63,7 @@ pages:
     simple: |
       [funny] {team} honked horns and yelled, “Come out!”
       [else] {team} banged pots and yelled, “Come out!”
-      [interest] {team} shouted, “Come and see {interest}!”
+      [interest] {team} shouted all about {interest}.
       [else] {team} shouted, “It’s fun out here!”
       + Crash, bang, toot, hooray!
       The egg rolled off and hid.

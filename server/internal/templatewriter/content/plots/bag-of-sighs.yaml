@@ -84,7 +84,7 @@ pages:
       [interest] {hero} tried a joke about {interest}.
       [funny] {hero} tried a silly face.
       [else] {hero} tried a happy song.
-      [brave] Plunk, plunk, not even a big tug helped.
+      [brave] It was a good try, but plunk, more sighs.
       [else] Plunk, plunk, {companion} just sighed some more.
       + @echo
       [toy] So {hero} sat close, and shared {favorite}.
@@ -179,7 +179,7 @@ pages:
       [else] At {place3}, the lights hung over {companion}’s bed.
       {hero} heard a small, deep sound.
       + Oom-pah, oom-pah, it went.
-      One of the lights had Gran’s snore!
+      “That light is Gran’s snore!” said {companion}.
     rich: |
       Home was a snug corner of {place3}, and the lights all crowded in.
       [team] {hero} and {partners} hung them in a row over the bed.

@@ -95,7 +95,7 @@ pages:
     rich: |
       The main plan was to lower the {treasure} through the roof.
       [team] {partners} held the rope while {hero} steered it toward the empty case.
-      [friend] {hero} had sent for {their} friend {friend}, who held the rope.
+      [friend] {their} friend {friend} came along to help {hero} steer it down on a rope.
       [else] {hero} let it down on {a rope}, right over the empty case.
       It swung, missed, and came back up wearing the guard’s hat.
       “Now we have two things to put back,” whispered {companion}.
@@ -188,11 +188,15 @@ return:
   simple: |
     [food] {hero} slid back, with {favorite} for loot.
     [color] {hero} slid back in {a favorite} mask.
+    [toy] {hero} slid back with a sticker for {favorite}.
+    [pet] {hero} slid back with a treat for {favorite}.
     [favorite] {hero} slid back with a postcard of {favorite}.
     [else] The way back took just one step.
   rich: |
     [food] The only loot was the guard’s snack of {favorite}, which he insisted on sharing.
     [color] The only loot was {a favorite} pencil from the gift shop, fully paid for.
+    [toy] The guard gave {hero} a museum sticker, and a tiny one for {favorite}.
+    [pet] The guard gave {hero} a free pass for life, with one for {favorite} too.
     [favorite] The only loot was a postcard of {favorite} from the gift shop, fully paid for.
     [else] There was no loot to share out, which made the goodbyes nice and quick.
     + {companion} offered a secret route home, by way of three drains.

@@ -219,5 +219,5 @@ bedtime:
     {hero} landed in bed, and the covers came floating down on top.
     [the-dark] “Good night, dark,” {they} whispered, for it was only one more sleepy giant.
     [else] “Good night, toes,” {they} whispered, and then, “Good night, knees.”
-    + Each bit grew warm and heavy as its turn came.
-    {they} meant to go all the way to the top, but sleep got there first.
+    + One bit at a time, everything grew warm and heavy.
+    {they} meant to say good night to it all, but sleep got there first.

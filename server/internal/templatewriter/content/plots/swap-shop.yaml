@@ -96,7 +96,9 @@ pages:
       [else] Crunch, gulp, no one could keep that!
       [toy] And {hero} would not swap {favorite}.
       [pet] And {hero} would not swap {favorite}.
-      [else] Now {helper} had nothing left.
+      [friend] {hero} and {friend} had nothing else to try.
+      [team] {hero} and {partners} had nothing else to try.
+      [else] What else was there to try?
       + @echo
     rich: |
       [team] {hero} and {partners} tried a cookie, and kept hold of the edge.

@@ -209,5 +209,5 @@ bedtime:
     {hero} lay down in a bed that had once seemed as wide as a field.
     [the-dark] One day the dark would be a low bump too, and it had shrunk already.
     [else] Sleep was marked on the map at about one hundred breaths from here.
-    + {they} took small, slow ones, since that was how the map was drawn.
-    {they} found the spot at around thirty, and settled in until morning.
+    + {they} took small, slow breaths, the size of baby steps.
+    At around the thirtieth breath, {they} struck sleep, and stayed until morning.

@@ -206,8 +206,8 @@ bedtime:
     + Someone had to start.
     {they} shut {their} eyes, and got a dream.
   rich: |
-    [the-dark] In bed, {hero} and the dark eyed each other, both waiting for the other to relax.
-    [else] In bed, {hero} and sleep eyed each other, both waiting for the other to go first.
+    [the-dark] In bed, {hero} eyed the dark, and waited for it to relax first.
+    [else] In bed, {hero} waited for sleep to go first, while sleep waited for {them}.
     It could have gone on all night, but {they} knew how this worked now.
     + The worst that could happen was a bit of a rest.
     {they} handed over the day, and after five long seconds, got a dream for it.

@@ -63,7 +63,7 @@ openings:
 echoes:
   - ages: any
     simple: |
-      This was not a dull day now!
+      {hero} had wanted fun, but this was hard.
     rich: |
       {hero} had wanted something to do, and this was certainly something.
   - ages: any
@@ -78,7 +78,7 @@ echoes:
       Still, {hero} would not have traded this for a plain old day.
   - ages: any
     simple: |
-      No game had ever been this tricky.
+      No game of {hero}’s had been this tricky.
     rich: |
       None of the games {hero} knew had ever been as tricky as this.
 

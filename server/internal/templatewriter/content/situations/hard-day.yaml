@@ -128,7 +128,7 @@ endings:
       {hero} put on a song that had never let {them} down and lay back.
       By the second verse, the day had started to sound like something from last week.
       + One or two parts of it might even be funny by Friday.
-      It was also the day {they} had {feat}, and {they} went to tell someone.
+      {they} had {feat} in the middle of it, and {they} went to tell someone.
   - ages: any
     scene: { room: living_room, pose: breathe, mood: calm }
     simple: |
@@ -138,5 +138,5 @@ endings:
     rich: |
       The hard day had still happened, but it had shrunk while {hero} {was} away.
       Now it was a pebble that could be shaken from a shoe.
-      + Tomorrow was already on its way, without a mark on it.
-      Somewhere in it {they} had {feat}, and {they} smiled for the first time in hours.
+      + In fact, it was getting hard to find.
+      It was also the day {they} had {feat}, and that brought a real smile.

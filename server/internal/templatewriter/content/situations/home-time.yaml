@@ -72,7 +72,7 @@ echoes:
       The minutes dragged for {hero}, just as they did before home time.
   - ages: any
     simple: |
-      {hero} could not go home with this not fixed.
+      {hero} wanted to fix this before home time.
     rich: |
       {hero} wanted this story to have a good ending to tell at home.
   - ages: any

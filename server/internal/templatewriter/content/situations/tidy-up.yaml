@@ -124,7 +124,7 @@ endings:
       Swish, swish, {they} tidied the whole room.
     rich: |
       {hero} chose one corner and did not even look at the rest.
-      It was in case {companion} came to visit, and that corner led to another.
+      {companion} might visit and need a seat, so one corner led to another.
       + Under the third one was a puzzle piece that had been lost for weeks.
       Then {they} took the broom and chased the last crumbs into the pan.
   - ages: any

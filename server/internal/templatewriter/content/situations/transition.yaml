@@ -146,4 +146,4 @@ endings:
       It was still time to go, but now {hero} felt ready for it.
       {they} picked the best moment of the day to carry along.
       + It weighed nothing at all, and it fit in any pocket.
-      It was the one where {they} {feat}, and {they} got going.
+      {they} had {feat}, which was hard to beat, and {they} got going.

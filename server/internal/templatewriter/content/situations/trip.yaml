@@ -95,7 +95,7 @@ endings:
       “Time to go,” called a grown-up, and this time it really was.
       {hero} had been on one journey already and had come home just fine.
       + This one even came with snacks.
-      {they} had {feat} on the last one, so {they} carried {their} own {bag/bags} out.
+      {they} had even {feat}, so {they} carried {their} own {bag/bags} out.
   - ages: any
     scene: { room: living_room, pose: wave, mood: happy, prop: backpack }
     simple: |
@@ -106,7 +106,7 @@ endings:
       {hero} took a last look around and told home to wait right there.
       Home was good at that and had never once wandered off.
       + It would be all the nicer for having been missed.
-      It had waited all through {land}, after all, and the big trip began.
+      {they} had tested that by going to {land}, and now the big trip began.
   - ages: any
     scene: { room: living_room, pose: hold, mood: happy, prop: map }
     simple: |

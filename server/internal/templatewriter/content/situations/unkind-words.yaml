@@ -137,5 +137,5 @@ endings:
     rich: |
       {hero} told a grown-up, who took it seriously and knew what to do.
       The words still stung a bit, but they had stopped being a secret.
-      + Across the way, a kid who had never once been mean was waving.
-      It was a wave a lot like {companion}’s, and {they} went where {they} {were} wanted.
+      + Not everyone out there had been mean, after all.
+      {they} spotted a kid with a smile like {companion}’s, and went where {they} {were} wanted.

@@ -182,9 +182,9 @@ pages:
 bedtime:
   scene: { room: bedroom, pose: sleep, mood: sleepy }
   simple: |
-    {hero} got into bed.
+    {hero} got into bed and pulled up the soft sheets.
     + The moon was out.
-    Soon {they} slept.
+    Soon {they} slept, and the night went by.
   rich: |
     {hero} got into bed and pulled the soft sheets all the way up.
     The moon was out, and it lit one side of the room.
