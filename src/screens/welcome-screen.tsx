@@ -135,7 +135,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.screenMargin,
   },
   row: { flexDirection: 'row' },
-  sideColumn: { width: '50%' },
+  sideColumn: { width: '50%', paddingTop: spacing.lg },
   tabletColumn: { paddingVertical: spacing.xl },
   pitch: { gap: 2, marginBottom: spacing.md },
   roles: { gap: spacing.sm, paddingBottom: spacing.xs },

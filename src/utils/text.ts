@@ -10,11 +10,11 @@ export function countCharacters(text: string): number {
   return countGraphemes(normalizeText(text));
 }
 
-const MAX_HEADLINE_NAME_LENGTH = 14;
+const MAX_HEADLINE_WORD_LENGTH = 14;
 
-/** A longer name would break mid-word in display type on a narrow screen. */
-export function fitsHeadline(name: string): boolean {
-  return name.split(/[ -]/).every((word) => countCharacters(word) <= MAX_HEADLINE_NAME_LENGTH);
+/** A longer word would break across lines in display type on a narrow screen. */
+export function fitsHeadline(text: string): boolean {
+  return text.split(/[ -]/).every((word) => countCharacters(word) <= MAX_HEADLINE_WORD_LENGTH);
 }
 
 /** Removes case and accents, for search and for comparing names. */

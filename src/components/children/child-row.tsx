@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { HeroAvatar } from '@/components/hero/hero-avatar';
 import { OptionRow } from '@/components/ui/option-row';
@@ -36,7 +37,11 @@ export const ChildRow = memo(function ChildRow({
       description={details.filter(Boolean).join(' · ')}
       leading={!hasLargeText && <HeroAvatar hero={convertToHero(child)} size={AVATAR_SIZE} />}
       isSelected={isSelected}
+      style={styles.row}
       onPress={() => onPress(child.id)}
     />
   );
 });
+
+// Rows side by side get the same height.
+const styles = StyleSheet.create({ row: { flexGrow: 1 } });

@@ -11,9 +11,13 @@ import { OptionRow } from '@/components/ui/option-row';
 import { waitForSheetDismissal } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { radii, spacing } from '@/constants/theme';
+import { useLayout } from '@/hooks/use-layout';
 import type { Child } from '@/services/api/types';
 import { useProfileStore } from '@/store/profile-store';
 import { convertToHero } from '@/utils/children';
+
+/** With less room than this for the name, Change moves below it. */
+const MIN_DETAILS_WIDTH = 100;
 
 interface StudentPickerProps {
   student: Child | undefined;
@@ -32,6 +36,7 @@ export function StudentPicker({
 }: StudentPickerProps) {
   const navigation = useNavigation();
   const students = useProfileStore((state) => state.children);
+  const { textScale } = useLayout();
   const hasStudents = students.length > 0;
   const openSheet = () => onSheetOpenChange(true);
   const closeSheet = () => onSheetOpenChange(false);
@@ -47,7 +52,7 @@ export function StudentPicker({
       {student ? (
         <Card isFlush style={styles.card}>
           <HeroAvatar hero={convertToHero(student)} size={46} />
-          <View style={styles.details}>
+          <View style={[styles.details, { flexBasis: MIN_DETAILS_WIDTH * textScale }]}>
             <Text variant="label">{student.name}</Text>
             <Text variant="caption" color="mutedText">
               {describeStudent(student)}
@@ -97,8 +102,8 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     paddingVertical: spacing.sm,
     paddingLeft: spacing.md,
-    paddingRight: spacing.sm,
+    paddingRight: spacing.lg,
     borderRadius: radii.md,
   },
-  details: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
+  details: { flexGrow: 1, flexShrink: 1 },
 });

@@ -14,20 +14,19 @@ export function HomeCard({
   heroes,
   children,
 }: PropsWithChildren<{ scene: Scene; heroes: StoryHero[] }>) {
-  const { isTablet, isLandscape } = useLayout();
-  const isSideBySide = isTablet && isLandscape;
+  const { height, isTablet, isLandscape } = useLayout();
   return (
-    <Card isFlush style={isSideBySide && styles.row}>
+    <Card isFlush style={isLandscape && styles.row}>
       <SceneView
         scene={scene}
         heroes={heroes}
-        style={isSideBySide ? styles.sidePicture : styles.picture}
+        style={isLandscape ? [styles.sidePicture, { minHeight: height * 0.4 }] : styles.picture}
       />
       <View
         style={[
           styles.content,
           isTablet && styles.tabletContent,
-          isSideBySide && styles.sideContent,
+          isLandscape && styles.sideContent,
         ]}
       >
         {children}
@@ -40,7 +39,7 @@ export function HomeCard({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   picture: { width: '100%', aspectRatio: 1.7, maxHeight: 380 },
-  sidePicture: { flex: 1, minHeight: 320 },
+  sidePicture: { flex: 1 },
   content: { padding: 14, gap: spacing.md },
   tabletContent: { padding: spacing.xl, gap: spacing.lg },
   sideContent: { width: '45%', justifyContent: 'center' },

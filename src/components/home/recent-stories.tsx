@@ -54,8 +54,8 @@ export function RecentStories() {
   const navigation = useNavigation();
   const mode = useAccountStore(selectMode);
   const summaries = useLibraryStore((state) => state.summaries);
-  const { isTablet } = useLayout();
-  const coverCount = isTablet ? 4 : 3;
+  const { isTablet, isLandscape } = useLayout();
+  const coverCount = isTablet || isLandscape ? 4 : 3;
   const recentSummaries = summaries.filter((summary) => summary.mode === mode).slice(0, coverCount);
   const hasStories = recentSummaries.length > 0;
 

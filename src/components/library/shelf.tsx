@@ -14,8 +14,8 @@ import { usePullToSync } from '@/hooks/use-pull-to-sync';
 import type { StorySummary } from '@/store/library-store';
 
 function useColumnCount(): number {
-  const { isTablet, hasLargeText } = useLayout();
-  return (isTablet ? 4 : 2) - Number(hasLargeText);
+  const { isTablet, isLandscape, hasLargeText } = useLayout();
+  return (isTablet || isLandscape ? 4 : 2) - Number(hasLargeText);
 }
 
 interface ShelfProps {
@@ -68,10 +68,10 @@ export function Shelf({ summaries, emptyState, onEndReached }: ShelfProps) {
 }
 
 export function ShelfSkeleton() {
-  const { isTablet } = useLayout();
+  const { isTablet, isLandscape } = useLayout();
   return (
     <Skeleton label="Loading stories">
-      <Grid columnCount={isTablet ? 4 : 2} gap={spacing.lg}>
+      <Grid columnCount={isTablet || isLandscape ? 4 : 2} gap={spacing.lg}>
         {Array.from({ length: 4 }, (_, index) => (
           <SkeletonBlock key={index} style={styles.skeletonCover} />
         ))}

@@ -7,17 +7,18 @@ import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import { useLayout } from '@/hooks/use-layout';
 import { getDedication, getHeroLabel } from '@/utils/stories';
-import { addDirectionMark, getDirectionMark } from '@/utils/text';
+import { addDirectionMark, fitsHeadline, getDirectionMark } from '@/utils/text';
 
 export const CoverPage = memo(function CoverPage(props: PageProps) {
   const { story } = props;
   const { isTablet } = useLayout();
+  const phoneVariant = fitsHeadline(story.title) ? 'display' : 'storyTitle';
   return (
     <PageFrame {...props} hasLargePicture>
       <Text
         role="heading"
         aria-level={1}
-        variant={isTablet ? 'largeDisplay' : 'display'}
+        variant={isTablet ? 'largeDisplay' : phoneVariant}
         color="pageText"
         isCentered
         style={styles.title}
