@@ -43,6 +43,9 @@ test('a provider’s Home and Builder', async ({ page, openApp, checkScreen }) =
   await openApp(await createRoom());
   await expect(page.getByText('Sunflower Room')).toBeVisible();
   await checkScreen('home-provider');
+  await pressButton(page, /Switch group$/);
+  await checkScreen('group-switcher');
+  await pressButton(page, 'Close');
   await pressButton(page, 'Who’s here?');
   await page.getByRole('checkbox', { name: 'Theo' }).click();
   await checkScreen('attendance');

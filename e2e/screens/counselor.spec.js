@@ -20,6 +20,19 @@ test('Counselor Builder', async ({ page, openApp, checkScreen }) => {
   await checkScreen('counselor-builder-options');
 });
 
+test('a counselor’s Home and students', async ({ page, openApp, checkScreen }) => {
+  const counselor = await createCounselor();
+  await counselor.addChild({ name: LONGEST_NAME });
+  await counselor.addSession(counselor.amir, WORRY);
+  await openApp(counselor);
+  await expect(page.getByRole('button', { name: 'See all' })).toBeVisible();
+  await checkScreen('home-counselor');
+  await openTab(page, 'Students');
+  await checkScreen('students');
+  await pressButton(page, new RegExp(`^${LONGEST_NAME}`));
+  await checkScreen('student-long-name');
+});
+
 test('Counselor Builder on the free plan', async ({ page, openApp, checkScreen }) => {
   await openApp(await createAccount({ role: 'counselor' }));
   await pressButton(page, 'New story');

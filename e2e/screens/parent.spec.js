@@ -80,6 +80,8 @@ test('a new account’s screens', async ({ page, openApp, checkScreen }) => {
   await checkScreen('story-type');
   await pressButton(page, 'Personalized Story');
   await checkScreen('builder-first-child');
+  await pressButton(page, /^Choose their look/);
+  await checkScreen('builder-look');
 });
 
 test('a family’s screens', async ({ page, context, openApp, checkScreen }) => {
@@ -102,6 +104,20 @@ test('a family’s screens', async ({ page, context, openApp, checkScreen }) => 
   await checkScreen('builder-own-idea');
   await context.setOffline(true);
   await checkScreen('builder-offline');
+});
+
+test('Welcome in landscape', async ({ page, openApp, checkScreen }) => {
+  await openApp();
+  await waitForHeading(page, 'Every child is the hero');
+  await checkScreen('welcome', { isLandscape: true });
+});
+
+test('a family’s screens in landscape', async ({ page, openApp, checkScreen }) => {
+  await openApp(await createFamily());
+  await expect(page.getByRole('button', { name: 'See all' })).toBeVisible();
+  await checkScreen('home', { isLandscape: true });
+  await openTab(page, 'Library');
+  await checkScreen('library', { isLandscape: true });
 });
 
 test('generation screens', async ({ page, openApp, checkScreen }) => {

@@ -6,7 +6,9 @@ const {
   startNarration,
   turnPages,
 } = require('../support/reader');
-const { expect, pressButton, test } = require('../support/test');
+const { expect, openTab, pressButton, test } = require('../support/test');
+
+const LONGEST_NAME = 'Wolfeschlegelsteinhausenbergerdorffsenio';
 
 const closeSheet = (page) =>
   page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
@@ -43,6 +45,23 @@ test('reader page of a fluent reader', async ({ page, openApp, checkScreen }) =>
   await checkScreen('reader-narration-failed');
 });
 
+test('reader with the longest name', async ({ page, openApp, checkScreen }) => {
+  await openChildStory({ page, openApp }, { name: LONGEST_NAME });
+  await checkScreen('reader-long-name-cover');
+  await turnPages(page, 1);
+  await checkScreen('reader-long-name');
+  await pressButton(page, 'Close');
+  await openTab(page, 'Library');
+  await checkScreen('library-long-name');
+});
+
+test('reader in landscape', async ({ page, openApp, checkScreen }) => {
+  await openChildStory({ page, openApp }, { name: 'Amir', age: 11, readingLevel: 'fluent' });
+  await checkScreen('reader-cover', { isLandscape: true });
+  await turnPages(page, 2);
+  await checkScreen('reader-fluent', { isLandscape: true });
+});
+
 test('reader loading and error', async ({ page, openApp, checkScreen }) => {
   await openChildStory({ page, openApp });
   await lockWithNewPin(page, '2468');
@@ -73,6 +92,12 @@ test('reader sheets', async ({ page, openApp, checkScreen }) => {
   await closeSheet(page);
   await chooseMenuItem(page, 'Report this story');
   await checkScreen('content-flag-sheet');
+  await closeSheet(page);
+  await chooseMenuItem(page, 'Sleep timer');
+  await checkScreen('sleep-timer-sheet');
+  await closeSheet(page);
+  await pressButton(page, 'Text size');
+  await checkScreen('text-size-sheet');
   await closeSheet(page);
   await chooseMenuItem(page, 'Rename');
   await checkScreen('rename-sheet');

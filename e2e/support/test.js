@@ -7,6 +7,10 @@ const VIEWPORTS = [
   { width: 820, height: 1180 },
   { width: 390, height: 844 },
 ];
+const LANDSCAPE_VIEWPORTS = [
+  { width: 844, height: 390 },
+  { width: 1180, height: 820 },
+];
 const SETTLE_MS = 400;
 
 const serializeStore = (state) => JSON.stringify({ state, version: 1 });
@@ -58,10 +62,11 @@ const test = baseTest.extend({
 
   /** Checks the current screen with axe in both themes. `npm run screenshots` saves it at each size instead. */
   checkScreen: async ({ page, savesScreenshots, textScale }, provide) => {
-    await provide(async (name) => {
+    await provide(async (name, { isLandscape = false } = {}) => {
+      const viewports = isLandscape ? LANDSCAPE_VIEWPORTS : VIEWPORTS;
       for (const colorScheme of COLOR_SCHEMES) {
         await page.emulateMedia({ colorScheme });
-        for (const viewport of savesScreenshots ? VIEWPORTS : VIEWPORTS.slice(-1)) {
+        for (const viewport of savesScreenshots ? viewports : viewports.slice(-1)) {
           await page.setViewportSize(viewport);
           await page.waitForTimeout(SETTLE_MS);
           if (savesScreenshots) await waitForImages(page);
