@@ -165,4 +165,4 @@ return:
   rich: |
     “What race?” said {companion}, opening a box, “I’m just here with the pizza.”
     + No one had ordered one, but it seemed wrong to say so after all that.
-    {hero} ate it on the way back, and left a five-star review.
+    {hero} signed for it, left a five-star review, and headed back.

@@ -35,6 +35,6 @@ slots:
   container: coal bucket
   boulder: oil drum
   tall: the clock tower
-  treasure: gold whistle
+  treasure: gold ticket
   knack: start slow, like a long train
   fact: trains use sand to grip the rails

@@ -197,7 +197,7 @@ return:
     [color] {companion} stamped {hero}’s hand, in {favorite} ink for a change.
     [favorite] On the way out, {hero} drew {favorite} on the back of form nine.
     [else] {companion} found the box that had been checked by mistake and erased it.
-    + It came out a bit smudged, and nobody minded.
+    + There was one last smudge, and nobody minded.
     With one last thud of the stamp, everything was back in place.
 bedtime:
   scene: { room: bedroom, pose: sleep, mood: sleepy, prop: blanket }

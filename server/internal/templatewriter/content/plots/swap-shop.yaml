@@ -20,11 +20,11 @@ pages:
   - length: short
     scene: { place: 1, pose: stand, mood: worried, companion: worried, prop: teddy }
     simple: |
-      {companion} the {companion.kind} showed {hero} a shop.
+      {companion} the {companion.kind} took {hero} to a shop.
       {a local} had {companion}’s teddy!
       + “Swip, swap,” it sniffed.
-      [short] “Swap me something I’ve never had,” it said.
-      [else] “Swap me something we both keep,” it said.
+      [short] “I will swap it for something NEW.”
+      [else] “I’ll swap for a gift we BOTH keep.”
     rich: |
       {hero} found {a companion.kind} named {companion} gazing at a shelf.
       “That’s my teddy,” {companion.they} said, “and I swapped him for a sandwich by mistake.”
@@ -35,11 +35,11 @@ pages:
   - length: medium
     scene: { place: 1, pose: hold, mood: worried, companion: worried }
     simple: |
-      [team] {partners} found {a thing}, and {hero} held it out.
-      [else] {hero} held out {a thing}.
-      “If I have it, do you?” asked the {local}.
+      [team] {partners} found {a thing}, and {hero} gave it.
+      [else] {hero} gave it {a thing}.
+      “Now I have it, and you don’t!”
       + {hero} looked at {their} empty hand.
-      “Then swip, swap, nope!”
+      “Swip, swap, NOPE!” said the {local}.
     rich: |
       [team] {partners} found the best {thing} in sight, and {hero} gave it a polish.
       [else] {hero} picked up the best {thing} in sight and polished it on {their} sleeve.
@@ -84,14 +84,16 @@ pages:
     simple: |
       [food] {hero} tried a plate of {favorite}.
       [color] {hero} tried {a favorite} cookie.
-      [character] {hero} tried a cookie shaped like {favorite}.
-      [other] {hero} tried a cookie shaped like {favorite}.
+      [character] {hero} tried a sticker of {favorite}.
+      [other] {hero} tried a sticker of {favorite}.
       [short friend] {hero} tried a cookie, and {friend} tried a sock.
       [short team] {hero} tried a cookie, then {partners} tried a sock.
       [short] {hero} tried a cookie, and then a sock.
       [else] {hero} tried a cookie.
-      [short funny] “Had heaps, so swip, swap, NOPE, burp!”
-      [short] “Had lots, so swip, swap, NOPE!”
+      [short funny] “Old, old, old, so swip, swap, NOPE!”
+      [short] “That’s not new, so swip, swap, NOPE!”
+      [character] But a sticker sticks to just one.
+      [other] But a sticker sticks to just one.
       [funny] Crunch, burp, no one could keep that!
       [else] Crunch, gulp, no one could keep that!
       [toy] And {hero} would not swap {favorite}.
@@ -122,7 +124,7 @@ pages:
       [team] Then {hero} and {partners} yawned too.
       [else] Then {hero} yawned too.
       + “I gave you that,” said {companion}.
-      A yawn could be shared and still be kept!
+      They BOTH had it, so what else was like that?
     rich: |
       They went off to think, and {companion} gave a great big yawn.
       [team] A moment later, {hero} and {partners} could not help yawning too.
@@ -134,10 +136,10 @@ pages:
   - length: short
     scene: { place: 1, pose: cheer, mood: happy, companion: happy, prop: teddy }
     simple: |
-      [interest] So {hero} made up a story about {interest}.
+      [interest] {hero} made up a new tale of {interest}.
       [else] So {hero} made up a brand-new story.
       + The {local} clapped and clapped.
-      [short] “Never had THAT!” cried the {local}.
+      [short] “Now THAT is new!” cried the {local}.
       [else] “Now we both have it!” said {hero}.
       Swip, swap, YES, down came the teddy.
     rich: |

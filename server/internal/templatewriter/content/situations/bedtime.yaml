@@ -82,7 +82,7 @@ echoes:
       {hero} knew from bedtime that trying harder does not always help.
   - ages: any
     simple: |
-      {hero} thought of {their} warm {bed/beds}.
+      {hero} thought of {their} warm, soft {bed/beds}.
     rich: |
       For the first time all night, {hero} thought that bed sounded rather nice.
   - ages: any

@@ -85,7 +85,7 @@ echoes:
       After this, {hero} thought, one small bite would be no trouble at all.
   - ages: any
     simple: |
-      {hero} poked at the problem like a pea.
+      Even peas were not this tricky.
     rich: |
       {hero} had been pushing this problem around like the last pea on a plate.
 

@@ -112,7 +112,7 @@ endings:
     scene: { room: classroom, pose: stand, mood: determined }
     simple: |
       Then {hero} had a try at the new thing.
-      + The rest could wait its turn.
+      + It went a bit wrong, and a bit right.
       Far away, {companion} gave a proud {sound}.
     rich: |
       {hero} stopped looking at the whole huge thing and found the first bit of it.
