@@ -86,7 +86,8 @@ func (service *Service) buildRequest(ctx context.Context, session story.Story) (
 	privateTerms, err := service.Stories.FindPrivateTerms(ctx, session.OwnerID,
 		writing.Request{Heroes: []writing.Hero{hero}, Session: &writing.Session{ThemeID: session.ThemeID, SkillID: session.SkillID}})
 	return writing.ReportRequest{
-		Hero: hero, Age: student.Age, ThemeID: session.ThemeID, SkillID: session.SkillID, Pages: session.Pages, PrivateTerms: privateTerms,
+		Hero: hero, Age: student.Age, ThemeID: session.ThemeID, SkillID: session.SkillID,
+		PlotID: session.PlotID, Pages: session.Pages, PrivateTerms: privateTerms,
 	}, err
 }
 

@@ -51,9 +51,9 @@ func (service *Service) completeStory(ctx context.Context, job storyJob, writerH
 		if err != nil {
 			return err
 		}
-		return tx.Select("status", "step", "title", "pages", "scenes", "join_in_cue", "change_number").Updates(&Story{
+		return tx.Select("status", "step", "title", "pages", "scenes", "join_in_cue", "plot_id", "change_number").Updates(&Story{
 			ID: job.StoryID, Status: Ready, ChangeNumber: changeNumber,
-			Title: draft.Title, Pages: draft.Pages, Scenes: draft.Scenes, JoinInCue: draft.JoinInCue,
+			Title: draft.Title, Pages: draft.Pages, Scenes: draft.Scenes, JoinInCue: draft.JoinInCue, PlotID: draft.PlotID,
 		}).Error
 	})
 }

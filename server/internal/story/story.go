@@ -82,6 +82,7 @@ type Story struct {
 	Pages     []string      `gorm:"serializer:json"`
 	Scenes    []scene.Scene `gorm:"serializer:json"`
 	JoinInCue string
+	PlotID    string
 
 	Status        Status
 	Step          Step

@@ -37,8 +37,7 @@ func (writer *Writer) writeScenario(story *story, theme library.Theme, skill lib
 	scenario := theme.GetScenario(story.ageBand)
 	allParts := library.MergeSessionParts(scenario.Parts(), skill.Parts(), frame.Parts())
 
-	story.rename = writer.newCharacterRenamer(
-		joinScenarioText(allParts, scenario), story.listRealNames())
+	story.rename = writer.newCharacterRenamer(joinScenarioText(allParts, scenario), story.listRealNames())
 	resolve := story.newScenarioResolver(scenario)
 
 	var pages []page
@@ -80,9 +79,9 @@ func (story *story) newScenarioResolver(scenario library.Scenario) textblock.Res
 	return resolve
 }
 
-// joinScenarioText returns the text of parts, followed by the slots of scenario in mid-sentence position.
+// joinScenarioText returns the text of parts and of the recap, followed by the slots of scenario in mid-sentence position.
 func joinScenarioText(parts []library.Part, scenario library.Scenario) string {
-	text := joinLiteralText(listAllLines(parts))
+	text := joinLiteralText(listAllLines(parts)) + scenario.Recap.Premise.LiteralText() + "\n" + scenario.Recap.Outcome.LiteralText() + "\n"
 	for _, template := range scenario.Slots {
 		text += "with " + template.LiteralText() + "\n"
 	}

@@ -78,10 +78,12 @@ type Draft struct {
 
 // ReportRequest is all that a writer knows about a parent report.
 type ReportRequest struct {
-	Hero         Hero
-	Age          int
-	ThemeID      string
-	SkillID      string
+	Hero    Hero
+	Age     int
+	ThemeID string
+	SkillID string
+	// PlotID is the Draft.PlotID of the story.
+	PlotID       string
 	Pages        []string
 	PrivateTerms []string
 	// Revision is 0 for the first report and rises with each Regenerate. Consecutive revisions differ in text.
