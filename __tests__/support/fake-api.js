@@ -15,6 +15,7 @@ export const buildErrorReply = (status, code, message = 'Refused.', fields) => (
  */
 export function installFakeApi(routes = {}) {
   const requests = [];
+  const replyHeaders = {};
   httpClient.defaults.adapter = async (config) => {
     const route = `${config.method.toUpperCase()} ${config.url.replace(API_URL, '')}`;
     const request = {
@@ -33,11 +34,12 @@ export function installFakeApi(routes = {}) {
         status: reply.errorStatus,
         data: reply.body,
       });
-    return { status: 200, data: reply, headers: {}, config };
+    return { status: 200, data: reply, headers: replyHeaders, config };
   };
   return {
     routes,
     requests,
+    replyHeaders,
     getRequests: (route) => requests.filter((request) => request.route === route),
   };
 }

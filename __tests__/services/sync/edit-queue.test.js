@@ -77,6 +77,16 @@ it('sends the time of the edit, not of the sync', async () => {
   expect(api.getRequests('PUT /children/a')[0].body.editedAt).toBe(editedAt);
 });
 
+it('dates an offline rename after an online one when the device clock is slow', async () => {
+  const { api } = await setUpSignedIn({ routes: { 'PATCH /stories/story-1': {} } });
+  api.replyHeaders.date = new Date(Date.now() + 60 * 60_000).toUTCString();
+  await submitEdit({ type: 'updateStory', id: 'story-1', patch: { title: 'Older' } });
+  useConnectivityStore.setState({ isOnline: false });
+  await submitEdit({ type: 'updateStory', id: 'story-1', patch: { title: 'Newer' } });
+  const [{ editedAt }] = useEditQueueStore.getState().queuedEdits;
+  expect(Date.parse(editedAt)).toBeGreaterThanOrEqual(Date.parse(api.replyHeaders.date));
+});
+
 it('records a rejected edit and sends the next one', async () => {
   const rejection = buildErrorReply(422, 'content_rejected', 'Refused.', {
     favorites: 'Try a gentler favorite.',

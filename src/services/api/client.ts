@@ -3,6 +3,7 @@ import { create, type AxiosRequestConfig } from 'axios';
 import { clearCachedData } from '@/services/account-data';
 import { ApiError, convertToApiError } from '@/services/api/api-error';
 import { getServices, type RemoteFile } from '@/services/services';
+import { recordServerTime } from '@/store/clock-store';
 import { expireToken, useTokenStore } from '@/store/token-store';
 
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -35,6 +36,7 @@ export async function sendRequest<Body = void>(
 ): Promise<Body> {
   const assertSameSession = createSessionGuard();
   const { url, headers } = getRemoteFile(path);
+  const sentAtMs = Date.now();
   try {
     const response = await httpClient.request<Body>({
       ...config,
@@ -42,6 +44,8 @@ export async function sendRequest<Body = void>(
       url,
       headers: { ...headers, ...config.headers },
     });
+    // The reply to a GET can come from an HTTP cache, with an old date.
+    if (method !== 'GET') recordServerTime(String(response.headers.date), sentAtMs);
     // A deletion returns no data, and deleting the account can itself end the session.
     if (method !== 'DELETE') assertSameSession();
     return response.data;

@@ -4,6 +4,7 @@ import { sendEdit, type Edit } from '@/services/sync/edits';
 import { replaceSummaries } from '@/services/sync/story-cache';
 import { requestSync } from '@/services/sync/sync';
 import { useAccountStore } from '@/store/account-store';
+import { getServerTime } from '@/store/clock-store';
 import { useConnectivityStore } from '@/store/connectivity-store';
 import { addQueuedEdit, removeQueuedEdit, useEditQueueStore } from '@/store/edit-queue-store';
 import { useLibraryStore } from '@/store/library-store';
@@ -14,7 +15,7 @@ const STORAGE_FAILURE_MESSAGE =
 
 const getOwnerId = () => useAccountStore.getState().user?.id ?? '';
 
-const stampEdit = (edit: Edit): Edit => ({ ...edit, editedAt: new Date().toISOString() });
+const stampEdit = (edit: Edit): Edit => ({ ...edit, editedAt: getServerTime().toISOString() });
 
 async function applyEditAndSync(edit: Edit): Promise<void> {
   useProfileStore.setState((profiles) => applyEditToProfiles(profiles, edit, getOwnerId()));
