@@ -113,7 +113,8 @@ func (checker *checker) checkEcho(parts []library.Part, band library.AgeBand) {
 				count++
 			}
 		}
-		if count > 1 || (count == 0 && selection.level != writing.PreReader) {
+		isRich := selection.level == writing.Developing || selection.level == writing.Fluent
+		if count > 1 || (count == 0 && isRich) {
 			checker.reportOnce(0, levelNames[selection.level], selection.conditions, "has %d @echo lines, expected 1, on a short page", count)
 		}
 	}

@@ -86,7 +86,7 @@ pages:
       [else] {hero} tried a happy song.
       [brave] It was a good try, but plunk, more sighs.
       [else] Plunk, plunk, {companion} just sighed some more.
-      + @echo
+      + The bag got fatter and fatter.
       [toy] So {hero} sat close, and shared {favorite}.
       [pet] So {hero} sat close, and so did {favorite}.
       [team] So {hero} and {partners} just sat close.

@@ -93,7 +93,7 @@ pages:
       [else] {hero} tried to jam the town clock.
       [funny] The day came back like a rash.
       [else] The day came back all the same.
-      + @echo
+      + “Welcome back,” said {companion}, again.
       But wait, why had {companion} said “back”?
     rich: |
       By the eighth Saturday, {hero} had had enough.

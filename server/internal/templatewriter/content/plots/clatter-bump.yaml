@@ -85,7 +85,7 @@ pages:
       [brave] “Shoo!” roared {hero}, but on it came.
       [funny] “No one’s home!” called {hero}, but on it came.
       [else] {hero} and {companion} raced off, but it raced too.
-      + @echo
+      + Clatter-bump, clatter-bump, clatter-bump!
       [interest] They hid behind a big book on {interest}.
       [else] They stopped to catch their breath.
       “When {companion} stops, it stops!” said {helper}.

@@ -89,7 +89,7 @@ pages:
       [funny] “Buzz off, fuzz!” yelled {helper}.
       [else] “Go away, Grumble!” yelled {helper}.
       FOOF, it grew as big as a house!
-      + @echo
+      + It blocked out half the sky.
       “Oh,” whispered {hero}, and fip, it shrank.
     rich: |
       [brave] The Grumble rolled to {place3}, where {hero} faced it and yelled, “Stop!”

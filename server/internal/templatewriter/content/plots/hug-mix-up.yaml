@@ -85,8 +85,8 @@ pages:
       [else] “HUG, HUG, HUG!” called {hero}.
       [color] They brought {a favorite} rug and a bug.
       [food] They brought a rug, a bug, and {favorite}.
-      [character] They brought a rug with {favorite} on it.
-      [other] They brought a rug with {favorite} on it.
+      [character] A bug brought a rug with {favorite} on it.
+      [other] A bug brought a rug with {favorite} on it.
       [else] They brought a rug, a mug, and a bug.
       [funny] “That’s not a hug, that’s a RUG!” cried {helper}.
       [else] “No, no, not a RUG!” cried {helper}.

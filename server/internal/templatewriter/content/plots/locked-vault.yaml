@@ -92,7 +92,7 @@ pages:
       [friend] {friend} tapped the floor, and found none.
       [funny] There was just a lot of floor.
       [else] But the floor was solid rock.
-      + @echo
+      + {companion} wailed that it must be a curse.
       But who else had a key?
     rich: |
       If nobody had used the door, {hero} decided, there must be a tunnel.

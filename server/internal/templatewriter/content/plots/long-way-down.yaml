@@ -92,8 +92,8 @@ pages:
       [short] {hero} went up and said, “Just don’t look.”
       [funny] Up on the ramp, {hero} said, “Shoo, wobbles!”
       [else] {hero} joined {companion}, and said, “Just don’t look.”
-      But {companion} looked, and shook like jelly.
-      + @echo
+      But {companion} just shook like jelly.
+      + The whole ramp shook along.
       “Let’s go bit by bit,” said {helper}.
     rich: |
       [brave] Up at the top, {hero} boomed, “There’s no need to be scared.”

@@ -91,7 +91,7 @@ pages:
       [team] “{refrain},” whispered {partners}.
       [friend] “{refrain},” whispered {friend}.
       [else] The whole court stared.
-      + @echo
+      + Even the chairs had more to say.
       [brave] {hero} would not quit now.
       [else] The judge gave {hero} one more try.
     rich: |

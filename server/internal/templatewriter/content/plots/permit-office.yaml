@@ -91,7 +91,7 @@ pages:
       {helper} got to form nine, and smudged it.
       [funny] {hero} yelled, and was handed a Yelling Form.
       [else] {hero} yelled, and had to start again.
-      + @echo
+      + Now there were ten forms to do.
       Yelling was no use here.
     rich: |
       [team] With {partners} checking each line, {hero} finished all nine forms.

@@ -90,7 +90,7 @@ pages:
       {hero} tried to lower it through the roof.
       [funny] {helper} just hooked the guard’s hat.
       [else] {helper} ran out of rope.
-      + @echo
+      + The guard looked up, and they all froze.
       {companion} began an even bigger plan.
     rich: |
       The main plan was to lower the {treasure} through the roof.

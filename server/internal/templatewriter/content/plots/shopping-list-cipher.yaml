@@ -76,7 +76,7 @@ pages:
       [friend] {friend} piled it up, but {companion} sighed.
       [funny] Now {companion} was sad, with mops.
       [else] The pile just made {companion} sigh.
-      + @echo
+      + {hero} went back to the page.
       What if it was a code?
     rich: |
       Perhaps the things would add up to something.

@@ -89,7 +89,7 @@ pages:
       {hero} yelled “Go,” then {helper} yelled it louder.
       [funny] A snail went by, showing off.
       [else] Both carts stayed put.
-      + @echo
+      + {hero} read the rule one more time.
       But the rule was about carts, not drivers!
     rich: |
       {hero} shouted “Go,” and when that failed, {they} shouted it louder.

@@ -91,7 +91,7 @@ pages:
       [else] {hero} tied on {a rope} and pulled hard.
       [funny] {companion} got mad and swelled like bread.
       [else] {companion} got mad, and stuck tighter.
-      + @echo
+      + The arch gave a groan.
       If mad made {companion} big, what would calm do?
     rich: |
       {hero} tied {a rope} around {companion} and pulled with everything {they} had.

@@ -90,7 +90,7 @@ pages:
       [color] They saw {favorite} flowers, but no peak.
       [favorite] {hero} saw a cloud like {favorite}, but no peak.
       [else] {helper} dug, but found no prize and no peak.
-      + @echo
+      + “I’m no good at this,” said {companion}.
       [funny] “It moved,” guessed {companion}.
       [else] Was the map wrong?
     rich: |

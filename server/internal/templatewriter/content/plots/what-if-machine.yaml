@@ -88,7 +88,7 @@ pages:
       [friend] {hero} and {friend} answered each slip.
       [else] {hero} tried to answer each slip.
       But for each answer, it printed two more.
-      + @echo
+      + It seemed to be having a great time.
       [funny] “What if soup has feelings?” it asked.
       [else] Soon the pile was chin deep.
     rich: |

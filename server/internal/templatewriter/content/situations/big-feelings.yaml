@@ -76,7 +76,7 @@ echoes:
       {hero} wanted to yell, but yelling had not fixed anything last time.
   - ages: any
     simple: |
-      {hero} made a fist, then let it go.
+      {hero} felt the mad come back, and breathed.
     rich: |
       {hero} felt two fists forming and slowly let the fingers out again.
   - ages: any

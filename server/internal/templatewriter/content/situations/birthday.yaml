@@ -73,12 +73,12 @@ echoes:
       {hero} could have used the birthday wish, but this called for a real idea.
   - ages: any
     simple: |
-      Still, {hero} {was} a year older now.
+      What a thing to happen on {hero}’s birthday!
     rich: |
       Last year {hero} might have given up, but that was a whole year ago.
   - ages: any
     simple: |
-      {hero} thought of cake, and kept going.
+      {hero} had not planned this for a birthday.
     rich: |
       {hero} thought of the candles waiting at home and did not give up.
 

@@ -89,7 +89,7 @@ echoes:
       {hero} checked, and the goodbye hug was still there, warm as ever.
   - ages: any
     simple: |
-      No grown-up could do this part for {hero}.
+      {hero} wished {their} {grown-up/grown-ups} could help.
     rich: |
       There was no grown-up here to help, so it was up to {hero}.
 

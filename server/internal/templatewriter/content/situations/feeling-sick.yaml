@@ -55,9 +55,9 @@ openings:
       + “Try to rest,” a grown-up said.
     rich: |
       A grown-up had tucked {hero} in and said to try to rest.
-      But it was hard to get comfortable in a body that felt all wrong.
+      But it was hard to get comfortable when everything felt all wrong.
       + The blanket was too much, and no blanket was not enough.
-      {they} turned the pillow to its cool side and lay there, blinking.
+      {they} turned {the pillow to its cool side/their pillows to the cool side} and lay there, blinking.
 
 echoes:
   - ages: any
@@ -89,7 +89,7 @@ endings:
       + That was enough work for now.
       {they} closed {their} eyes to rest.
     rich: |
-      {hero} sank back on the pillow, and it felt good to be lying down.
+      {hero} sank back on the {pillow/pillows}, and it felt good to be lying down.
       {their} {body/bodies} had been working away on the problem the whole time.
       + The kindest thing was to keep quiet and let the work go on.
       {they} had {feat}, which was plenty, and {they} drifted into a long rest.

@@ -66,7 +66,7 @@ echoes:
       The whole plan had jammed, just like a zipper halfway up a coat.
   - ages: any
     simple: |
-      {hero} needed some fresh air to think.
+      {hero} needed a breath of fresh air.
     rich: |
       {hero} took a big gulp of air and thought of the wide sky over the yard.
   - ages: any

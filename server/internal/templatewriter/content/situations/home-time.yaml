@@ -62,7 +62,7 @@ openings:
 echoes:
   - ages: any
     simple: |
-      Home felt a long way off.
+      Now home felt a long way off to {hero}.
     rich: |
       Home had felt far away all afternoon, and now it felt farther still.
   - ages: any
@@ -77,7 +77,7 @@ echoes:
       {hero} wanted this story to have a good ending to tell at home.
   - ages: any
     simple: |
-      {hero} thought of a warm hello at the door.
+      {hero} wished it was home time already.
     rich: |
       {hero} thought of the hello that was waiting at the end of the day.
 

@@ -61,7 +61,7 @@ openings:
 echoes:
   - ages: any
     simple: |
-      {hero} felt stuck, like in a slow line.
+      This was worse than a slow line.
     rich: |
       {hero} might as well have been stuck in a line that was going nowhere.
   - ages: any
@@ -71,7 +71,7 @@ echoes:
       {hero} could tell that rushing to the front would not help here, either.
   - ages: any
     simple: |
-      {hero} had to wait, just like in line.
+      {hero} felt stuck, like at the back of a line.
     rich: |
       {hero} had to wait and think, which was just what lines were like.
   - ages: any

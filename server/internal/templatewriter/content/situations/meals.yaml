@@ -70,12 +70,12 @@ openings:
 echoes:
   - ages: any
     simple: |
-      {hero} made a face, like at a strange new food.
+      {hero} liked this less than new food.
     rich: |
       {hero} eyed the problem like a strange new food at the edge of a plate.
   - ages: any
     simple: |
-      {hero} heard a small tummy rumble.
+      All this work made {hero}’s {tummy/tummies} rumble.
     rich: |
       {hero} heard a stomach rumble and remembered the meal on the table.
   - ages: any

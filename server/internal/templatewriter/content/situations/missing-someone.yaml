@@ -72,17 +72,17 @@ echoes:
       {hero} wished for the one person who would have known what to say.
   - ages: any
     simple: |
-      {hero} thought of a voice {they} loved.
+      {hero} missed that someone even more now.
     rich: |
       {hero} listened inside for a well-loved voice, and there it was.
   - ages: any
     simple: |
-      The missing gave a little tug.
+      That someone would have known what to do.
     rich: |
       The missing gave a tug, like a string with someone dear at the other end.
   - ages: any
     simple: |
-      Someone would be so proud of {hero} for trying.
+      That someone would tell {hero} to keep trying.
     rich: |
       {hero} knew someone who would be proud of {them} just for trying.
 

@@ -60,7 +60,7 @@ openings:
 echoes:
   - ages: any
     simple: |
-      {hero} missed knowing where things were.
+      This was as hard for {hero} as moving.
     rich: |
       {hero} missed being somewhere that {they} knew by heart.
   - ages: any
@@ -70,12 +70,12 @@ echoes:
       Hunting for an idea was like digging through moving boxes and never finding the right one.
   - ages: any
     simple: |
-      New places were hard at first.
+      {hero} felt muddled, like in the new home.
     rich: |
       New places were hard at the start, and {hero} had had plenty of them lately.
   - ages: any
     simple: |
-      {hero} thought of the old front door.
+      {hero} missed the old home more than ever.
     rich: |
       {hero} pictured the old front door and felt a tug behind the ribs.
 

@@ -61,8 +61,10 @@ openings:
       + What if all the fun came then?
     rich: |
       {hero} had a feeling that the best things happened during rest time.
-      Why else would grown-ups be so eager for everyone to close their eyes?
-      + There might be cake, or a parade, or a parade with cake.
+      [young] Why else would grown-ups be so eager for everyone to close their eyes?
+      [else] The rest of the world was not going to stop and wait.
+      + [young] There might be cake, or a parade, or a parade with cake.
+      [else] At the very least, there would be messages piling up.
       So {they} lay perfectly still and kept one eye a little bit open.
 
 echoes:

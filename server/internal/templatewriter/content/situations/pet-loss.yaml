@@ -76,12 +76,12 @@ echoes:
       The sadness had come along on the trip, and {hero} let it stay.
   - ages: any
     simple: |
-      {hero} thought of a small, dear face.
+      {hero}’s pet would have cheered {them} up.
     rich: |
       {hero} thought of one small, dear face and felt a little stronger.
   - ages: any
     simple: |
-      {hero} knew how to care for a friend.
+      {hero} missed {their} pet a lot just then.
     rich: |
       {hero} knew from having a pet that you do not give up on someone.
 

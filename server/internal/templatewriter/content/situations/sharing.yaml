@@ -130,7 +130,7 @@ endings:
     simple: |
       {hero} had {feat}, and now {they} had a plan.
       + Each turn would be one song long.
-      {they} sang about {companion}, then shared.
+      {they} would take turns, and the other kid went first.
     rich: |
       {hero} came up with a rule that each turn would last one song.
       Whoever was waiting got to pick it, so nobody was stuck doing nothing.

@@ -89,7 +89,7 @@ echoes:
       Next to this, putting a few things away did not seem so bad.
   - ages: any
     simple: |
-      {hero} felt as jumbled as a heap of socks.
+      {hero}’s ideas were in a mess, too.
     rich: |
       All of {hero}’s ideas lay in a heap, like things waiting to be sorted.
 

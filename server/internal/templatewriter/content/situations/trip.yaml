@@ -70,7 +70,7 @@ echoes:
       Every trip has a bumpy stretch, and {hero} had reached this one’s.
   - ages: any
     simple: |
-      “Are we there yet?” thought {hero}.
+      Packing had been much easier than this.
     rich: |
       It was the are-we-there-yet part, when both ends seem far away.
   - ages: any

@@ -60,7 +60,7 @@ openings:
 echoes:
   - ages: any
     simple: |
-      {hero} felt pulled two ways at once.
+      {hero} felt pulled two ways, like between homes.
     rich: |
       {hero} felt pulled two ways at once, and {they} knew that feeling well.
   - ages: any
@@ -70,12 +70,12 @@ echoes:
       But anyone with two homes knows there is more than one way to do a thing.
   - ages: any
     simple: |
-      It was not {hero}’s fault, and {they} knew that.
+      {hero} felt muddled, like on switching days.
     rich: |
       Some things go wrong without being your fault, and {hero} held on to that.
   - ages: any
     simple: |
-      {hero} thought of two doors, and two hugs.
+      {hero} wished for a hug from both homes.
     rich: |
       {hero} thought of two front doors, with a light left on at each.
 
