@@ -36,14 +36,14 @@ pages:
     scene: { room: playground, pose: stand, mood: calm, prop: backpack }
     simple: |
       {hero} told Mr. Pak about {trouble}.
-      “I get days like that,” he said.
-      “I put on my lights and go slow.”
+      “That sounds hard,” said Mr. Pak.
+      “On hard roads, I just go slow.”
       + He gave the horn a tiny beep.
     rich: |
       One morning after that, the bus got to school a few minutes early.
       {hero} stopped by the door and told Mr. Pak a bit about {trouble}.
-      + He turned off the engine so that he could hear properly.
-      “Sounds like my tunnel, and I don’t like it either,” he said.
+      + The engine went off, so that every word could be heard.
+      “Sounds like my tunnel, and I don’t like it either,” said Mr. Pak.
       “I just drive the bit I can see, and then there’s another bit.”
       + So that was what all the humming was about.
   close:

@@ -30,20 +30,20 @@ pages:
       “I can’t, because it’s all in pieces,” said {hero}.
       + Half of them seemed to be face down, too.
       “You don’t have to put it together before you show me,” said {adult}.
-      + That had honestly never occurred to {them}.
+      + That had honestly never occurred to {hero}.
       “Look for one corner, and I’ll be here when you’ve got it.”
   after:
     scene: { room: classroom, pose: stand, mood: calm, prop: book }
     simple: |
       At the library, {hero} talked to Mrs. Voss.
       {they} told the whole story, even the hard part.
-      “I’m glad you left that piece in,” she said.
-      + She let {them} stamp a book.
+      “I’m glad you left that piece in,” said Mrs. Voss.
+      + Then {hero} got to stamp a book.
     rich: |
       At the library, Mrs. Voss asked how things were coming along.
       She meant the puzzle, but {hero} found {themself} telling her about {trouble}.
       {they} nearly skipped the part with the {feeling}, and then put it in.
-      + She listened with a book held halfway to the shelf.
+      + Mrs. Voss listened with a book held halfway to the shelf.
       “Thank you for not leaving that out,” said Mrs. Voss.
       + “The rest wouldn’t have made nearly as much sense without it.”
   close:

@@ -22,17 +22,17 @@ pages:
     scene: { pose: sit, mood: sad }
     simple: |
       “You seem far away,” said {adult}.
-      “It feels dark inside me,” said {hero}.
-      “I can still see you, and I’m here.”
+      “It’s hard to see the bright side,” said {hero}.
+      “That’s okay, and I’m right here.”
       + {hero} was glad of that.
     rich: |
       {adult} looked over, looked again and then came across to {hero}.
       “This isn’t an easy one, is it?”
-      “I can’t find the part of me that’s okay,” {hero} said.
+      “I can’t see the bright side of it,” {hero} said.
       + It was like searching that blank piece of sky.
-      “That’s a lonely feeling, but I can see it from here,” said {adult}.
-      + {hero} was not at all sure about that.
-      “I’ll keep an eye on it until you can too.”
+      “You don’t have to see one right now,” said {adult}.
+      + {hero} had been braced for a pep talk.
+      “I’ll keep you company while your eyes adjust.”
   after:
     scene: { room: playground, pose: stand, mood: calm, prop: lantern }
     simple: |

@@ -41,8 +41,8 @@ pages:
       Later, {hero} drew the whole thing in the notebook, in four boxes.
       The {feeling} came out as a gray cloud with elbows.
       + It filled the second box completely and leaned into the third.
-      {they} showed the page to Mrs. Bell from next door and told her about {trouble}.
-      + She studied every box for a long time before she spoke.
+      {they} showed the page to Mrs. Bell from next door and talked about {trouble}.
+      + Mrs. Bell studied every box for a long time before she spoke.
       “I like that you’re still there in the last box,” she said.
   close:
     scene: { room: kitchen, pose: sit, mood: happy, prop: crayons }

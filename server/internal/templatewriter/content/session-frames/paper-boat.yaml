@@ -37,10 +37,10 @@ pages:
       {hero} told the story to Mr. Bix, a neighbor.
       “Rough water,” he said.
       “And here you are, still afloat.”
-      + He gave {them} a fresh sheet of paper.
+      + {hero} got a fresh sheet of paper.
     rich: |
       The next time {hero} passed the corner, Mr. Bix asked for the news.
-      So {they} gave him the real news, about {trouble}.
+      So {hero} gave him the real news, about {trouble}.
       + He let a customer wait while he heard the end.
       “That’s rough water, and here you are, right side up,” he said.
       “It’s the folds that make paper strong, you know.”

@@ -38,14 +38,14 @@ pages:
       {hero} talked to Mr. Dunn, the crossing guard.
       He listened to the whole thing.
       “That was a hard street to cross,” he said.
-      + Then he stopped the cars for {them}.
+      + Then he stopped the cars for {hero}.
     rich: |
       The next time {hero} reached the crossing, the light had just turned red.
       That left time to tell Mr. Dunn about {trouble}.
       + It took longer than one light, so they let a green go by.
-      “And what did you do then?” he asked, and {they} told him that too.
+      “And what did you do then?” he asked, and {hero} told that part too.
       + He nodded slowly, with his sign tucked under his arm.
-      Then he walked out and held up two whole lanes of cars, just for {them}.
+      Then Mr. Dunn walked out and held up two whole lanes of cars, just for {hero}.
   close:
     scene: { room: playground, pose: hold, mood: happy }
     simple: |

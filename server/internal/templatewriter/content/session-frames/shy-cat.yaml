@@ -35,13 +35,13 @@ pages:
     scene: { room: playground, pose: sit, mood: calm }
     simple: |
       Later, {hero} sat with Mr. Tam.
-      {they} told him about the {feeling}.
+      The two of them talked about the {feeling}.
       “But you did not stay hidden,” he said.
       + Under the porch, two ears turned.
     rich: |
       Later on, {hero} helped Mr. Tam carry out the cat’s dish.
-      Up on the porch, {they} told him how big the {feeling} had been.
-      + He was good at listening, having had so much practice at keeping still.
+      Up on the porch, {hero} explained how big the {feeling} had been.
+      + Mr. Tam was good at listening, having had so much practice at keeping still.
       “And you faced it anyway,” he said, “in your own time.”
       Under the boards, something shifted a little closer.
       + Both of them were careful not to look.

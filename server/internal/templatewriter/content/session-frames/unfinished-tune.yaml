@@ -13,7 +13,7 @@ pages:
       [interest] It was meant to be a kind of theme song for {interest}.
       [else] It was meant to be a kind of theme song for {their} life.
       It started out well, climbed a bit, and then fell onto one low note.
-      + Mr. Gill, the music teacher, had heard it in the hall and asked for the rest.
+      + Mr. Gill, who tuned the school piano, had heard it in the hall and asked for the rest.
       There it stuck, since nothing {they} tried would go after it.
       + {they} had begun to think that the low note was simply a mistake.
   talk:
@@ -34,14 +34,14 @@ pages:
   after:
     scene: { room: classroom, pose: stand, mood: calm, prop: drum }
     simple: |
-      In music class, {hero} told Mr. Gill the story.
+      {hero} told Mr. Gill, the piano tuner.
       “That was a low note,” he said.
       “And you kept on playing.”
-      + He tapped a soft drum roll.
+      + He played a soft, warm chord.
     rich: |
-      After {their} next music class, {hero} stayed to help stack the stands.
-      Between clanks, {they} told the teacher, Mr. Gill, about {trouble}.
-      He sat down at the piano and pressed one deep key.
+      The next time Mr. Gill came to tune the piano, {hero} held the tools.
+      Between plinks, {they} began to talk about {trouble}.
+      Mr. Gill listened to the end, and then pressed one deep key.
       “Like that?” he asked, and it was just like that.
       + He kept it held down and added two higher notes on top.
       + The deep one was still in there, but now it sounded warm.

@@ -38,14 +38,14 @@ pages:
       Later, {hero} helped Miss Odile in her garden.
       The two of them talked about {trouble}.
       “Roots grow first, where we can’t see,” she said.
-      + She gave {them} the good gloves.
+      + {hero} got to wear the good gloves.
     rich: |
       On {their} next visit to the garden, {hero} helped Miss Odile fill pots.
       Dirty hands made it easier to talk about {trouble}.
       + She kept scooping, but more and more slowly.
       “I bet no one could see how hard you were working,” said Miss Odile.
       “It’s the same with beans, since they do the root first.”
-      + She tipped out a seedling to show {them} the long white thread.
+      + She tipped out a seedling to show {hero} the long white thread.
   close:
     scene: { room: kitchen, pose: cheer, mood: happy, prop: flower }
     simple: |

@@ -10,7 +10,7 @@ pages:
       A doctor had once told {hero} that each feeling has a favorite hiding spot.
       “Find the spot, and you know where to send help,” the doctor had said.
       + She had tapped her own forehead, which was where she kept hers.
-      {they} took one fast look now, and the answer seemed to be everywhere.
+      {hero} took one fast look now, and the answer seemed to be everywhere.
       That was too big a place to send help to.
       + {they} would have to search it properly, starting from the top.
   steps:

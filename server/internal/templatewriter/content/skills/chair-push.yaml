@@ -9,8 +9,8 @@ pages:
     rich: |
       The {feeling} had filled {hero} with fizz, and it had nowhere to go.
       A bus driver had once shown {them} a seat push for long red lights.
-      + It was a whole workout, she said, and she never had to leave her seat.
-      {they} tried it in a rush, with a few quick bounces.
+      + It was a whole workout, the driver said, and no one had to stand up.
+      {hero} tried it in a rush, with a few quick bounces.
       That was like shaking a can of soda.
       + The driver had done it so slowly that she hardly seemed to move.
   steps:
@@ -41,7 +41,7 @@ pages:
       {they} took hold of {their} seat, pushed for five and rested.
       “What are you doing?” whispered the fidgety boy on {their} left.
       “Moving the planet,” {hero} whispered back.
-      + He thought this over, and then took hold of his own chair.
+      + The boy thought this over, and then took hold of his own chair.
       + The speaker turned to yet another page of notes.
       By the end of the talk, half the row was helping.
 report:

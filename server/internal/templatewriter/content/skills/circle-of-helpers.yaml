@@ -41,8 +41,8 @@ pages:
       One lonely evening soon after, {hero} went over {their} five again.
       Each of them was right where {they} had left them.
       Then {they} thought of the bus driver, who always waited those few extra seconds.
-      + It did not seem fair to leave her out, or to bump anyone else.
-      + {they} considered the difficulty for a while.
+      + It did not seem fair to leave the driver out, or to bump anyone else.
+      + {hero} considered the difficulty for a while.
       There was nothing for it but to start on the other hand.
 report:
   summaries:

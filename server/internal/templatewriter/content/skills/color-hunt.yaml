@@ -42,7 +42,7 @@ pages:
       This time {they} chose orange, to make it hard.
       There was a poster, a cup, a fish and a man’s left shoelace.
       + His right shoelace, for some reason, was white.
-      + {they} searched for so long that the jumpiness wandered off.
+      + {hero} searched for so long that the jumpiness wandered off.
       Then the nurse came out to get {them}, wearing bright orange glasses.
 report:
   summaries:

@@ -37,7 +37,7 @@ pages:
       {they} sat calm in all that noise.
       + A paper plane landed in {their} branches.
     rich: |
-      One wet day soon after, recess was indoors and the room went wild.
+      One wet day soon after, lunch was indoors and the room went wild.
       Chairs scraped, two people argued, and someone was barking.
       + {hero} could feel the noise beginning to get inside {them}.
       Without being told, {hero} let {their} weight sink and sent some roots down.

@@ -8,7 +8,7 @@ pages:
       + The {feeling} had not moved.
     rich: |
       The school nurse had once shown {hero} a thing to do with one hand.
-      “You can’t leave it at home by mistake,” she had said.
+      “You can’t leave it at home by mistake,” the nurse had said.
       + At the time, {they} had not expected ever to need it.
       {they} ran a fingertip over the whole hand in about two seconds.
       It tickled, and the {feeling} stayed just where it was.

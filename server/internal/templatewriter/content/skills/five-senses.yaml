@@ -17,7 +17,7 @@ pages:
     scene: { pose: sit, mood: calm }
     simple: |
       {hero} saw two shoes and heard a hum.
-      {they} felt a sleeve, smelled soap, tasted toast.
+      {they} felt a sleeve, smelled soap and tasted mint.
       + All of it was right here.
       Now the {feeling} was not the only thing.
     rich: |
@@ -36,12 +36,12 @@ pages:
       One day, the fire drill rang.
       Outside, {hero} found clouds, birds and cold air.
       “What can you smell?” {they} asked a girl.
-      + “Lunch!” she said.
+      + “Lunch!” said the girl.
     rich: |
       When the fire drill went off that week, the girl next to {hero} turned stiff as a post.
       Even out on the field, she kept her arms wrapped tight.
       “Tell me one thing you can see,” said {hero}.
-      + She said a crow, and then admitted that she could hear it too.
+      + The girl said a crow, and then admitted that she could hear it too.
       Next came hearing and touch, and then the girl sniffed the air.
       + Her arms had come unwrapped by then.
       “I think they left the pizza in,” she said.

@@ -9,8 +9,8 @@ pages:
     rich: |
       {hero} had once helped to calm a neighbor’s puppy during a storm.
       “Don’t tell it to stop, just keep a hand on it,” the neighbor had said.
-      + She had said that it worked on people too, even on yourself.
-      {they} gave {their} own chest two quick pats, like knocking on a door.
+      + It was supposed to work on people too, even on yourself.
+      {hero} gave {their} own chest two quick pats, like knocking on a door.
       It was over too soon for anyone to answer.
       + With the puppy, {they} had stayed until the shaking stopped.
   steps:

@@ -8,8 +8,8 @@ pages:
       + So it did not stick.
     rich: |
       A swim teacher had once told {hero} to be careful what {they} said in {their} own head.
-      “You’re the one who has to listen to it,” he had said.
-      So {they} grabbed the first bright words {they} could find.
+      “You’re the one who has to listen to it,” the teacher had said.
+      So {hero} grabbed the first bright words {they} could find.
       “Everything is great,” {they} thought, and did not believe it for a second.
       + It slid off like a sticker on a wet wall.
       + Whatever {they} said would have to be true as well.

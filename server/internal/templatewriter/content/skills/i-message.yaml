@@ -17,8 +17,8 @@ pages:
     scene: { pose: stand, mood: determined }
     simple: |
       {hero} took a breath and spoke calmly.
-      “I feel {feeling} about {trouble}.
-      Please help me try,” {they} told {adult}.
+      “I feel so much {feeling} about {trouble}.
+      Please stay close,” {they} told {adult}.
       + The words were like a small bridge.
     rich: |
       {hero} took a breath and dug down to where {their} calm voice was kept.
@@ -26,9 +26,9 @@ pages:
       “It started with {trouble}, and it keeps growing.”
       Each sentence was like a plank, laid down across a gap.
       [young] “I need you to stay close while I try something, please.”
-      [else] “I need a chance to work on it, with some backup.”
+      [else] “I need some backup while I sort it out.”
       “That’s very clear, and you’ve got it,” said {adult}.
-      + {they} had not blamed anyone, so there was nothing to argue with.
+      + {hero} had not blamed anyone, so there was nothing to argue with.
       + The words had made a small bridge, and it held.
   again:
     scene: { room: playground, pose: stand, mood: calm }

@@ -11,7 +11,7 @@ pages:
       {they} piled them up, one on top of the next, and felt like a tight balloon.
       + If anything, the {feeling} had been pumped up too.
       Then {they} thought of what the music teacher told all the flute players.
-      + She said it at least twice in every lesson.
+      + It came up at least twice in every lesson.
       “Anyone can breathe in, but the song is in the way out.”
   steps:
     scene: { pose: breathe, mood: calm }

@@ -8,8 +8,8 @@ pages:
       + First you have to find the rip.
     rich: |
       {hero} had once helped the librarian mend a torn book.
-      “First we find out just where the rip is,” he had said.
-      + Then he had used one piece of tape, exactly as long as the tear.
+      “First we find out just where the rip is,” the librarian had said.
+      + It had taken one piece of tape, exactly as long as the tear.
       “Sorry for everything,” {hero} mumbled now, to no one.
       That was like taping the whole book shut.
       + Not everything was {theirs} to be sorry for, and nothing had been mended.
@@ -17,19 +17,19 @@ pages:
     scene: { pose: think, mood: determined }
     simple: |
       {hero} thought about who was hurt, and how.
-      “Sorry” was only for harm {they} had done.
-      + Lots of hurts are not a kid’s fault.
+      If {they} had done harm, {they} would say sorry.
+      + The rest was not {their} fault.
       To help, {they} could {step}.
     rich: |
       {hero} went over what had happened, like running a thumb along a torn page.
       {they} asked who was hurting, and remembered to count {themself}.
       What other people did, and what just happens, were not {their} fault.
       + Those things needed care, but they did not need a sorry from {them}.
-      If {they} had caused a hurt, {they} would say sorry for just that part.
-      If {they} had not, there was nothing at all to take the blame for.
+      But any hurt that {they} had caused was {theirs} to own, with no excuses.
+      So {they} looked honestly, and sorted one kind from the other.
       + The seam might always show, but a mended page can still be read.
       [young] One thing that would help was to {step}, so {they} would start there.
-      [else] The thing that would help now was to {step}, and it felt solid.
+      [else] The thing that would help now was to {step}, so {they} would start there.
   again:
     scene: { room: classroom, pose: hold, mood: calm, prop: paintbrush }
     simple: |

@@ -17,7 +17,7 @@ pages:
     scene: { pose: think, mood: calm }
     simple: |
       {hero} paused and felt {their} tight throat.
-      “This is called {feeling}, and feelings change.”
+      “I’ll call this {feeling}, and feelings change,” {they} said.
       + The word fit just right.
       With a name, it was not so huge.
     rich: |

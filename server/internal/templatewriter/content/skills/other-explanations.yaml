@@ -18,9 +18,9 @@ pages:
     scene: { pose: think, mood: calm }
     simple: |
       {hero}’s first guess was, “{thought}.”
-      Maybe not, or maybe there was more to know.
-      + Now there were three guesses.
-      That second maybe felt a lot lighter.
+      But maybe that was just the {feeling} talking.
+      Or maybe there was more to find out.
+      + That last maybe felt a lot lighter.
     rich: |
       {hero} noticed {their} first guess, which was “{thought}.”
       It had grabbed the only chair, so {they} pulled up two more.

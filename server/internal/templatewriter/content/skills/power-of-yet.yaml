@@ -34,7 +34,7 @@ pages:
     simple: |
       “I can’t tie knots,” a small girl said.
       “Yet,” said {hero}.
-      She frowned and tried one more loop.
+      The girl frowned and tried one more loop.
       + It very nearly held.
     rich: |
       Days later, {hero} passed a little girl who was fighting with her shoelace.

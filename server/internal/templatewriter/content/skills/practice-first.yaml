@@ -8,7 +8,7 @@ pages:
       + {they} needed a plan to practice.
     rich: |
       {hero} had once seen the principal in the hall, whispering to a coat hook.
-      “I have a hard call to make, and I never go in cold,” she had said.
+      “I have a hard call to make, and I never go in cold,” the principal had said.
       + The coat hook, she added, was an excellent listener.
       {hero} tried a quick run now, without deciding what {they} meant to do.
       It came out as “um, so, well,” and then a long blank.

@@ -17,15 +17,15 @@ pages:
     scene: { pose: think, mood: calm, prop: box }
     simple: |
       Was {hero}’s problem small, medium or big?
-      The small part was to {step}.
+      {their} own part was to {step}.
       + That was one box {they} could lift.
-      {adult} could help with the big parts.
+      {adult} could help with anything big.
     rich: |
       “My problem is about {trouble},” {hero} told {themself}, and set it down to look.
       Was it small, medium or big?
       [young] It turned out to be like a pile of boxes, and not all one size.
       [else] Seen from the side, it was a stack of boxes in more than one size.
-      The small one on top was to {step}, and {they} could try that {themself}.
+      The one on top was to {step}, and {they} could do that {themself}.
       + It was not exactly light, but it had handles.
       Any box too big for one kid would go to {adult}.
       + That is simply how big things get moved.
@@ -43,8 +43,8 @@ pages:
       + The pencil was more annoying, since it was {their} favorite.
       But one was a small problem, and the other was heading for the bookshelf.
       {they} called the teacher over, good and loud.
-      + She arrived at a run, with her sleeves already rolled.
-      Then {they} went off and sharpened the pencil.
+      + The teacher arrived at a run, with her sleeves already rolled.
+      Then {hero} went off and sharpened the pencil.
 report:
   summaries:
     - "{hero} practiced checking the size of the problem: saying what it is, deciding on small, medium or big, and taking the big ones to an adult."

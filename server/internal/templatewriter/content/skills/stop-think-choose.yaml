@@ -42,7 +42,7 @@ pages:
       One breath later, {they} had two choices, the elbow or some words.
       + The elbow made a strong case, but it did not get picked.
       “The line starts back there,” {they} said, in an everyday voice.
-      + He turned around and seemed amazed to find eleven people behind him.
+      + The boy turned around and seemed amazed to find eleven people behind him.
       “Oh,” said the boy, and went.
 report:
   summaries:

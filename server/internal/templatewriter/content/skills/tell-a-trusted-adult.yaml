@@ -10,22 +10,22 @@ pages:
       The school nurse had a sign that said, “If it’s too heavy, get a bigger person.”
       It was about boxes, but the nurse had told {hero} it went for other things too.
       + She said that she had never once been sorry to be fetched.
-      {they} turned toward {adult} and got as far as “Um.”
+      {hero} turned toward {adult} and got as far as “Um.”
       Then “never mind” jumped out ahead of the rest.
       + {they} needed a first sentence that could not be taken back.
   steps:
     scene: { pose: stand, mood: determined }
     simple: |
-      {hero} went to {adult}, a grown-up {they} trusted.
-      {they} told what happened and how it felt.
-      + “I’m glad you told me,” said {adult}.
-      Now two people held it, not one.
+      {hero} picked {adult}, a grown-up {they} trusted.
+      “I need to tell you something,” {they} said.
+      “It’s about {trouble}, and it feels bad.”
+      + “I want to hear it all,” said {adult}.
     rich: |
       {hero} chose an adult {they} trusted, and that was {adult}.
       “I need to tell you something,” {they} said, before {they} could stop.
-      {they} told the main part of what had happened, and about the {feeling} too.
-      + It came out in the wrong order, and that did not seem to matter.
-      “I’m glad you told me,” said {adult}.
+      “It’s about {trouble}, and I feel a lot of {feeling}.”
+      + That was only the start of it, but the start was the hardest part.
+      “I want to hear all of it, in your own time and your own way,” said {adult}.
       “If I can’t help, we’ll tell someone who can.”
       [young] It was like when a big person takes the other handle of the bag.
       [else] It weighed the same, but now someone had the other end of it.

@@ -8,8 +8,8 @@ pages:
       + {they} had to see the end.
     rich: |
       A man who played chess in the park had once let {hero} in on his secret.
-      “I try each move in my head first, where it’s free,” he had said.
-      {they} tried that now, but only got as far as the hardest second.
+      “I try each move in my head first, where it’s free,” the man had said.
+      {hero} tried that now, but only got as far as the hardest second.
       The picture froze there, with the {feeling} filling the screen.
       + Any movie would look terrible if you paused it at that part.
       + The man always played on to see how things came out.
@@ -19,7 +19,7 @@ pages:
       Should {hero} {step}, or not?
       {they} pictured both, like two short movies.
       + One stayed stuck, and one got better.
-      {they} picked the ending that felt good.
+      {they} picked the ending to be proud of.
     rich: |
       {hero} named the choice: {step}, or don’t.
       First {they} pictured doing it, and watched what happened next.

@@ -9,7 +9,7 @@ pages:
     rich: |
       On a rained-out field day, the coach had drawn a circle on her hand for {hero}.
       “My mood goes in here, and the sky does not,” she had said.
-      {they} drew a quick one now and crammed everything in.
+      {hero} drew a quick one now and crammed everything in.
       In went other people, and yesterday, and all of next week.
       + It was like trying to carry a couch in a teacup.
       + No wonder {they} felt so tired.

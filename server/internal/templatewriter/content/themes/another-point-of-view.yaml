@@ -52,7 +52,7 @@ young:
     rich: |
       {hero} wondered where Felix was getting this nine from.
       “Show me,” {they} said, and went all the way around to his end.
-      {they} put {their} head right next to his and looked down.
+      {they} put {their} head right next to Felix’s and looked down.
       There on the ground was a big, yellow, perfect nine.
       + {they} had been watching the whole time, and nobody had touched it.
       “Oh,” {they} said, “now you come and see mine.”
@@ -79,11 +79,11 @@ older:
       {hero} and Keisha gave a talk in {adult}’s class.
       When Keisha froze, {hero} took over.
       But Keisha did not say thanks.
-      + She would not even look at {them}.
+      + She would not even look at {hero}.
     rich: |
       {hero} and Keisha had just given their volcano talk in {adult}’s class.
       On slide four, Keisha had gone silent, and {hero} had jumped in to save her.
-      {they} had done her whole part from memory, with gestures.
+      {hero} had done Keisha’s whole part from memory, with gestures.
       + It was possibly the most heroic thing {they} had ever done indoors.
       Now {they} waited, modestly, to be thanked.
       “I can’t believe you did that,” said Keisha.
@@ -91,7 +91,7 @@ older:
     scene: { room: classroom, pose: stand, mood: frustrated }
     simple: |
       “You froze, and I saved you,” said {hero}.
-      “That’s not what happened,” she said.
+      “That’s not what happened,” said Keisha.
       “I was there!” said both at once.
       + She grabbed her cards and left.
     rich: |
@@ -100,7 +100,7 @@ older:
       “I was there!”
       “So was I!”
       {hero} asked a boy in the front row to back {them} up, which did not help.
-      + He said that he had mostly been thinking about lunch.
+      + The boy said that he had mostly been thinking about lunch.
       + Keisha took her note cards to the window and stood there, bending them.
   low_point:
     scene: { room: classroom, pose: think, mood: frustrated }
@@ -126,7 +126,7 @@ older:
       It struck {hero} that {they} had only ever seen this from one spot in the room.
       “Tell it from where you were, and I won’t butt in,” {they} said.
       Keisha handed over a card that said, “Wait three seconds, then BOOM.”
-      She had not frozen at all, but had been building up to it.
+      Keisha had not frozen at all, but had been building up to it.
       + She had practiced all week, and her big moment had been eaten by a helper.
       “From my side, you looked scared,” said {hero}, “and I’m sorry I took it.”
   resolution:
@@ -139,9 +139,9 @@ older:
     rich: |
       Keisha allowed that she could have warned {hero} about the pause.
       They never did agree on how long it had been.
-      + She said two seconds, and {they} said that seasons had changed.
+      + Keisha said two seconds, and {hero} said that seasons had changed.
       {adult} let them give the talk again for the class next door.
-      On slide four she went silent, and {hero} stared hard at the floor and counted.
+      On slide four Keisha went silent, and {hero} stared hard at the floor and counted.
       “BOOM,” said Keisha, and a boy fell off his stool.
 report:
   summaries:

@@ -11,7 +11,7 @@ young:
     rich: |
       {hero} used to love recess, and {they} used to love {their} red hat.
       But each day now, a boy named Brock took it and hung it on the fence.
-      He called {them} a mean name, too, always the same one.
+      He called {hero} a mean name, too, always the same one.
       + {hero} had said stop, nice and loud, and he had only laughed.
       He did it when their teacher, {adult}, was looking the other way.
       “If you tell, you’re a baby,” he said.
@@ -28,7 +28,7 @@ young:
       + {they} stayed by the wall and tried to be as plain as a brick.
       Brock found {them} anyway, and he took a mitten instead.
       It had never been about the hat, or about anything {hero} did.
-      He ran off, and {hero} was left by the wall with one bare hand.
+      Brock ran off, and {hero} was left by the wall with one bare hand.
   low_point:
     scene: { room: playground, pose: sit, mood: sad }
     simple: |
@@ -119,15 +119,15 @@ older:
     scene: { room: classroom, pose: hold, mood: determined, prop: letter }
     simple: |
       {hero} listed it all for {adult}.
-      “This is bullying, and not your fault,” he said.
+      “This is bullying, and not your fault,” said {adult}.
       “It’s my job to keep you safe.”
       + He read the list twice.
     rich: |
       One thing might sound like nothing, {hero} thought, but a list would not.
       {they} wrote it all on the back of the homework for {adult}.
       “I’m scared they’ll find out I told,” {they} said.
-      + He read all fourteen lines, and then he looked at the shoe print.
-      “This is bullying, and nothing you did caused it,” he said.
+      + {adult} read all fourteen lines, and then he looked at the shoe print.
+      “This is bullying, and nothing you did caused it,” said {adult}.
       “I have to bring in the principal, but you’ll know each step before we take it.”
   resolution:
     scene: { room: classroom, pose: wave, mood: calm }

@@ -78,7 +78,7 @@ older:
     simple: |
       {hero} had worked all summer to make jazz band.
       {adult} put the list on his door.
-      {their} name was not on it.
+      {hero}’s name was not on it.
       + {they} read it three times.
     rich: |
       {hero} had practiced all summer for the one piano spot in jazz band.
@@ -119,7 +119,7 @@ older:
     simple: |
       {hero} fished the music back out.
       “What should I work on?” {they} asked {adult}.
-      “You play well, but you rush,” he said.
+      “You play well, but you rush.”
       + That stung, but it could be fixed.
     rich: |
       The list only said no, and {hero} decided that {they} wanted the rest of the sentence.

@@ -34,7 +34,7 @@ young:
     simple: |
       {hero}’s chest felt as heavy as the log.
       “{thought},” {they} thought.
-      + {they} missed him so much.
+      + {they} missed Otis so much.
     rich: |
       {hero} sat by the log, and {their} chest felt just as heavy.
       There were two dents in the dirt where they always sat.
@@ -93,7 +93,7 @@ older:
       “You’re so fake around them,” said {hero}.
       “I’m not, I’m just happy,” said Noor.
       She turned away.
-      + {they} had meant to say something else.
+      + {hero} had meant to say something else.
     rich: |
       {hero} tried an old joke of theirs, and Noor took a second too long to get it.
       “You’re so fake now,” {they} said.
@@ -141,7 +141,7 @@ older:
       {hero} tried the chess club, mostly to fill the time, and kept on going.
       + Some weeks {they} hardly thought about it, and some weeks {they} did.
       In spring, {they} went to Noor’s play with a boy from chess.
-      During the bows she spotted {them}, and gave the space captain’s salute.
+      During the bows she spotted {hero}, and gave the space captain’s salute.
 report:
   summaries:
     - "We read a story in which {hero}’s closest friend began spending time with someone new. {hero} said “I miss you,” and the friendship changed shape without ending."

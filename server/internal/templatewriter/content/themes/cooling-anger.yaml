@@ -47,13 +47,13 @@ young:
   attempt:
     scene: { room: classroom, pose: stand, mood: determined, prop: car }
     simple: |
-      {hero} set the blocks down softly.
-      “I’m mad, Fitz, because I worked so hard.”
+      “Sorry I threw it, Fitz,” said {hero}.
+      “I’m mad because I worked so hard.”
       + “My truck had no room,” said Fitz.
       Then {hero} said, “This zoo needs a road.”
     rich: |
       {hero} set the block down on the rug, where it could not fly.
-      “I’m mad, Fitz, because I worked on that for so long,” {they} said.
+      “Sorry I threw one, Fitz, but I’m mad about my zoo,” {they} said.
       + It came out growly, but it came out in words.
       “I’m sorry, my truck had no room,” said Fitz in a small voice.
       {hero} looked, and it was true that the zoo had filled the whole rug.
@@ -105,7 +105,7 @@ older:
       + A chair went over too, with a bang that turned every head.
       Dev said to calm down, which has never once worked on anyone.
       {hero} knew just what to say to make him feel two inches tall.
-      + It was something he had told {them} in private, last spring.
+      + It was something Dev had told {hero} in private, last spring.
       The words were lined up and ready to go.
   low_point:
     scene: { room: classroom, pose: think, mood: frustrated }
@@ -126,7 +126,7 @@ older:
       {hero} left the cruel thing unsaid.
       “That took me three nights, so don’t laugh.”
       + Dev’s grin slid off his face.
-      “I need you to help fix it,” {they} said.
+      “I need you to help fix it,” {hero} said.
     rich: |
       {hero} could say the cruel thing or get the poster fixed, but not both.
       {they} picked the poster, though it was close.

@@ -13,7 +13,7 @@ young:
       One had a blue door, and one had an elevator.
       + There was a toothbrush in each, but {their} toy rabbit was always in the wrong one.
       “Today we’ll draw where we live,” said {their} teacher, {adult}.
-      She gave each child one piece of paper.
+      {adult} gave each child one piece of paper.
       {hero} looked at it and did not know which home to leave out.
   setback:
     scene: { room: classroom, pose: sit, mood: sad, prop: crayons }
@@ -48,10 +48,10 @@ young:
       {hero} asked {adult}, “Was it my fault?”
       “No, kids never cause it, and can’t fix it.”
       So {hero} drew one home on each half.
-      + She went to get the tape.
+      + {adult} went to get the tape.
     rich: |
       {hero} took the two halves to {adult} and asked, “Did I make the divorce?”
-      “No, that is a grown-up thing, and children never cause it,” she said.
+      “No, that is a grown-up thing, and children never cause it,” said {adult}.
       “You can’t fix it, and you don’t have to, and you can love them both.”
       {hero} looked down and saw that {they} had two pieces of paper now.
       + That happened to be exactly how many {they} needed.
@@ -98,7 +98,7 @@ older:
       {hero} had worked out a way to end the argument for good.
       “I think I’m going to quit, since I’m not that into it,” {they} said.
       {adult} raised his eyebrows and said to think it over while he stacked chairs.
-      + He had seen {them} stay late every Thursday for two years.
+      + He had seen {hero} stay late every Thursday for two years.
       {hero} put the drumsticks back in the bin.
       Band was the one place that had stayed at the same address.
   low_point:
@@ -126,7 +126,7 @@ older:
       {they} wrote one last message and made two copies, word for word.
       “I love you both, and I can’t carry messages anymore.”
       {they} showed it to {adult} and asked if it was too harsh.
-      “It’s fair, and none of this is your fault or your job,” he said.
+      “It’s fair, and none of this is your fault or your job,” said {adult}.
       + “I’ll call them both today, and the fee is for the adults to sort out.”
   resolution:
     scene: { room: classroom, pose: hold, mood: happy, prop: drum }

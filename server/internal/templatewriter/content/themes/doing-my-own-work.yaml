@@ -53,7 +53,7 @@ young:
       + There were six hats!
     rich: |
       “These are Enid’s numbers, because I keep losing my ducks,” {hero} told {adult}.
-      He thanked {them} for saying so and got out a fresh page.
+      {adult} thanked {hero} for saying so and got out a fresh page.
       {hero} wished there were some way to tell the counted ducks apart.
       + The trouble was that they were all dressed alike.
       So each time {they} counted a duck, {they} drew a hat on it.

@@ -6,7 +6,7 @@ young:
     simple: |
       A new baby had come to {hero}’s home.
       {hero} wanted {adult} to read a book.
-      “In a minute,” she said.
+      “In a minute,” said {adult}.
       + It was always in a minute.
     rich: |
       A new baby had come to live at {hero}’s house, and he was staying.
@@ -14,7 +14,7 @@ young:
       + When {hero} burped, {they} had to say excuse me.
       {adult} had the best lap in the family, and it used to be {hero}’s.
       Now {they} stood next to it, holding the bear book.
-      “In a minute, love,” she said, for the third time.
+      “In a minute, love,” said {adult}, for the third time.
   setback:
     scene: { room: living_room, pose: sit, mood: frustrated, prop: blanket }
     simple: |
@@ -69,7 +69,7 @@ young:
       The baby was still loud, and {they} still did not always like him.
       + {adult} said that was allowed, and that she was not fond of the noise herself.
       One day {they} showed him the bear, just so he would know.
-      He took hold of {their} finger and would not give it back.
+      He took hold of {hero}’s finger and would not give it back.
 older:
   titles: ["{hero} and the Wrong Shelf", "Somebody Else’s Cereal", "{hero} Keeps Thursday"]
   slots: { adult: Aunt Simone, feeling: resentment, trouble: the new people, thought: There’s no room for me now, step: ask to keep one thing }
@@ -92,7 +92,7 @@ older:
     simple: |
       Then {hero} saw the new boy with {their} mug.
       “You don’t even live here!” {they} yelled.
-      But he did.
+      But Neil did.
       + He put it down and left.
     rich: |
       {hero} had said “it’s fine” so many times that it had worn smooth.
@@ -124,9 +124,9 @@ older:
     rich: |
       {hero} worked out that it was not the mug, or even the people.
       “I need one thing to stay how it was, and I pick Thursdays,” {they} told {adult}.
-      “You’re allowed to miss the old way,” she said, and she called them all in.
+      “You’re allowed to miss the old way,” said {adult}, who called them all in.
       {hero} said it again, and told Neil that {they} {were} sorry.
-      + Then, since it seemed only fair, {they} asked what he would keep.
+      + Then, since it seemed only fair, {they} asked what Neil would keep.
       “My whole house,” said Neil, “but I’d take Sunday waffles.”
   resolution:
     scene: { room: kitchen, pose: sit, mood: calm, prop: egg }
@@ -141,7 +141,7 @@ older:
       Some days it was still like living in a bus station.
       + But {they} had not thought before about Neil’s spoons being in the wrong house.
       The next Thursday, {they} made the eggs, and Neil hung around the stove.
-      “Does your dad always whistle?” {they} asked, and he said, “It gets worse.”
+      “Does your dad always whistle?” asked {hero}, and Neil said, “It gets worse.”
 report:
   summaries:
     - "We read a story in which someone new joined {hero}’s made-up household. {hero} had mixed feelings about {trouble} and asked for one thing to count on."

@@ -12,7 +12,7 @@ young:
       {adult}, the librarian, was reading a book about a sleeping bear.
       {hero} had the best spot on the rug, right up front.
       + It was just after lunch, and {they} had drunk {their} milk in a hurry.
-      “And deep in the cave,” he whispered, “there was not one sound.”
+      “And deep in the cave,” {adult} whispered, “there was not one sound.”
       That was when {hero} burped.
       + {they} had not known that it was coming, or that {they} had room for one so big.
       It was long and loud, and it went up at the end.
@@ -49,7 +49,7 @@ young:
     simple: |
       {hero} peeked to count who was still looking.
       It was just one girl, and she smiled.
-      “Excuse me,” {they} said, “did I wake the bear?”
+      “Excuse me,” {hero} said, “did I wake the bear?”
       + It came out a bit squeaky.
     rich: |
       {hero} decided to peek out and count who was still looking.
@@ -83,7 +83,7 @@ older:
       {hero} waved at someone in the lunchroom.
       The tray tipped, and noodles flew.
       {adult}, the custodian, went for his mop.
-      + The wave had not even been meant for {them}.
+      + The wave had not even been meant for {hero}.
     rich: |
       Across the lunchroom, someone {hero} hoped to be friends with waved.
       {they} waved back, with a hand that had been holding up a tray.
@@ -141,7 +141,7 @@ older:
       “Third one this week,” said {adult}.
       One kid teased {hero} until Friday.
       + Then he forgot.
-      When the next tray fell, {they} brought the napkins.
+      When the next tray fell, {hero} brought the napkins.
     rich: |
       “Third one this week, and one was a teacher,” said {adult}.
       {hero} spent the rest of the day in a shirt from the lost and found.

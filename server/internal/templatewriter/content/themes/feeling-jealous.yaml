@@ -55,7 +55,7 @@ young:
       {hero} went over to Zuri and tried saying the true thing.
       “They’re not baby shoes, and I’m sorry I said so.”
       “I like them so much that it made me mad.”
-      + Zuri nodded, because she had once felt that way about {their} lunch box.
+      + Zuri nodded, because she had once felt that way about {hero}’s lunch box.
       Then {hero} thought of the big play tunnel, which was dark even at noon.
       + Out here in the sun, those lights were mostly going to waste.
       “I know where they would look the best,” {they} said.
@@ -71,7 +71,7 @@ young:
       The walls flashed like a fire truck’s birthday party.
       + {adult} bent down to look in and asked if he needed a ticket.
       {hero} still wished for those shoes, and might go on wishing for a while.
-      Then Zuri scooted close and put her feet right next to {theirs}.
+      Then Zuri scooted close and put her feet right next to {hero}’s.
       + “Watch this,” she said, and she banged her heels.
       The old brown shoes turned red, then blue, then green.
 older:
@@ -87,7 +87,7 @@ older:
     rich: |
       {hero} had drawn the comic for the school paper for two years.
       A month ago, {they} had talked {their} friend Jun into joining.
-      + {they} had even lent him a pen, the good one.
+      + {they} had even lent Jun a pen, the good one.
       Now {adult}, who ran the paper, held up the new issue.
       “Our first comic ever to make the front page,” she said, and it was Jun’s.
       + Everyone laughed at it in the right place, including people who never laughed.
@@ -98,11 +98,11 @@ older:
       “What do you think?” asked Jun.
       “The hands look weird,” said {hero}.
       Jun put his copy face down.
-      + He had asked {them} first of all.
+      + He had asked {hero} first of all.
     rich: |
       {hero} went over Jun’s comic like an inspector, hunting for flaws.
       It was sickening how few there were.
-      “What do you think?” asked Jun, who had come to {them} first.
+      “What do you think?” asked Jun, who had come to {hero} first.
       + He was trying not to smile, and his ears were doing it for him.
       “The hands are kind of weird,” {hero} said, “but people like simple stuff.”
       + It was small and neat, like a paper cut.

@@ -41,7 +41,7 @@ young:
       + Giggles kept floating over from the boat, and each one stung.
       “{thought},” {they} thought.
       + Even the pig had been picked, and he could not do anything.
-      {they} pulled at a loose thread and tried not to blink.
+      {hero} pulled at a loose thread and tried not to blink.
   attempt:
     scene: { room: classroom, pose: hold, mood: determined, prop: blocks }
     simple: |

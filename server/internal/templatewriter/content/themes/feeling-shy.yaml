@@ -55,7 +55,7 @@ young:
       {hero} did not have a big voice just now, only a small one.
       But a small voice works fine if it does not have far to go.
       {they} went right up close to {adult} and tugged on her sleeve.
-      + She bent down until her earring almost touched {their} nose.
+      + {adult} bent down until one earring almost touched {hero}’s nose.
       “Boot,” {they} whispered.
       + That word left a little hole behind it, just big enough for more.
       “The yellow one, and we should be quiet, because he’s shy.”
@@ -65,11 +65,11 @@ young:
       There he was, safe and sound!
       {hero} still did not want to tell the class.
       + But {they} told one boy at snack.
-      {adult} let {them} carry him to his cage.
+      {adult} let {hero} carry him to his cage.
     rich: |
       {adult} tipped the boot, and out slid Biscuit with crumbs on his face.
-      “Do you want to tell the class?” she asked, but {hero} shook {their} head.
-      That was fine, and {they} got to carry him back instead.
+      “Do you want to tell the class?” asked {adult}, but {hero} shook {their} head.
+      That was fine, and {they} got to carry Biscuit back instead.
       + His heart was going very fast, so {they} held him close and did not rush.
       By the cage, a boy named Arlo asked, “How did you know?”
       + It was just one boy, and he was quite near.

@@ -99,7 +99,7 @@ older:
       {they} laughed when the others laughed, and said “so true” a few times.
       + {they} agreed strongly that someone named Jenkins was overrated.
       The awful thing was that it worked.
-      They liked this person, and {they} would have to be this person each Tuesday.
+      The whole table liked this person, and {they} would have to be this person each Tuesday.
       {they} said {they} needed some water, and got as far as the wall.
   low_point:
     scene: { room: classroom, pose: think, mood: sad }
@@ -140,8 +140,8 @@ older:
       On the second, a girl came with a binder full of invented birds.
       Then came a boy from the football table, who had a whole country under his bed.
       + Neither was much like {hero}, and some days {they} still felt like a guest.
-      He pointed to a stop on the map and asked how to say it.
-      {they} told him, and he asked if the line could run out to his coast.
+      The boy pointed to a stop on the map and asked how to say it.
+      {hero} told him, and the boy asked if the line could run out to his coast.
 report:
   summaries:
     - "We read a story in which {hero} felt like the only one and tried pretending to match. Showing something real brought a few people closer."

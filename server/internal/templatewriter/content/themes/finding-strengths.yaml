@@ -146,7 +146,7 @@ older:
       On the new form, {hero} wrote, “Making things make sense.”
       There would never be a pep rally for it, and that was still a pity.
       “It took me years of college to learn that,” said {adult}.
-      + She added that the sixth grade could use a tutor, if {they} ever felt like it.
+      + She added that the sixth grade could use a tutor, if {hero} ever felt like it.
       Corwin read the line and said, “Well, yeah,” as if it were old news.
       + Then he frowned at his own form and turned it over.
       “Wait, can you explain this part on the back?” he asked.

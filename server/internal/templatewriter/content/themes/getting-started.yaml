@@ -140,8 +140,8 @@ older:
     simple: |
       By five, {hero} had one rough page.
       {they} told {adult} how much was left.
-      + He helped split it up.
-      The bad line was the last thing {they} cut.
+      + {adult} helped split it up.
+      The bad line was the last thing {hero} cut.
     rich: |
       By five o’clock, {hero} had one lumpy page.
       “I wasn’t almost there,” {they} admitted.

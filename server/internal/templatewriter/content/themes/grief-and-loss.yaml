@@ -5,7 +5,7 @@ young:
     scene: { room: kitchen, pose: sit, mood: sad }
     simple: |
       {hero} loved Miss Pearl, and Miss Pearl had died.
-      She used to make pancakes and sing.
+      Miss Pearl used to make pancakes and sing.
       Today, {adult} got out the pan.
       + It was not the same.
     rich: |
@@ -21,7 +21,7 @@ young:
       {hero} set out Miss Pearl’s cup.
       “She can’t come back, love,” said {adult}.
       “Then no pancakes!” {they} cried.
-      + He turned off the stove and stayed.
+      + {adult} turned off the stove and stayed.
     rich: |
       {hero} put Miss Pearl’s yellow cup on the table, just in case.
       “I wish she could, but when someone dies, they can’t come back,” said {adult}.
@@ -34,7 +34,7 @@ young:
     simple: |
       {hero} hurt all over, with no place to kiss.
       “{thought},” {they} thought.
-      {they} just wanted one of her hugs.
+      {they} just wanted one of Miss Pearl’s hugs.
       + The room was so quiet.
     rich: |
       {hero} hurt all over, but there was no place to put a bandage.
@@ -49,7 +49,7 @@ young:
       But {hero} still knew the pancake song.
       “I’ll teach you,” {they} told {adult}.
       They sang it and cried, both at once.
-      + He held {them} close.
+      + {adult} held {hero} close.
     rich: |
       Then {hero} noticed that something was going around in {their} head.
       It was the pancake song, and {they} still knew all the words.
@@ -126,9 +126,9 @@ older:
       What {hero} wanted, it turned out, was to say his name to someone.
       “Walt once wrote in ‘snerb’ and swore it was a kind of duck,” {they} said.
       {they} laughed, and it turned into crying, and {adult} stayed for both.
-      “There’s no due date on missing him,” she said.
+      “There’s no due date on missing him,” said {adult}.
       + She asked what else he had made up, and there was plenty.
-      Then she asked if she could call home, so {they} would not be alone with it.
+      Then she asked if she could call home, so {hero} would not be alone with it.
   resolution:
     scene: { room: kitchen, pose: sit, mood: calm, prop: letter }
     simple: |

@@ -71,7 +71,7 @@ young:
       {they} undid it, put it on and fed the fish again.
       It was harder from the top, and it took three more tries.
       + {adult} kept her hands in her pockets the whole time.
-      At last the zipper sailed all the way up to {their} chin.
+      At last the zipper sailed all the way up to {hero}’s chin.
       + The dog had used up quite a lot of the snow by then.
       {hero} found a smooth patch by the fence and flopped into it.
 older:
@@ -144,7 +144,7 @@ older:
       {hero} cheered as it hit a brand-new wall.
     rich: |
       {hero} picked out the fuzz and showed it to {adult}.
-      “That’s a real bug, and most people never think to look,” she said.
+      “That’s a real bug, and most people never think to look,” said {adult}.
       + She taped it to the whiteboard and wrote the date underneath.
       There was time for just one more run before the bell.
       The robot took the first turn, then the second, then the third.

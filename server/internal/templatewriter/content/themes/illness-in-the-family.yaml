@@ -9,12 +9,12 @@ young:
       {adult} had come to help.
       + The grown-ups all spoke in whispers.
     rich: |
-      Gran lived at {hero}’s house, and she used to take {them} on picnics.
+      Gran lived at {hero}’s house, and the two of them used to go on picnics.
       But now she was sick, and it was not the kind that is gone by Friday.
       Her door was shut a lot, and {adult} had come to do the cooking.
       + He cut sandwiches the wrong way, but he was trying.
       The grown-ups talked in low voices and stopped when {hero} came in.
-      {they} wanted very much to make her better.
+      {they} wanted very much to make Gran better.
   setback:
     scene: { room: living_room, pose: sit, mood: sad, prop: blocks }
     simple: |
@@ -82,7 +82,7 @@ older:
       + It was the third late one.
     rich: |
       Aunt Lin, who lived with {hero}, had been in and out of the hospital since fall.
-      No one had asked {them} to take on the wash and the dinners.
+      No one had asked {hero} to take on the wash and the dinners.
       {they} had just started, and now all the family’s socks were pink.
       + At night {they} looked up long words that {they} had heard through the wall.
       School was the one place where nobody tilted their head at {them}.
@@ -100,7 +100,7 @@ older:
       “That’s not like you, so let’s work on it after school,” said {adult}.
       But after school was the store, and then the rice, and then the dryer.
       + The whole day was stacked like plates, and she had just pulled one from the bottom.
-      She went to get her planner, and {hero} gripped the desk.
+      {adult} went to get a planner, and {hero} gripped the desk.
   low_point:
     scene: { room: classroom, pose: sit, mood: sad }
     simple: |
@@ -133,7 +133,7 @@ older:
     simple: |
       Aunt Lin told {hero} all that she knew.
       She was still ill, but more adults came to help.
-      + {they} kept just one chore.
+      + {hero} kept just one chore.
       That night, someone else made dinner.
     rich: |
       That night, Aunt Lin told {hero} what the doctors knew and what they did not.

@@ -40,14 +40,14 @@ young:
       The bakery was just right with two, and {they} liked it that way.
       “{thought},” {they} thought.
       + What if he mixed wrong, or what if Lulu got cross?
-      But {they} knew how the fence felt, because {they} had been there once.
+      But {hero} knew how the fence felt, because {they} had been there once.
       + It was cold, and you could hear everything.
   attempt:
     scene: { room: playground, pose: wave, mood: determined }
     simple: |
       {hero} thought of a job with no spoon.
       “Kofi, can you do the sprinkles?”
-      His pockets were full of acorn caps!
+      Kofi’s pockets were full of acorn caps!
       + He had saved them all week.
     rich: |
       {hero} looked at the cakes and saw that they were all plain brown.
@@ -134,7 +134,7 @@ older:
       It was stiff at first, and they came in fourth.
       But Marta was funny, which {hero} had not known.
       + She got all the rivers.
-      Next time, {they} asked Marta first.
+      Next time, {hero} asked Marta first.
     rich: |
       It was stiff at first, and she sat a little way back from the table.
       {hero} moved {their} chair to make it a circle, and explained the old jokes.

@@ -55,7 +55,7 @@ young:
       The singing got smaller and then ran out.
       “I’m sorry, Nelly, and I’ll just call you Nelly.”
       + She turned her head enough for one wet eye to show.
-      {they} got a little white sticker, to go over the scribble.
+      {hero} got a little white sticker, to go over the scribble.
   resolution:
     scene: { room: classroom, pose: cheer, mood: happy, prop: crayons }
     simple: |
@@ -110,7 +110,7 @@ older:
     rich: |
       The laugh drained away and left {hero} feeling a bit sick.
       {they} tried to think when Ravi had last said more than five words in a row.
-      + He used to narrate entire games, including the ads.
+      + Ravi used to narrate entire games, including the ads.
       It was about three weeks ago.
       “{thought},” {they} thought.
       + Without the jokes, {they} {were} not sure why anyone would save {them} a seat.

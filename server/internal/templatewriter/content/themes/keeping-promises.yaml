@@ -71,7 +71,7 @@ young:
       But Hugo spread the foam on with a stick, and the cake looked nearly real.
       {they} pretended to eat three slices and paid with an acorn.
       + Hugo put the acorn in a special place, because it was his first one.
-      {their} pinky felt loose and comfortable again.
+      {hero}’s pinky felt loose and comfortable again.
       + Across the grass, the bucket was being rinsed and put away.
       Then one last little bubble drifted over and landed on the cake, like a cherry.
 older:
@@ -86,7 +86,7 @@ older:
       + They were even at the same time.
     rich: |
       Weeks ago, {hero} had promised to help {their} friend Lyle run a yard sale.
-      He was raising money for camp, and he could not make change to save his life.
+      Lyle was raising money for camp, and he could not make change to save his life.
       Then, on Friday night, a message came from Tamsin.
       + Tamsin had never messaged {them} before, except once by accident.
       She had one spare ticket to the water park, for Saturday at ten.
@@ -96,15 +96,15 @@ older:
     scene: { room: kitchen, pose: sit, mood: worried }
     simple: |
       “I feel sick,” {hero} wrote to Lyle.
-      “Oh no, I’ll bring you soup,” he wrote back.
+      “Oh no, I’ll bring you soup,” Lyle wrote back.
       He had set out two chairs for the sale.
       + One had a sign that said “Manager.”
     rich: |
       {hero} told Tamsin “probably” and then started laying the groundwork.
       “Feeling kind of sick, not sure about tomorrow,” {they} wrote to Lyle.
-      “Oh no, I’ll bring you soup after,” he wrote back at once.
-      + So now {they} would need to be home by four, dry, and coughing.
-      Then he sent a photo of the table, all set up with two chairs.
+      “Oh no, I’ll bring you soup after,” Lyle wrote back at once.
+      + So now {hero} would need to be home by four, dry, and coughing.
+      Then Lyle sent a photo of the table, all set up with two chairs.
       + He had made name tags as well, and he had used a ruler.
       The tag on one chair said “{hero}, Head of Money.”
   low_point:
@@ -133,7 +133,7 @@ older:
       “I really want to, but I promised someone, so please ask again,” {they} wrote to Tamsin.
       + {they} read it aloud to {adult} and pressed Send with {their} eyes shut.
       The message to Lyle was harder.
-      + {they} could have just made a miraculous recovery, and he would never have known.
+      + {they} could have just made a miraculous recovery, and Lyle would never have known.
       “I’m not sick, I got another offer and I wobbled, but I’ll be there.”
   resolution:
     scene: { room: playground, pose: sit, mood: happy, prop: box }
@@ -149,7 +149,7 @@ older:
       + By three o’clock, the cash box held most of a week at camp.
       “I know what you skipped,” said Lyle, and he went around the side of the house.
       + {hero} heard a squeak, and then a long hiss.
-      He came back with a tarp, some dish soap and the hose.
+      Lyle came back with a tarp, some dish soap and the hose.
 report:
   summaries:
     - "We read a story in which something more exciting came along after {hero} had made a promise. {hero} wavered, then showed up for the friend who was waiting."

@@ -20,7 +20,7 @@ young:
     scene: { room: living_room, pose: sit, mood: worried }
     simple: |
       {hero} sent Tia a trash can, for fun.
-      She did not answer, so {they} sent ten more.
+      She did not answer, so {hero} sent ten more.
       Back came one crying face.
       + Then nothing came at all.
     rich: |
@@ -116,7 +116,7 @@ older:
     rich: |
       Now each buzz went through {hero} like a dentist’s drill.
       {they} pictured Wes in some other kitchen, with his phone face down.
-      + {they} would never have held that photo up in class with him sitting there.
+      + {they} would never have held that photo up in class with Wes sitting there.
       “{thought},” {they} thought.
       + It was like shaking out a pillow from the roof and then wanting the feathers back.
       The phone crawled a little way across the table.
@@ -146,8 +146,8 @@ older:
       “Okay,” said Wes, and he hung up.
       Most people deleted their copies, but {hero} would never be sure about all.
       {adult} helped {them} write to the teacher, so someone would look out for Wes.
-      + He did not rejoin the chat, and for a week he looked past {them} in the hall.
-      On the next trip, {they} got a great shot of Wes with a goose.
+      + Wes did not rejoin the chat, and for a week he looked past {hero} in the hall.
+      On the next trip, {hero} got a great shot of Wes with a goose.
       + The goose appeared to be giving him advice.
       This time {hero} asked first, and Wes said, “That one you can post.”
 report:

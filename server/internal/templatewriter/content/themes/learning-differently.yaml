@@ -29,8 +29,8 @@ young:
       “Wasn’t the first one funny?” asked Linus, the boy beside {them}.
       + There was no picture on the page to give a hint.
       “Yes, I like pancakes,” {hero} guessed.
-      + Linus looked at the page and then at {them}.
-      “It doesn’t say pancakes,” he said.
+      + Linus looked at the page and then at {hero}.
+      “It doesn’t say pancakes,” said Linus.
   low_point:
     scene: { room: classroom, pose: think, mood: sad }
     simple: |
@@ -64,7 +64,7 @@ young:
     simple: |
       {hero} was still the last one done.
       “We’ll work your way each day,” said {adult}.
-      + She gave {them} a tub just for word blocks.
+      + {adult} gave {hero} a tub just for word blocks.
       The whole page said, “Pig in wig.”
     rich: |
       “Now I know how to teach you better,” said {adult}.
@@ -98,15 +98,15 @@ older:
       {hero} turned the page when the rest did.
       “So what did you think?” asked {their} partner, Marit.
       “It was boring,” {they} said.
-      + She gave {them} an odd look.
+      + She gave {hero} an odd look.
     rich: |
       {hero} did what {they} always did, and turned the page when the others turned.
       {they} even added a thoughtful nod now and then.
       The act took so much care that {they} read nothing at all.
       + It was a fine performance, and it had been running since third grade.
       “Could you believe that ending?” asked {their} partner, Marit.
-      + Her eyes were red around the edges.
-      “It was kind of boring,” said {hero}, and she stared.
+      + Marit’s eyes were red around the edges.
+      “It was kind of boring,” said {hero}, and Marit stared.
   low_point:
     scene: { room: classroom, pose: think, mood: sad }
     simple: |
@@ -133,7 +133,7 @@ older:
       “I only got through one page, and that’s normal for me,” {they} told {adult}.
       + {they} had expected the sentence to weigh more.
       “Could I try hearing it while I follow along?”
-      + He did not sigh, or use the gentle voice that {they} had been dreading.
+      + {adult} did not sigh, or use the gentle voice that {hero} had been dreading.
       “I’m glad you told me,” said {adult}, digging out some headphones.
   resolution:
     scene: { room: classroom, pose: sit, mood: happy, prop: book }

@@ -20,13 +20,13 @@ young:
     simple: |
       “I saw a cat in a coat!” yelled {hero}.
       {they} laughed, but Tomas did not.
-      “Never mind,” he said.
+      “Never mind,” said Tomas.
       + His eyes were all wet.
     rich: |
       “I saw a cat in a sweater!” shouted {hero}, right on top of him.
       Tomas tried again, but {they} had just thought of the buttons.
       + After the buttons there was the hood, which had holes for the ears.
-      When {they} got to the end, {they} waited for him to laugh.
+      When {they} got to the end, {they} waited for Tomas to laugh.
       “Never mind,” said Tomas, and he pushed his apple away.
       His eyes were wet, and {hero} had no idea why.
   low_point:
@@ -48,12 +48,12 @@ young:
       {hero} held {their} own story tight in one fist.
       “What happened next, Tomas?”
       “She’s still not home,” he said.
-      + {they} let him tell it all.
+      + {they} let Tomas tell it all.
     rich: |
       {hero} put the rest of {their} story in one fist, to keep it for later.
       “Your cat got out, and then what happened?” {they} asked.
       Tomas took a long time, and {hero} squeezed the fist and waited.
-      “She didn’t come back, and it rained,” he said.
+      “She didn’t come back, and it rained,” said Tomas.
       + Her name was Pickle, and she did not like to get her feet wet.
       “That’s scary,” said {hero}, and Tomas nodded hard.
   resolution:
@@ -61,11 +61,11 @@ young:
     simple: |
       The next day, Tomas came to {hero} first.
       His cat had been in the shed!
-      + {they} only butted in once.
-      “Now tell me your story,” he said.
+      + {hero} only butted in once.
+      “Now tell me your story,” said Tomas.
     rich: |
       {hero} could not find a cat, but {they} sat with Tomas until snack was over.
-      The next morning he came straight to {them} with his coat still on.
+      The next morning Tomas came straight to {hero} with his coat still on.
       Pickle had been in the shed all along, asleep in a flowerpot.
       + {hero} butted in only once, and then said, “Oops, keep going.”
       “Now, what was that about a sweater?” asked Tomas.
@@ -93,14 +93,14 @@ older:
       “Ha, nice,” said {hero}, and told the joke.
       “What did I just say?” asked Farah.
       {hero} had no clue.
-      + She took her cart and left.
+      + Farah took her cart and left.
     rich: |
       When the sound stopped, {hero} said, “Ha, nice,” and told the box story.
       Farah did not laugh, not even at the best part.
       “What did I just tell you?” she asked.
       “Boxes,” said {hero}, and then, taking a chance, “a lot of them.”
       + It was like being called on in a class {they} had never taken.
-      She pushed her cart off to the far side of the shelves.
+      Farah pushed her cart off to the far side of the shelves.
   low_point:
     scene: { room: classroom, pose: think, mood: worried }
     simple: |
@@ -127,7 +127,7 @@ older:
       “We’re moving in June,” said Farah.
       Five replies showed up, and {they} let each of them go by.
       + The silence felt about a week long, and then she filled it.
-      She told {them} the rest, and {they} asked, “What’s the worst part?”
+      Farah told the rest, and {hero} asked, “What’s the worst part?”
   resolution:
     scene: { room: classroom, pose: sit, mood: calm, prop: book }
     simple: |
@@ -138,10 +138,10 @@ older:
     rich: |
       The worst part was leaving the tree outside her window.
       {hero} would never have guessed that in a hundred tries.
-      + {they} drifted off once, noticed, and asked her to back up a bit.
+      + {they} drifted off once, noticed, and asked Farah to back up a bit.
       By the bell, {they} had said about twenty words and fixed nothing.
       “Thanks, you always know what to say,” said Farah.
-      That night she sent a picture of the tree, and {they} asked what kind it was.
+      That night Farah sent a picture of the tree, and {hero} asked what kind it was.
 report:
   summaries:
     - "We read a story in which {hero} was so busy with what to say next that {they} missed a friend’s news. {hero} asked to hear it again and let the friend finish."

@@ -37,8 +37,8 @@ young:
       + {their} eyes filled up.
     rich: |
       {hero}’s feet were cold, because no one was lying on them.
-      {their} hand kept reaching down to where his ears used to be.
-      + Last week he had brought {them} the duck, and {they} had said, “Not now.”
+      {their} hand kept reaching down to where Noodle’s ears used to be.
+      + Last week Noodle had brought over the duck, and {hero} had said, “Not now.”
       “{thought},” {they} thought.
       + A tear ran down and made a dark dot on the lid of the box.
       The whole house seemed to be holding still.
@@ -53,7 +53,7 @@ young:
       {hero} did not want to forget him after all, so {they} got the crayons.
       {they} drew the ear that stood up and the ear that never did.
       “Did he know I loved him?” {they} asked.
-      “He knew it every day,” said {adult}, and she put an arm around {them}.
+      “He knew it every day,” said {adult}, and she put an arm around {hero}.
       “He died because he was very old, and not from anything you did.”
       + Then she told about the time he ate a whole birthday card.
   resolution:
@@ -77,12 +77,12 @@ older:
     scene: { room: classroom, pose: sit, mood: sad }
     simple: |
       {hero}’s cat, Biscuit, had died on Sunday.
-      In {adult}’s class, {they} found her fur on {their} sleeve.
+      In {adult}’s class, {they} found cat fur on {their} sleeve.
       {they} just wanted to get through the day.
       + It was only ten.
     rich: |
       Biscuit had slept on {hero}’s homework for years, and on Sunday she had died.
-      {they} still left the bedroom door open six inches, the width of one cat.
+      {hero} still left the bedroom door open six inches, the width of one cat.
       The plan for Tuesday was to tell no one and get through it.
       + It worked for two periods, mainly because nobody asked.
       Then, in {adult}’s history class, {they} looked down at {their} sleeve.
@@ -91,7 +91,7 @@ older:
     scene: { room: classroom, pose: sit, mood: sad }
     simple: |
       “It was just a cat,” {hero} told a friend.
-      “Will you get a new one?” he asked.
+      “Will you get a new one?” the friend asked.
       That made it so much worse.
       + She was not just a cat.
     rich: |
@@ -99,18 +99,18 @@ older:
       “My cat died, but it’s whatever, it’s just a cat,” said {hero}.
       “Oh, okay, so are you getting a new one?”
       + He meant it kindly, and he was only going by what he had been told.
-      {hero} shrugged, and felt as if {they} had sold her for a nickel.
+      {hero} shrugged, and felt as if {they} had sold Biscuit for a nickel.
       The map on the board began to swim.
   low_point:
     scene: { room: classroom, pose: think, mood: sad }
     simple: |
       {hero}’s chest felt bruised.
       “{thought},” {they} thought.
-      + {they} kept going over her last week.
+      + {they} kept going over Biscuit’s last week.
     rich: |
       {hero}’s chest felt bruised, right on the spot where she used to sit.
-      {they} went through her last week again, like a detective with one suspect.
-      On Thursday she had left some food, and {they} had thought nothing of it.
+      {they} went through Biscuit’s last week again, like a detective with one suspect.
+      On Thursday the cat had left some food, and {hero} had thought nothing of it.
       “{thought},” {they} thought.
       + The vet had said otherwise, but the vet was not around at two in the morning.
       + {they} covered the orange hair with one hand, so that it would not blow away.
@@ -124,9 +124,9 @@ older:
     rich: |
       {hero} felt that {they} owed Biscuit a correction, and stayed after the bell.
       “She wasn’t just a cat,” {they} told Ansel and {adult}.
-      {they} told them how she stole socks, and then about not knowing she was sick.
+      {hero} told them how Biscuit stole socks, and then about not knowing she was sick.
       “Cats hide it, even from vets, and you did not fail her,” said {adult}.
-      He took out his keys and showed {them} a dog tag, worn almost smooth.
+      He took out his keys and showed {hero} a dog tag, worn almost smooth.
       + “Nine years ago, and I still save him the last bite,” he said.
   resolution:
     scene: { room: bedroom, pose: hold, mood: calm }
@@ -138,7 +138,7 @@ older:
     rich: |
       {adult} said the homework could wait, and Ansel asked to see a picture.
       Home was still too quiet, and {hero} did not want a new cat yet.
-      + {they} still saw her sometimes, until she turned back into a sweater.
+      + {hero} still saw Biscuit sometimes, until she turned back into a sweater.
       Weeks later, {they} reached behind the bed for a pen and felt something soft.
       It was a nest of nine socks, with a round dent in the middle.
       {they} laughed until {they} cried, and left it just as it was.

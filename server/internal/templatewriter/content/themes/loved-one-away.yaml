@@ -5,12 +5,12 @@ young:
     scene: { room: classroom, pose: sit, mood: sad }
     simple: |
       {hero}’s Auntie Mae had to be far away.
-      So she could not see {their} big news.
+      So she could not see {hero}’s big news.
       “A loose tooth!” said {their} teacher, {adult}.
-      + She would have given {them} such a hug.
+      + Auntie Mae would have given {hero} such a hug.
     rich: |
       Auntie Mae gave the kind of hugs that made {hero} say oof.
-      But she had to be far away now, for more sleeps than {they} could count.
+      But she had to be far away now, for more sleeps than {hero} could count.
       + It was for grown-up reasons, and not because of anything {they} had done.
       This morning {they} had found {their} very first loose tooth.
       “What big news!” said {their} teacher, {adult}.
@@ -38,7 +38,7 @@ young:
     rich: |
       {hero} ached all around the middle, right where the hug should go.
       {they} tried to do it {themself}, but {their} arms were the wrong ones.
-      + By the time she came home, {they} might have all different teeth.
+      + By the time she came home, {hero} might have all different teeth.
       “{thought},” {they} thought.
       On the class globe, far away was only as long as a crayon.
       + {they} could not see why it had to take so long.
@@ -52,7 +52,7 @@ young:
     rich: |
       {hero} saw the big roll of paper and asked, “Can a hug go in the mail?”
       “I don’t see why not,” said {adult}.
-      {they} spread {their} arms out wide, and he traced all the way around them.
+      {they} spread {their} arms out wide, and {adult} traced all the way around them.
       {they} drew a face in the middle, with an arrow to the tooth.
       + Then {they} squeezed the paper hard, to fill it up.
       {adult} found an envelope and asked at home how to send it.
@@ -112,7 +112,7 @@ older:
       {they} knew that it was not Marco’s wish to miss all of this.
       + Knowing that did not seem to make any difference.
       “{thought},” {they} thought.
-      {they} had grown an inch that he had never seen.
+      {hero} had grown an inch that he had never seen.
       + People had started to leave the mail on his chair.
   attempt:
     scene: { room: kitchen, pose: hold, mood: determined, prop: letter }

@@ -134,7 +134,7 @@ older:
       Dev and {hero} talked, with some long gaps.
       The next day, there were six free tables.
       + Dev passed them all.
-      He put his lunch down next to {theirs}.
+      He put his lunch down next to {hero}’s.
     rich: |
       Dev had no idea who had done it, and had been stuck for days.
       He and {hero} went through the suspects, with a few long gaps in the talk.

@@ -98,7 +98,7 @@ older:
       “I don’t even care about it,” said {hero}.
       “So you got my dream and don’t want it?”
       Yara went off to pack her bag.
-      + That was not what {they} had meant.
+      + That was not what {hero} had meant.
     rich: |
       {hero} stuffed the joy out of sight as fast as {they} could.
       “It’s just a dumb choir, and I might not even go,” {they} said.
@@ -106,7 +106,7 @@ older:
       + Unfortunately, one corner of {their} mouth was still celebrating.
       “So you got the thing I wanted, and you don’t even care?” said Yara.
       + There was no good answer, since {they} cared enormously.
-      She crossed the room and began to pack her bag, very neatly.
+      Yara crossed the room and began to pack her bag, very neatly.
   low_point:
     scene: { room: classroom, pose: think, mood: sad }
     simple: |
@@ -134,19 +134,19 @@ older:
       + {they} had a sentence ready with “but” in the middle, and swapped it for “and.”
       “I lied, I’m really happy I got in, and I hate that you didn’t.”
       + Yara stopped with one arm in her coat.
-      “It’s not half and half, it’s all of both,” {they} said.
+      “It’s not half and half, it’s all of both,” {hero} said.
   resolution:
     scene: { room: classroom, pose: hold, mood: calm, prop: letter }
     simple: |
       “I’m proud of you and mad,” said Yara.
       She ate lunch away from {hero} for two days.
       + They were long days.
-      Then she left {them} a cookie, minus one bite.
+      Then Yara left {hero} a cookie, minus one bite.
     rich: |
       “Well, I’m proud of you, and I can’t look at you,” said Yara.
       {hero} said that seemed fair.
       Yara ate lunch at another table for two days, and they were long ones.
-      + On the third, she sat down and said that {their} high notes needed work.
+      + On the third, she sat down and said that {hero}’s high notes needed work.
       On the morning of the tour, there was a huge cookie in {hero}’s locker.
       + The note said, “Have the best time, and also I hope it rains.”
       It had one large bite taken out of it.

@@ -14,7 +14,7 @@ young:
       + It was not a bump or a scrape, so there was nowhere to put a bandage.
       {adult} was there, making toast in triangles, the way {they} liked it.
       “You look like a rainy day, so what’s the matter?” he asked.
-      + He bent down until his eyebrows were level with {theirs}.
+      + He bent down until his eyebrows were level with {hero}’s.
       {hero} had no idea.
   setback:
     scene: { room: kitchen, pose: sit, mood: sad }
@@ -28,7 +28,7 @@ young:
       “It’s too pointy!” {they} wailed.
       {adult} cut off all the points, but then it was too round.
       + Next the cup was too blue, and {their} socks were too socky.
-      He fixed each thing, and the feeling did not budge.
+      {adult} fixed each thing, and the feeling did not budge.
       + Now there were three cups on the table and no socks on {hero}.
       {they} pushed the plate away and slid down in {their} chair.
   low_point:
@@ -83,7 +83,7 @@ older:
       {hero} had felt off since the school show.
       {adult} put down her crossword.
       “How are you?” she asked.
-      + “Fine,” {they} said, for the tenth time.
+      + “Fine,” {hero} said, for the tenth time.
     rich: |
       The school show had gone well, and {hero} had run the lights with no mistakes.
       So there was no reason to have felt like wet cardboard ever since.
@@ -105,7 +105,7 @@ older:
       “I said I’m fine!” snapped {hero}, and slammed the fridge.
       + Eleven magnets and a dentist’s reminder slid to the floor.
       {adult} raised her eyebrows and went back to her puzzle.
-      + She was the one person who had asked, and {they} had bitten her head off.
+      + {adult} was the one person who had asked, and {hero} had bitten her head off.
       Now {hero} had the first feeling, plus a new one on top.
   low_point:
     scene: { room: kitchen, pose: think, mood: sad }

@@ -53,7 +53,7 @@ young:
       If all these children knew what to do, {hero} thought, then any one would do.
       {they} picked a boy at the edge, who had his shirt on inside out.
       “I’m new, so can you show me where I go?” {they} whispered.
-      “You go on a square, and this one’s empty,” he said.
+      “You go on a square, and this one’s empty,” said the boy.
       + His name was Idris, and he had been new himself, way back in the fall.
       {adult} winked and started the song over, nice and slow.
   resolution:
@@ -125,9 +125,9 @@ older:
       It came to {hero} that being new was a good excuse, and it would not last.
       {they} might as well get some use out of it.
       “I’m lost, and I just took six minutes of French,” {they} told {adult}.
-      “Room 114B is behind the stage, and no one has ever found it alone,” he said.
-      + He took {them} there himself, and marked the good water fountain on the way.
-      At the door he asked a girl named Joss to get {them} to lunch.
+      “Room 114B is behind the stage, and no one has ever found it alone,” said {adult}.
+      + He took {hero} there himself, and marked the good water fountain on the way.
+      At the door he asked a girl named Joss to get {hero} to lunch.
   resolution:
     scene: { room: classroom, pose: wave, mood: happy }
     simple: |
@@ -141,7 +141,7 @@ older:
       + For weeks, the place felt like a pair of borrowed shoes.
       But one morning {they} got to math without thinking about how.
       The map had been at the bottom of {their} bag for days.
-      “Bonjour,” said Joss, and she moved her coat off {their} chair.
+      “Bonjour,” said Joss, and she moved her coat off {hero}’s chair.
 report:
   summaries:
     - "We read a story in which {hero} started at a new school and tried to get by on guessing. Saying “I’m new” and asking for help worked better."

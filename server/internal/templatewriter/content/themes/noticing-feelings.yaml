@@ -24,7 +24,7 @@ young:
       + The duck had never failed before.
     rich: |
       {hero} thought that the duck must not be loud enough.
-      {they} did it again, with flapping, right next to her ear.
+      {they} did it again, with flapping, right next to Suki’s ear.
       + {they} even laid a pretend egg, which {they} had been saving for a special day.
       “Stop it, and go away!” cried Suki.
       She pulled her hood strings until only her nose was left.
@@ -40,7 +40,7 @@ young:
       It was the same duck as yesterday, and the same Suki.
       + It was like pushing the light switch and having the room stay dark.
       “{thought},” {they} thought.
-      {they} had been so busy being funny that {they} had hardly looked at her.
+      {they} had been so busy being funny that {they} had hardly looked at Suki.
       + From inside the hood came one small sniff.
   attempt:
     scene: { room: classroom, pose: sit, mood: calm }
@@ -78,7 +78,7 @@ older:
     simple: |
       {hero} got an A on {adult}’s test.
       {they} turned to tell Andre.
-      “Cool,” he said, in a flat voice.
+      “Cool,” said Andre, in a flat voice.
       + His test was face down.
     rich: |
       When {adult} handed back the tests, {hero} had an A for the first time all year.
@@ -109,7 +109,7 @@ older:
       + Why did people not just say things?
     rich: |
       The back of {hero}’s neck felt tight and hot.
-      {they} had asked, and he had answered, and it had still been a trap.
+      {they} had asked, and Andre had answered, and it had still been a trap.
       + It would help a lot if people came with subtitles.
       “{thought},” {they} thought.
       {they} went through the whole week, looking for what {they} had done.
@@ -137,9 +137,9 @@ older:
       Next day, he said, “Okay, show me that A.”
     rich: |
       “I’m sorry I called it easy,” said {hero}.
-      {they} guessed that he would want help studying, and guessed wrong.
+      {they} guessed that Andre would want help studying, and guessed wrong.
       Andre wanted to not talk about it, next to someone, so they did that.
-      + It took up most of lunch, and he ate half of {their} chips.
+      + It took up most of lunch, and Andre ate half of {hero}’s chips.
       Two days later, Andre asked to see the A.
       He held it up to the light, cleared his throat and began a speech.
 report:

@@ -97,7 +97,7 @@ older:
     scene: { room: classroom, pose: stand, mood: worried, prop: letter }
     simple: |
       “The chart says Desmond,” said {hero}.
-      But {they} had swapped days with him.
+      But {hero} had swapped days with him.
       “He’s off the team,” said {their} partner Carmen.
       + Desmond was not there to speak up.
     rich: |
@@ -134,7 +134,7 @@ older:
       Three good excuses came up {their} throat, and {they} swallowed them all.
       “I forgot, and then I let you think it was Desmond, which is worse.”
       + Nobody said that it was okay, because it was not yet.
-      {they} bent over the tray and saw that a few stems were still green.
+      {hero} bent over the tray and saw that a few stems were still green.
       + All of those were in the cups with the darker soil.
       “We could test which ones come back, and I’ll do every watering,” {they} said.
   resolution:
@@ -146,8 +146,8 @@ older:
       On day five, one bean stood up.
     rich: |
       Carmen did not speak to {hero} until Thursday.
-      Desmond, when {they} told him, said “Not cool” through a numb lip.
-      {adult} had {them} write it all up under “Sources of Error.”
+      Desmond, when {hero} told him, said “Not cool” through a numb lip.
+      {adult} had the team write it all up under “Sources of Error.”
       + She said that every honest lab report in the world has that section.
       {hero} came in early each day, and eight of the plants stayed dead.
       + {they} had set two alarms, and had written “beans” on {their} hand as well.

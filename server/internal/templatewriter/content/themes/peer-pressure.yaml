@@ -70,8 +70,8 @@ young:
     rich: |
       {adult} came right over and blocked the gap with a bench.
       Soon {hero} heard a small cluck, and there was Fay from the club.
-      “I didn’t want to go either,” she said.
-      + She had only nodded because she saw {them} nodding.
+      “I didn’t want to go either,” said Fay.
+      + She had only nodded because she saw {hero} nodding.
       Rory stayed by the slide with folded arms for most of recess.
       + By then there were seven chickens, and it was getting hard to ignore.
       At last Rory came over and said, “This game needs a fox.”

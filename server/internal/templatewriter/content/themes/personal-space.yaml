@@ -13,7 +13,7 @@ young:
       And {they} liked Remy more than anyone in the whole class.
       “Find a spot on the rug,” said their teacher, {adult}.
       {hero} found a spot that was partly the rug and partly Remy.
-      + From there, {they} could tell that he had eaten something with syrup.
+      + From there, {they} could tell that Remy had eaten something with syrup.
       Remy scooted over a bit, so {hero} scooted too.
   setback:
     scene: { room: classroom, pose: sit, mood: surprised }
@@ -39,7 +39,7 @@ young:
       {hero}’s arms were still buzzing, and now they had nowhere to go.
       {their} eyes stung, and the side where Remy had been felt cold.
       “{thought},” {they} thought.
-      + It had been {their} very best hug, and he had given it back.
+      + It had been {their} very best hug, and Remy had given it back.
       Far away, Remy’s shoulders were slowly coming down.
       + He looked like someone who had taken off a tight shoe.
   attempt:
@@ -62,7 +62,7 @@ young:
       {hero} gave the big squeeze to the class bear.
       At times {they} forgot, and had to scoot back.
       + Remy would just say, “Space, please.”
-      The next day, he saved {them} a spot.
+      The next day, Remy saved {hero} a spot.
     rich: |
       It was a very small tap, and {hero} had a lot of hug left over.
       {they} gave the rest to the class bear, who could take it.
@@ -78,14 +78,14 @@ older:
     simple: |
       {hero} leaned on friends and grabbed their stuff.
       In {adult}’s class, {they} hung over Lena’s desk.
-      She leaned away.
-      + {they} did not think much of it.
+      Lena leaned away.
+      + {hero} did not think much of it.
     rich: |
       {hero} came from a home where people sat on each other and shared forks.
       At school, {they} leaned on shoulders, tried on hats and read over arms.
       It had never been a problem, as far as {they} knew.
       In {adult}’s class, {they} hung over Lena’s chair to tell her about a dream.
-      She tilted away, so {they} leaned in to make up the distance.
+      Lena tilted away, so {hero} leaned in to make up the distance.
       + By the good part, they were both at quite an angle.
   setback:
     scene: { room: classroom, pose: stand, mood: surprised }
@@ -126,7 +126,7 @@ older:
       At the bell, {they} stopped a full desk away from Lena.
       “Sorry about the hood, and is this about right?”
       “That’s good, and don’t come up behind me,” she said.
-      + She did not give a reason, and {they} did not ask for one.
+      + Lena did not give a reason, and {hero} did not ask for one.
       “It’s not you I mind,” she added, “so how did the dream end?”
   resolution:
     scene: { room: playground, pose: wave, mood: happy }
@@ -138,7 +138,7 @@ older:
     rich: |
       {hero} asked around, and no two answers were the same.
       Malik was fine with a shoulder, but his hat was not to be touched.
-      {they} still slipped, and learned to say “oops” and move, without a big scene.
+      {hero} still slipped, and learned to say “oops” and move, without a big scene.
       + When someone leaned back, {they} let the gap stay.
       A week later, {they} told Lena a long story by the fence.
       When it was over, they were both still in the spot where it had begun.

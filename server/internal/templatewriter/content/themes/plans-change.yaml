@@ -55,7 +55,7 @@ young:
       It looked a great deal like the bottom of a cow.
       “Could we fill that up and do farm day here?” {they} asked.
       + {adult} looked at the glove for a moment and began to smile.
-      He wrote the new plan on the board, so that {they} could see what came next.
+      {adult} wrote the new plan on the board, so that {hero} could see what came next.
   resolution:
     scene: { room: classroom, pose: cheer, mood: happy, prop: hat }
     simple: |

@@ -103,7 +103,7 @@ older:
       {hero} had the lid back on in under a second.
       “I know, it’s gross, they make me bring it,” {they} heard {themself} say.
       Bryce laughed and went back to his chips, so in a way it had worked.
-      + All it had cost was an entire Sunday and everyone {they} loved.
+      + All it had cost was an entire Sunday and everyone {hero} loved.
       To finish the job, {hero} took the tin over to the trash can.
       + It was still warm, because someone had gotten up early to heat it.
       {they} held it there and could not make {their} wrist turn.
@@ -140,8 +140,8 @@ older:
     simple: |
       {adult} had a word with Bryce, who said sorry.
       Then a girl asked {hero} for a taste.
-      + She asked for one more.
-      The next week, {they} packed two forks.
+      + The girl asked for one more.
+      The next week, {hero} packed two forks.
     rich: |
       {adult} had a quiet word with Bryce, who came back and mumbled a sorry.
       He did not want a taste, and {hero} found that {they} did not need him to.

@@ -70,7 +70,7 @@ young:
       Barnaby grabbed Pip and would not let {hero} near him all day.
       “Giving it back was hard, and you did it,” said {adult}.
       {hero}’s pocket felt so light that {they} kept patting it.
-      + {they} still wanted a fox, so she helped {them} write it on a wish list.
+      + {they} still wanted a fox, so {adult} helped {them} write it on a wish list.
       Later that week, {they} built a tiny den and asked if Pip would like to see it.
       + Barnaby checked the roof carefully, and then he checked the bed.
       “He can visit until snack,” said Barnaby.
@@ -83,21 +83,21 @@ older:
       {hero}’s art needed a good blue.
       A classmate, Ilse, had left her markers out.
       The art teacher, {adult}, was at the sink.
-      + She would say yes, {they} thought, so why ask?
+      + Ilse would say yes, {hero} thought, so why ask?
     rich: |
       The school’s markers had all been drying out for years.
       But a classmate, Ilse, had her own set, the kind that real artists use.
       Today she had left it on the table while she went to a lesson.
       + There were twenty-four of them, in order, like a rainbow with a zipper.
       {hero} had a whole sky to fill, and the art teacher, {adult}, was at the sink.
-      + It was not taking, {they} reasoned, if she would probably have said yes.
+      + It was not taking, {they} reasoned, if Ilse would probably have said yes.
       {hero} slid out the deep blue.
   setback:
     scene: { room: classroom, pose: hold, mood: worried, prop: crayons }
     simple: |
       {hero} used up all her blue.
-      Ilse came back, so {they} hid it.
-      “I saved all summer for these,” she said.
+      Ilse came back, so {hero} hid it.
+      “I saved all summer for these,” said Ilse.
       + She stared at the empty slot.
     rich: |
       It went on like silk, so {hero} did the sky and then added a lake.
@@ -141,14 +141,14 @@ older:
       “I would have said no,” said Ilse.
       {hero} did chores to pay for a new one.
       + {adult} helped find the right blue.
-      Weeks later {they} asked, and she lent the green.
+      Weeks later {hero} asked, and Ilse lent the green.
     rich: |
       “I would have said no, actually,” said Ilse, and she zipped the case.
       {adult} tracked down the marker, which cost a shocking seven dollars.
       {hero} earned it by scrubbing a neighbor’s trash cans, and had it there by Friday.
       + Ilse tested it on her thumb and nodded, but she kept the case in her lap after that.
-      Three weeks later {they} had a lawn to color, and this time {they} asked.
-      + She looked at {them}, and then at the size of the field.
+      Three weeks later {hero} had a lawn to color, and this time {they} asked.
+      + Ilse looked at {hero}, and then at the size of the field.
       “Edges only,” said Ilse, and rolled the green across.
 report:
   summaries:

@@ -78,7 +78,7 @@ older:
     simple: |
       {adult} paired {hero} with Ivo.
       He wore headphones and did not look up.
-      He rocked a bit as {they} spoke.
+      He rocked a bit as {hero} spoke.
       + Was he even listening?
     rich: |
       For the history podcast, {adult} paired {hero} with Ivo.
@@ -97,7 +97,7 @@ older:
     rich: |
       “Could you take those off and look at me, like a normal person?” said {hero}.
       Ivo went still, and then he did it, as if he had been asked many times.
-      He stared right at {them} and flinched each time a chair scraped.
+      He stared right at {hero} and flinched each time a chair scraped.
       + He looked exactly like someone paying attention.
       “So, which idea do you like?” asked {hero}.
       “I don’t know, I was busy looking at you,” said Ivo.
@@ -106,7 +106,7 @@ older:
     simple: |
       {hero} felt tense and a bit ashamed.
       “{thought},” {they} thought.
-      + But he did not look rude, just tired.
+      + But Ivo did not look rude, just tired.
     rich: |
       {hero}’s neck was stiff, and the word “normal” had left a bad taste.
       {they} had gotten just what {they} asked for, and it was worse.
@@ -119,13 +119,13 @@ older:
     simple: |
       “That was unfair, so what works for you?” asked {hero}.
       “I hear best when I look away.”
-      Then Ivo listed all six of {their} ideas.
+      Then Ivo listed all six of {hero}’s ideas.
       + He had not missed one.
     rich: |
       {hero} noticed that {they} had been chewing {their} own pen flat, to think.
       “I shouldn’t have said that, so how do you work best?” {they} asked.
       “These block the room, not you, and I can look or listen,” said Ivo.
-      He put them back on, faced the wall and listed {their} first six ideas in order.
+      Ivo put them back on, faced the wall and listed {hero}’s first six ideas in order.
       + He added that the fourth was good and the fifth was not.
       {hero} moved {their} chair around so that they both faced the wall.
   resolution:
@@ -138,8 +138,8 @@ older:
     rich: |
       {hero} said that {they} got lost without some sign of being heard.
       Ivo thought that was odd, but he agreed to tap the desk now and then.
-      They still got on each other’s nerves, mostly over the theme music.
-      + He caught a hum in the recording that no one else could hear.
+      The two still got on each other’s nerves, mostly over the theme music.
+      + Ivo caught a hum in the recording that no one else could hear.
       On the last day, {hero} tried out a joke about the Romans.
       Ivo kept his eyes on the wall and tapped three times.
 report:

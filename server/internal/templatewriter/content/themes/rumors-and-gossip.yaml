@@ -39,7 +39,7 @@ young:
       The warm, wiggly feeling in {hero}’s tummy had gone cold.
       There was a ring of bare rug all the way around Lenny.
       + He was doing up the strap of his shoe, over and over.
-      “{thought},” {they} thought.
+      “{thought},” {hero} thought.
       The whisper had blown all over, like the fluff off a dandelion.
       + How could anybody go and pick all of that back up?
   attempt:
@@ -52,7 +52,7 @@ young:
     rich: |
       {hero} thought of the one person nobody had asked.
       {they} moved into the empty ring and said, “What did you have for lunch?”
-      “Raisins,” said Lenny, and he showed {them} the little red box.
+      “Raisins,” said Lenny, and he showed {hero} the little red box.
       + To be fair, one of them did look as if it might have had legs.
       “I said it was a bug, and I didn’t even know, and I’m sorry.”
       Then {they} sent a new whisper around, and said it out loud as well.
@@ -97,8 +97,8 @@ older:
     rich: |
       “I’m not saying she took it,” said {hero}, and then said the rest.
       It was a great feeling, and it lasted until about noon.
-      By last period, someone was telling it back to {them}, with police in it.
-      + “It’s definitely true, because somebody saw,” he said.
+      By last period, a boy was telling it back to {hero}, with police in it.
+      + “It’s definitely true, because somebody saw,” said the boy.
       Dara came in, and the girl next to her moved her purse to the other side.
       Dara saw her do it.
   low_point:
@@ -127,7 +127,7 @@ older:
       “All I saw was a person in a hallway, and I made up the link.”
       Then {they} told {adult} how far it had spread, and told Dara that {they} {were} sorry.
       + That last one took three tries to begin.
-      “Why I was there is no one’s business,” she said, and {they} agreed.
+      “Why I was there is no one’s business,” said Dara, and {hero} agreed.
   resolution:
     scene: { room: classroom, pose: sit, mood: calm }
     simple: |
@@ -139,7 +139,7 @@ older:
       {adult} put a stop to the talk, and the money turned up in the office safe.
       The truth was duller than the rumor and got about half as far.
       {hero} kept on correcting people, and Dara kept her distance for weeks.
-      + {they} never did find out why she had been crying, and never asked.
+      + {hero} never did find out why Dara had been crying, and never asked.
       Then one day a boy leaned over with a story about someone else.
       “Who saw it?” asked {hero}, and across the aisle, Dara looked up.
 report:

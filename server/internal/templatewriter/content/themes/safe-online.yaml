@@ -47,9 +47,9 @@ young:
   attempt:
     scene: { room: kitchen, pose: hold, mood: determined }
     simple: |
-      A good show would not ask {hero} to hide it.
-      {they} took the tablet to {adult}, face down.
-      “I saw something yucky,” {they} said.
+      A good show would never say, “Don’t tell.”
+      So {hero} gave {adult} the tablet.
+      “It was yucky, and it said not to tell.”
       + “It gave me an uh-oh.”
     rich: |
       {hero} thought about the real bunny, who never once said, “Don’t tell.”
@@ -141,7 +141,7 @@ older:
       “This is not your fault,” said {adult}.
       He helped {hero} block and report Comet.
       + {they} felt shaky, but {they} kept the game.
-      That weekend, he asked {them} to teach him to play.
+      That weekend, {adult} asked to learn it too.
     rich: |
       “None of this is your fault, and you’re not in trouble,” said {adult}.
       He said that people who do this practice at it, and fool adults too.

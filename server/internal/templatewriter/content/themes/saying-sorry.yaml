@@ -39,7 +39,7 @@ young:
       {hero} felt as if {they} had swallowed a lump of cold clay.
       {they} could see Nia’s back going up and down.
       + She had spent two whole days getting that swirl just right.
-      “{thought},” {they} thought.
+      “{thought},” {hero} thought.
       + If {they} had owned a shell, {they} would have gone all the way inside it.
       Sorry was the only word {they} knew for this, and it was all used up.
   attempt:
@@ -62,7 +62,7 @@ young:
       {hero} held the shell until the glue dried.
       The crack still showed, so Nia made it gold.
       + She was mad until snack.
-      Then she let {them} paint one dot.
+      Then Nia let {hero} paint one dot.
     rich: |
       {hero} held the shell in place for as long as it took to count to a hundred.
       + {their} nose itched the entire time, and {they} let it itch.
@@ -79,7 +79,7 @@ older:
       {hero} had sworn to come to Lyle’s solo.
       Then {they} went to a movie and forgot.
       Now Lyle sat stiff in {adult}’s class.
-      + He had saved {them} a seat.
+      + He had saved {hero} a seat.
     rich: |
       Lyle had his first trumpet solo on Friday, and {hero} had sworn to be there.
       Then someone had a spare movie ticket, and it went clean out of {their} head.

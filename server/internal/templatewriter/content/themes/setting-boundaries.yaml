@@ -77,13 +77,13 @@ older:
     scene: { room: living_room, pose: sit, mood: sleepy }
     simple: |
       {hero}’s friend Zane sent texts late each night.
-      If {they} did not write back, he got mad.
+      If {they} did not write back, Zane got mad.
       “You look worn out,” said {adult}.
       + {they} had dozed off in math.
     rich: |
       Zane was a good friend all day, and then at night he kept going.
       He sent {hero} videos, rankings of chips and long thoughts about sharks.
-      If {they} took five minutes to answer, he sent a row of question marks.
+      If {hero} took five minutes to answer, Zane sent a row of question marks.
       + Last night it had gone on until twenty past twelve.
       “You look like a wrung-out sock,” said {adult}, who had come for dinner.
       {hero} just wanted one full night of sleep.
@@ -91,7 +91,7 @@ older:
     scene: { room: living_room, pose: hold, mood: worried }
     simple: |
       {hero} told Zane that the phone was broken.
-      “Then how did you send that?” he wrote.
+      “Then how did you send that?” wrote Zane.
       “Do you hate me now?”
       + Six more texts came in.
     rich: |
@@ -111,7 +111,7 @@ older:
       Each buzz went straight to the pit of {hero}’s stomach.
       {their} eyes felt as if they had been rolled in sand.
       “{thought},” {they} thought.
-      + But {they} had started to flinch at the sight of his name.
+      + But {they} had started to flinch at the sight of Zane’s name.
       {they} liked Zane a lot, and saying yes was slowly using that up.
       + In the kitchen, the dishes clinked and the tap ran.
   attempt:
@@ -140,7 +140,7 @@ older:
       Zane was chilly at lunch, and that night he tried again at ten.
       {hero} answered at seven the next day, as promised, and was friendly about it.
       + It was uncomfortable for most of a week, but {they} stayed awake in math.
-      On Friday, with two minutes to go, he wrote, “shark fact can wait, night.”
+      On Friday, with two minutes to go, Zane wrote, “shark fact can wait, night.”
       {hero} was asleep before {they} could wonder what it was.
 report:
   summaries:

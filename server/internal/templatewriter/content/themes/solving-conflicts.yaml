@@ -77,13 +77,13 @@ older:
     scene: { room: classroom, pose: stand, mood: frustrated, prop: backpack }
     simple: |
       {hero} had to share a locker with Meera.
-      Her gear had crushed {their} lunch again.
+      Her gear had crushed {hero}’s lunch again.
       “No swaps,” said their teacher, {adult}.
       + It was the third flat lunch that week.
     rich: |
       The school was short on lockers, so {hero} had to share one with Meera.
       They had been friends for years, but that was before hockey season.
-      Now her gear bag lived on top of {their} lunch.
+      Now her gear bag lived on top of {hero}’s lunch.
       + Today’s sandwich was thin enough to be mailed.
       “No swaps, I’m afraid,” said {adult}, who taught across the hall.
       “But I’m right here if you two get stuck.”
@@ -92,12 +92,12 @@ older:
     simple: |
       {hero} dumped her bag in the hall.
       “You always hog it all,” {they} said.
-      “Well, you always make me late!” she snapped.
+      “Well, you always make me late!” snapped Meera.
       + People turned to look.
     rich: |
       {hero} ran a strip of tape down the middle and dumped her bag in the hall.
       “You always hog the whole thing,” {they} said when Meera showed up.
-      “Well, you always stand there for an hour and make me late,” she said.
+      “Well, you always stand there for an hour and make me late,” said Meera.
       + She went on to mention something that had happened in second grade.
       Soon the fight was about who was more selfish in general.
       She turned her back and began to stuff the bag in again.
@@ -134,10 +134,10 @@ older:
       {hero} got the top shelf, and Meera went first.
       The locker still smelled like socks.
       + They were still working on that.
-      At noon, {they} gave her half a plump sandwich.
+      At noon, {hero} gave Meera half a plump sandwich.
     rich: |
       The deal was that {hero} got the shelf and Meera got the first minute.
-      She forgot on Thursday, and {they} had to bring it up again.
+      Meera forgot on Thursday, and {hero} had to bring it up again.
       + That time it took two sentences, and neither of them contained the word “always.”
       The locker still smelled like hockey, and no deal was going to fix that.
       But on Friday, {hero} took out a sandwich with its full height.

@@ -47,7 +47,7 @@ young:
     simple: |
       {hero} did not have to face the big kids.
       “Arlo needs help!” {they} called to {adult}.
-      Then {they} held out a hand to him.
+      Then {they} held out a hand to Arlo.
       + Help came right away.
     rich: |
       Then {hero} saw that {they} did not have to talk to the big kids at all.
@@ -69,7 +69,7 @@ young:
       Arlo did not feel like playing yet, so {hero} sat with him on the step.
       + Both of them were still a bit shaky.
       “I like your boots,” {they} said.
-      He stuck one out into the sun, and little lights went all over the wall.
+      Arlo stuck one out into the sun, and little lights went all over the wall.
 older:
   titles: ["{hero} and the Back of the Room", "Not Laughing", "{hero} Changes Seats"]
   slots: { adult: Mr. Kessler, feeling: fear, trouble: the mocking, thought: If I speak up I’m next, step: back Emil up }
@@ -96,11 +96,11 @@ older:
       + Now it looked like two against one.
     rich: |
       {hero}’s plan had been to stay out of it and look at {their} desk.
-      But today Trent did the echo and then turned to {them} for a review.
+      But today Trent did the echo and then turned to {hero} for a review.
       {they} felt {their} mouth make a small, weak smile.
       + It was only the kind you give to get someone to look away.
       That was the moment when Emil glanced back.
-      From where he sat, there was no such thing as staying out of it.
+      From where Emil sat, there was no such thing as staying out of it.
   low_point:
     scene: { room: classroom, pose: think, mood: worried }
     simple: |
@@ -113,19 +113,19 @@ older:
       “{thought},” {they} thought.
       + It was not a silly fear, since Trent was good at finding people’s soft spots.
       Across the aisle, a girl named Paz was staring hard at her desk too.
-      + {they} wondered how many of them were hating this in private.
+      + {hero} wondered how many of them were hating this in private.
   attempt:
     scene: { room: classroom, pose: stand, mood: determined }
     simple: |
       {hero} moved to the seat by Emil.
-      “That’s not funny, and I’m going to tell.”
-      After class, they both went to {adult}.
-      + {they} gave him dates and words.
+      “It’s not funny, and I want to help.”
+      After class, they both told {adult} all of it.
+      + {hero} had dates and words.
     rich: |
       {hero} had no speech, but {they} did have a choice of seats.
       When it was time for pairs, {they} took the empty one next to Emil.
       “It’s not funny, and I’m sorry I smiled,” {they} said.
-      “I want to tell {adult} what I’ve heard, with you or on my own.”
+      “I want to give {adult} the whole story, with you or on my own.”
       + Emil took his time, and {hero} let him finish.
       “With,” said Emil, and they both stayed after class.
   resolution:

@@ -133,8 +133,8 @@ older:
       So {they} wrote “Later” at the top and gave each one a line.
       + The first entry was “Can goats get back down?”
       Then {they} read just one part and told {adult} what it said.
-      + “Rocks melt?” he said, putting down his spoon.
-      {they} still drifted off, but now the way back was shorter.
+      + “Rocks melt?” said {adult}, putting down his spoon.
+      {hero} still drifted off, but now the way back was shorter.
   resolution:
     scene: { room: living_room, pose: sit, mood: happy, prop: letter }
     simple: |
@@ -146,7 +146,7 @@ older:
       {hero} shut the book at ten past seven and missed the first goal.
       But {they} could name three kinds of rock, and so could {adult}.
       + He claimed that his meatloaf belonged to the second kind.
-      At halftime, {they} took out the list, which had eleven things on it.
+      At halftime, {hero} took out the list, which had eleven things on it.
       Only two of them still seemed worth looking up.
       + {they} patted every pocket and then checked under the couch.
       Out in the kitchen, the bread box began to ring.

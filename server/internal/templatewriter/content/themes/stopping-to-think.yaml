@@ -55,7 +55,7 @@ young:
       This time, {hero}’s thinking got there before {their} hands did.
       To a chick, a fast hand must look a lot like a hawk.
       “Can I be a nest instead?” {they} asked, and {adult} nodded.
-      + She sprinkled a few seeds into {their} palms.
+      + {adult} sprinkled a few seeds into {hero}’s palms.
       {hero} cupped both hands on the floor beside the shelf.
       + One thumb twitched, and {they} told it that nests do not have thumbs.
       Being still turned out to be a very big job.
@@ -64,7 +64,7 @@ young:
     simple: |
       It took a long, long time.
       Then the chick hopped into {hero}’s hands.
-      + She was just as soft as she looked.
+      + The chick was just as soft as she looked.
       She sat down and shut her eyes.
     rich: |
       It took so long that {hero}’s nose began to itch.

@@ -1,6 +1,6 @@
 young:
   titles: ["{hero} and the Big Tell", "{hero} Has News", "{hero} and the Red Berries"]
-  slots: { adult: Ms. Guerrero, feeling: worry, trouble: what to tell, thought: I am just a tattletale, step: say it’s about safety }
+  slots: { adult: Ms. Guerrero, feeling: worry, trouble: what to tell, thought: I am just a tattletale, step: speak up for safety }
   problem:
     scene: { room: playground, pose: stand, mood: determined, prop: ball }
     simple: |
@@ -21,7 +21,7 @@ young:
     simple: |
       “I’ll never tell again,” said {hero}.
       Then {they} saw Tansy pick wild red berries.
-      She was going to serve them for lunch.
+      Tansy was going to serve them for lunch.
       + {hero} kept {their} lips shut tight.
     rich: |
       “Fine, I’ll never tell anything again,” said {hero}.
@@ -81,7 +81,7 @@ older:
     scene: { room: classroom, pose: sit, mood: worried, prop: backpack }
     simple: |
       {hero}’s friend Stellan planned to cross the frozen pond.
-      “It’s for a video, so don’t tell,” he said.
+      “It’s for a video, so don’t tell,” said Stellan.
       The teacher, {adult}, was wiping the board.
       + It had been warm all week.
     rich: |
@@ -133,8 +133,8 @@ older:
       {they} could not even look at the other, so that settled it.
       + Telling about the gum would have gotten him into trouble, but this would get him out.
       “This is about someone’s safety, and it’s today,” {they} told {adult}.
-      + She put down the eraser at once.
-      {they} gave her the who, the where and the when, and left out the globe.
+      + {adult} put down the eraser at once.
+      {hero} gave her the who, the where and the when, and left out the globe.
   resolution:
     scene: { room: playground, pose: stand, mood: calm, prop: bike }
     simple: |

@@ -21,7 +21,7 @@ young:
     simple: |
       “He sleeps in my tub,” {hero} added.
       The fib grew and grew.
-      {their} friend Josie gave up her apple for him.
+      {their} friend Josie gave up her apple for the pony.
       + “Can I come meet him?” she asked.
     rich: |
       Everyone had questions, so {hero} had to keep adding more pony.
@@ -97,7 +97,7 @@ older:
     simple: |
       {hero} played badly and blamed a sore wrist.
       “I pushed you too hard,” said {adult}.
-      She began a note to {their} home.
+      {adult} began a note to {hero}’s home.
       + Now it was two lies.
     rich: |
       It sounded like a gate, so {hero} stopped and said that {their} wrist hurt.
@@ -146,7 +146,7 @@ older:
       {adult} was quiet for a while, and that was the worst part.
       “I’m let down, and I’m also glad you stopped me,” she said.
       The six weeks would not count, and {hero} had to explain at home.
-      + She added that she could do a lot with a true number and nothing with a false one.
+      + {adult} added that she could do a lot with a true number and nothing with a false one.
       The next log said ten, zero, fifteen, zero and eight, all in the same pen.
       + She read it slowly, all the way across.
       “Now this I can use,” she said, and she tapped the music stand.

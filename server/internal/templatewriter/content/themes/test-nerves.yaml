@@ -6,7 +6,7 @@ young:
     simple: |
       It was {hero}’s turn for the letter test.
       “Tell me the ones you know,” said {their} teacher, {adult}.
-      She had a pen and a chart.
+      {adult} had a pen and a chart.
       + The pen went click.
     rich: |
       {hero} knew lots of letters, and could spot them on any cereal box.
@@ -15,7 +15,7 @@ young:
       + She was using her extra-nice voice, which made it seem important.
       She laid out the cards and picked up a clipboard.
       + {hero} could see {their} own name on it, above a row of empty boxes.
-      Her pen went click.
+      The pen went click.
   setback:
     scene: { room: classroom, pose: sit, mood: sad, prop: letter }
     simple: |
@@ -55,7 +55,7 @@ young:
       Maybe the letters were not gone, {hero} thought, but only hiding.
       In hide-and-seek, you start with the one whose feet stick out.
       “Can I pick which one goes first?” {they} asked, and {adult} said yes.
-      + She even put down the pen.
+      + {adult} even put down the pen.
       There in the corner was the letter that starts {their} own name.
       + {they} would have known that one anywhere.
       “Found you,” {they} said, and then {they} saw O right next to it.
@@ -140,14 +140,14 @@ older:
     simple: |
       {hero} did all but two.
       “I froze at first,” {they} told {adult}.
-      + He said it had happened to him too.
+      + {adult} said it had happened to him too.
       The test came back with tape on the hole.
     rich: |
       When time was up, {hero} had done all but two.
       “I knew it, but I froze at the start,” {they} told {adult}.
-      He said that he had once blanked on his own address at a driving test.
-      + He also said that next time {they} could raise a hand and tell him.
-      The grade was not {their} best, and it was a long way from {their} worst.
+      {adult} said that he had once blanked on his own address at a driving test.
+      + He also said that next time {hero} could raise a hand and tell him.
+      The grade was not {hero}’s best, and it was a long way from {their} worst.
       + At lunch, without being invited, the answer to question one strolled into {their} head.
       The test came back with a small bandage stuck over the hole.
 report:

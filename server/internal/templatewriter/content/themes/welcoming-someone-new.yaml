@@ -61,15 +61,15 @@ young:
     simple: |
       “Rabbit,” said {hero}.
       “Krolyk,” said Danylo, in his own words.
-      + He was still shy for days.
-      The next day, he brought a carrot for each.
+      + He was still a bit shy.
+      The next day, he brought two carrots.
     rich: |
       They fed the rabbit side by side and listened to it crunch.
       “Rabbit,” said {hero}, and Danylo said, “Krolyk.”
-      {they} tried to say it, and he shook his head and made {them} try again.
-      + He went back to the coats twice that week, and {they} let him.
+      {hero} tried to say it, and Danylo shook his head and said it again.
+      + Danylo went back to the coats twice that week, and {hero} let him.
       On Friday he was waiting at the door when {hero} came in.
-      He had two carrots, and he gave {them} the bigger one.
+      He had two carrots, and he gave {hero} the bigger one.
 older:
   titles: ["{hero} and the Real Tour", "Let Me Know If You Need Anything", "{hero} Draws the Other Map"]
   slots: { adult: Mr. Ocampo, feeling: awkwardness, trouble: the new girl, thought: She wants to be left alone, step: make one real offer }
@@ -137,8 +137,8 @@ older:
       She sat down and took off her coat.
     rich: |
       Samira did not come that day, and {hero} asked again the next.
-      On Wednesday she showed up with a tray, and {they} said her name right for the table.
-      + She mostly listened, and {they} filled her in on who was who.
+      On Wednesday she showed up with a tray, and {hero} said her name right for the table.
+      + She mostly listened, and {hero} filled her in on who was who.
       In time she found her own friends, in the robot club.
       But that first Friday, she gave back the map with two things fixed.
       Then she hung her coat on the back of the chair.

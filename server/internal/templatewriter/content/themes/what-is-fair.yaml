@@ -51,8 +51,8 @@ young:
       + “I’m glad you told me,” she said.
     rich: |
       {hero} decided to find out, and asked {adult}, “Is it a prize?”
-      “No, it’s a tool, like a bandage, and it goes to whoever needs it,” she said.
-      {they} thought about the whole class getting bandages when one knee got scraped.
+      “No, it’s a tool, like a bandage, and it goes to whoever needs it,” said {adult}.
+      {hero} thought about the whole class getting bandages when one knee got scraped.
       + That would be the same for everyone, but it would be very silly.
       Then {they} thought about what {they} needed {themself}.
       “I can never see the pictures from the back,” {they} said.
@@ -62,7 +62,7 @@ young:
       {hero} got a spot up front.
       The blue seat still looked a bit fun.
       + Cal wobbled on it and listened.
-      But now {they} could see every page!
+      But now {hero} could see every page!
     rich: |
       “I didn’t know that, and I’m glad you told me,” said {adult}.
       The next day, {hero} had a spot in front, on plain, flat rug.
@@ -86,7 +86,7 @@ older:
       Selma came back from the library twenty minutes later, as she did after each test.
       She got extra time, and a quiet room to spend it in.
       + {hero} got a seat next to the pencil sharpener.
-      Last time, she had beaten {them} by four points.
+      Last time, she had beaten {hero} by four points.
   setback:
     scene: { room: classroom, pose: sit, mood: surprised }
     simple: |
@@ -123,7 +123,7 @@ older:
       + He got out the test to look.
     rich: |
       {hero} tried picturing Selma with no extra time, and {their} own score did not move.
-      So her minutes were not the problem, and {they} went and told her that.
+      So her minutes were not the problem, and {hero} went and told her that.
       Then {they} took the real problem to {adult}.
       “I keep running out of time, and I don’t know why.”
       He looked through the test and found fifteen minutes of erasing on number two.
