@@ -2,6 +2,7 @@ package story
 
 import (
 	"context"
+	"strconv"
 	"time"
 
 	"github.com/google/uuid"
@@ -10,6 +11,12 @@ import (
 	"fablelamp/server/internal/apperror"
 	"fablelamp/server/internal/profile"
 	"fablelamp/server/internal/validation"
+)
+
+const (
+	newestFirst = "created_at DESC, id DESC"
+	// candidatesPerMatch makes a filter common when about one story in this many matches it.
+	candidatesPerMatch = 20
 )
 
 // Filter selects ready stories. A nil or empty field matches every story.
@@ -39,16 +46,16 @@ func (service *Service) ListStories(
 	if err := validation.CheckStruct(filter); err != nil {
 		return nil, "", err
 	}
-	// The literal status lets the planner use the partial indexes.
-	query := applyFilter(service.DB.WithContext(ctx).Where("owner_id = ? AND status = 'ready'", ownerID), filter)
+	db := service.DB.WithContext(ctx)
+	candidates := selectCandidates(db, ownerID, filter)
 	if encodedCursor != "" {
 		position, err := parseCursor(encodedCursor)
 		if err != nil {
 			return nil, "", err
 		}
-		query = query.Where("(created_at, id) < (?, ?)", time.UnixMicro(position.Number), position.ID)
+		candidates = candidates.Where("(created_at, id) < (?, ?)", time.UnixMicro(position.Number), position.ID)
 	}
-	if err := preloadHeroes(query).Order("created_at DESC, id DESC").Limit(limit + 1).Find(&stories).Error; err != nil {
+	if stories, err = findNewestMatches(db, candidates, filter, limit+1); err != nil {
 		return nil, "", err
 	}
 	if len(stories) <= limit {
@@ -58,9 +65,41 @@ func (service *Service) ListStories(
 	return stories[:limit], cursor{Number: last.CreatedAt.UnixMicro(), ID: last.ID}.String(), nil
 }
 
-func applyFilter(query *gorm.DB, filter Filter) *gorm.DB {
+// selectCandidates applies the conditions that an index serves in order of creation. Its literals let the
+// planner use the partial indexes.
+func selectCandidates(db *gorm.DB, ownerID uuid.UUID, filter Filter) *gorm.DB {
+	query := db.Table("stories").Select("*").Where("owner_id = ? AND status = 'ready'", ownerID)
+	if filter.Favorite != nil {
+		query = query.Where("favorite = " + strconv.FormatBool(*filter.Favorite))
+	}
+	if filter.From != nil {
+		query = query.Where("created_at >= ?", *filter.From)
+	}
+	if filter.To != nil {
+		query = query.Where("created_at <= ?", *filter.To)
+	}
+	return query
+}
+
+// findNewestMatches returns up to count stories. A common word fills a page fastest from the newest candidates, and
+// a rare one from the search index. The planner cannot tell which a prefix is, so this tries them in that order.
+func findNewestMatches(db, candidates *gorm.DB, filter Filter, count int) (stories []Story, err error) {
+	candidates = candidates.Session(&gorm.Session{})
+	newest := db.Table("(?) AS stories", candidates.Order(newestFirst).Limit(count*candidatesPerMatch))
+	err = preloadHeroes(applyContentFilter(newest, filter)).Order(newestFirst).Limit(count).Find(&stories).Error
+	if err != nil || len(stories) == count {
+		return stories, err
+	}
+	// OFFSET 0 plans the subquery without the outer ORDER BY, which would scan the library in order.
+	matches := db.Table("(? OFFSET 0) AS stories", applyContentFilter(candidates, filter))
+	err = preloadHeroes(matches).Order(newestFirst).Limit(count).Find(&stories).Error
+	return stories, err
+}
+
+func applyContentFilter(query *gorm.DB, filter Filter) *gorm.DB {
 	if filter.Query != "" {
-		query = query.Where("search_vector @@ build_search_query(?)", filter.Query)
+		// The subquery parses the text once, and not once for each row.
+		query = query.Where("search_vector @@ (SELECT build_search_query(?))", filter.Query)
 	}
 	if filter.ChildID != nil {
 		query = whereHasHero(query, *filter.ChildID)
@@ -70,15 +109,6 @@ func applyFilter(query *gorm.DB, filter Filter) *gorm.DB {
 	}
 	if filter.Mode != nil {
 		query = query.Where("mode = ?", *filter.Mode)
-	}
-	if filter.Favorite != nil {
-		query = query.Where("favorite = ?", *filter.Favorite)
-	}
-	if filter.From != nil {
-		query = query.Where("created_at >= ?", *filter.From)
-	}
-	if filter.To != nil {
-		query = query.Where("created_at <= ?", *filter.To)
 	}
 	return query
 }

@@ -61,6 +61,23 @@ func TestSearchMatchesWordPrefixesIgnoringCaseAndAccents(t *testing.T) {
 	}
 }
 
+func TestSearchPagesThroughMatchesFarBehindTheNewestStories(t *testing.T) {
+	t.Parallel()
+	_, client, request := signUpWithChild(t, account.Pro)
+	zoeRequest := object{"childId": client.CreateChild(object{"name": "Zoë"}).ID}
+	oldest := client.CreateReadyStory(zoeRequest)
+	// A page of one is first looked for among the 40 newest stories.
+	testserver.SendInParallel(40, func(int) testserver.Response { return client.Send("POST", "/stories", request) })
+	testserver.WaitUntil(t, "all stories are ready", func() bool { return len(listStoryIDs(client, "limit=50")) == 41 })
+	newest := client.CreateReadyStory(zoeRequest)
+
+	firstPage := testserver.Decode[api.StoryList](client.Send("GET", "/stories?q=zoe&limit=1", nil))
+
+	assert.Equal(t, []api.Story{newest}, firstPage.Items)
+	require.NotNil(t, firstPage.NextCursor)
+	assert.Equal(t, []uuid.UUID{oldest.ID}, listStoryIDs(client, "q=zoe&limit=1&cursor="+*firstPage.NextCursor))
+}
+
 func TestLibraryFilters(t *testing.T) {
 	t.Parallel()
 	server, client, _ := signUpWithChild(t, account.CounselorPro)
