@@ -19,7 +19,7 @@ pages:
   talk:
     scene: { pose: sit, mood: worried }
     simple: |
-      {hero} wanted to hide, like the cat.
+      {hero} wanted to hide, like the porch cat.
       {adult} came near, but not too near.
       “No rush,” said {adult}.
       + {hero} peeked up, just a bit.

@@ -2,7 +2,7 @@ pages:
   recall:
     scene: { pose: think, mood: frustrated }
     simple: |
-      {hero}’s teacher loved the word “yet.”
+      {hero} had learned the word “yet.”
       {hero} mumbled it very fast.
       But “I can’t” was much louder.
       + The small word needed its turn.

@@ -38,7 +38,7 @@ pages:
       + “Oops,” said the boy.
     rich: |
       Later that week, a tall boy slid into the lunch line right in front of {hero}.
-      {their} elbow was already on its way when the light turned red.
+      {hero}’s elbow was already on its way when the light turned red.
       One breath later, {they} had two choices, the elbow or some words.
       + The elbow made a strong case, but it did not get picked.
       “The line starts back there,” {they} said, in an everyday voice.

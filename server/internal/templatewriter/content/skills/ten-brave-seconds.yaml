@@ -7,9 +7,9 @@ pages:
       That was far too long.
       + No one has that much.
     rich: |
-      A lifeguard had once told {hero} that she was hardly ever brave.
-      “I only need it for the jump, and after that I’m just swimming,” she had said.
-      + She guessed that it added up to about a minute a year.
+      A lifeguard had once told {hero} that lifeguards are hardly ever brave.
+      “I only need it for the jump, and after that I’m just swimming,” the lifeguard had said.
+      + It added up to about a minute a year.
       {hero} forgot that part, and tried to get brave enough for the whole week.
       There was nowhere near that much in {them}.
       + There was only a little, down at the very bottom.

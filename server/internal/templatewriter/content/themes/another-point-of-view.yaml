@@ -20,7 +20,7 @@ young:
     simple: |
       “Six, six, SIX!” yelled {hero}.
       “You don’t know your numbers!”
-      Felix said he would not be on {their} team.
+      Felix said he would not be on {hero}’s team.
       + He sat down right there.
     rich: |
       {hero} explained that it was a six, and Felix explained that it was a nine.

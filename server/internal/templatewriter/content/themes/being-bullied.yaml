@@ -86,7 +86,7 @@ older:
       Cole and Bryn would repeat whatever {hero} said, in a stupid voice.
       Then came the books knocked to the floor, and the posts at night.
       + Each thing was small enough to sound like nothing if you said it aloud.
-      “We’re just joking,” they said, but it was always the same person’s turn.
+      “We’re just joking,” both said, but it was always the same person’s turn.
       All {hero} wanted was to get to class like anyone else.
   setback:
     scene: { room: classroom, pose: sit, mood: sad, prop: book }
@@ -100,7 +100,7 @@ older:
       {they} had stopped raising {their} hand, so there would be nothing to copy.
       Today {they} took the long way, all around the library.
       + It added four minutes and meant skipping the water fountain.
-      They were waiting at the other door, and {their} binder hit the floor again.
+      Cole and Bryn were waiting at the other door, and {hero}’s binder hit the floor again.
       {hero} got to {their} desk with a shoe print on {their} homework.
   low_point:
     scene: { room: classroom, pose: think, mood: sad }
@@ -114,7 +114,7 @@ older:
       + Sunday nights had begun to feel like the top of a very high slide.
       “{thought},” {they} thought.
       + That was exactly what Cole and Bryn were counting on.
-      {they} had made {themself} smaller and smaller, and it had not helped at all.
+      {hero} had made {themself} smaller and smaller, and it had not helped at all.
   attempt:
     scene: { room: classroom, pose: hold, mood: determined, prop: letter }
     simple: |
@@ -126,8 +126,8 @@ older:
       One thing might sound like nothing, {hero} thought, but a list would not.
       {they} wrote it all on the back of the homework for {adult}.
       “I’m scared they’ll find out I told,” {they} said.
-      + {adult} read all fourteen lines, and then he looked at the shoe print.
-      “This is bullying, and nothing you did caused it,” said {adult}.
+      + {adult} read all fourteen lines, and then looked at the shoe print.
+      “This is bullying, and nothing you did caused it,” he said.
       “I have to bring in the principal, but you’ll know each step before we take it.”
   resolution:
     scene: { room: classroom, pose: wave, mood: calm }

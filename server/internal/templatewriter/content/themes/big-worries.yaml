@@ -106,7 +106,7 @@ older:
       “Which cabin do you want?” asked the girl at the next desk.
       “I might skip it, since it sounds kind of dull,” {hero} said.
       + The relief lasted for roughly three seconds.
-      She shrugged and passed the cabin list right over {hero}’s head.
+      The girl shrugged and passed the cabin list right over {hero}’s head.
   low_point:
     scene: { room: classroom, pose: sit, mood: sad }
     simple: |

@@ -96,7 +96,7 @@ older:
       + {hero} had meant to say something else.
     rich: |
       {hero} tried an old joke of theirs, and Noor took a second too long to get it.
-      “You’re so fake now,” {they} said.
+      “You’re so fake now,” {hero} said.
       + It was not at all what {they} had been meaning to say.
       “I’m not fake, I just like some new things,” said Noor.
       She moved off down the fence and stood with her arms crossed.
@@ -140,8 +140,8 @@ older:
       Things did not go back to how they had been.
       {hero} tried the chess club, mostly to fill the time, and kept on going.
       + Some weeks {they} hardly thought about it, and some weeks {they} did.
-      In spring, {they} went to Noor’s play with a boy from chess.
-      During the bows she spotted {hero}, and gave the space captain’s salute.
+      In spring, {hero} went to Noor’s play with a boy from chess.
+      During the bows Noor spotted {hero}, and gave the space captain’s salute.
 report:
   summaries:
     - "We read a story in which {hero}’s closest friend began spending time with someone new. {hero} said “I miss you,” and the friendship changed shape without ending."

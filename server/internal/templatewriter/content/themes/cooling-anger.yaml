@@ -87,11 +87,11 @@ older:
     rich: |
       {hero} had spent three nights inking a poster of the Nile.
       {their} partner, Dev, had so far supplied the tape.
-      + He had also offered several opinions about the font.
+      + Dev had also offered several opinions about the font.
       {adult}, who taught history, was two tables away with her grade book.
       That was when Dev’s elbow met his grape juice.
       + A purple lake spread quietly across most of Egypt.
-      “Relax, it’s just a poster,” he said, and he laughed.
+      “Relax, it’s just a poster,” said Dev, and he laughed.
   setback:
     scene: { room: classroom, pose: stand, mood: frustrated, prop: map }
     simple: |
@@ -104,7 +104,7 @@ older:
       {hero} yanked the poster away so hard that the wet corner tore off.
       + A chair went over too, with a bang that turned every head.
       Dev said to calm down, which has never once worked on anyone.
-      {hero} knew just what to say to make him feel two inches tall.
+      {hero} knew just what to say to make Dev feel two inches tall.
       + It was something Dev had told {hero} in private, last spring.
       The words were lined up and ready to go.
   low_point:

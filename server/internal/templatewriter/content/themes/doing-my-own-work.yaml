@@ -7,7 +7,7 @@ young:
       “Count the ducks,” said {hero}’s teacher, {adult}.
       The ducks were all in a jumble.
       Next to {them}, Enid was done.
-      + Her page was very easy to see.
+      + Enid’s page was very easy to see.
     rich: |
       “Count the ducks in each pond,” said {hero}’s teacher, {adult}.
       The ducks were not in a row, but swimming all over the place.
@@ -69,7 +69,7 @@ young:
     rich: |
       {hero} only got through three ponds, and one was off by a duck.
       “Now I can see how you think, and that’s what I wanted,” said {adult}.
-      {they} wrote {their} own name at the top, big and a bit uphill.
+      {hero} wrote {their} own name at the top, big and a bit uphill.
       + It came back with a smiley face, and the face had a hat on.
       Enid leaned over to look at the last pond, which had twelve ducks.
       + It turned out that she had been stuck on that one for ages.

@@ -47,7 +47,7 @@ young:
     simple: |
       {hero} brought the egg timer to {adult}.
       “I miss you, so can I have a turn?”
-      “Oh, I miss you too,” she said.
+      “Oh, I miss you too,” said {adult}.
       + She put the baby in his crib.
     rich: |
       {hero} had one thing that the baby did not have, and that was words.
@@ -68,7 +68,7 @@ young:
       After that, {hero} had ten minutes each day, though some days they came late.
       The baby was still loud, and {they} still did not always like him.
       + {adult} said that was allowed, and that she was not fond of the noise herself.
-      One day {they} showed him the bear, just so he would know.
+      One day {hero} showed him the bear, just so he would know.
       He took hold of {hero}’s finger and would not give it back.
 older:
   titles: ["{hero} and the Wrong Shelf", "Somebody Else’s Cereal", "{hero} Keeps Thursday"]

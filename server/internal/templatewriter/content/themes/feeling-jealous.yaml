@@ -25,7 +25,7 @@ young:
       + But {hero} did not feel one bit better.
     rich: |
       “Look, {hero}, I can make them go fast!” said Zuri.
-      “Those are baby shoes, and they hurt my eyes,” {they} said.
+      “Those are baby shoes, and they hurt my eyes,” {hero} said.
       Zuri’s smile went out first, and then her shoes did.
       + She sat down on the edge of the sandbox and tucked her feet underneath.
       {hero} had thought it would feel better with no blinking.
@@ -41,7 +41,7 @@ young:
       {hero}’s tummy felt as green and sour as a pickle.
       The wanting was so big that it squeezed {their} throat.
       + Zuri also had a bunk bed, and a tooth that was already loose.
-      “{thought},” {they} thought.
+      “{thought},” {hero} thought.
       + It was very confusing to be mad at someone for being happy.
       When {they} shut {their} eyes, {they} could still see red, blue and green.
   attempt:
@@ -149,7 +149,7 @@ older:
       It still pinched when {adult} pinned the front page to the wall.
       {hero} wanted the next one, and told Jun so.
       + “Come and get it,” said Jun.
-      {they} pulled out a clean sheet and left the third panel silent.
+      {hero} pulled out a clean sheet and left the third panel silent.
 report:
   summaries:
     - "We read a story in which a friend had something that {hero} badly wanted. Putting it down did not help, and telling the friend the truth did."

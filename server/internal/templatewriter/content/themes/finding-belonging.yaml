@@ -20,7 +20,7 @@ young:
     simple: |
       So {hero} went to Dog and said, “Me too.”
       “What’s your dog’s name?” asked a girl.
-      {they} had nothing to say.
+      {hero} had nothing to say.
       + It felt even more lonely there.
     rich: |
       {hero} slid over to the dog bunch and said, “Me too.”
@@ -79,7 +79,7 @@ older:
       At the club fair, each table had its crowd.
       {hero} did not fit any of them.
       {adult} had no club for drawing made-up maps.
-      + That was what {they} loved.
+      + That was what {hero} loved.
     rich: |
       At the club fair, the whole school sorted itself out like coins in a machine.
       {hero} had been around all the tables twice.

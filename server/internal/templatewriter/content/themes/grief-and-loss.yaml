@@ -20,7 +20,7 @@ young:
     simple: |
       {hero} set out Miss Pearl’s cup.
       “She can’t come back, love,” said {adult}.
-      “Then no pancakes!” {they} cried.
+      “Then no pancakes!” cried {hero}.
       + {adult} turned off the stove and stayed.
     rich: |
       {hero} put Miss Pearl’s yellow cup on the table, just in case.
@@ -85,7 +85,7 @@ older:
       Walt had been part of {hero}’s whole life, and six weeks ago he had died.
       They used to do the crossword, in pen, with Walt making up words to fit.
       {hero} had not cried at the funeral, and people said how well {they} {were} doing.
-      + By now the cards had stopped coming, and nobody said his name.
+      + By now the cards had stopped coming, and nobody said Walt’s name.
       {they} just wanted to get through a normal Friday.
       Then {adult} passed out a crossword, as a treat.
   setback:
@@ -113,7 +113,7 @@ older:
       It made no sense to get through a funeral and be flattened by a worksheet.
       “{thought},” {they} thought.
       + Right behind that came the opposite fear, that one day {they} would be.
-      The last thing {they} had said to him was “see you,” with {their} mouth full.
+      The last thing {they} had said to Walt was “see you,” with {their} mouth full.
       + {they} had thought that there would be hundreds more chances.
   attempt:
     scene: { room: classroom, pose: hold, mood: sad, prop: letter }
@@ -123,11 +123,11 @@ older:
       “It’s okay to still miss him,” said {adult}.
       + She asked to hear more.
     rich: |
-      What {hero} wanted, it turned out, was to say his name to someone.
+      What {hero} wanted, it turned out, was to say Walt’s name to someone.
       “Walt once wrote in ‘snerb’ and swore it was a kind of duck,” {they} said.
       {they} laughed, and it turned into crying, and {adult} stayed for both.
       “There’s no due date on missing him,” said {adult}.
-      + She asked what else he had made up, and there was plenty.
+      + She asked what else Walt had made up, and there was plenty.
       Then she asked if she could call home, so {hero} would not be alone with it.
   resolution:
     scene: { room: kitchen, pose: sit, mood: calm, prop: letter }

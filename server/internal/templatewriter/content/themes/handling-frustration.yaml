@@ -65,7 +65,7 @@ young:
       With the coat on, it took three more tries.
       Then zip went {hero}, up to the chin!
       + {adult} opened the door.
-      {they} flopped right into the snow.
+      {hero} flopped right into the snow.
     rich: |
       Now the coat was zipped, but {hero} was not in it.
       {they} undid it, put it on and fed the fish again.

@@ -79,7 +79,7 @@ older:
       Since the break, {hero} found it hard to leave home.
       Today {they} got stuck at the school gate.
       {adult}, from the office, waved.
-      + {they} felt too old for this.
+      + {hero} felt too old for this.
     rich: |
       After a week home with the flu, {hero} had found it hard to go back.
       School itself was fine, and it was the leaving that {they} could not do.
@@ -127,7 +127,7 @@ older:
       “Mornings are bad right now, so can I just think about one class?” {they} asked.
       “That’s how I do it, and come see me after,” said {adult}.
       + “If home ever needs you, it rings on my desk, and I’ll come and get you.”
-      {they} zipped the phone into {their} bag and went through the door.
+      {hero} zipped the phone into {their} bag and went through the door.
   resolution:
     scene: { room: classroom, pose: sit, mood: calm }
     simple: |
@@ -138,7 +138,7 @@ older:
     rich: |
       {hero}’s stomach let go at some point in first period, without saying when.
       {adult} called home, and they made a plan for the mornings.
-      From then on {they} came in early to water the office fern.
+      From then on {hero} came in early to water the office fern.
       + The gate stayed hard for weeks, and Mondays were the worst.
       That first day, {they} took {their} phone out at three and found one text.
       It said, “sorry, was in the shower.”

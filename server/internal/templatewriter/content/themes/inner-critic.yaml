@@ -85,9 +85,9 @@ older:
       “Useless,” said the voice in {their} head.
       + It called each move, like a sports show.
     rich: |
-      {hero} had a sports announcer in {their} head, and he was not a fan.
-      He covered tests, haircuts and anything {they} said at lunch.
-      + He worked nights too, showing highlights from as far back as second grade.
+      {hero} had a sports announcer in {their} head, and it was not a fan.
+      It covered tests, haircuts and anything {they} said at lunch.
+      + It worked nights too, showing highlights from as far back as second grade.
       “Ten serves each,” called {adult} at volleyball practice.
       {hero}’s first serve smacked into the net.
       + It was the kind of thing that happened to everyone about once a minute.
@@ -130,10 +130,10 @@ older:
     rich: |
       “That was for me, I’d never say that to you,” {hero} told Tess.
       “Why is it okay for you, then?” asked Tess, and {hero} had no answer.
-      For all his talk, the announcer had never once given a useful tip.
-      + He had also failed to mention the serve that went in.
+      For all its talk, the announcer had never once given a useful tip.
+      + It had also failed to mention the serve that went in.
       {hero} decided to put a second person in the booth, one who stuck to facts.
-      + She sounded a little like {adult}, and she had no interest in second grade.
+      + This one sounded a little like {adult}, and had no interest in second grade.
       “That toss was low, so try it higher,” said the new voice.
   resolution:
     scene: { room: playground, pose: stand, mood: calm, prop: ball }
@@ -144,8 +144,8 @@ older:
       “Four is more than last week,” said the new voice.
     rich: |
       {hero} tossed it higher and ended up with four out of ten.
-      The old announcer had plenty to say, but now he had to share the mic.
-      After practice, {they} told {adult} about him.
+      The old announcer had plenty to say, but now it had to share the mic.
+      After practice, {hero} told {adult} about it.
       + “Mine’s called Gary, and if yours gets too loud, come and find me,” said the coach.
       On the way out, {hero} lobbed a ball at the bin and missed by a yard.
       + Up in the booth, someone drew a long, delighted breath.

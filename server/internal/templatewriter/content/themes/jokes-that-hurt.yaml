@@ -7,14 +7,14 @@ young:
       {hero}’s teacher, {adult}, was teaching rhymes.
       “Smelly Nelly!” said {hero}.
       All the kids laughed, but not Nelly.
-      + It was {their} biggest laugh ever.
+      + It was {hero}’s biggest laugh ever.
     rich: |
       {hero}’s teacher, {adult}, had been teaching the class about rhymes.
       {hero} was good at it, and had already found cat, hat and splat.
       Then, at the crayon table, {they} looked at Nelly and found another.
       “Smelly Nelly!” {they} said, and the whole table laughed.
       + Nelly did not smell at all, but that was how the rhyme went.
-      It was the biggest laugh {they} had ever had, and it felt like flying.
+      It was the biggest laugh {hero} had ever had, and it felt like flying.
   setback:
     scene: { room: classroom, pose: sit, mood: surprised, prop: crayons }
     simple: |
@@ -34,13 +34,13 @@ young:
     simple: |
       The laugh went flat in {hero}’s tummy.
       “{thought},” {they} thought.
-      + {they} had not meant to hurt her.
+      + {they} had not meant to hurt Nelly.
     rich: |
       The flying feeling was gone, and {hero}’s tummy had landed with a bump.
       Nelly had only just learned to write that name, with both of the Ls.
       + She used to put a little flower on the end of it.
       “{thought},” {they} thought.
-      {they} had not meant to hurt her, but she was hurt all the same.
+      {they} had not meant to hurt Nelly, but Nelly was hurt all the same.
       + It was like rolling a ball for fun and hearing something break.
   attempt:
     scene: { room: classroom, pose: stand, mood: determined }

@@ -69,7 +69,7 @@ young:
     rich: |
       {hero} missed the biggest bubble of all, and heard about it for days.
       But Hugo spread the foam on with a stick, and the cake looked nearly real.
-      {they} pretended to eat three slices and paid with an acorn.
+      {hero} pretended to eat three slices and paid with an acorn.
       + Hugo put the acorn in a special place, because it was his first one.
       {hero}’s pinky felt loose and comfortable again.
       + Across the grass, the bucket was being rinsed and put away.

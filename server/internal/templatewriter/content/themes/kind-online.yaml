@@ -1,6 +1,6 @@
 young:
   titles: ["{hero} and the Trash Can Sticker", "{hero} Sends a Picture", "{hero} and the Face on the Other Side"]
-  slots: { adult: Uncle Dom, feeling: worry, trouble: the silly stickers, thought: She won’t be my friend now, step: ask to see her face }
+  slots: { adult: Uncle Dom, feeling: worry, trouble: the silly stickers, thought: She won’t be my friend now, step: ask to call Tia }
   problem:
     scene: { room: living_room, pose: sit, mood: happy, prop: crayons }
     simple: |

@@ -21,7 +21,7 @@ young:
     simple: |
       “Done!” said {hero}, but it was not true.
       “What’s the first one?” asked a boy named Linus.
-      {they} had to guess, and the guess was wrong.
+      {hero} had to guess, and the guess was wrong.
       + {they} put {their} head down.
     rich: |
       {hero} was tired of being last, so {they} said, “Done!” too.
@@ -64,7 +64,7 @@ young:
     simple: |
       {hero} was still the last one done.
       “We’ll work your way each day,” said {adult}.
-      + {adult} gave {hero} a tub just for word blocks.
+      + {hero} got a tub just for word blocks.
       The whole page said, “Pig in wig.”
     rich: |
       “Now I know how to teach you better,” said {adult}.
@@ -73,7 +73,7 @@ young:
       + But when {they} said “Done,” it was true.
       {they} lined up all three words and read them straight across.
       + Linus had been right about it being funny.
-      “Pig in wig,” {they} read, and laughed until {they} got the hiccups.
+      “Pig in wig,” {hero} read, and laughed until {they} got the hiccups.
 older:
   titles: ["{hero} and the Early Page Turn", "{hero} Takes the Long Way", "Two Pages Behind: {hero}"]
   slots: { adult: Mr. Kessler, feeling: shame, trouble: the class reading, thought: Slow must mean not smart, step: ask to try listening }

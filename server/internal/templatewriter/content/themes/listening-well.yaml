@@ -84,7 +84,7 @@ older:
       On Tuesdays, {hero} and Farah shelved books for {adult} in the library.
       {hero} was known for quick replies, and liked being known for that.
       “So our house is full of boxes,” Farah began.
-      {they} had a great story about getting stuck in a box, and started to polish it.
+      {hero} had a great story about getting stuck in a box, and started to polish it.
       + It would work best, {they} decided, if the tape came in at the very end.
       Farah’s voice went on in the background, like a radio next door.
   setback:
@@ -97,7 +97,7 @@ older:
     rich: |
       When the sound stopped, {hero} said, “Ha, nice,” and told the box story.
       Farah did not laugh, not even at the best part.
-      “What did I just tell you?” she asked.
+      “What did I just tell you?” asked Farah.
       “Boxes,” said {hero}, and then, taking a chance, “a lot of them.”
       + It was like being called on in a class {they} had never taken.
       Farah pushed her cart off to the far side of the shelves.
@@ -125,8 +125,8 @@ older:
       {hero} decided to go over there with nothing prepared at all.
       “I wasn’t listening, and I want to, so will you say it again?”
       “We’re moving in June,” said Farah.
-      Five replies showed up, and {they} let each of them go by.
-      + The silence felt about a week long, and then she filled it.
+      Five replies showed up, and {hero} let each of them go by.
+      + The silence felt about a week long, and then Farah filled it.
       Farah told the rest, and {hero} asked, “What’s the worst part?”
   resolution:
     scene: { room: classroom, pose: sit, mood: calm, prop: book }

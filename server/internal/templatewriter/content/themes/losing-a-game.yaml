@@ -141,7 +141,7 @@ older:
       It still stung when Anders took the cup.
       But he stayed late to show {hero} the spin.
       + {adult} left the net up.
-      On try twenty, {they} hit one back.
+      On try twenty, {hero} hit one back.
     rich: |
       It still stung when {adult} handed over the trophy.
       {hero} clapped anyway, and so the two youngest club members did too.

@@ -52,7 +52,7 @@ young:
     rich: |
       {hero} saw the big roll of paper and asked, “Can a hug go in the mail?”
       “I don’t see why not,” said {adult}.
-      {they} spread {their} arms out wide, and {adult} traced all the way around them.
+      {hero} spread {their} arms out wide, and {adult} traced all the way around them.
       {they} drew a face in the middle, with an arrow to the tooth.
       + Then {they} squeezed the paper hard, to fill it up.
       {adult} found an envelope and asked at home how to send it.

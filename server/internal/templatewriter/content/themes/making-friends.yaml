@@ -100,7 +100,7 @@ older:
       Then Dev looked up too soon, and what came out was, “So, it’s Tuesday.”
       “Wednesday,” said Dev, and he waited to see if there was more.
       + The clock over the sink had never ticked so loudly.
-      There was no more, so he went back to his page.
+      There was no more, so Dev went back to his page.
   low_point:
     scene: { room: classroom, pose: think, mood: sad }
     simple: |
@@ -127,7 +127,7 @@ older:
       “I’ve been reading your comic upside down,” {they} said.
       “Was it the goose who stole the bagel?”
       + Dev’s pen stopped moving, and for a second he looked alarmed.
-      “Wait, someone’s been reading it?” he said, and he turned the page around.
+      “Wait, someone’s been reading it?” said Dev, and he turned the page around.
   resolution:
     scene: { room: classroom, pose: sit, mood: happy, prop: book }
     simple: |

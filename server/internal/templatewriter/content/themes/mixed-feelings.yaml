@@ -90,8 +90,8 @@ older:
       Then {they} read to the bottom, twice.
       + {they} even lifted the page, in case there was more on the back.
       {their} best friend, Yara, was not on it.
-      + Trying out had been her idea, and she had already planned who got the window seat.
-      And Yara was reading it too, right over {their} shoulder.
+      + Trying out had been Yara’s idea, and she had already planned who got the window seat.
+      And Yara was reading it too, right over {hero}’s shoulder.
   setback:
     scene: { room: classroom, pose: stand, mood: worried, prop: letter }
     simple: |
@@ -105,7 +105,7 @@ older:
       It was meant to be kind.
       + Unfortunately, one corner of {their} mouth was still celebrating.
       “So you got the thing I wanted, and you don’t even care?” said Yara.
-      + There was no good answer, since {they} cared enormously.
+      + There was no good answer, since {hero} cared enormously.
       Yara crossed the room and began to pack her bag, very neatly.
   low_point:
     scene: { room: classroom, pose: think, mood: sad }

@@ -90,7 +90,7 @@ older:
       {they} dropped the program on the table and stared into the fridge.
       + Nothing in there looked like the answer either.
       “How are you doing?” asked {adult}, over her crossword.
-      + It was a simple question, and {they} had been getting it wrong for two days.
+      + It was a simple question, and {hero} had been getting it wrong for two days.
       “Fine,” said {hero}.
   setback:
     scene: { room: kitchen, pose: stand, mood: frustrated }
@@ -100,12 +100,12 @@ older:
       The fridge door slammed, and the magnets fell.
       + It did not sound very fine.
     rich: |
-      “Are you tired, or hungry, or mad at someone?” she asked.
+      “Are you tired, or hungry, or mad at someone?” asked {adult}.
       Each guess was a bit wrong, like a shoe half a size too small.
       “I said I’m fine!” snapped {hero}, and slammed the fridge.
       + Eleven magnets and a dentist’s reminder slid to the floor.
       {adult} raised her eyebrows and went back to her puzzle.
-      + {adult} was the one person who had asked, and {hero} had bitten her head off.
+      + Only one person had asked, and {hero} had bitten her head off.
       Now {hero} had the first feeling, plus a new one on top.
   low_point:
     scene: { room: kitchen, pose: think, mood: sad }
@@ -133,7 +133,7 @@ older:
       “It’s when they thank the whole cast and the snack helpers, but not the lights.”
       + Until it was out, {they} had not known that this was the clue.
       {adult} tried “angry,” which was too hot, and “sad,” which was too plain.
-      + “Invisible” was very close, and {they} turned it over for a while.
+      + “Invisible” was very close, and {hero} turned it over for a while.
       “Overlooked,” {hero} said, and it clicked into place.
   resolution:
     scene: { room: kitchen, pose: sit, mood: calm, prop: lantern }
@@ -147,7 +147,7 @@ older:
       {they} said sorry for snapping and picked up the magnets.
       {adult} asked how the sunset in act two was done, and that took a while.
       + It involved three sliders and counting to twelve.
-      Maybe {they} would say something to the director, and maybe not.
+      Maybe {hero} would say something to the director, and maybe not.
       + At least now there was something to say.
       {adult} opened the program and added one more name, in pen.
 report:

@@ -61,7 +61,7 @@ young:
     simple: |
       {hero} still missed the old school.
       But {adult} drew a map of the day.
-      + {they} learned one new thing at a time.
+      + {hero} learned one new thing at a time.
       On Friday, {they} got to ring the bell.
     rich: |
       {adult} drew {hero} a strip of pictures that showed what came next.

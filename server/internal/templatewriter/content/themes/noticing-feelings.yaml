@@ -97,7 +97,7 @@ older:
     rich: |
       He had said fine, so {hero} went ahead.
       “It was so easy, you’d have to try to fail it,” {they} said.
-      + {they} went on to read out the teacher’s comment, in her voice.
+      + {they} went on to read out the teacher’s comment, doing the voice.
       “Do you ever stop talking?” said Andre.
       “Wow, sorry for being happy,” said {hero}, and turned back around.
       The A did not look as good as it had a minute ago.

@@ -48,7 +48,7 @@ young:
   attempt:
     scene: { room: living_room, pose: stand, mood: determined, prop: cat }
     simple: |
-      A cat can’t say it wasn’t him.
+      A cat could not speak up for itself.
       So {hero} held up {their} blue elbow.
       “It was me, and I want to help scrub.”
       + Then {they} opened the door.

@@ -97,7 +97,7 @@ older:
     rich: |
       She seemed tense, so {hero} flipped her hood over her head to cheer her up.
       “Can you please just back off?” said Lena.
-      “Relax, I do it to everyone,” {they} said, and looked around for support.
+      “Relax, I do it to everyone,” {hero} said, and looked around for support.
       “Yeah, you do,” said Malik, and not in a supporting way.
       + Two other people became very interested in their pencils.
       {hero} went back to {their} seat, which seemed a long way off.

@@ -83,7 +83,7 @@ older:
     rich: |
       {hero} had planned Saturday at the theme park down to the minute.
       There was a chart, in four colors, with a slot for feeling sick.
-      {adult} was driving, and {their} cousin Bea was on her way over.
+      {adult} was driving, and {hero}’s cousin Bea was on her way over.
       + Having it all laid out had gotten {them} through a very long month.
       At ten past eight, {adult} looked up from his phone.
       “They’ve closed for the day because of the wind,” he said.

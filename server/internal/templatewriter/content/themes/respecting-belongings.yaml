@@ -58,7 +58,7 @@ young:
       + Barnaby would think that it had all been his own fault.
       So {hero} picked off the lint and held Pip out in both hands.
       + {adult} came and stood close by.
-      “He wasn’t lost, I took him, and I’m sorry,” {they} said.
+      “He wasn’t lost, I took him, and I’m sorry,” {hero} said.
   resolution:
     scene: { room: classroom, pose: sit, mood: happy, prop: blocks }
     simple: |

@@ -47,7 +47,7 @@ young:
     simple: |
       {hero} sat by Lenny and asked about lunch.
       “It was a raisin,” said Lenny.
-      “I told it wrong, and I’ll fix it.”
+      “I told it wrong, and I’ll fix it,” said {hero}.
       + Lenny showed {them} the box.
     rich: |
       {hero} thought of the one person nobody had asked.

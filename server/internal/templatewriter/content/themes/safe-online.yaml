@@ -102,7 +102,7 @@ older:
     rich: |
       {hero} did not want to be rude, so {they} typed, “Ha ha, maybe later.”
       “After all the stuff I gave you?” wrote Comet.
-      {they} said sorry, though {they} {were} not sure what for.
+      {hero} said sorry, though {they} {were} not sure what for.
       + That seemed to make the messages come faster.
       “If you tell, they’ll just take your game away,” Comet wrote.
       + It was exactly what {hero} had been afraid of, which was odd.

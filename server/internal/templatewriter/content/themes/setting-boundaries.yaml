@@ -79,7 +79,7 @@ older:
       {hero}’s friend Zane sent texts late each night.
       If {they} did not write back, Zane got mad.
       “You look worn out,” said {adult}.
-      + {they} had dozed off in math.
+      + {hero} had dozed off in math.
     rich: |
       Zane was a good friend all day, and then at night he kept going.
       He sent {hero} videos, rankings of chips and long thoughts about sharks.

@@ -46,13 +46,13 @@ young:
     scene: { room: playground, pose: wave, mood: determined }
     simple: |
       {hero} did not have to face the big kids.
-      “Arlo needs help!” {they} called to {adult}.
+      “Arlo needs help now!” {they} told {adult}.
       Then {they} held out a hand to Arlo.
       + Help came right away.
     rich: |
       Then {hero} saw that {they} did not have to talk to the big kids at all.
       There were two much better people to talk to.
-      First {they} called to {adult}, “Arlo needs help, and it keeps happening!”
+      First {they} told {adult}, “Arlo needs help, and it keeps happening!”
       Then {they} turned to Arlo and said, “Come and play with me.”
       + {their} voice shook, but it went where {they} sent it.
       {adult} was there before the song could start again.

@@ -65,7 +65,7 @@ young:
       {hero} had to call it back five times.
       But {they} got to ten!
       + {adult} held out a brush.
-      {they} painted a squirrel with a bagel.
+      {hero} painted a squirrel with a bagel.
     rich: |
       The puppy ran off five more times, and five times {hero} called it back.
       Then there was no more snake left, because that was ten.
@@ -82,7 +82,7 @@ older:
     simple: |
       {hero} had four pages to read on rocks.
       “Then we’ll watch the game,” said {adult}.
-      {they} read the same line five times.
+      {hero} read the same line five times.
       + None of it went in.
     rich: |
       {hero} had four pages to read about rocks, and the game began at seven.

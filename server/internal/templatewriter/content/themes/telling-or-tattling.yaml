@@ -147,7 +147,7 @@ older:
       Stellan knew who had told, and {hero} did not deny it.
       For nine long days, Stellan sat somewhere else.
       + “You did the right thing, and it’s allowed to feel awful,” {adult} said.
-      On the tenth, he found {hero} by the pond, which was all water now.
+      On the tenth day, Stellan found {hero} by the pond, which was all water now.
       + He looked at it for a long time, with his hands in his sleeves.
       “I’m still mad,” he said, and he held out a stick of gum.
 report:

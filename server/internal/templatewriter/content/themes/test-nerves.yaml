@@ -145,7 +145,7 @@ older:
     rich: |
       When time was up, {hero} had done all but two.
       “I knew it, but I froze at the start,” {they} told {adult}.
-      {adult} said that he had once blanked on his own address at a driving test.
+      The teacher said that he had once blanked on his own address at a driving test.
       + He also said that next time {hero} could raise a hand and tell him.
       The grade was not {hero}’s best, and it was a long way from {their} worst.
       + At lunch, without being invited, the answer to question one strolled into {their} head.

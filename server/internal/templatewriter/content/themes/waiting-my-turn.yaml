@@ -65,7 +65,7 @@ young:
       At last it was {hero}’s turn.
       There was just time for three laps.
       + {adult} saved the rest for next time.
-      {they} rang the bell all the way around!
+      {hero} rang the bell all the way around!
     rich: |
       At last Pia climbed off, and the red trike was {hero}’s.
       There was only time for three laps before the class went in.

@@ -98,8 +98,8 @@ older:
       “That’s the gym, and that’s the library,” said {hero}, passing signs that said so.
       {they} finished with, “Let me know if you need anything.”
       “Sure, that’s what they said at the last one,” said Samira.
-      At noon, {they} came back to the room for {their} water bottle.
-      She was out in the hall, eating crackers and reading the fire drill poster.
+      At noon, {hero} came back to the room for {their} water bottle.
+      Samira was out in the hall, eating crackers and reading the fire drill poster.
       + It was not a long poster, and she seemed to have been there for some time.
   low_point:
     scene: { room: classroom, pose: think, mood: worried }
@@ -127,7 +127,7 @@ older:
       It showed the warm radiator, the door that stuck and the chili to avoid.
       “That tour was bad, so here’s the real one,” {they} told Samira.
       “The X is a seat at my table, today or any day.”
-      + She studied it for a while and asked what was wrong with the chili.
+      + Samira studied it for a while and asked what was wrong with the chili.
   resolution:
     scene: { room: classroom, pose: sit, mood: happy }
     simple: |
@@ -137,9 +137,9 @@ older:
       She sat down and took off her coat.
     rich: |
       Samira did not come that day, and {hero} asked again the next.
-      On Wednesday she showed up with a tray, and {hero} said her name right for the table.
+      On Wednesday Samira showed up with a tray, and {hero} said her name right for the table.
       + She mostly listened, and {hero} filled her in on who was who.
-      In time she found her own friends, in the robot club.
+      In time Samira found her own friends, in the robot club.
       But that first Friday, she gave back the map with two things fixed.
       Then she hung her coat on the back of the chair.
 report:

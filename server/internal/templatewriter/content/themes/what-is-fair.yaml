@@ -86,7 +86,7 @@ older:
       Selma came back from the library twenty minutes later, as she did after each test.
       She got extra time, and a quiet room to spend it in.
       + {hero} got a seat next to the pencil sharpener.
-      Last time, she had beaten {hero} by four points.
+      Last time, Selma had beaten {hero} by four points.
   setback:
     scene: { room: classroom, pose: sit, mood: surprised }
     simple: |
@@ -100,7 +100,7 @@ older:
       “I read each question four times before it makes sense,” she said.
       “You can have the twenty minutes if you take that too.”
       + She sounded less angry than tired of explaining it.
-      She sat down, and {hero} still had three blank problems.
+      Selma sat down, and {hero} still had three blank problems.
   low_point:
     scene: { room: classroom, pose: think, mood: sad }
     simple: |
@@ -123,7 +123,7 @@ older:
       + He got out the test to look.
     rich: |
       {hero} tried picturing Selma with no extra time, and {their} own score did not move.
-      So her minutes were not the problem, and {hero} went and told her that.
+      So Selma’s minutes were not the problem, and {hero} went and said sorry.
       Then {they} took the real problem to {adult}.
       “I keep running out of time, and I don’t know why.”
       He looked through the test and found fifteen minutes of erasing on number two.
@@ -141,7 +141,7 @@ older:
       + It was surprisingly hard to leave a problem lying there.
       On the next test, {they} reached the last line as the pencils went down.
       Twenty minutes later, Selma came in and raised her eyebrows.
-      “Number six,” said {hero}, and she said, “I know, it was evil.”
+      “Number six,” said {hero}, and Selma said, “I know, it was evil.”
 report:
   summaries:
     - "We read a story in which a classmate got help that {hero} did not, and it felt unfair. {hero} learned what the help was for and asked for what {they} needed."
