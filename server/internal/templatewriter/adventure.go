@@ -84,10 +84,10 @@ func (story *story) setCast() {
 // chooseSituation sets the conditions and returns the allowed variants of the matched situation.
 // The default situation replaces one that is unmatched, or that cannot be told without an excluded topic.
 func (writer *Writer) chooseSituation(story *story, matchedID string) (library.Situation, map[library.PartKind][]library.Part, error) {
-	baseConditions := slices.Clip(story.conditions)
+	baseConditions := story.conditions
 	for _, id := range []string{matchedID, library.DefaultSituationID} {
 		situation, _ := writer.content.FindSituation(id)
-		story.conditions = append(baseConditions, situation.ID)
+		story.conditions = slices.Concat(baseConditions, []string{situation.ID})
 		if situation.IsNight {
 			story.conditions = append(story.conditions, library.NightCondition)
 		}

@@ -33,10 +33,10 @@ func (story *story) listRealNames() []string {
 // so that no side character seems to be a real child.
 func (writer *Writer) newCharacterRenamer(text string, realNames []string) func(string) string {
 	replacements := map[string]string{}
-	unusedNames := filter(spareNames, func(name string) bool { return !strings.Contains(text, name) })
 	for _, realName := range realNames {
 		name := english.Capitalize(realName)
 		if replacements[name] == "" && writer.isCharacterName(text, name) {
+			unusedNames := filter(spareNames, func(spare string) bool { return !strings.Contains(text, spare) })
 			replacements[name] = findUnusedName(unusedNames, slices.Concat(realNames, slices.Collect(maps.Values(replacements))))
 		}
 	}

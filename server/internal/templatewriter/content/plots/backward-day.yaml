@@ -90,7 +90,7 @@ pages:
       [favorite] Boing, OUT flew a puzzle of {favorite}!
       [funny] Boing, bonk, the toys flew OUT, onto {companion}!
       [else] Boing, bop, bonk, the toys flew OUT!
-      + One landed on {companion}’s head.
+      + The mess was bigger than ever.
       [interest] “My book on {interest} stays OUT,” said {hero}, but IN it went.
       [else] “That ball stays OUT,” said {hero}, but IN it went.
     rich: |

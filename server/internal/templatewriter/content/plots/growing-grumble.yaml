@@ -201,7 +201,7 @@ bedtime:
     In bed, {hero} hummed the soft song.
     + It got softer, and softer, and softer.
     [the-dark] Fip, fip, the dark felt small, and {they} slept.
-    [else] Fip, fip, fip, went the day, and {they} slept.
+    [else] Fip, fip, the day shrank, and {they} slept.
   rich: |
     In bed, {hero} tried the softest whisper of all, just to see.
     [the-dark] Fip, went the dark, and it shrank to the size of one snug room.

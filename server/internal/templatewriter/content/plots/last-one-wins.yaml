@@ -20,7 +20,7 @@ pages:
   - length: short
     scene: { place: 1, pose: stand, mood: happy, companion: worried, prop: trophy }
     simple: |
-      It was race day, and LAST place won.
+      In the Snail Cup, the SLOWEST racer won.
       Zip, zoom, up came {companion} the {companion.kind}.
       + {companion.they} could not keep still.
       “Help, {hero}, I can’t go slow!”
@@ -85,7 +85,7 @@ pages:
       [funny] “Think like pudding!” cried {helper}.
       [calm] “Easy now, easy,” said {helper}.
       [else] “Slow down, slow down!” cried {helper}.
-      But zip, zap, zoom went {companion}!
+      But zip, zoom, {companion} was nearly FIRST!
       + @echo
     rich: |
       The flag came down, and the racers began to creep.
@@ -201,7 +201,7 @@ bedtime:
     [the-dark] The dark felt slow and soft to {hero} now.
     [else] In bed, {hero} had one last slow race.
     + Even the shadows had stopped to rest.
-    Slow, slow, slower blinked {their} eyes, and shut.
+    {their} eyes closed slow, slower, slowest of all.
   rich: |
     In bed, {hero} held a race to see which eye could close last.
     [the-dark] The dark crept by like a big, gentle snail, in no hurry at all.

@@ -193,7 +193,7 @@ return:
     [favorite] {hero} was mailed back with a stamp of {favorite}.
     [else] The last mail went straight back.
   rich: |
-    [food] {hero} caught the last mail, in a parcel packed with {favorite} for the trip.
+    [food] {hero} caught the last mail, in a parcel packed with {favorite}.
     [color] {hero} caught the last mail, in a smart {favorite} envelope.
     [favorite] {hero} caught the last mail, under a new stamp with a picture of {favorite}.
     [else] {hero} caught the last mail, marked THIS WAY UP and HANDLE WITH CARE.

@@ -67,7 +67,7 @@ echoes:
     simple: |
       {hero} had no more ideas to unpack.
     rich: |
-      Hunting for an idea was like digging through moving boxes and never finding the right one.
+      This was turning out to be as tiring for {hero} as the move.
   - ages: any
     simple: |
       {hero} felt muddled, like in the new home.

@@ -67,7 +67,7 @@ echoes:
     simple: |
       {hero} knew there was more than one way.
     rich: |
-      But anyone with two homes knows there is more than one way to do a thing.
+      {hero} knew from having two homes that there is always another way.
   - ages: any
     simple: |
       {hero} felt muddled, like on switching days.
