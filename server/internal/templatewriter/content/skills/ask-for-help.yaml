@@ -16,8 +16,8 @@ pages:
   steps:
     scene: { pose: wave, mood: determined }
     simple: |
-      For {hero}, the hard part was starting.
-      {they} asked {adult}, “Can you help me start?”
+      For {hero}, the hard part was what to do first.
+      {they} asked {adult}, “Can you help with {trouble}?”
       + It was like tossing out a rope.
       With two heads, it felt less stuck.
     rich: |

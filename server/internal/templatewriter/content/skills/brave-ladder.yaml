@@ -16,12 +16,12 @@ pages:
   steps:
     scene: { pose: think, mood: determined }
     simple: |
-      {hero} pictured a ladder up to the hard thing.
+      {hero} pictured a ladder of small, safe steps.
       Step one was just to lift {their} chin.
-      + {they} stayed there a while.
+      + {they} held it up for a few breaths.
       That got easy, so {they} moved up one.
     rich: |
-      {hero} pictured a ladder, with the hardest part of {trouble} at the top.
+      {hero} pictured a ladder of safe steps, with the hardest one at the top.
       The lowest rung was a bit hard, and it was just looking up.
       {they} did that, and stayed there while the {feeling} wobbled.
       + Nobody hurried {them}, and the ladder did not tip.

@@ -1,6 +1,10 @@
 young:
   titles: ["{hero} and the Six That Was a Nine", "The Other Side of the Chalk", "{hero} Goes Around"]
   slots: { adult: Mrs. Tanaka, feeling: anger, trouble: the chalk number, thought: He is wrong on purpose, step: look from the other side }
+  recap:
+    premise: "{hero} saw a chalk six, but Felix kept calling it nine."
+    outcome: "From Felix’s side, {hero} saw that it was a nine, too."
+    slots: { trouble: the fight with Felix }
   problem:
     scene: { room: playground, pose: stand, mood: surprised }
     simple: |
@@ -51,7 +55,7 @@ young:
       + It had not even moved.
     rich: |
       {hero} wondered where Felix was getting this nine from.
-      “Show me,” {they} said, and went all the way around to his end.
+      “Show me,” {they} said, and went all the way around to Felix’s end.
       {they} put {their} head right next to Felix’s and looked down.
       There on the ground was a big, yellow, perfect nine.
       + {they} had been watching the whole time, and nobody had touched it.
@@ -73,6 +77,10 @@ young:
 older:
   titles: ["{hero} and the Rescue Nobody Ordered", "Two Versions of Slide Four", "{hero} Hears the Replay"]
   slots: { adult: Mr. Brandt, feeling: anger, trouble: the slide show, thought: She’s just being ungrateful, step: ask for Keisha’s side }
+  recap:
+    premise: "{hero} had jumped in to save Keisha’s class talk, and she was mad about it."
+    outcome: "{hero} asked Keisha, and learned that she had only been pausing for effect."
+    slots: { trouble: the fight with Keisha, step: ask for the other side }
   problem:
     scene: { room: classroom, pose: stand, mood: surprised }
     simple: |

@@ -1,6 +1,10 @@
 young:
   titles: ["{hero} and the Hat on the Fence", "{hero} Tells It All", "Five Fingers, Five Days"]
   slots: { adult: Mrs. Adeyemi, feeling: fear, trouble: the hat grabbing, thought: It must be my fault, step: tell the whole story }
+  recap:
+    premise: "Each day, Brock took {hero}’s hat and called {them} names."
+    outcome: "{hero} told it all, and {adult} took charge of stopping Brock."
+    slots: { trouble: the bullying }
   problem:
     scene: { room: playground, pose: stand, mood: worried, prop: hat }
     simple: |
@@ -74,13 +78,17 @@ young:
 older:
   titles: ["{hero} and the List of Dates", "The Long Way to Math", "{hero} Puts It on Paper"]
   slots: { adult: Mr. Sandoval, feeling: dread, trouble: the bullying, thought: Telling will only make it worse, step: tell a teacher everything }
+  recap:
+    premise: "For weeks, two kids had mocked and shoved {hero}, who had done nothing wrong."
+    outcome: "{hero} told all of it, and {adult} got the school to step in that day."
+    slots: { step: tell the whole story }
   problem:
     scene: { room: classroom, pose: stand, mood: worried, prop: backpack }
     simple: |
       For weeks, two kids had picked on {hero}.
-      They mocked {their} voice and shoved {their} books.
+      They mocked {hero}’s voice and shoved {their} books.
       It was always just outside {adult}’s class.
-      + “It’s just a joke,” they said.
+      + “It’s just a joke,” both said.
     rich: |
       It had started last fall, outside {adult}’s math room.
       Cole and Bryn would repeat whatever {hero} said, in a stupid voice.
@@ -93,8 +101,8 @@ older:
     simple: |
       {hero} tried a new way to class.
       The two kids just waited there.
-      {their} books hit the floor again.
-      + None of this was {their} fault.
+      {hero}’s books hit the floor again.
+      + None of this was {hero}’s fault.
     rich: |
       {hero} had tried ignoring it, and {they} had tried laughing along.
       {they} had stopped raising {their} hand, so there would be nothing to copy.
@@ -119,7 +127,7 @@ older:
     scene: { room: classroom, pose: hold, mood: determined, prop: letter }
     simple: |
       {hero} listed it all for {adult}.
-      “This is bullying, and not your fault,” said {adult}.
+      “This is bullying, and not your fault,” he said.
       “It’s my job to keep you safe.”
       + He read the list twice.
     rich: |

@@ -1,6 +1,10 @@
 young:
   titles: ["{hero} and the Heavy What-If", "{hero} Brings the Rain", "One Line for {hero}"]
   slots: { adult: Ms. Okafor, feeling: worry, trouble: the class play, thought: I will forget it all, step: say one word }
+  recap:
+    premise: "{hero} had a line in the class play, and might forget it."
+    outcome: "At practice, {hero} said one word, and the next one came."
+    slots: { step: say just the first word }
   problem:
     scene: { room: classroom, pose: stand, mood: worried, prop: umbrella }
     simple: |
@@ -77,6 +81,9 @@ young:
 older:
   titles: ["{hero} and the Folded Form", "Two Nights at Pine Lake", "{hero}’s List of What-Ifs"]
   slots: { adult: Mr. Reyes, feeling: worry, trouble: the class trip, thought: I can’t last two nights, step: ask one question }
+  recap:
+    premise: "{hero} wanted to go on the class trip, but it meant two nights away."
+    outcome: "{hero} asked what happens if you can’t sleep, and {adult} had a real answer."
   problem:
     scene: { room: classroom, pose: sit, mood: worried, prop: letter }
     simple: |

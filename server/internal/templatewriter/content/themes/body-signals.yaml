@@ -1,6 +1,9 @@
 young:
   titles: ["{hero} and the Talking Tummy", "{hero}’s Shoulders Know", "{hero} at the Loud Party"]
   slots: { adult: Mrs. Dacosta, feeling: tightness, trouble: the loud party, thought: Something is wrong with me, step: ask for a quiet spot }
+  recap:
+    premise: "Loud parties tied {hero}’s tummy in knots, and one was coming."
+    outcome: "At the party, {hero} felt the knot and found a quiet spot."
   problem:
     scene: { room: living_room, pose: stand, mood: worried, prop: balloon }
     simple: |
@@ -77,6 +80,9 @@ young:
 older:
   titles: ["{hero} and the Tuesday Stomach", "{hero} Reads the Log", "{hero} at 10:40"]
   slots: { adult: Nurse Kowalski, feeling: tightness, trouble: the stomachaches, thought: They’ll think I’m making it up, step: look for a pattern }
+  recap:
+    premise: "{hero} kept getting stomachaches, though the doctor had found nothing wrong."
+    outcome: "With {adult}, {hero} worked out that the aches came on the most stressful days."
   problem:
     scene: { room: clinic, pose: sit, mood: worried }
     simple: |

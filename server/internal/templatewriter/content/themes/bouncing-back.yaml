@@ -1,6 +1,10 @@
 young:
   titles: ["{hero} and the Empty Cup", "The Bean That Didn’t", "{hero} Plants Again"]
   slots: { adult: Ms. Greenberg, feeling: disappointment, trouble: the bean, thought: I am bad at growing things, step: find out what went wrong }
+  recap:
+    premise: "All the class’s beans came up, except for {hero}’s."
+    outcome: "{hero} learned it had too much water, and planted a new one."
+    slots: { trouble: the bean that didn’t grow }
   problem:
     scene: { room: classroom, pose: hold, mood: sad }
     simple: |
@@ -51,7 +55,7 @@ young:
       + This one would get just a sip.
     rich: |
       {hero} began to wonder what Big Jim had been doing down there.
-      {they} dug him up with a spoon, and he was as soft as oatmeal.
+      {they} dug Big Jim up with a spoon, and found him as soft as oatmeal.
       Then {they} poked the dirt in Zuri’s cup, and it was only a little damp.
       “I gave him too many drinks,” {they} said slowly.
       + It was sad, but it was also rather interesting.
@@ -73,6 +77,9 @@ young:
 older:
   titles: ["{hero} and the List on the Door", "Not on the List", "{hero} Asks Why"]
   slots: { adult: Mr. Nwosu, feeling: disappointment, trouble: the audition, thought: I was stupid to even try, step: ask what to work on }
+  recap:
+    premise: "{hero} had practiced all summer for jazz band, and did not get in."
+    outcome: "{hero} asked, heard “You play well, but you rush,” and got the music back out."
   problem:
     scene: { room: classroom, pose: stand, mood: sad, prop: letter }
     simple: |

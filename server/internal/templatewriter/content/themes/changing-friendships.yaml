@@ -1,6 +1,10 @@
 young:
   titles: ["{hero} and the Worm Log", "Worm Days", "{hero} Asks for a Turn"]
   slots: { adult: Mr. Lindo, feeling: sadness, trouble: Otis’s new friend, thought: Otis is all done with me, step: ask Otis for a day }
+  recap:
+    premise: "{hero}’s best friend, Otis, now played with someone new."
+    outcome: "{hero} asked Otis, and they picked Fridays to dig for worms."
+    slots: { trouble: missing Otis, step: ask for one day to play }
   problem:
     scene: { room: playground, pose: stand, mood: sad }
     simple: |
@@ -73,12 +77,16 @@ young:
 older:
   titles: ["{hero} and Season Four", "The Saved Episode", "{hero} Presses Play"]
   slots: { adult: Coach Imani, feeling: sadness, trouble: drifting from Noor, thought: I’ve been replaced, step: be honest with Noor }
+  recap:
+    premise: "{hero}’s best friend, Noor, now spent all her time with the drama club."
+    outcome: "{hero} told Noor, “I miss you,” and they found one day a week that still worked."
+    slots: { step: say the honest thing }
   problem:
     scene: { room: playground, pose: sit, mood: sad }
     simple: |
       {hero} and Noor had been best friends for years.
       Now Noor was always with the drama club.
-      {adult}, on bus duty, saw {them} wait alone.
+      {adult}, on bus duty, saw {hero} wait alone.
       + There had not even been a fight.
     rich: |
       For six years, {hero} and Noor had watched the same bad space show each week.

@@ -1,6 +1,10 @@
 young:
   titles: ["{hero} and the Flat Zoo", "{hero} Roars", "A Road for {hero}’s Zoo"]
   slots: { adult: Mr. Amadi, feeling: anger, trouble: the block zoo, thought: He did it to be mean, step: use words to tell him }
+  recap:
+    premise: "Fitz crashed {hero}’s block zoo, and {they} still felt like roaring."
+    outcome: "“That made me mad,” {hero} told Fitz, and he helped rebuild."
+    slots: { trouble: the wrecked zoo, step: say it in calm words }
   problem:
     scene: { room: classroom, pose: sit, mood: surprised, prop: blocks }
     simple: |
@@ -77,13 +81,17 @@ young:
 older:
   titles: ["{hero} and the Ripped Poster", "{hero} Doesn’t Say It", "{hero} and the Great Juice Flood"]
   slots: { adult: Ms. Varga, feeling: anger, trouble: the ruined poster, thought: Nobody cares how hard I worked, step: say what I need }
+  recap:
+    premise: "Dev had spilled juice on {hero}’s poster, after three nights of work."
+    outcome: "{hero} told Dev, with no insults, how much it mattered, and he helped redo it."
+    slots: { step: say it without insults }
   problem:
     scene: { room: classroom, pose: stand, mood: surprised, prop: map }
     simple: |
       {hero} spent three nights on a map for class.
       {their} teacher, {adult}, would grade it next.
       Then {their} partner, Dev, spilled juice on it.
-      + “It’s just a map,” he laughed.
+      + “It’s just a map,” laughed Dev.
     rich: |
       {hero} had spent three nights inking a poster of the Nile.
       {their} partner, Dev, had so far supplied the tape.
@@ -157,7 +165,7 @@ report:
   questions:
     - "In the story, what happened when the anger came out fast? What happened when it came out in words?"
     - "What is the very first sign your body gives you that you are getting mad?"
-    - "What other feeling do you think was hiding under the anger in the story?"
+    - "When you get angry, is there ever another feeling hiding under it?"
     - "When you are mad, do you want me close by or a little way off?"
   tips:
     - "In a hot moment, say little: “You’re really mad, and I’m here.” Save the talk about what happened until everyone has cooled down."

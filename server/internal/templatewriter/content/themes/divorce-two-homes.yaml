@@ -1,6 +1,10 @@
 young:
   titles: ["{hero} and the Torn Picture", "The Road Made of Tape", "{hero} Has Two Doors"]
   slots: { adult: Ms. Halloran, feeling: sadness, trouble: the two homes, thought: It must be because of me, step: ask the big question }
+  recap:
+    premise: "{hero}’s parents did not live in the same home anymore."
+    outcome: "{hero} asked, and {adult} said, “No, kids never cause this.”"
+    slots: { step: ask whose fault it is }
   problem:
     scene: { room: classroom, pose: hold, mood: worried, prop: crayons }
     simple: |
@@ -73,6 +77,9 @@ young:
 older:
   titles: ["{hero} Quits the Mail Route", "Not the Messenger", "{hero} and the Band Fee"]
   slots: { adult: Mr. Acker, feeling: stress, trouble: being in the middle, thought: I have to keep them both happy, step: stop carrying messages }
+  recap:
+    premise: "Since the divorce, {hero}’s parents had been sending their messages through {them}."
+    outcome: "With {adult} to help, {hero} asked {their} parents to talk to each other instead."
   problem:
     scene: { room: classroom, pose: sit, mood: worried, prop: backpack }
     simple: |
@@ -134,7 +141,7 @@ older:
       {hero}’s parents tried, and at times they slipped.
       At the show, they sat far apart.
       + But they had both come.
-      {they} drummed loud enough for both.
+      {hero} drummed loud enough for both.
     rich: |
       After {adult} called, one parent said sorry, and the other went quiet first.
       They switched to email, and they still slipped now and then.

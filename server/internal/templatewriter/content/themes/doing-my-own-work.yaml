@@ -1,6 +1,10 @@
 young:
   titles: ["{hero} and the Borrowed Answer", "{hero} Counts the Ducks", "{hero}’s Very Own Six"]
   slots: { adult: Mr. Bellamy, feeling: worry, trouble: the counting page, thought: Mine will just be wrong, step: try the first one }
+  recap:
+    premise: "Counting was hard, so {hero} had been copying from a friend."
+    outcome: "{hero} counted the first row alone, and got help with the rest."
+    slots: { trouble: the copying, step: try one without peeking }
   problem:
     scene: { room: classroom, pose: sit, mood: worried, prop: crayons }
     simple: |
@@ -53,7 +57,7 @@ young:
       + There were six hats!
     rich: |
       “These are Enid’s numbers, because I keep losing my ducks,” {hero} told {adult}.
-      {adult} thanked {hero} for saying so and got out a fresh page.
+      The teacher thanked {hero} for saying so and got out a fresh page.
       {hero} wished there were some way to tell the counted ducks apart.
       + The trouble was that they were all dressed alike.
       So each time {they} counted a duck, {they} drew a hat on it.
@@ -77,6 +81,10 @@ young:
 older:
   titles: ["{hero} and the Borrowed Poem", "{hero} and Dryer Six", "{hero} and the Word Gossamer"]
   slots: { adult: Mrs. Castellano, feeling: guilt, trouble: the copied poem, thought: My own words aren’t good enough, step: write one true line }
+  recap:
+    premise: "{hero} had handed in a poem from a website as {their} own."
+    outcome: "{hero} owned up, and began a new poem with one plain, true line."
+    slots: { step: own up and start over }
   problem:
     scene: { room: classroom, pose: sit, mood: worried, prop: letter }
     simple: |

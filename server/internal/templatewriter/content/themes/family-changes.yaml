@@ -1,6 +1,10 @@
 young:
   titles: ["{hero} and the Very Loud Baby", "Is There Room on That Lap?", "{hero} Asks for Ten Minutes"]
   slots: { adult: Nana Joy, feeling: jealousy, trouble: the new baby, thought: They love the baby more, step: ask for some lap time }
+  recap:
+    premise: "A new baby had come, and {hero} always had to wait."
+    outcome: "{hero} asked, and got a whole book on {adult}’s lap."
+    slots: { trouble: all the waiting }
   problem:
     scene: { room: living_room, pose: stand, mood: sad, prop: baby }
     simple: |
@@ -13,7 +17,7 @@ young:
       He could not do a thing, but people clapped when he burped.
       + When {hero} burped, {they} had to say excuse me.
       {adult} had the best lap in the family, and it used to be {hero}’s.
-      Now {they} stood next to it, holding the bear book.
+      Now {hero} stood next to it, holding the bear book.
       “In a minute, love,” said {adult}, for the third time.
   setback:
     scene: { room: living_room, pose: sit, mood: frustrated, prop: blanket }
@@ -53,7 +57,7 @@ young:
       {hero} had one thing that the baby did not have, and that was words.
       When it was quiet, {they} got the egg timer and took it to {adult}.
       “I still need a lap, so can I have ten minutes that are just mine?”
-      “Oh, my love, my lap has missed you too,” she said.
+      “Oh, my love, my lap has missed you too,” said {adult}.
       + “Nobody gets your share, because each child comes with their own.”
       She laid the baby in his basket and turned the dial.
   resolution:
@@ -66,13 +70,17 @@ young:
     rich: |
       They read the whole bear book, and {adult} did all the voices.
       After that, {hero} had ten minutes each day, though some days they came late.
-      The baby was still loud, and {they} still did not always like him.
+      The baby was still loud, and {hero} still did not always like him.
       + {adult} said that was allowed, and that she was not fond of the noise herself.
-      One day {hero} showed him the bear, just so he would know.
+      One day {they} showed the baby the bear, just so he would know.
       He took hold of {hero}’s finger and would not give it back.
 older:
   titles: ["{hero} and the Wrong Shelf", "Somebody Else’s Cereal", "{hero} Keeps Thursday"]
   slots: { adult: Aunt Simone, feeling: resentment, trouble: the new people, thought: There’s no room for me now, step: ask to keep one thing }
+  recap:
+    premise: "A stepdad and his son had moved in, and {hero}’s home felt strange."
+    outcome: "{hero} asked to keep eggs-for-dinner night, and the whole house said yes."
+    slots: { trouble: the changes at home, step: ask to keep one thing the same }
   problem:
     scene: { room: kitchen, pose: stand, mood: frustrated, prop: box }
     simple: |

@@ -1,6 +1,10 @@
 young:
   titles: ["{hero} and the Very Loud Burp", "Excuse {hero}!", "{hero} and the Quiet Part"]
   slots: { adult: Mr. Whitaker, feeling: embarrassment, trouble: the big burp, thought: They will laugh at me forever, step: peek out }
+  recap:
+    premise: "{hero} had burped at story time, and the whole class laughed."
+    outcome: "{hero} went back to story time, and a friend scooted over."
+    slots: { step: go back and sit down }
   problem:
     scene: { room: classroom, pose: sit, mood: surprised, prop: book }
     simple: |
@@ -77,6 +81,10 @@ young:
 older:
   titles: ["{hero} and the Flying Spaghetti", "{hero} Takes a Bow", "{hero}’s Eleven Minutes of Fame"]
   slots: { adult: Mr. Dudek, feeling: embarrassment, trouble: the dropped tray, thought: No one will ever forget this, step: look up }
+  recap:
+    premise: "{hero} had dropped a full tray of noodles in front of the whole lunchroom."
+    outcome: "{hero} went back to lunch, looked up and found people busy with their own food."
+    slots: { step: go back in and look up }
   problem:
     scene: { room: classroom, pose: stand, mood: surprised, prop: apple }
     simple: |

@@ -1,6 +1,9 @@
 young:
   titles: ["{hero} and the Blinking Shoes", "{hero} Wants Those Shoes", "{hero} and the Dark Tunnel"]
   slots: { adult: Mr. Fontaine, feeling: jealousy, trouble: the blinking shoes, thought: She gets all the good things, step: say the true thing }
+  recap:
+    premise: "Zuri got shoes that blinked, and {hero}’s did not."
+    outcome: "“I wish I had those,” {hero} said, and Zuri stomped for {them}."
   problem:
     scene: { room: playground, pose: stand, mood: sad }
     simple: |
@@ -77,6 +80,10 @@ young:
 older:
   titles: ["{hero} and the Front Page", "{hero} Reads It Twice", "Page Six for {hero}"]
   slots: { adult: Mrs. Achterberg, feeling: jealousy, trouble: the front page, thought: If he’s good then I’m not, step: name one good part }
+  recap:
+    premise: "Jun’s comic had made the front page, and {hero}’s had not."
+    outcome: "{hero} told Jun which part was good, and it stung less than {they} expected."
+    slots: { step: give one honest compliment }
   problem:
     scene: { room: classroom, pose: hold, mood: surprised, prop: letter }
     simple: |

@@ -1,6 +1,10 @@
 young:
   titles: ["{hero} and the Full Boat", "No Room on the Ship", "{hero}’s Island"]
   slots: { adult: Miss Carmen, feeling: hurt, trouble: the boat game, thought: No one wants me, step: start a new game }
+  recap:
+    premise: "Two kids kept saying their boat game had no room for {hero}."
+    outcome: "{hero} started a lighthouse game, and someone asked to join."
+    slots: { trouble: being left out }
   problem:
     scene: { room: classroom, pose: stand, mood: sad, prop: box }
     simple: |
@@ -73,6 +77,10 @@ young:
 older:
   titles: ["{hero} and the Bowling Photo", "Four in the Picture", "{hero} Makes a Plan"]
   slots: { adult: Mr. Haddad, feeling: hurt, trouble: the bowling photo, thought: They like it better without me, step: ask one friend about it }
+  recap:
+    premise: "{hero} saw a photo of {their} friends out bowling, and no one had asked {them}."
+    outcome: "{hero} asked one friend about it, and she said sorry and meant it."
+    slots: { trouble: being left out }
   problem:
     scene: { room: classroom, pose: sit, mood: surprised }
     simple: |

@@ -1,6 +1,9 @@
 young:
   titles: ["{hero} and the Small Voice", "{hero} Knows Where", "{hero} and the Missing Hamster"]
   slots: { adult: Ms. Petrakis, feeling: shyness, trouble: speaking up, thought: My words won’t come out, step: whisper one word }
+  recap:
+    premise: "At school, {hero} had things to say, but they got stuck."
+    outcome: "At circle time, {hero} whispered one word, and it was heard."
   problem:
     scene: { room: classroom, pose: sit, mood: surprised, prop: box }
     simple: |
@@ -68,7 +71,7 @@ young:
       {adult} let {hero} carry him to his cage.
     rich: |
       {adult} tipped the boot, and out slid Biscuit with crumbs on his face.
-      “Do you want to tell the class?” asked {adult}, but {hero} shook {their} head.
+      “Do you want to tell the class?” asked the teacher, but {hero} shook {their} head.
       That was fine, and {they} got to carry Biscuit back instead.
       + His heart was going very fast, so {they} held him close and did not rush.
       By the cage, a boy named Arlo asked, “How did you know?”
@@ -77,6 +80,9 @@ young:
 older:
   titles: ["{hero} and the Perfect Gap", "{hero} Gets a Word In", "What {hero} Didn’t Say"]
   slots: { adult: Ms. Farouk, feeling: shyness, trouble: speaking up, thought: It will come out sounding dumb, step: say the first three words }
+  recap:
+    premise: "{hero} had plenty to say in book club, and had never said any of it."
+    outcome: "At the next meeting, {hero} got three words out, and the rest followed."
   problem:
     scene: { room: classroom, pose: sit, mood: worried, prop: book }
     simple: |

@@ -1,6 +1,10 @@
 young:
   titles: ["{hero} and the Snail Question", "A Bunch of One", "{hero} Asks a New Question"]
   slots: { adult: Mr. Amundsen, feeling: loneliness, trouble: being the only one, thought: I don’t fit in this class, step: ask a new question }
+  recap:
+    premise: "The other kids had dogs or cats, but {hero} had a snail."
+    outcome: "{hero} asked, “Who looks under rocks?” and two hands went up."
+    slots: { step: ask who likes the same things }
   problem:
     scene: { room: classroom, pose: stand, mood: worried }
     simple: |
@@ -73,6 +77,10 @@ young:
 older:
   titles: ["{hero} and the Club of One", "Made-Up Places, Thursdays", "{hero} Goes First"]
   slots: { adult: Ms. Oyelaran, feeling: loneliness, trouble: not fitting in, thought: There’s no one like me here, step: put up a sign }
+  recap:
+    premise: "Everyone at school seemed to have a crowd, except for {hero}."
+    outcome: "{hero} put up a sign for a map-drawing club, and two people came."
+    slots: { step: put up a sign for a new club }
   problem:
     scene: { room: classroom, pose: stand, mood: worried }
     simple: |

@@ -1,6 +1,9 @@
 young:
   titles: ["{hero} and the Empty Star", "{hero} the Finder", "What Can {hero} Do?"]
   slots: { adult: Mr. Ibarra, feeling: sadness, trouble: the empty star, thought: I am not good at anything, step: think back over the day }
+  recap:
+    premise: "Each kid drew a talent on a star, but {hero}’s was blank."
+    outcome: "{hero} thought back, and saw {they} {were} good at finding lost things."
   problem:
     scene: { room: classroom, pose: sit, mood: worried, prop: star }
     simple: |
@@ -73,10 +76,14 @@ young:
       + He patted his pockets, lifted some papers and turned in a full circle.
       “Now where did I put the tape?” he said, and the whole class looked at {hero}.
       + {they} let them wait for just a moment.
-      “You’re wearing it on your wrist,” {they} said.
+      “You’re wearing it on your wrist,” said {hero}.
 older:
   titles: ["{hero} and the Blank Line", "What’s {hero}’s Thing?", "{hero} Checks the Evidence"]
   slots: { adult: Ms. Thibodeaux, feeling: doubt, trouble: the yearbook form, thought: I’m just average at everything, step: look for real clues }
+  recap:
+    premise: "The yearbook form asked what {hero} was known for, and {they} had no answer."
+    outcome: "{hero} listed what people came to {them} for, and there were five things."
+    slots: { step: look for real strengths }
   problem:
     scene: { room: classroom, pose: sit, mood: worried, prop: letter }
     simple: |

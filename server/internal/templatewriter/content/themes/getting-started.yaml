@@ -1,6 +1,9 @@
 young:
   titles: ["{hero} and the Lost Floor", "{hero} Moves a Mountain", "One Sock for {hero}"]
   slots: { adult: Nana Pearl, feeling: dread, trouble: the big mess, thought: It is too much for me, step: pick up one sock }
+  recap:
+    premise: "{hero} had to clean {their} room, and the mess was huge."
+    outcome: "{hero} picked up one sock, and then the one next to it."
   problem:
     scene: { room: bedroom, pose: stand, mood: worried, prop: blocks }
     simple: |
@@ -77,6 +80,9 @@ young:
 older:
   titles: ["{hero} and the Blank Page", "{hero}’s Worst First Line", "Due Friday, {hero}"]
   slots: { adult: Mr. Osei, feeling: dread, trouble: the big essay, thought: It’s too late to even start, step: write one bad sentence }
+  recap:
+    premise: "{hero}’s big essay was due in days, and {they} had not written a word."
+    outcome: "{hero} wrote one bad sentence, and by dinner it had a page behind it."
   problem:
     scene: { room: classroom, pose: sit, mood: worried, prop: book }
     simple: |

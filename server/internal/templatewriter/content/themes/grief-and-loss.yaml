@@ -1,6 +1,10 @@
 young:
   titles: ["{hero} and the Pancake Song", "Missing Miss Pearl", "{hero} Makes the First One"]
   slots: { adult: Uncle Ray, feeling: sadness, trouble: missing Miss Pearl, thought: It will always hurt this much, step: sing the pancake song }
+  recap:
+    premise: "{hero} loved Miss Pearl, and Miss Pearl had died."
+    outcome: "{hero} and {adult} sang her pancake song, and missed her together."
+    slots: { step: share one good memory }
   problem:
     scene: { room: kitchen, pose: sit, mood: sad }
     simple: |
@@ -74,13 +78,17 @@ young:
 older:
   titles: ["{hero} and Seven Across", "The Unfinished Crossword", "{hero} Says His Name"]
   slots: { adult: Ms. Delacroix, feeling: grief, trouble: missing Walt, thought: I should be over this by now, step: tell one story about Walt }
+  recap:
+    premise: "Walt had been like family to {hero}, and last month he had died."
+    outcome: "{hero} told {adult} about Walt and his crosswords, and cried, and laughed once too."
+    slots: { step: share one memory }
   problem:
     scene: { room: classroom, pose: sit, mood: sad, prop: letter }
     simple: |
-      Walt was like family to {hero}, and he had died.
+      Walt had been like family to {hero}, and Walt had died.
       They used to do crosswords.
       Weeks later, {adult} gave one out in class.
-      + {they} had not seen it coming.
+      + {hero} had not seen it coming.
     rich: |
       Walt had been part of {hero}’s whole life, and six weeks ago he had died.
       They used to do the crossword, in pen, with Walt making up words to fit.

@@ -1,6 +1,10 @@
 young:
   titles: ["{hero} and the Stuck Zipper", "{hero} Feeds the Fish", "Zip, {hero}, Zip!"]
   slots: { adult: Grandma Lou, feeling: frustration, trouble: the stuck zipper, thought: I can’t do anything by myself, step: look at it up close }
+  recap:
+    premise: "{hero}’s coat zipper stuck every time, no matter how {they} pulled."
+    outcome: "{hero} looked closely, freed a bit of cloth, and zipped it."
+    slots: { step: slow down and look closely }
   problem:
     scene: { room: living_room, pose: stand, mood: determined, prop: hat }
     simple: |
@@ -71,12 +75,15 @@ young:
       {they} undid it, put it on and fed the fish again.
       It was harder from the top, and it took three more tries.
       + {adult} kept her hands in her pockets the whole time.
-      At last the zipper sailed all the way up to {hero}’s chin.
+      At last the zipper sailed all the way up to {their} chin.
       + The dog had used up quite a lot of the snow by then.
       {hero} found a smooth patch by the fence and flopped into it.
 older:
   titles: ["{hero} and the Robot That Turned Left", "{hero}, Try Nineteen", "One Change for {hero}"]
   slots: { adult: Ms. Adeyemi, feeling: frustration, trouble: the robot maze, thought: I’m just not built for this, step: test one small piece }
+  recap:
+    premise: "{hero}’s robot had hit the same wall of its maze twelve times."
+    outcome: "{hero} tested one turn at a time, and the robot got one wall farther."
   problem:
     scene: { room: classroom, pose: sit, mood: frustrated, prop: car }
     simple: |

@@ -1,6 +1,10 @@
 young:
   titles: ["{hero} and One More Hug", "The Goodbye Window", "{hero} Gives the Push"]
   slots: { adult: Miss Lucia, feeling: sadness, trouble: saying goodbye, thought: I can’t do a whole day, step: make up a goodbye }
+  recap:
+    premise: "{hero} liked school, but saying goodbye each morning hurt."
+    outcome: "Next morning, {hero} tried one hug and one beep, and went in."
+    slots: { step: make up a short goodbye }
   problem:
     scene: { room: classroom, pose: stand, mood: sad, prop: backpack }
     simple: |
@@ -73,6 +77,9 @@ young:
 older:
   titles: ["{hero} and the Drop-Off Lane", "As Far as the Door", "{hero} and Monday Morning"]
   slots: { adult: Mrs. Okoro, feeling: dread, trouble: leaving home, thought: Something will go wrong while I’m gone, step: go in for one class }
+  recap:
+    premise: "Since the break, {hero} had found it very hard to leave home for school."
+    outcome: "The next morning, {adult} met {hero} at the gate, and {they} made it through one class."
   problem:
     scene: { room: playground, pose: stand, mood: worried, prop: backpack }
     simple: |

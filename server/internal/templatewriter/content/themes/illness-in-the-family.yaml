@@ -1,6 +1,9 @@
 young:
   titles: ["{hero} and the Quiet House", "A Picnic on the Bed", "{hero} Stops Whispering"]
   slots: { adult: Uncle Teo, feeling: worry, trouble: Gran being sick, thought: My noise made her sick, step: ask what is going on }
+  recap:
+    premise: "{hero}’s gran was sick, and no one had said why."
+    outcome: "{hero} asked, and {adult} said, “Nothing you did made her sick.”"
   problem:
     scene: { room: living_room, pose: stand, mood: worried }
     simple: |
@@ -66,13 +69,17 @@ young:
     rich: |
       Gran was still sick, and that day she was too tired.
       {adult} took {hero} to the park instead, where {they} could yell.
-      But Sunday was a better day, and {they} carried in the basket.
+      But Sunday was a better day, and {hero} carried in the basket.
       + {they} had drawn some ants on bits of paper, to make it real.
       {hero} sat on the quilt and nibbled a cracker without a sound.
       “Crunch it, please,” said Gran, “I have missed that noise.”
 older:
   titles: ["{hero} and the Late Essay", "Everything’s Fine", "{hero} Hands Over the List"]
   slots: { adult: Ms. Rahimi, feeling: worry, trouble: things at home, thought: I can’t be one more problem, step: show someone the list }
+  recap:
+    premise: "{hero}’s aunt was very ill, and {they} had been quietly doing all the chores."
+    outcome: "{hero} listed it all, and {adult} found adults to take on the biggest jobs."
+    slots: { step: say how much there is to do }
   problem:
     scene: { room: classroom, pose: sit, mood: sleepy }
     simple: |

@@ -1,6 +1,10 @@
 young:
   titles: ["{hero} and the Boy by the Tree", "The Bakery Needs Help", "{hero} Finds One More Job"]
   slots: { adult: Ms. Amari, feeling: worry, trouble: the boy who watches, thought: One more will spoil our game, step: offer Kofi a job }
+  recap:
+    premise: "Kofi watched {hero}’s game each day, and never got asked in."
+    outcome: "{hero} asked Kofi to do the mud cake sprinkles, and he did."
+    slots: { trouble: leaving Kofi out, step: make room for one more }
   problem:
     scene: { room: playground, pose: sit, mood: happy, prop: cake }
     simple: |
@@ -73,6 +77,10 @@ young:
 older:
   titles: ["{hero} and the Fifth Chair", "Looking for Something in Her Bag", "{hero} and the Quiz Team"]
   slots: { adult: Mrs. Lacroix, feeling: guilt, trouble: picking groups, thought: Someone else will ask her, step: invite Marta by name }
+  recap:
+    premise: "Marta was always left over when groups were picked, and {hero} had let it happen."
+    outcome: "Next time, {hero} asked Marta first, by name, and she pulled up a chair."
+    slots: { trouble: leaving Marta out, step: be the one who asks }
   problem:
     scene: { room: classroom, pose: sit, mood: calm }
     simple: |

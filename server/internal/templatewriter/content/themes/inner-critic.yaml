@@ -1,6 +1,10 @@
 young:
   titles: ["{hero} and the Grumpy Crow", "{hero}’s Potato Horse", "{hero} Talks Back"]
   slots: { adult: Ms. Lindy, feeling: sadness, trouble: the horse picture, thought: I make everything ugly, step: try a kinder voice }
+  recap:
+    premise: "A voice in {hero}’s head said mean things about {their} art."
+    outcome: "“I’m still learning horses,” {hero} said, and painted one more."
+    slots: { trouble: the mean voice, step: try some kinder words }
   problem:
     scene: { room: classroom, pose: sit, mood: worried, prop: paintbrush }
     simple: |
@@ -77,6 +81,10 @@ young:
 older:
   titles: ["{hero} and the Commentator", "{hero} Takes the Mic", "Live From {hero}’s Head"]
   slots: { adult: Coach Nakamura, feeling: shame, trouble: the missed serves, thought: I always mess everything up, step: say only the facts }
+  recap:
+    premise: "Each time {hero} missed a serve, a voice in {their} head said, “Useless.”"
+    outcome: "At the next miss, {hero} said only, “That one was low,” and served again."
+    slots: { step: stick to the facts }
   problem:
     scene: { room: playground, pose: hold, mood: worried, prop: ball }
     simple: |
@@ -157,7 +165,7 @@ report:
   questions:
     - "In the story, did the mean voice ever help the hero do better?"
     - "If the grumpy voice in a person’s head were a character, what would it look like?"
-    - "What would you say to a friend who made the same mistake as the hero?"
+    - "What would you say to a friend who had just made a mistake?"
     - "What is something kind and true that you could say to yourself?"
   tips:
     - "If you hear “I’m so bad at this,” hold off on arguing. Try “That’s a harsh voice. What would a fair one say?”"

@@ -1,6 +1,10 @@
 young:
   titles: ["{hero} and the Rhyme That Stung", "Not Smelly Nelly", "{hero} Finds a Better Joke"]
   slots: { adult: Miss Anjali, feeling: guilt, trouble: the name rhyme, thought: Now I am a mean kid, step: stop the rhyme }
+  recap:
+    premise: "{hero} made up a rhyme about Nelly, and it made her cry."
+    outcome: "{hero} told Nelly sorry, and asked the others to stop, too."
+    slots: { step: say sorry and stop the rhyme }
   problem:
     scene: { room: classroom, pose: cheer, mood: happy }
     simple: |
@@ -73,6 +77,9 @@ young:
 older:
   titles: ["{hero} and the Running Joke", "The Laugh That Came Late", "{hero} Retires a Bit"]
   slots: { adult: Coach Moreau, feeling: guilt, trouble: the nickname, thought: Being funny is all I have, step: drop the joke for good }
+  recap:
+    premise: "{hero} had given Ravi a nickname that got laughs, and Ravi hated it."
+    outcome: "{hero} told Ravi, “I’m sorry, and it’s done,” and used his real name from then on."
   problem:
     scene: { room: playground, pose: stand, mood: happy, prop: ball }
     simple: |

@@ -1,6 +1,10 @@
 young:
   titles: ["{hero} and the Pinky Promise", "{hero} and the Giant Bubbles", "{hero} Comes Back"]
   slots: { adult: Miss Corinne, feeling: guilt, trouble: the pinky promise, thought: I will miss all the fun, step: go back to Hugo }
+  recap:
+    premise: "{hero} promised to play with Hugo, then ran off to chase bubbles."
+    outcome: "{hero} went back to Hugo, said sorry, and played bakery."
+    slots: { trouble: the broken promise, step: go and keep the promise }
   problem:
     scene: { room: playground, pose: stand, mood: surprised, prop: balloon }
     simple: |
@@ -28,7 +32,7 @@ young:
       After twenty more, {they} moved behind the slide, where Hugo could not see.
       But from there, {they} could still see Hugo.
       + He had swept the stump and set out a leaf for a plate.
-      He was sitting very straight beside one mud cake.
+      Hugo was sitting very straight beside one mud cake.
       + Whenever someone came near, he looked up, and then he looked down again.
       On top, in pebbles, was the first letter of {hero}’s name.
   low_point:
@@ -58,7 +62,7 @@ young:
       + Behind {them} everyone shouted, “Ooh,” and {they} did not turn around.
       “I said I’d come and I made you wait, and I’m sorry,” {they} told Hugo.
       + “I thought you forgot,” said Hugo.
-      “I brought frosting,” said {hero}.
+      “And I brought frosting.”
   resolution:
     scene: { room: playground, pose: sit, mood: happy, prop: cake }
     simple: |
@@ -71,12 +75,15 @@ young:
       But Hugo spread the foam on with a stick, and the cake looked nearly real.
       {hero} pretended to eat three slices and paid with an acorn.
       + Hugo put the acorn in a special place, because it was his first one.
-      {hero}’s pinky felt loose and comfortable again.
+      {their} pinky felt loose and comfortable again.
       + Across the grass, the bucket was being rinsed and put away.
       Then one last little bubble drifted over and landed on the cake, like a cherry.
 older:
   titles: ["{hero} and the Better Offer", "{hero}’s Saturday", "{hero} Said Ten O’Clock"]
   slots: { adult: Aunt Rosalind, feeling: guilt, trouble: the Saturday promise, thought: I’ll be left out of everything, step: send an honest answer }
+  recap:
+    premise: "{hero} had promised Lyle {their} Saturday, then faked being sick for a better offer."
+    outcome: "{hero} told Lyle the truth, and showed up on Saturday after all."
   problem:
     scene: { room: kitchen, pose: sit, mood: surprised, prop: letter }
     simple: |

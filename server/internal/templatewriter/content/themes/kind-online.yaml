@@ -1,6 +1,10 @@
 young:
   titles: ["{hero} and the Trash Can Sticker", "{hero} Sends a Picture", "{hero} and the Face on the Other Side"]
   slots: { adult: Uncle Dom, feeling: worry, trouble: the silly stickers, thought: She won’t be my friend now, step: ask to call Tia }
+  recap:
+    premise: "{hero} sent rude stickers to {their} cousin Tia, and she cried."
+    outcome: "{hero} called Tia, saw her sad face, and said sorry."
+    slots: { trouble: the rude stickers, step: call and say sorry }
   problem:
     scene: { room: living_room, pose: sit, mood: happy, prop: crayons }
     simple: |
@@ -77,6 +81,9 @@ young:
 older:
   titles: ["{hero} and the Forty Laughs", "{hero} Is Typing", "{hero} Takes It Down"]
   slots: { adult: Aunt Celeste, feeling: guilt, trouble: the group chat, thought: It’s too late to fix it, step: take the picture down }
+  recap:
+    premise: "{hero} had posted a bad photo of Wes, and the jokes had turned mean."
+    outcome: "{hero} took the photo down and told Wes sorry, where the whole chat could see."
   problem:
     scene: { room: kitchen, pose: sit, mood: happy }
     simple: |

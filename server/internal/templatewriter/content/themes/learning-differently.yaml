@@ -1,6 +1,10 @@
 young:
   titles: ["{hero} and the Slippery Words", "{hero} Builds a Word", "{hero}’s Way to Read"]
   slots: { adult: Mrs. Nwosu, feeling: sadness, trouble: the word page, thought: My brain is too slow, step: try it with blocks }
+  recap:
+    premise: "Reading took {hero} much longer than it took the other kids."
+    outcome: "{hero} built a word with letter blocks, and then read it."
+    slots: { trouble: reading time, step: try it a different way }
   problem:
     scene: { room: classroom, pose: sit, mood: worried, prop: book }
     simple: |
@@ -77,6 +81,10 @@ young:
 older:
   titles: ["{hero} and the Early Page Turn", "{hero} Takes the Long Way", "Two Pages Behind: {hero}"]
   slots: { adult: Mr. Kessler, feeling: shame, trouble: the class reading, thought: Slow must mean not smart, step: ask to try listening }
+  recap:
+    premise: "Reading took {hero} twice as long as the rest, and {they} had been hiding it."
+    outcome: "{hero} tried hearing the chapter aloud, and had plenty to say about it."
+    slots: { step: ask to learn a different way }
   problem:
     scene: { room: classroom, pose: sit, mood: worried, prop: book }
     simple: |

@@ -1,6 +1,10 @@
 young:
   titles: ["{hero} and the Rest of the Story", "What Tomas Was Saying", "{hero} Saves It for Later"]
   slots: { adult: Mr. Osei, feeling: impatience, trouble: the cat story, thought: I have to say mine right now, step: ask what happened next }
+  recap:
+    premise: "{hero} kept talking over Tomas, until he stopped telling {them} things."
+    outcome: "{hero} asked Tomas about his cat, and heard it to the end."
+    slots: { trouble: talking over Tomas, step: ask and really listen }
   problem:
     scene: { room: classroom, pose: sit, mood: happy, prop: apple }
     simple: |
@@ -73,6 +77,10 @@ young:
 older:
   titles: ["{hero} and the Missing Sentence", "What Did I Just Say?", "{hero} Leaves a Gap"]
   slots: { adult: Mrs. Kowal, feeling: embarrassment, trouble: Farah’s news, thought: I need the perfect thing to say, step: ask to hear it again }
+  recap:
+    premise: "Farah had told {hero} something big, and {they} had not been listening."
+    outcome: "{hero} asked Farah to say it again, and this time {they} heard that she was moving."
+    slots: { trouble: missing Farah’s news }
   problem:
     scene: { room: classroom, pose: sit, mood: calm, prop: book }
     simple: |

@@ -1,6 +1,10 @@
 young:
   titles: ["{hero} and the Long Slide Down", "{hero}’s Frog Comes Home", "One More Spin for {hero}"]
   slots: { adult: Aunt Bibi, feeling: disappointment, trouble: the frog game, thought: "I never get to win", step: pick up one frog }
+  recap:
+    premise: "{hero} lost the frog game to Kip, and flipped the board."
+    outcome: "{hero} picked up the frogs and told Kip, “Good game.”"
+    slots: { step: go back and be a good sport }
   problem:
     scene: { room: living_room, pose: sit, mood: surprised, prop: box }
     simple: |
@@ -77,6 +81,10 @@ young:
 older:
   titles: ["{hero} and the Last Point", "{hero} Comes Back to the Table", "Eleven to Nine for {hero}"]
   slots: { adult: Coach Okoro, feeling: disappointment, trouble: the final match, thought: All that practice was for nothing, step: go and shake hands }
+  recap:
+    premise: "{hero} had lost the ping-pong final, and had left without shaking hands."
+    outcome: "{hero} found the winner and shook his hand, late but for real."
+    slots: { trouble: the lost final }
   problem:
     scene: { room: playground, pose: stand, mood: surprised, prop: ball }
     simple: |
@@ -139,7 +147,7 @@ older:
     scene: { room: playground, pose: stand, mood: calm, prop: ball }
     simple: |
       It still stung when Anders took the cup.
-      But he stayed late to show {hero} the spin.
+      But Anders stayed late to show {hero} the spin.
       + {adult} left the net up.
       On try twenty, {hero} hit one back.
     rich: |

@@ -1,6 +1,10 @@
 young:
   titles: ["{hero} and the Toast Crust", "Goodbye, Old Noodle", "{hero} and the Quiet Kitchen"]
   slots: { adult: Aunt Bibi, feeling: sadness, trouble: missing Noodle, thought: I should have hugged him more, step: draw a picture of Noodle }
+  recap:
+    premise: "Noodle, the old dog that {hero} loved, had died."
+    outcome: "{hero} drew Noodle with his ear up, and {adult} cried a little too."
+    slots: { step: draw one good memory }
   problem:
     scene: { room: kitchen, pose: sit, mood: sad }
     simple: |
@@ -50,7 +54,7 @@ young:
       “No, he was old, and so loved,” said {adult}.
       + She cried a bit, too.
     rich: |
-      {hero} did not want to forget him after all, so {they} got the crayons.
+      {hero} did not want to forget Noodle after all, so {they} got the crayons.
       {they} drew the ear that stood up and the ear that never did.
       “Did he know I loved him?” {they} asked.
       “He knew it every day,” said {adult}, and she put an arm around {hero}.
@@ -73,6 +77,10 @@ young:
 older:
   titles: ["{hero} and the Six-Inch Gap", "Not Just a Cat", "{hero} Leaves the Door Open"]
   slots: { adult: Mr. Farouk, feeling: grief, trouble: missing Biscuit, thought: I should have noticed sooner, step: talk about Biscuit }
+  recap:
+    premise: "Biscuit, who had been {hero}’s cat for as long as {they} could remember, had died."
+    outcome: "{hero} talked about Biscuit, and {adult} said that loving her had been enough."
+    slots: { step: share one memory }
   problem:
     scene: { room: classroom, pose: sit, mood: sad }
     simple: |

@@ -1,6 +1,10 @@
 young:
   titles: ["{hero} and the Tunnel for Two", "The Other End of the Tunnel", "{hero} Digs a Hello"]
   slots: { adult: Mr. Abara, feeling: shyness, trouble: saying hello, thought: She won’t want to play with me, step: ask about the hill }
+  recap:
+    premise: "{hero} wanted to play with a girl, but “hi” got stuck."
+    outcome: "{hero} asked about her sand hill, and she held out a scoop."
+    slots: { step: ask one small question }
   problem:
     scene: { room: playground, pose: stand, mood: worried }
     simple: |
@@ -73,6 +77,10 @@ young:
 older:
   titles: ["{hero} and the Pigeon Comic", "One Table Over", "{hero} and the Wrong Opening Line"]
   slots: { adult: Ms. Lindqvist, feeling: doubt, trouble: starting a conversation, thought: Everyone has enough friends already, step: ask about the comic }
+  recap:
+    premise: "{hero} had sat near Dev at lunch for three weeks without saying a word."
+    outcome: "{hero} asked Dev what he was drawing, and he turned the page around."
+    slots: { step: ask one real question }
   problem:
     scene: { room: classroom, pose: sit, mood: worried, prop: book }
     simple: |

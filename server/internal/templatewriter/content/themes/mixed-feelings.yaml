@@ -1,6 +1,10 @@
 young:
   titles: ["{hero} and the Swirl", "{hero}’s Two Faces", "{hero} and the Last Day"]
   slots: { adult: Miss Halima, feeling: muddle, trouble: the last day, thought: I am doing my feelings wrong, step: pick two faces }
+  recap:
+    premise: "School was ending, and {hero} felt glad and sad at once."
+    outcome: "“I’m glad and sad,” said {hero}, and {adult} said, “Me too.”"
+    slots: { step: say both feelings }
   problem:
     scene: { room: classroom, pose: stand, mood: surprised, prop: balloon }
     simple: |
@@ -77,13 +81,16 @@ young:
 older:
   titles: ["{hero} Makes the List", "{hero} and the Word And", "{hero}’s Good Bad News"]
   slots: { adult: Mr. Sandoval, feeling: confusion, trouble: the choir list, thought: A real friend wouldn’t feel glad, step: say both true things }
+  recap:
+    premise: "{hero} had made the choir, and {their} best friend, Yara, had not."
+    outcome: "{hero} told Yara, “I’m glad for me and sad for you,” and she nodded."
   problem:
     scene: { room: classroom, pose: stand, mood: surprised, prop: letter }
     simple: |
       {adult}, the music teacher, put up the choir list.
       {hero} had made it!
       {their} best friend, Yara, had not.
-      + It had been her idea to try out.
+      + It had been Yara’s idea to try out.
     rich: |
       {adult}, the music teacher, taped up the list for the touring choir.
       {hero}’s name was third from the top, and joy went through {them} like a rocket.

@@ -1,6 +1,9 @@
 young:
   titles: ["{hero} and the Wrong Toast", "{hero}’s Gray Blob", "What’s the Matter, {hero}?"]
   slots: { adult: Uncle Ravi, feeling: yuckiness, trouble: the mystery feeling, thought: Everything is just wrong, step: draw how it feels }
+  recap:
+    premise: "{hero} felt all wrong inside, and did not know its name."
+    outcome: "{hero} drew it, and {adult} helped find its name, which was “lonely.”"
   problem:
     scene: { room: kitchen, pose: sit, mood: frustrated }
     simple: |
@@ -77,6 +80,9 @@ young:
 older:
   titles: ["{hero} Is Fine", "{hero} and the Right Word", "Ten Letters for {hero}"]
   slots: { adult: Aunt Marisol, feeling: heaviness, trouble: the bad mood, thought: I don’t even know what’s wrong, step: look for the right word }
+  recap:
+    premise: "{hero} had felt off ever since the school show, and could not say how."
+    outcome: "{hero} tried word after word with {adult}, until “let down” fit."
   problem:
     scene: { room: kitchen, pose: sit, mood: sad, prop: backpack }
     simple: |
@@ -95,7 +101,7 @@ older:
   setback:
     scene: { room: kitchen, pose: stand, mood: frustrated }
     simple: |
-      “Are you mad or just tired?” she asked.
+      “Are you mad or just tired?” asked {adult}.
       “I said I’m fine!” yelled {hero}.
       The fridge door slammed, and the magnets fell.
       + It did not sound very fine.
@@ -141,7 +147,7 @@ older:
       It still hurt, but now {hero} knew where.
       {they} said sorry for the yelling.
       + Then {they} told all about the lights.
-      {adult} added {their} name to the program in pen.
+      {adult} added {hero}’s name to the program in pen.
     rich: |
       It still hurt, but now {hero} knew where the edges were.
       {they} said sorry for snapping and picked up the magnets.

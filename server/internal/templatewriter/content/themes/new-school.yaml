@@ -1,6 +1,9 @@
 young:
   titles: ["What the Bell Meant", "A Square for {hero}", "{hero} and the Little Bell"]
   slots: { adult: Mrs. Quintero, feeling: worry, trouble: the new school, thought: I will never learn it all, step: ask someone the way }
+  recap:
+    premise: "{hero} was at a new school, where nothing was the same."
+    outcome: "{hero} asked a girl the way to lunch, and she came along."
   problem:
     scene: { room: classroom, pose: stand, mood: worried, prop: backpack }
     simple: |
@@ -28,7 +31,7 @@ young:
       {they} put on {their} coat, zipped it to the top and waited at the door.
       + It was the fastest {they} had ever done that zipper.
       When {they} turned around, the whole class was sitting on the rug.
-      They began to sing a song that {they} had never heard.
+      The class began a song that {hero} had never heard.
   low_point:
     scene: { room: classroom, pose: stand, mood: sad }
     simple: |
@@ -73,6 +76,10 @@ young:
 older:
   titles: ["{hero} and Room 114B", "The Map That Lied", "{hero} Starts in March"]
   slots: { adult: Mr. Tuala, feeling: loneliness, trouble: the new school, thought: I’m nobody here, step: admit to being lost }
+  recap:
+    premise: "{hero} had changed schools midyear, and still got lost and ate alone."
+    outcome: "{hero} told a boy, “I’m new and I’m lost,” and he showed {them} the way."
+    slots: { step: ask one person the way }
   problem:
     scene: { room: classroom, pose: hold, mood: worried, prop: map }
     simple: |

@@ -1,6 +1,9 @@
 young:
   titles: ["{hero} and the Droopy Shoulders", "Why Won’t Suki Laugh?", "{hero} Takes a Second Look"]
   slots: { adult: Mr. Ellison, feeling: confusion, trouble: Suki’s quiet day, thought: She doesn’t like me today, step: look closely and ask }
+  recap:
+    premise: "Suki always laughed at {hero}’s duck voice, but not today."
+    outcome: "{hero} asked Suki, “Are you sad?” and she nodded and scooted close."
   problem:
     scene: { room: classroom, pose: stand, mood: happy }
     simple: |
@@ -73,6 +76,9 @@ young:
 older:
   titles: ["{hero} and the Face-Down Test", "Two Kinds of Fine", "{hero} Asks Twice"]
   slots: { adult: Ms. Duarte, feeling: confusion, trouble: Andre’s mood, thought: He must be mad at me, step: ask a second time }
+  recap:
+    premise: "{hero}’s friend Andre had gone quiet, and would only say, “I’m fine.”"
+    outcome: "{hero} asked again, and it turned out that Andre was sad about a grade, not mad."
   problem:
     scene: { room: classroom, pose: sit, mood: happy }
     simple: |

@@ -1,6 +1,9 @@
 young:
   titles: ["{hero} and the Blue Puddle", "{hero} Says It Was Me", "{hero} and the Innocent Cat"]
   slots: { adult: Aunt Winnie, feeling: guilt, trouble: the spilled paint, thought: She won’t like me anymore, step: say who did it }
+  recap:
+    premise: "{hero} spilled paint on the rug, and blamed the cat."
+    outcome: "“It was me,” said {hero}, and {they} helped {adult} scrub."
   problem:
     scene: { room: living_room, pose: sit, mood: surprised, prop: paintbrush }
     simple: |
@@ -72,12 +75,16 @@ young:
       The paints went up on the shelf for the rest of the day.
       {hero} scrubbed until the bubbles turned blue, but a pale spot stayed.
       + It looked a bit like a pond, far away.
-      {they} told the cat {they} {were} sorry, and he thought it over.
+      {they} told the cat {they} {were} sorry, and the cat thought it over.
       + He washed one foot, and then he washed the other.
       Then he lay down right on the spot and began to purr.
 older:
   titles: ["{hero} and the Dry Beans", "{hero}’s Day to Water", "{hero} Adds a Line"]
   slots: { adult: Dr. Mbeki, feeling: guilt, trouble: the dead plants, thought: They’ll never count on me again, step: say it was my day }
+  recap:
+    premise: "{hero} had let the team’s plants die, and had let Desmond take the blame."
+    outcome: "{hero} told the team, “It was my day to water,” and Desmond got his place back."
+    slots: { step: own up to the team }
   problem:
     scene: { room: classroom, pose: stand, mood: surprised, prop: flower }
     simple: |

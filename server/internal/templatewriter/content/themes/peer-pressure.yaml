@@ -1,6 +1,10 @@
 young:
   titles: ["{hero} and the Gap in the Fence", "{hero} Stays In", "{hero} the Chicken"]
   slots: { adult: Mr. Yoshida, feeling: worry, trouble: the fence game, thought: They won’t play with me anymore, step: say no }
+  recap:
+    premise: "{hero}’s friends kept daring {them} to sneak through the school fence."
+    outcome: "{hero} said, “No, I’m staying here,” and {adult} fixed the gap."
+    slots: { trouble: the fence dare }
   problem:
     scene: { room: playground, pose: stand, mood: worried, prop: ball }
     simple: |
@@ -78,6 +82,9 @@ young:
 older:
   titles: ["{hero} and the Two O’Clock Plan", "{hero} Sits This One Out", "Everybody but {hero}"]
   slots: { adult: Mr. Pruitt, feeling: pressure, trouble: the class prank, thought: I’ll be the only one, step: say a short no }
+  recap:
+    premise: "The class had planned a mean prank, and wanted {hero} to give the signal."
+    outcome: "{hero} said, “I’m out,” and after a long second, someone else said it too."
   problem:
     scene: { room: classroom, pose: sit, mood: worried, prop: letter }
     simple: |

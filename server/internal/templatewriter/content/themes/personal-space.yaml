@@ -1,6 +1,9 @@
 young:
   titles: ["{hero} and the Too-Big Hug", "One Whole Arm Away", "{hero} Asks First"]
   slots: { adult: Mr. Salazar, feeling: hurt, trouble: the big hugs, thought: Remy does not like me, step: ask before hugging }
+  recap:
+    premise: "{hero} loved to give big hugs, but Remy kept backing away."
+    outcome: "{hero} asked, “Hug or high five?” and Remy picked high five."
   problem:
     scene: { room: classroom, pose: cheer, mood: happy }
     simple: |
@@ -73,6 +76,9 @@ young:
 older:
   titles: ["{hero} and the Backward Step", "About an Arm", "{hero} Gives It Room"]
   slots: { adult: Ms. Novak, feeling: embarrassment, trouble: getting too close, thought: I creep everyone out, step: ask what is okay }
+  recap:
+    premise: "Lena had told {hero}, in front of people, that {they} always stood too close."
+    outcome: "{hero} asked Lena how close was okay, and she showed {them} and smiled."
   problem:
     scene: { room: classroom, pose: stand, mood: happy }
     simple: |
@@ -90,12 +96,12 @@ older:
   setback:
     scene: { room: classroom, pose: stand, mood: surprised }
     simple: |
-      {hero} tugged her hood to make her laugh.
+      {hero} tugged Lena’s hood to make her laugh.
       “Back off!” said Lena.
       “You do kind of do that,” said a boy.
       + No one spoke up to say no.
     rich: |
-      She seemed tense, so {hero} flipped her hood over her head to cheer her up.
+      Lena seemed tense, so {hero} flipped her hood over her head to cheer her up.
       “Can you please just back off?” said Lena.
       “Relax, I do it to everyone,” {hero} said, and looked around for support.
       “Yeah, you do,” said Malik, and not in a supporting way.
@@ -120,7 +126,7 @@ older:
       {hero} stopped a desk away from Lena.
       “I’m sorry, and how close is okay?”
       “About here, and hands off my hood.”
-      + That was all she wanted.
+      + That was all Lena wanted.
     rich: |
       {hero} could guess for the rest of {their} life, or {they} could ask.
       At the bell, {they} stopped a full desk away from Lena.

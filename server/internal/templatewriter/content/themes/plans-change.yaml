@@ -1,6 +1,9 @@
 young:
   titles: ["{hero} and the Bus That Didn’t Come", "But It’s Farm Day!", "{hero} Milks a Glove"]
   slots: { adult: Mr. Kaplan, feeling: disappointment, trouble: the farm trip, thought: The whole day is ruined, step: make a new plan }
+  recap:
+    premise: "{hero} had waited weeks for the farm trip, and it was called off."
+    outcome: "{hero} made a farm out of chairs, and the class came to visit."
   problem:
     scene: { room: classroom, pose: stand, mood: surprised, prop: hat }
     simple: |
@@ -73,6 +76,10 @@ young:
 older:
   titles: ["{hero} and the Color-Coded Saturday", "Plan B, in Pencil", "{hero} and the Closed Coaster"]
   slots: { adult: Uncle Dmitri, feeling: frustration, trouble: the canceled trip, thought: It’s this plan or nothing, step: save the best part }
+  recap:
+    premise: "{hero} had planned a theme park trip for weeks, and it was canceled."
+    outcome: "{hero} had most wanted to scream in the wind, so {they} took a kite up the hill."
+    slots: { step: save the best part of the plan }
   problem:
     scene: { room: kitchen, pose: hold, mood: surprised, prop: map }
     simple: |

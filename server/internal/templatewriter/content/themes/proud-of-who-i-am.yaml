@@ -1,6 +1,10 @@
 young:
   titles: ["{hero} and the Other Birthday Song", "{hero}’s Own Song", "Three Claps for {hero}"]
   slots: { adult: Ms. Calloway, feeling: shame, trouble: the birthday song, thought: Our way is the wrong way, step: teach one little part }
+  recap:
+    premise: "{hero} sang a song from home, and a boy said it was wrong."
+    outcome: "{hero} taught the class the claps, and some kids joined in."
+    slots: { trouble: the song from home, step: share one bit of the song }
   problem:
     scene: { room: classroom, pose: stand, mood: happy, prop: cake }
     simple: |
@@ -77,6 +81,10 @@ young:
 older:
   titles: ["{hero} and the Dented Tin", "What’s in {hero}’s Lunch?", "{hero} Lifts the Lid"]
   slots: { adult: Mr. Abernathy, feeling: shame, trouble: the lunch from home, thought: I should just be like them, step: take the lid back off }
+  recap:
+    premise: "A boy had mocked {hero}’s lunch, an old family dish, and {they} had laughed along."
+    outcome: "{hero} brought the dish again, and {adult} made it clear that the remarks would stop."
+    slots: { step: bring that lunch again }
   problem:
     scene: { room: classroom, pose: sit, mood: worried, prop: box }
     simple: |

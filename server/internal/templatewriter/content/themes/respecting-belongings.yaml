@@ -1,6 +1,10 @@
 young:
   titles: ["{hero} and the Tiny Fox", "{hero}’s Heavy Pocket", "{hero} and the Fox’s Way Home"]
   slots: { adult: Mrs. Eze, feeling: guilt, trouble: the toy fox, thought: It’s too late to give it back, step: take it back }
+  recap:
+    premise: "{hero} took Barnaby’s toy fox, and it was still in {their} pocket."
+    outcome: "{hero} gave Barnaby his fox and said, “I took it, and I’m sorry.”"
+    slots: { step: give the toy back }
   problem:
     scene: { room: classroom, pose: hold, mood: surprised, prop: box }
     simple: |
@@ -77,6 +81,10 @@ young:
 older:
   titles: ["{hero} and the Deep Blue", "{hero} Was Going to Ask", "{hero} and the Empty Slot"]
   slots: { adult: Mr. Oyelaran, feeling: guilt, trouble: the borrowed marker, thought: She’ll think I’m a thief, step: hand it back in person }
+  recap:
+    premise: "{hero} had used up Ilse’s best marker without asking, and then hidden it."
+    outcome: "{hero} gave it back to Ilse, told her the truth and offered to replace it."
+    slots: { step: own up in person }
   problem:
     scene: { room: classroom, pose: sit, mood: calm, prop: crayons }
     simple: |
@@ -95,7 +103,7 @@ older:
   setback:
     scene: { room: classroom, pose: hold, mood: worried, prop: crayons }
     simple: |
-      {hero} used up all her blue.
+      {hero} used up all of Ilse’s blue.
       Ilse came back, so {hero} hid it.
       “I saved all summer for these,” said Ilse.
       + She stared at the empty slot.

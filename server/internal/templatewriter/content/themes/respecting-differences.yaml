@@ -1,6 +1,10 @@
 young:
   titles: ["{hero} and the Green Triangle", "What’s in Your Lunch?", "{hero} Asks Instead"]
   slots: { adult: Mr. Doyle, feeling: embarrassment, trouble: Jun’s lunch, thought: My way is the only right way, step: ask a friendly question }
+  recap:
+    premise: "{hero} said “Yuck” about Jun’s lunch, and Jun hid it."
+    outcome: "{hero} said sorry and asked about it, and Jun showed {them} the rice ball."
+    slots: { trouble: hurting Jun’s feelings }
   problem:
     scene: { room: classroom, pose: sit, mood: surprised, prop: apple }
     simple: |
@@ -73,6 +77,10 @@ young:
 older:
   titles: ["{hero} and the Partner Who Looked Away", "How Ivo Listens", "{hero} and the Gray Headphones"]
   slots: { adult: Ms. Whitfield, feeling: irritation, trouble: working with Ivo, thought: He’s doing it to be rude, step: ask what works for Ivo }
+  recap:
+    premise: "{hero}’s partner, Ivo, never looked up, so {they} had snapped at him."
+    outcome: "{hero} said sorry and asked, and learned that Ivo listens best when he looks away."
+    slots: { step: ask what works best }
   problem:
     scene: { room: classroom, pose: sit, mood: frustrated }
     simple: |

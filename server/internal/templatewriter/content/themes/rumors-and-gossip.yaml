@@ -1,6 +1,10 @@
 young:
   titles: ["{hero} and the Whisper That Grew", "Did Lenny Eat a Bug?", "{hero} Chases a Whisper"]
   slots: { adult: Ms. Thibault, feeling: worry, trouble: the bug story, thought: It’s too late to stop it, step: ask Lenny what is true }
+  recap:
+    premise: "{hero} passed on a tale about Lenny, and now no one sat with him."
+    outcome: "{hero} told the kids, “It’s not true,” and sat down by Lenny."
+    slots: { step: take the story back }
   problem:
     scene: { room: classroom, pose: sit, mood: surprised }
     simple: |
@@ -73,6 +77,9 @@ young:
 older:
   titles: ["{hero} and the Missing Money", "Who Actually Saw It?", "{hero} Follows It Back"]
   slots: { adult: Mr. Varga, feeling: guilt, trouble: the rumor, thought: It’s out of my hands now, step: take it back out loud }
+  recap:
+    premise: "{hero} had hinted that Dara stole some money, and now the whole grade believed it."
+    outcome: "{hero} told each person, “I was wrong to say that,” and then told Dara too."
   problem:
     scene: { room: classroom, pose: sit, mood: surprised }
     simple: |

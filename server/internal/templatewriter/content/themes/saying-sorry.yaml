@@ -1,6 +1,10 @@
 young:
   titles: ["{hero} and the Clay Snail", "The Sorry That Didn’t Stick", "{hero} Holds the Shell"]
   slots: { adult: Mr. Whitlock, feeling: guilt, trouble: the broken snail, thought: Nia will never like me again, step: hold the shell for gluing }
+  recap:
+    premise: "{hero} broke Nia’s clay snail, and a quick “sorry” had not helped."
+    outcome: "{hero} said a slow sorry, and held the shell while Nia glued."
+    slots: { step: help fix what broke }
   problem:
     scene: { room: classroom, pose: stand, mood: surprised }
     simple: |
@@ -73,6 +77,10 @@ young:
 older:
   titles: ["{hero} and the Empty Seat", "Sorry, With No But", "{hero} and the Second Apology"]
   slots: { adult: Ms. Baptiste, feeling: guilt, trouble: the missed solo, thought: I’ve wrecked this for good, step: own it with no excuse }
+  recap:
+    premise: "{hero} had missed Leo’s solo, and had then blamed Leo for not reminding {them}."
+    outcome: "{hero} told Leo, “I let you down,” with no “but,” and Leo began to thaw."
+    slots: { step: say sorry with no excuse }
   problem:
     scene: { room: classroom, pose: stand, mood: worried }
     simple: |

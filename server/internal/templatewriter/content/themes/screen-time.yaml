@@ -1,6 +1,10 @@
 young:
   titles: ["{hero} and Just One More", "{hero} Says Good Night to the Digger", "{hero} Presses the Button"]
   slots: { adult: Auntie Fola, feeling: crankiness, trouble: turning it off, thought: Nothing else is any fun, step: press the off button }
+  recap:
+    premise: "Each time the tablet had to go off, {hero} fell apart."
+    outcome: "After the next show, {hero} pressed the button all by {themself}."
+    slots: { trouble: screen time ending }
   problem:
     scene: { room: living_room, pose: sit, mood: happy, prop: car }
     simple: |
@@ -77,6 +81,9 @@ young:
 older:
   titles: ["{hero} and the Last Round", "{hero} Finds the Exit", "One More Match, {hero}"]
   slots: { adult: Aunt Noreen, feeling: restlessness, trouble: logging off, thought: I can’t stop on a loss, step: pick a stopping point }
+  recap:
+    premise: "{hero} kept playing “one more round,” and had missed pizza night for it."
+    outcome: "That night, {hero} named {their} last round out loud, lost it and logged off anyway."
   problem:
     scene: { room: bedroom, pose: sit, mood: determined }
     simple: |

@@ -1,6 +1,9 @@
 young:
   titles: ["{hero} Is Not the Puppy", "No More Woof", "{hero} and the Great Big No"]
   slots: { adult: Miss Yolanda, feeling: worry, trouble: the puppy game, thought: Good friends never say no, step: say stop in plain words }
+  recap:
+    premise: "Gemma always made {hero} be the puppy, and {they} hated it."
+    outcome: "{hero} said, “Stop, I don’t like it,” and {adult} made sure Gemma heard."
   problem:
     scene: { room: playground, pose: sit, mood: frustrated }
     simple: |
@@ -23,12 +26,12 @@ young:
       She went to get a brush.
       + Woof had not worked.
     rich: |
-      {hero} did not want to hurt her feelings, so {they} tried a hint.
+      {hero} did not want to hurt Gemma’s feelings, so {they} tried a hint.
       “Woof,” {they} said, in a way that meant please stop.
       “Oh no, the puppy is sad, so it needs more pats!” said Gemma.
       {hero} tried playing asleep, and got patted awake.
       + It seemed that there was no way to say it in dog.
-      “Stay right there, and I’ll find a stick to brush you with,” she said.
+      “Stay right there, and I’ll find a stick to brush you with,” said Gemma.
   low_point:
     scene: { room: playground, pose: think, mood: worried }
     simple: |
@@ -68,11 +71,14 @@ young:
       “{hero} said stop, so we stop,” said {adult}.
       Gemma sulked by the slide, and {hero} felt wobbly but did not take it back.
       + The wind blew over the top of {their} head, and nothing else touched it.
-      After a while she came over with a toy rabbit and asked, “Want to be vets?”
+      After a while Gemma came over with a toy rabbit and asked, “Want to be vets?”
       They both were, and the rabbit got all the pats.
 older:
   titles: ["{hero} and the Midnight Buzz", "Closed at Nine", "{hero} Turns It Over"]
   slots: { adult: Aunt Renata, feeling: guilt, trouble: the late texts, thought: A real friend would always answer, step: name a stopping time }
+  recap:
+    premise: "Zane texted {hero} late each night, and got mad if {they} did not answer."
+    outcome: "{hero} told Zane, “I stop at nine,” and {adult} backed {them} up when he pushed."
   problem:
     scene: { room: living_room, pose: sit, mood: sleepy }
     simple: |

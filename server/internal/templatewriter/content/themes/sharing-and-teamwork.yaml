@@ -1,6 +1,9 @@
 young:
   titles: ["{hero} and the Four-Headed Dragon", "Who Gets the Green?", "{hero} Paints the Tail"]
   slots: { adult: Ms. Petrov, feeling: frustration, trouble: the dragon picture, thought: It only works if I do it, step: ask for each kid’s idea }
+  recap:
+    premise: "{hero} took over the team’s dragon picture, and the rest quit."
+    outcome: "{hero} asked for ideas, and the dragon got three heads."
   problem:
     scene: { room: classroom, pose: hold, mood: determined, prop: paintbrush }
     simple: |
@@ -55,7 +58,7 @@ young:
       “Let’s keep them all, and what else should it have?” {they} asked.
       Ana wanted wings, Ben wanted fire, and Kit wanted roller skates.
       + {hero} did not want roller skates, and had to swallow twice.
-      {they} poured the green into four cups and passed them around.
+      {hero} poured the green into four cups and passed them around.
   resolution:
     scene: { room: classroom, pose: cheer, mood: happy, prop: paintbrush }
     simple: |
@@ -73,6 +76,9 @@ young:
 older:
   titles: ["{hero} and the Spaghetti Bridge", "Three People, One Bridge", "{hero} Lets Go of the Glue"]
   slots: { adult: Dr. Mensah, feeling: stress, trouble: the bridge project, thought: I have to do it all myself, step: split up the jobs }
+  recap:
+    premise: "{hero} had taken over the group’s bridge project, and it was too much for one."
+    outcome: "{hero} asked who wanted which part, and all three of them got to work."
   problem:
     scene: { room: classroom, pose: sit, mood: worried, prop: box }
     simple: |

@@ -1,6 +1,10 @@
 young:
   titles: ["{hero} and the Zoo-Port", "The Last Long Block", "{hero} and the Flying Zebra"]
   slots: { adult: Mrs. Nakamura, feeling: anger, trouble: the long block, thought: Only one of us can win, step: ask what it is for }
+  recap:
+    premise: "{hero} and Omar both wanted the long block, and fought over it."
+    outcome: "{hero} asked, and Omar’s road became a bridge to {their} zoo."
+    slots: { trouble: the block fight, step: ask what each one needs }
   problem:
     scene: { room: classroom, pose: hold, mood: frustrated, prop: blocks }
     simple: |
@@ -73,6 +77,10 @@ young:
 older:
   titles: ["{hero} and the Locker Line", "The Tape Down the Middle", "{hero} Draws a New Border"]
   slots: { adult: Mr. Castellano, feeling: anger, trouble: the shared locker, thought: "Giving in means I lose", step: ask what Meera needs }
+  recap:
+    premise: "{hero} had to share a locker with Meera, and they fought about it daily."
+    outcome: "{hero} asked what Meera needed, said what {they} needed, and they split the shelves."
+    slots: { step: ask what each side needs }
   problem:
     scene: { room: classroom, pose: stand, mood: frustrated, prop: backpack }
     simple: |

@@ -1,6 +1,10 @@
 young:
   titles: ["{hero} and the Snail Shell", "{hero} Shows and Tells", "What’s in {hero}’s Box?"]
   slots: { adult: Mr. Castillo, feeling: nervousness, trouble: show-and-tell, thought: There are too many eyes, step: tell just one person }
+  recap:
+    premise: "{hero}’s show-and-tell day was coming, with all those eyes."
+    outcome: "On the day, {hero} told it to one friend’s face, and everyone heard."
+    slots: { step: talk to just one face }
   problem:
     scene: { room: classroom, pose: hold, mood: worried, prop: box }
     simple: |
@@ -77,6 +81,9 @@ young:
 older:
   titles: ["{hero} and the Shuffled Cards", "Three Minutes for {hero}", "{hero} and the Molasses Flood"]
   slots: { adult: Ms. Whitlock, feeling: nervousness, trouble: the history talk, thought: They can all see me shaking, step: start with the best part }
+  recap:
+    premise: "{hero} had to give a history talk on Friday, in front of the whole class."
+    outcome: "On Friday, {hero} opened with the best part, shaky hands and all, and people leaned in."
   problem:
     scene: { room: classroom, pose: sit, mood: worried, prop: letter }
     simple: |

@@ -1,6 +1,10 @@
 young:
   titles: ["{hero} and the Sparkle Boots", "Come With Me, Arlo", "{hero} Doesn’t Laugh"]
   slots: { adult: Mrs. Dhillon, feeling: fear, trouble: the teasing, thought: They will pick on me next, step: get help for Arlo }
+  recap:
+    premise: "{hero} kept seeing two big kids pick on Arlo."
+    outcome: "{hero} told who and where, and {adult} made it stop."
+    slots: { step: tell who needs help }
   problem:
     scene: { room: playground, pose: stand, mood: worried }
     simple: |
@@ -25,7 +29,7 @@ young:
     rich: |
       {hero} kept very still and hoped that it would stop by itself.
       But some other children came to watch, and the song got louder.
-      {they} tried to say “quit it,” and only a squeak came out.
+      {hero} tried to say “quit it,” and only a squeak came out.
       + The big kids did not even hear.
       Arlo was trying to cover up his boots with his hands.
       He looked all around, and then he looked right at {hero}.
@@ -73,6 +77,10 @@ young:
 older:
   titles: ["{hero} and the Back of the Room", "Not Laughing", "{hero} Changes Seats"]
   slots: { adult: Mr. Kessler, feeling: fear, trouble: the mocking, thought: If I speak up I’m next, step: back Emil up }
+  recap:
+    premise: "Each day, {hero} heard Trent mock Emil’s stutter, too low for adults to hear."
+    outcome: "{hero} sat with Emil, they reported it together, and {adult} took it from there."
+    slots: { step: report it and be a friend }
   problem:
     scene: { room: classroom, pose: sit, mood: worried }
     simple: |

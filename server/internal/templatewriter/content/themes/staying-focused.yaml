@@ -1,6 +1,10 @@
 young:
   titles: ["{hero} and the Runaway Brain", "{hero} Counts to Ten", "Ten Buttons for {hero}"]
   slots: { adult: Mrs. Quill, feeling: restlessness, trouble: the counting job, thought: I never get to the end, step: count one button }
+  recap:
+    premise: "{hero} had ten buttons to glue, but {their} mind kept wandering off."
+    outcome: "{hero} did one button, then one more, and got to ten."
+    slots: { trouble: the button job, step: do just one button }
   problem:
     scene: { room: classroom, pose: sit, mood: calm, prop: basket }
     simple: |
@@ -77,6 +81,9 @@ young:
 older:
   titles: ["{hero} and the Same Paragraph", "{hero}’s Later List", "Page 84 and {hero}"]
   slots: { adult: Uncle Teo, feeling: restlessness, trouble: the science reading, thought: My brain just won’t do this, step: read one short part }
+  recap:
+    premise: "{hero} had four pages of science to read, and kept drifting off on the first."
+    outcome: "{hero} put the phone in another room and read one part, and then one more."
   problem:
     scene: { room: kitchen, pose: sit, mood: sleepy, prop: book }
     simple: |

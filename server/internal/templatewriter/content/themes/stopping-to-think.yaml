@@ -1,6 +1,10 @@
 young:
   titles: ["{hero} and the Quick Hands", "{hero} Meets a Chick", "{hero} Makes a Nest"]
   slots: { adult: Farmer Inez, feeling: fizziness, trouble: the baby chick, thought: My hands never listen to me, step: keep both hands still }
+  recap:
+    premise: "{hero} had grabbed at the class chick, and scared it."
+    outcome: "Next time, {hero} kept {their} hands still, and the chick hopped on."
+    slots: { trouble: scaring the chick }
   problem:
     scene: { room: classroom, pose: sit, mood: surprised, prop: egg }
     simple: |
@@ -77,6 +81,10 @@ young:
 older:
   titles: ["{hero} and the Spoiled Surprise", "{hero}’s Three-Second Delay", "{hero} Almost Says It"]
   slots: { adult: Coach Brandt, feeling: panic, trouble: the blurted secret, thought: I wreck things every time I talk, step: think before the next word }
+  recap:
+    premise: "{hero} had blurted out a secret and spoiled a friend’s surprise party."
+    outcome: "When the next secret jumped to {their} tongue, {hero} counted to three and kept it."
+    slots: { step: pause before speaking }
   problem:
     scene: { room: playground, pose: stand, mood: happy, prop: ball }
     simple: |
@@ -140,7 +148,7 @@ older:
     simple: |
       {hero} told the team {they} {were} sorry.
       The cake was no surprise, but the gift was.
-      + Joaquin could not say a word.
+      + Joaquin held it for a long time.
       “So where’s my rake?” asked Joaquin.
     rich: |
       {hero} said sorry to the captain, who stayed annoyed until Thursday.

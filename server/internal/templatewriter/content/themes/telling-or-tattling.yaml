@@ -1,6 +1,10 @@
 young:
   titles: ["{hero} and the Big Tell", "{hero} Has News", "{hero} and the Red Berries"]
   slots: { adult: Ms. Guerrero, feeling: worry, trouble: what to tell, thought: I am just a tattletale, step: speak up for safety }
+  recap:
+    premise: "{hero} saw Tansy climb the fence, but had been called a tattletale."
+    outcome: "{hero} told, and {adult} said, “Always tell me when it’s not safe.”"
+    slots: { trouble: Tansy’s climbing, step: tell what is not safe }
   problem:
     scene: { room: playground, pose: stand, mood: determined, prop: ball }
     simple: |
@@ -77,6 +81,10 @@ young:
 older:
   titles: ["{hero} and the Promise Not to Tell", "{hero} and the Thin Ice", "{hero} Knocks on the Door"]
   slots: { adult: Ms. Delacroix, feeling: worry, trouble: a friend’s secret, thought: Telling would make me a snitch, step: tell one adult }
+  recap:
+    premise: "{hero}’s friend Stellan planned to cross thin ice on Sunday, and said not to tell."
+    outcome: "{hero} gave the name and the day, and {adult} made sure that Stellan stayed safe."
+    slots: { step: say who is in danger }
   problem:
     scene: { room: classroom, pose: sit, mood: worried, prop: backpack }
     simple: |

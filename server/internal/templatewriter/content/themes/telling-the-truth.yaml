@@ -1,6 +1,10 @@
 young:
   titles: ["{hero} and the Made-Up Pony", "{hero}’s Growing Pony", "{hero} Lets the Pony Go"]
   slots: { adult: Miss Tolliver, feeling: worry, trouble: the pony story, thought: They only like me for the pony, step: say what is true }
+  recap:
+    premise: "{hero} told the class {they} had a pony, and it was not true."
+    outcome: "“There is no pony,” {hero} told the class, and Josie still saved {them} a seat."
+    slots: { trouble: the pony fib }
   problem:
     scene: { room: classroom, pose: sit, mood: surprised, prop: dog }
     simple: |
@@ -77,6 +81,9 @@ young:
 older:
   titles: ["{hero} and the Practice Log", "{hero}’s Thirty Minutes", "{hero} Sets It Straight"]
   slots: { adult: Ms. Rosenthal, feeling: guilt, trouble: the practice log, thought: She’ll never trust me again, step: give the real number }
+  recap:
+    premise: "{hero} had been filling in {their} music log with practice that never happened."
+    outcome: "{hero} gave the real number, and {adult} started a fresh log with {them}."
   problem:
     scene: { room: classroom, pose: sit, mood: worried, prop: letter }
     simple: |
@@ -97,7 +104,7 @@ older:
     simple: |
       {hero} played badly and blamed a sore wrist.
       “I pushed you too hard,” said {adult}.
-      {adult} began a note to {hero}’s home.
+      The teacher began a note to {hero}’s home.
       + Now it was two lies.
     rich: |
       It sounded like a gate, so {hero} stopped and said that {their} wrist hurt.

@@ -1,6 +1,9 @@
 young:
   titles: ["{hero} and the Hiding Letters", "{hero} Finds a Letter", "{hero} at the Little Table"]
   slots: { adult: Ms. Tanaka, feeling: nervousness, trouble: the letter test, thought: All my letters are gone, step: find one easy letter }
+  recap:
+    premise: "{hero} knew {their} letters, but they flew away at test time."
+    outcome: "At the next test, {hero} found one easy letter, and then more."
   problem:
     scene: { room: classroom, pose: sit, mood: worried, prop: letter }
     simple: |
@@ -77,6 +80,10 @@ young:
 older:
   titles: ["{hero} and Question One", "{hero} Starts in the Middle", "Forty Minutes for {hero}"]
   slots: { adult: Mr. Haddad, feeling: panic, trouble: the math test, thought: I’m going to fail the whole thing, step: find one easy question }
+  recap:
+    premise: "{hero} studied hard for math tests, and then went blank on the first line."
+    outcome: "At the next test, {hero} began with the easiest question, and the rest came back slowly."
+    slots: { step: start with an easy question }
   problem:
     scene: { room: classroom, pose: sit, mood: worried, prop: letter }
     simple: |
@@ -140,7 +147,7 @@ older:
     simple: |
       {hero} did all but two.
       “I froze at first,” {they} told {adult}.
-      + {adult} said it had happened to him too.
+      + The teacher said it had happened to him too.
       The test came back with tape on the hole.
     rich: |
       When time was up, {hero} had done all but two.

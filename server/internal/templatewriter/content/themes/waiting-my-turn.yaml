@@ -1,6 +1,9 @@
 young:
   titles: ["{hero} and the Long, Long Line", "{hero} Is Next", "The Red Trike and {hero}"]
   slots: { adult: Miss Juno, feeling: grumpiness, trouble: the long wait, thought: My turn will never come, step: find a waiting job }
+  recap:
+    premise: "There was always a long line for the red trike {hero} loved."
+    outcome: "Next time, {hero} counted laps for the others until {their} turn came."
   problem:
     scene: { room: playground, pose: stand, mood: frustrated, prop: bike }
     simple: |
@@ -77,6 +80,10 @@ young:
 older:
   titles: ["{hero} Knows the Answer", "{hero} and the Ten-Point Question", "Third in Line: {hero}"]
   slots: { adult: Mr. Lindqvist, feeling: impatience, trouble: the quiz round, thought: I’m going to miss my chance, step: write it down instead }
+  recap:
+    premise: "In quiz club, {hero} kept calling out answers on other people’s turns."
+    outcome: "At the next round, {hero} wrote {their} answers down and lasted until {their} own turn."
+    slots: { trouble: the long waits, step: write the answers down }
   problem:
     scene: { room: classroom, pose: sit, mood: frustrated, prop: bell }
     simple: |

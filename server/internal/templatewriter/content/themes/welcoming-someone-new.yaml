@@ -1,6 +1,10 @@
 young:
   titles: ["{hero} and the Tour With No Words", "Hello, Danylo", "{hero} Shows the Best Thing"]
   slots: { adult: Ms. Fontaine, feeling: worry, trouble: the new boy, thought: I’m no good at helping, step: show just one good thing }
+  recap:
+    premise: "{hero} was the helper for Danylo, who spoke no English yet."
+    outcome: "{hero} showed Danylo the class rabbit, and no words were needed."
+    slots: { trouble: helping Danylo }
   problem:
     scene: { room: classroom, pose: wave, mood: happy }
     simple: |
@@ -73,6 +77,10 @@ young:
 older:
   titles: ["{hero} and the Real Tour", "Let Me Know If You Need Anything", "{hero} Draws the Other Map"]
   slots: { adult: Mr. Ocampo, feeling: awkwardness, trouble: the new girl, thought: She wants to be left alone, step: make one real offer }
+  recap:
+    premise: "{hero} had been asked to show Samira around, and had hardly said a word to her."
+    outcome: "{hero} told Samira, “There’s a seat by me at lunch,” and she took it."
+    slots: { trouble: helping Samira settle in }
   problem:
     scene: { room: classroom, pose: stand, mood: calm, prop: map }
     simple: |

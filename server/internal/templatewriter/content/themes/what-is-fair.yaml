@@ -1,6 +1,10 @@
 young:
   titles: ["{hero} and the Wobbly Cushion", "How Come He Gets One?", "{hero} and the Bear’s Hat"]
   slots: { adult: Ms. Eze, feeling: jealousy, trouble: the wobble seat, thought: The teacher likes him best, step: ask what it is for }
+  recap:
+    premise: "Cal got a special wobble seat, and {hero} did not."
+    outcome: "{hero} asked, and {adult} said each kid gets what helps, {hero} too."
+    slots: { step: ask why }
   problem:
     scene: { room: classroom, pose: sit, mood: frustrated }
     simple: |
@@ -73,6 +77,9 @@ young:
 older:
   titles: ["{hero} and the Extra Twenty Minutes", "Pencils Down", "{hero} and the Same Test"]
   slots: { adult: Mr. Hale, feeling: resentment, trouble: the extra time, thought: Everyone gets a break but me, step: ask for the right help }
+  recap:
+    premise: "Selma got extra time on tests, while {hero} kept running out of it."
+    outcome: "{hero} asked {adult} for help with pacing, and stopped watching Selma’s clock."
   problem:
     scene: { room: classroom, pose: sit, mood: frustrated }
     simple: |
