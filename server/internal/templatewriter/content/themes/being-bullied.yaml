@@ -13,7 +13,7 @@ young:
       He did it when the teacher, {adult}, turned away.
       + It was not a game.
     rich: |
-      {hero} used to love recess, and {they} used to love {their} red hat.
+      {hero} used to love recess, and used to love {their} red hat.
       But each day now, a boy named Brock took it and hung it on the fence.
       He called {hero} a mean name, too, always the same one.
       + {hero} had said stop, nice and loud, and he had only laughed.
@@ -30,7 +30,7 @@ young:
       {hero} thought that if there was no hat, it might all stop.
       So {they} left it in {their} bag and went out with cold ears.
       + {they} stayed by the wall and tried to be as plain as a brick.
-      Brock found {them} anyway, and he took a mitten instead.
+      Brock found {them} anyway, and took a mitten instead.
       It had never been about the hat, or about anything {hero} did.
       Brock ran off, and {hero} was left by the wall with one bare hand.
   low_point:
@@ -70,7 +70,7 @@ young:
       Soon {hero} wore the hat on the swings.
     rich: |
       {adult} got the mitten down, talked with Brock and called both homes.
-      After that, he had to spend recess where a grown-up could see him.
+      After that, Brock had to spend recess where a grown-up could see him.
       He said the name one more time, so {hero} told again, and she came right away.
       + Every day she asked how recess had been, and she waited for the answer.
       It took a while for {hero}’s tummy to believe that it was over.

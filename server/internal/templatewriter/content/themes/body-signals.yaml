@@ -132,7 +132,7 @@ older:
       {hero} asked {adult} for the times of each visit.
       Each one was a Tuesday, just before band.
       That was the day each kid played alone.
-      + “Oh,” {they} said.
+      + “Oh,” said {hero}.
     rich: |
       {hero} had kept asking what {they} ate, but had never asked when it hurt.
       “Could you read me the times from your log?” {they} asked {adult}.
@@ -147,7 +147,7 @@ older:
       “Nerves can really hurt,” said {adult}.
       She helped {hero} ask to play with a partner.
       + The ache did not leave, but it shrank.
-      Next Tuesday, {they} stayed for all of band.
+      Next Tuesday, {hero} stayed for all of band.
     rich: |
       “Nerves can make a real ache, and I still want to hear when it hurts,” said {adult}.
       She went along while {hero} talked to the band teacher.

@@ -84,7 +84,7 @@ older:
     scene: { room: classroom, pose: stand, mood: sad, prop: letter }
     simple: |
       {hero} had worked all summer to make jazz band.
-      {adult} put the list on his door.
+      {adult} put the list on the door.
       {hero}’s name was not on it.
       + {they} read it three times.
     rich: |

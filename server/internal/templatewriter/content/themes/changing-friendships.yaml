@@ -59,7 +59,7 @@ young:
       “You don’t have to pick, I just miss you,” {they} said.
       “Could one day be worm day?”
       + Otis let out a big breath, as if he had been carrying something.
-      “Friday, and tell Steve I’m coming,” he said.
+      “Friday, and tell the worms I’m coming,” said Otis.
   resolution:
     scene: { room: playground, pose: sit, mood: happy }
     simple: |

@@ -57,7 +57,7 @@ young:
       Then {hero} said, “This zoo needs a road.”
     rich: |
       {hero} set the block down on the rug, where it could not fly.
-      “Sorry I threw one, Fitz, but I’m mad about my zoo,” {they} said.
+      “I’m mad, Fitz, because I worked on that for so long,” {they} said.
       + It came out growly, but it came out in words.
       “I’m sorry, my truck had no room,” said Fitz in a small voice.
       {hero} looked, and it was true that the zoo had filled the whole rug.

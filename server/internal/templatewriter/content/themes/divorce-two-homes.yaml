@@ -17,7 +17,7 @@ young:
       One had a blue door, and one had an elevator.
       + There was a toothbrush in each, but {their} toy rabbit was always in the wrong one.
       “Today we’ll draw where we live,” said {their} teacher, {adult}.
-      {adult} gave each child one piece of paper.
+      Each child got one piece of paper.
       {hero} looked at it and did not know which home to leave out.
   setback:
     scene: { room: classroom, pose: sit, mood: sad, prop: crayons }
@@ -73,7 +73,7 @@ young:
       + Switching days were still hard, though now the rabbit had its own pocket in the bag.
       The picture went up on the wall, with a long strip of tape for a road.
       “Which one is you?” asked a boy, looking at the two windows.
-      “Both,” said {hero}, and {they} showed him how the elevator worked.
+      “Both,” said {hero}, and showed him how the elevator worked.
 older:
   titles: ["{hero} Quits the Mail Route", "Not the Messenger", "{hero} and the Band Fee"]
   slots: { adult: Mr. Acker, feeling: stress, trouble: being in the middle, thought: I have to keep them both happy, step: stop carrying messages }

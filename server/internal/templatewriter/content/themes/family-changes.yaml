@@ -98,7 +98,7 @@ older:
   setback:
     scene: { room: kitchen, pose: stand, mood: frustrated }
     simple: |
-      Then {hero} saw the new boy with {their} mug.
+      Then {hero} saw the new boy, Neil, with {their} mug.
       “You don’t even live here!” {they} yelled.
       But Neil did.
       + He put it down and left.

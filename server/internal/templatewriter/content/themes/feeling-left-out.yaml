@@ -127,7 +127,7 @@ older:
     simple: |
       {hero} waited to get Tessa alone.
       “I do like bowling, and that hurt.”
-      “The car had four seats,” she said.
+      “The car had four seats,” said Tessa.
       + “I should have told you.”
     rich: |
       {hero} could not face all four of them, but {they} could face one.

@@ -15,7 +15,7 @@ young:
     rich: |
       {hero} loved Miss Pearl very much, and Miss Pearl had died.
       {adult} said that her body had stopped working and could not start again.
-      Each Sunday, she used to come and make pancakes, and sing to the pan.
+      Each Sunday, Miss Pearl used to come and make pancakes, and sing to the pan.
       + She said that they would not puff up unless they heard a song.
       Now it was Sunday, and {adult} was getting out the pan.
       {hero} kept listening for her knock.

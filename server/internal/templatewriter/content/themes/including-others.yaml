@@ -58,7 +58,7 @@ young:
       “You don’t need a spoon for sprinkles,” {they} told Lulu.
       Then {they} went to the fence and said, “We need a sprinkle person.”
       Kofi did not say a word, but he turned out his pockets.
-      They were full of acorn caps and tiny white stones.
+      Both were full of acorn caps and tiny white stones.
       + He had been collecting them since Monday, just in case.
   resolution:
     scene: { room: playground, pose: cheer, mood: happy, prop: cake }

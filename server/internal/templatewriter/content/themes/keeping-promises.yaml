@@ -90,7 +90,7 @@ older:
       {hero} had promised to help at Lyle’s yard sale.
       Then came a free ticket to the water park.
       “Both on Saturday?” asked {adult}.
-      + They were even at the same time.
+      + The two were even at the same time.
     rich: |
       Weeks ago, {hero} had promised to help {their} friend Lyle run a yard sale.
       Lyle was raising money for camp, and he could not make change to save his life.

@@ -134,7 +134,7 @@ older:
       {hero} never forgot a thing {they} heard.
       “Print takes me a long time,” {they} told {adult}.
       “Can I listen while I read?”
-      + He went to get headphones.
+      + {adult} went to get headphones.
     rich: |
       {hero} thought about how {they} never lost a word of anything {they} heard.
       If the front door stuck, maybe there was a side door.

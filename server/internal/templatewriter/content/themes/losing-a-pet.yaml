@@ -127,8 +127,8 @@ older:
     simple: |
       “She was not just a cat,” {hero} said.
       {they} told {adult} all about her.
-      “You loved her well,” he said.
-      + He still had his old dog’s tag.
+      “You loved her well,” said {adult}.
+      + The teacher still had his old dog’s tag.
     rich: |
       {hero} felt that {they} owed Biscuit a correction, and stayed after the bell.
       “She wasn’t just a cat,” {they} told Ansel and {adult}.

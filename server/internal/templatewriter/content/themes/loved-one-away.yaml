@@ -15,7 +15,7 @@ young:
       Auntie Mae gave the kind of hugs that made {hero} say oof.
       But she had to be far away now, for more sleeps than {hero} could count.
       + It was for grown-up reasons, and not because of anything {they} had done.
-      This morning {they} had found {their} very first loose tooth.
+      This morning {hero} had found {their} very first loose tooth.
       “What big news!” said {their} teacher, {adult}.
       But the one person who needed to wiggle it was not there.
   setback:
@@ -26,7 +26,7 @@ young:
       But it just got more loose.
       + And {they} got more sad.
     rich: |
-      {hero} decided that nothing good could happen until she got back.
+      {hero} decided that nothing good could happen until Auntie Mae got back.
       {they} kept {their} mouth shut tight, so that the tooth would have to wait.
       {they} said no to a cracker and did not sing the weather song.
       + When a boy did something funny with his sock, {they} looked the other way.

@@ -17,7 +17,7 @@ young:
       {hero} had watched her for three days and knew that her name was June.
       + June talked to the sand as she patted it, and told it to stay.
       She looked like just the right kind of person to have for a friend.
-      “There’s a spare scoop here,” said {their} teacher, {adult}.
+      “There’s a spare scoop here,” said {hero}’s teacher, {adult}.
       {hero} took it, but a scoop does not tell you what to say.
   setback:
     scene: { room: playground, pose: hold, mood: worried }

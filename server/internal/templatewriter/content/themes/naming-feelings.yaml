@@ -31,7 +31,7 @@ young:
       “It’s too pointy!” {they} wailed.
       {adult} cut off all the points, but then it was too round.
       + Next the cup was too blue, and {their} socks were too socky.
-      {adult} fixed each thing, and the feeling did not budge.
+      Each thing got fixed, and the feeling did not budge.
       + Now there were three cups on the table and no socks on {hero}.
       {they} pushed the plate away and slid down in {their} chair.
   low_point:

@@ -138,7 +138,7 @@ older:
   resolution:
     scene: { room: classroom, pose: wave, mood: happy }
     simple: |
-      It took weeks, and {hero} still missed home.
+      It took weeks, and {hero} still missed the old school.
       But {they} told the French story at lunch.
       + It got a real laugh.
       Next day, a kid called out, “Bonjour!”

@@ -13,7 +13,7 @@ young:
       + {hero} did not see that.
     rich: |
       {hero} could do a duck voice, and it always made Suki laugh.
-      Once it had made milk come out of her nose.
+      Once it had made milk come out of Suki’s nose.
       This morning she was in the book corner, with her coat still on.
       + She had a book on her lap, but she was not turning the pages.
       Their teacher, {adult}, had just said something soft to her.
@@ -67,11 +67,11 @@ young:
       + They looked at a book.
       At lunch, she said a very small “quack.”
     rich: |
-      {hero} asked if she wanted alone or together, and she picked together.
-      So they sat, and {they} turned the pages and did no voices at all.
+      {hero} asked if Suki wanted alone or together, and Suki picked together.
+      So they sat, and {hero} turned the pages and did no voices at all.
       + It was harder than the duck, and it took a lot longer.
       Suki was sad all through the morning, but after a while the hood came off.
-      At lunch she leaned over, not quite smiling.
+      At lunch Suki leaned over, not quite smiling.
       “You can do a small one now,” she said.
 older:
   titles: ["{hero} and the Face-Down Test", "Two Kinds of Fine", "{hero} Asks Twice"]

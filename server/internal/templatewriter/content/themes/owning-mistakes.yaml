@@ -104,7 +104,7 @@ older:
     scene: { room: classroom, pose: stand, mood: worried, prop: letter }
     simple: |
       “The chart says Desmond,” said {hero}.
-      But {hero} had swapped days with him.
+      But the two of them had swapped days.
       “He’s off the team,” said {their} partner Carmen.
       + Desmond was not there to speak up.
     rich: |

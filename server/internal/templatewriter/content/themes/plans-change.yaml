@@ -26,7 +26,7 @@ young:
       No bus came.
       + {they} missed story time, too.
     rich: |
-      “But it’s on the calendar!” said {hero}, and {they} showed him the sticker.
+      “But it’s on the calendar!” said {hero}, pointing to the sticker.
       When that did not work, {they} sat down by the door with {their} lunch.
       If {they} stayed ready hard enough, a bus would have to come.
       + A mail truck went by, and then a man with a small dog.

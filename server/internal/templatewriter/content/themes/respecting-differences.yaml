@@ -85,7 +85,7 @@ older:
     scene: { room: classroom, pose: sit, mood: frustrated }
     simple: |
       {adult} paired {hero} with Ivo.
-      He wore headphones and did not look up.
+      Ivo wore headphones and did not look up.
       He rocked a bit as {hero} spoke.
       + Was he even listening?
     rich: |
@@ -142,7 +142,7 @@ older:
       {hero} still liked a sign that {they} had been heard.
       So Ivo tapped the desk.
       + It took some getting used to.
-      {their} best joke got three taps.
+      {hero}’s best joke got three taps.
     rich: |
       {hero} said that {they} got lost without some sign of being heard.
       Ivo thought that was odd, but he agreed to tap the desk now and then.

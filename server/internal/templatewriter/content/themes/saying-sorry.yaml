@@ -141,7 +141,7 @@ older:
     simple: |
       Lyle stayed cool for three more days.
       {hero} gave him time.
-      + {they} wrote the next show on {their} hand.
+      + {hero} wrote the next show on {their} hand.
       Then Lyle showed up with his trumpet.
     rich: |
       Lyle was polite for three days, which was worse than angry.

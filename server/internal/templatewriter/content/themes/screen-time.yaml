@@ -148,7 +148,7 @@ older:
       For ten minutes, {hero} itched to go back.
       Then {they} got busy with the dough.
       + Next time, {they} would set the oven timer.
-      {they} tossed it so high that it stuck.
+      {they} tossed the crust so high that it stuck.
     rich: |
       The dough had climbed out of its bowl and was heading for the sink.
       For ten minutes, {hero}’s thumbs itched and the kitchen seemed very dull.

@@ -74,10 +74,10 @@ young:
       It took so long that {hero}’s nose began to itch.
       Then out came a beak, and after it came the rest of the chick.
       + She inspected the nest with one eye and then with the other.
-      She stepped in on her small, scratchy feet.
+      The chick stepped in on her small, scratchy feet.
       There was still a puddle to wipe up, and {hero} would get to that.
       + The boy with wet socks was already making a nest of his own.
-      For now, the chick turned around twice and fell asleep.
+      For now, the little thing turned around twice and fell asleep.
 older:
   titles: ["{hero} and the Spoiled Surprise", "{hero}’s Three-Second Delay", "{hero} Almost Says It"]
   slots: { adult: Coach Brandt, feeling: panic, trouble: the blurted secret, thought: I wreck things every time I talk, step: think before the next word }

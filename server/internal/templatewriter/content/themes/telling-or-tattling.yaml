@@ -75,7 +75,7 @@ young:
       Tansy had to wash her hands twice, and she was mad about her soup.
       “Those could have made her very sick,” {adult} told {hero}.
       + “Always bring me that kind, and if you can’t tell which kind it is, bring it anyway.”
-      On the way inside, Rufus cut in line again, and {they} took a big breath.
+      On the way inside, Rufus cut in line again, and {hero} took a big breath.
       + This time {they} turned toward Rufus instead.
       “I was here,” {they} said, and Rufus said, “Oh,” and moved.
 older:
