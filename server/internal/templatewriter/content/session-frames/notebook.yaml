@@ -49,7 +49,7 @@ pages:
     simple: |
       One day, {hero} found that stray line.
       Now it looked like a path.
-      [interest] {they} drew it leading to {interest}.
+      [interest] At its end, {they} drew a sign about {interest}.
       [else] {they} drew it leading home.
       + Then {they} turned the page.
     rich: |

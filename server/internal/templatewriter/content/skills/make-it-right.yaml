@@ -25,7 +25,7 @@ pages:
       {they} asked who was hurting, and remembered to count {themself}.
       What other people did, and what just happens, were not {their} fault.
       + Those things needed care, but they did not need a sorry from {them}.
-      But any hurt that {they} had caused was {theirs} to own, with no excuses.
+      But any hurt that {they} had caused was {theirs} to help mend.
       So {they} looked honestly, and sorted one kind from the other.
       + The seam might always show, but a mended page can still be read.
       [young] One thing that would help was to {step}, so {they} would start there.

@@ -9,7 +9,7 @@ pages:
     rich: |
       The mail carrier on {hero}’s street collected good things, three a day.
       “I look hardest on the rotten days,” the carrier had once said.
-      + One of hers had been a pigeon with a whole bagel.
+      + One of them had been a pigeon with a whole bagel.
       {hero} took a quick look for something wonderful and came up with zero.
       The {feeling} was standing in front of it all.
       + Perhaps {they} had been looking for things that were too big.

@@ -4,6 +4,7 @@ young:
   recap:
     premise: "{hero} saw a chalk six, but Felix kept calling it nine."
     outcome: "From Felix’s side, {hero} saw that it was a nine, too."
+    role: "{their} teacher"
     slots: { trouble: the fight with Felix }
   problem:
     scene: { room: playground, pose: stand, mood: surprised }
@@ -80,6 +81,7 @@ older:
   recap:
     premise: "{hero} had jumped in to save Keisha’s class talk, and she was mad about it."
     outcome: "{hero} asked Keisha, and learned that she had only been pausing for effect."
+    role: "{their} teacher"
     slots: { trouble: the fight with Keisha, step: ask for the other side }
   problem:
     scene: { room: classroom, pose: stand, mood: surprised }

@@ -3,7 +3,8 @@ young:
   slots: { adult: Mrs. Adeyemi, feeling: fear, trouble: the hat grabbing, thought: It must be my fault, step: tell the whole story }
   recap:
     premise: "Each day, Brock took {hero}’s hat and called {them} names."
-    outcome: "{hero} told it all, and {adult} took charge of stopping Brock."
+    outcome: "{adult} said it was not {hero}’s fault, and made Brock stop."
+    role: "{their} teacher"
     slots: { trouble: the bullying }
   problem:
     scene: { room: playground, pose: stand, mood: worried, prop: hat }
@@ -80,7 +81,8 @@ older:
   slots: { adult: Mr. Sandoval, feeling: dread, trouble: the bullying, thought: Telling will only make it worse, step: tell a teacher everything }
   recap:
     premise: "For weeks, two kids had mocked and shoved {hero}, who had done nothing wrong."
-    outcome: "{hero} told all of it, and {adult} got the school to step in that day."
+    outcome: "{adult} took down every date and name {hero} gave, and the school stepped in that day."
+    role: "{their} teacher"
     slots: { step: tell the whole story }
   problem:
     scene: { room: classroom, pose: stand, mood: worried, prop: backpack }

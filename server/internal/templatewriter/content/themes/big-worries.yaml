@@ -4,6 +4,7 @@ young:
   recap:
     premise: "{hero} had a line in the class play, and might forget it."
     outcome: "At practice, {hero} said one word, and the next one came."
+    role: "{their} teacher"
     slots: { step: say just the first word }
   problem:
     scene: { room: classroom, pose: stand, mood: worried, prop: umbrella }
@@ -84,6 +85,7 @@ older:
   recap:
     premise: "{hero} wanted to go on the class trip, but it meant two nights away."
     outcome: "{hero} asked what happens if you can’t sleep, and {adult} had a real answer."
+    role: "{their} teacher"
   problem:
     scene: { room: classroom, pose: sit, mood: worried, prop: letter }
     simple: |

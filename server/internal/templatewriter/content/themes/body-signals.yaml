@@ -4,6 +4,7 @@ young:
   recap:
     premise: "Loud parties tied {hero}’s tummy in knots, and one was coming."
     outcome: "At the party, {hero} felt the knot and found a quiet spot."
+    role: "{their} neighbor"
   problem:
     scene: { room: living_room, pose: stand, mood: worried, prop: balloon }
     simple: |

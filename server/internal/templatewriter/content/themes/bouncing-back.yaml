@@ -3,7 +3,8 @@ young:
   slots: { adult: Ms. Greenberg, feeling: disappointment, trouble: the bean, thought: I am bad at growing things, step: find out what went wrong }
   recap:
     premise: "All the class’s beans came up, except for {hero}’s."
-    outcome: "{hero} learned it had too much water, and planted a new one."
+    outcome: "{hero} found the bean had been too wet, and planted a new one."
+    role: "{their} teacher"
     slots: { trouble: the bean that didn’t grow }
   problem:
     scene: { room: classroom, pose: hold, mood: sad }
@@ -79,7 +80,8 @@ older:
   slots: { adult: Mr. Nwosu, feeling: disappointment, trouble: the audition, thought: I was stupid to even try, step: ask what to work on }
   recap:
     premise: "{hero} had practiced all summer for jazz band, and did not get in."
-    outcome: "{hero} asked, heard “You play well, but you rush,” and got the music back out."
+    outcome: "{hero} learned that {they} played well but rushed, and got the music back out."
+    role: "{their} teacher"
   problem:
     scene: { room: classroom, pose: stand, mood: sad, prop: letter }
     simple: |

@@ -4,6 +4,7 @@ young:
   recap:
     premise: "{hero}’s best friend, Otis, now played with someone new."
     outcome: "{hero} asked Otis, and they picked Fridays to dig for worms."
+    role: "{their} teacher"
     slots: { trouble: missing Otis, step: ask for one day to play }
   problem:
     scene: { room: playground, pose: stand, mood: sad }

@@ -4,6 +4,7 @@ young:
   recap:
     premise: "Fitz crashed {hero}’s block zoo, and {they} still felt like roaring."
     outcome: "“That made me mad,” {hero} told Fitz, and he helped rebuild."
+    role: "{their} teacher"
     slots: { trouble: the wrecked zoo, step: say it in calm words }
   problem:
     scene: { room: classroom, pose: sit, mood: surprised, prop: blocks }
@@ -84,6 +85,7 @@ older:
   recap:
     premise: "Dev had spilled juice on {hero}’s poster, after three nights of work."
     outcome: "{hero} told Dev, with no insults, how much it mattered, and he helped redo it."
+    role: "{their} teacher"
     slots: { step: say it without insults }
   problem:
     scene: { room: classroom, pose: stand, mood: surprised, prop: map }

@@ -3,8 +3,8 @@ young:
   slots: { adult: Ms. Halloran, feeling: sadness, trouble: the two homes, thought: It must be because of me, step: ask the big question }
   recap:
     premise: "{hero}’s parents did not live in the same home anymore."
-    outcome: "{hero} asked, and {adult} said, “No, kids never cause this.”"
-    slots: { step: ask whose fault it is }
+    outcome: "“Did I cause it?” asked {hero}, and {adult} said, “Not one bit.”"
+    role: "{their} teacher"
   problem:
     scene: { room: classroom, pose: hold, mood: worried, prop: crayons }
     simple: |
@@ -80,6 +80,7 @@ older:
   recap:
     premise: "Since the divorce, {hero}’s parents had been sending their messages through {them}."
     outcome: "With {adult} to help, {hero} asked {their} parents to talk to each other instead."
+    role: "{their} teacher"
   problem:
     scene: { room: classroom, pose: sit, mood: worried, prop: backpack }
     simple: |

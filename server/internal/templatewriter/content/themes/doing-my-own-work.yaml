@@ -4,6 +4,7 @@ young:
   recap:
     premise: "Counting was hard, so {hero} had been copying from a friend."
     outcome: "{hero} counted the first row alone, and got help with the rest."
+    role: "{their} teacher"
     slots: { trouble: the copying, step: try one without peeking }
   problem:
     scene: { room: classroom, pose: sit, mood: worried, prop: crayons }
@@ -84,6 +85,7 @@ older:
   recap:
     premise: "{hero} had handed in a poem from a website as {their} own."
     outcome: "{hero} owned up, and began a new poem with one plain, true line."
+    role: "{their} teacher"
     slots: { step: own up and start over }
   problem:
     scene: { room: classroom, pose: sit, mood: worried, prop: letter }

@@ -3,7 +3,7 @@ young:
   slots: { adult: Nana Joy, feeling: jealousy, trouble: the new baby, thought: They love the baby more, step: ask for some lap time }
   recap:
     premise: "A new baby had come, and {hero} always had to wait."
-    outcome: "{hero} asked, and got a whole book on {adult}’s lap."
+    outcome: "{hero} got one whole book on {adult}’s lap, with no baby."
     slots: { trouble: all the waiting }
   problem:
     scene: { room: living_room, pose: stand, mood: sad, prop: baby }

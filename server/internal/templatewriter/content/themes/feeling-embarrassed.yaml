@@ -4,6 +4,7 @@ young:
   recap:
     premise: "{hero} had burped at story time, and the whole class laughed."
     outcome: "{hero} went back to story time, and a friend scooted over."
+    role: the librarian
     slots: { step: go back and sit down }
   problem:
     scene: { room: classroom, pose: sit, mood: surprised, prop: book }
@@ -84,6 +85,7 @@ older:
   recap:
     premise: "{hero} had dropped a full tray of noodles in front of the whole lunchroom."
     outcome: "{hero} went back to lunch, looked up and found people busy with their own food."
+    role: the custodian
     slots: { step: go back in and look up }
   problem:
     scene: { room: classroom, pose: stand, mood: surprised, prop: apple }

@@ -4,6 +4,7 @@ young:
   recap:
     premise: "Zuri got shoes that blinked, and {hero}’s did not."
     outcome: "“I wish I had those,” {hero} said, and Zuri stomped for {them}."
+    role: "{their} teacher"
   problem:
     scene: { room: playground, pose: stand, mood: sad }
     simple: |
@@ -83,6 +84,7 @@ older:
   recap:
     premise: "Jun’s comic had made the front page, and {hero}’s had not."
     outcome: "{hero} told Jun which part was good, and it stung less than {they} expected."
+    role: "{their} teacher"
     slots: { step: give one honest compliment }
   problem:
     scene: { room: classroom, pose: hold, mood: surprised, prop: letter }

@@ -4,6 +4,7 @@ young:
   recap:
     premise: "Two kids kept saying their boat game had no room for {hero}."
     outcome: "{hero} started a lighthouse game, and someone asked to join."
+    role: "{their} teacher"
     slots: { trouble: being left out }
   problem:
     scene: { room: classroom, pose: stand, mood: sad, prop: box }
@@ -79,7 +80,8 @@ older:
   slots: { adult: Mr. Haddad, feeling: hurt, trouble: the bowling photo, thought: They like it better without me, step: ask one friend about it }
   recap:
     premise: "{hero} saw a photo of {their} friends out bowling, and no one had asked {them}."
-    outcome: "{hero} asked one friend about it, and she said sorry and meant it."
+    outcome: "{hero} asked one friend about the photo, and she said sorry and meant it."
+    role: "{their} teacher"
     slots: { trouble: being left out }
   problem:
     scene: { room: classroom, pose: sit, mood: surprised }
@@ -108,7 +110,7 @@ older:
       + {they} added a remark about wearing other people’s shoes.
       “Oh, good, because we might make it a regular thing,” said Tessa.
       She looked so relieved that {hero} could not take it back.
-      {they} had just talked {themself} out of every Saturday to come.
+      {hero} had just talked {themself} out of every Saturday to come.
   low_point:
     scene: { room: classroom, pose: think, mood: sad }
     simple: |

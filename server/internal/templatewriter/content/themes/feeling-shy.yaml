@@ -4,6 +4,7 @@ young:
   recap:
     premise: "At school, {hero} had things to say, but they got stuck."
     outcome: "At circle time, {hero} whispered one word, and it was heard."
+    role: "{their} teacher"
   problem:
     scene: { room: classroom, pose: sit, mood: surprised, prop: box }
     simple: |
@@ -83,6 +84,7 @@ older:
   recap:
     premise: "{hero} had plenty to say in book club, and had never said any of it."
     outcome: "At the next meeting, {hero} got three words out, and the rest followed."
+    role: the librarian
   problem:
     scene: { room: classroom, pose: sit, mood: worried, prop: book }
     simple: |

@@ -4,6 +4,7 @@ young:
   recap:
     premise: "The other kids had dogs or cats, but {hero} had a snail."
     outcome: "{hero} asked, “Who looks under rocks?” and two hands went up."
+    role: "{their} teacher"
     slots: { step: ask who likes the same things }
   problem:
     scene: { room: classroom, pose: stand, mood: worried }
@@ -80,6 +81,7 @@ older:
   recap:
     premise: "Everyone at school seemed to have a crowd, except for {hero}."
     outcome: "{hero} put up a sign for a map-drawing club, and two people came."
+    role: "{their} teacher"
     slots: { step: put up a sign for a new club }
   problem:
     scene: { room: classroom, pose: stand, mood: worried }

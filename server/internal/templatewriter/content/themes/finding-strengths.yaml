@@ -4,6 +4,7 @@ young:
   recap:
     premise: "Each kid drew a talent on a star, but {hero}’s was blank."
     outcome: "{hero} thought back, and saw {they} {were} good at finding lost things."
+    role: "{their} teacher"
   problem:
     scene: { room: classroom, pose: sit, mood: worried, prop: star }
     simple: |
@@ -83,6 +84,7 @@ older:
   recap:
     premise: "The yearbook form asked what {hero} was known for, and {they} had no answer."
     outcome: "{hero} listed what people came to {them} for, and there were five things."
+    role: "{their} teacher"
     slots: { step: look for real strengths }
   problem:
     scene: { room: classroom, pose: sit, mood: worried, prop: letter }

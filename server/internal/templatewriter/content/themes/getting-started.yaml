@@ -83,6 +83,7 @@ older:
   recap:
     premise: "{hero}’s big essay was due in days, and {they} had not written a word."
     outcome: "{hero} wrote one bad sentence, and by dinner it had a page behind it."
+    role: "{their} teacher"
   problem:
     scene: { room: classroom, pose: sit, mood: worried, prop: book }
     simple: |

@@ -3,7 +3,7 @@ young:
   slots: { adult: Uncle Ray, feeling: sadness, trouble: missing Miss Pearl, thought: It will always hurt this much, step: sing the pancake song }
   recap:
     premise: "{hero} loved Miss Pearl, and Miss Pearl had died."
-    outcome: "{hero} and {adult} sang her pancake song, and missed her together."
+    outcome: "{hero} and {adult} sang Miss Pearl’s pancake song, and missed her together."
     slots: { step: share one good memory }
   problem:
     scene: { room: kitchen, pose: sit, mood: sad }
@@ -81,6 +81,7 @@ older:
   recap:
     premise: "Walt had been like family to {hero}, and last month he had died."
     outcome: "{hero} told {adult} about Walt and his crosswords, and cried, and laughed once too."
+    role: "{their} teacher"
     slots: { step: share one memory }
   problem:
     scene: { room: classroom, pose: sit, mood: sad, prop: letter }
@@ -90,11 +91,11 @@ older:
       Weeks later, {adult} gave one out in class.
       + {hero} had not seen it coming.
     rich: |
-      Walt had been part of {hero}’s whole life, and six weeks ago he had died.
+      Walt had been part of {hero}’s whole life, and six weeks ago Walt had died.
       They used to do the crossword, in pen, with Walt making up words to fit.
       {hero} had not cried at the funeral, and people said how well {they} {were} doing.
       + By now the cards had stopped coming, and nobody said Walt’s name.
-      {they} just wanted to get through a normal Friday.
+      {hero} just wanted to get through a normal Friday.
       Then {adult} passed out a crossword, as a treat.
   setback:
     scene: { room: classroom, pose: sit, mood: frustrated }
@@ -107,7 +108,7 @@ older:
       Walt will love seven across, {hero} thought, and for one second it was true.
       Then {they} remembered, and it was like being told all over again.
       “Are you okay?” asked the boy beside {them}.
-      “I’m fine, this is just stupid,” {they} said, and crushed the page.
+      “I’m fine, this is just stupid,” {hero} said, and crushed the page.
       + It came out so loud that pencils stopped all over the room.
       {adult} quietly said that the hall was free, and waited by the door.
   low_point:

@@ -84,6 +84,7 @@ older:
   recap:
     premise: "{hero}’s robot had hit the same wall of its maze twelve times."
     outcome: "{hero} tested one turn at a time, and the robot got one wall farther."
+    role: "{their} teacher"
   problem:
     scene: { room: classroom, pose: sit, mood: frustrated, prop: car }
     simple: |

@@ -4,6 +4,7 @@ young:
   recap:
     premise: "{hero} liked school, but saying goodbye each morning hurt."
     outcome: "Next morning, {hero} tried one hug and one beep, and went in."
+    role: "{their} teacher"
     slots: { step: make up a short goodbye }
   problem:
     scene: { room: classroom, pose: stand, mood: sad, prop: backpack }
@@ -80,6 +81,7 @@ older:
   recap:
     premise: "Since the break, {hero} had found it very hard to leave home for school."
     outcome: "The next morning, {adult} met {hero} at the gate, and {they} made it through one class."
+    role: the school secretary
   problem:
     scene: { room: playground, pose: stand, mood: worried, prop: backpack }
     simple: |

@@ -2,8 +2,8 @@ young:
   titles: ["{hero} and the Quiet House", "A Picnic on the Bed", "{hero} Stops Whispering"]
   slots: { adult: Uncle Teo, feeling: worry, trouble: Gran being sick, thought: My noise made her sick, step: ask what is going on }
   recap:
-    premise: "{hero}’s gran was sick, and no one had said why."
-    outcome: "{hero} asked, and {adult} said, “Nothing you did made her sick.”"
+    premise: "{hero}’s dear Gran was sick, and no one had said why."
+    outcome: "{adult} explained Gran’s sickness, and said that {hero} had not caused it."
   problem:
     scene: { room: living_room, pose: stand, mood: worried }
     simple: |
@@ -77,8 +77,9 @@ older:
   titles: ["{hero} and the Late Essay", "Everything’s Fine", "{hero} Hands Over the List"]
   slots: { adult: Ms. Rahimi, feeling: worry, trouble: things at home, thought: I can’t be one more problem, step: show someone the list }
   recap:
-    premise: "{hero}’s aunt was very ill, and {they} had been quietly doing all the chores."
-    outcome: "{hero} listed it all, and {adult} found adults to take on the biggest jobs."
+    premise: "Aunt Lin was very ill, and at home {hero} had been quietly doing all the chores."
+    outcome: "{hero} listed every chore, and {adult} found adults to take on the biggest jobs."
+    role: "{their} teacher"
     slots: { step: say how much there is to do }
   problem:
     scene: { room: classroom, pose: sit, mood: sleepy }

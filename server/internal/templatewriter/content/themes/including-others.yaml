@@ -4,6 +4,7 @@ young:
   recap:
     premise: "Kofi watched {hero}’s game each day, and never got asked in."
     outcome: "{hero} asked Kofi to do the mud cake sprinkles, and he did."
+    role: "{their} teacher"
     slots: { trouble: leaving Kofi out, step: make room for one more }
   problem:
     scene: { room: playground, pose: sit, mood: happy, prop: cake }
@@ -80,6 +81,7 @@ older:
   recap:
     premise: "Marta was always left over when groups were picked, and {hero} had let it happen."
     outcome: "Next time, {hero} asked Marta first, by name, and she pulled up a chair."
+    role: "{their} teacher"
     slots: { trouble: leaving Marta out, step: be the one who asks }
   problem:
     scene: { room: classroom, pose: sit, mood: calm }

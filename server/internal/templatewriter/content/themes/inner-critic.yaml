@@ -4,6 +4,7 @@ young:
   recap:
     premise: "A voice in {hero}’s head said mean things about {their} art."
     outcome: "“I’m still learning horses,” {hero} said, and painted one more."
+    role: "{their} teacher"
     slots: { trouble: the mean voice, step: try some kinder words }
   problem:
     scene: { room: classroom, pose: sit, mood: worried, prop: paintbrush }

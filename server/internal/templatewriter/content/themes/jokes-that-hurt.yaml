@@ -4,6 +4,7 @@ young:
   recap:
     premise: "{hero} made up a rhyme about Nelly, and it made her cry."
     outcome: "{hero} told Nelly sorry, and asked the others to stop, too."
+    role: "{their} teacher"
     slots: { step: say sorry and stop the rhyme }
   problem:
     scene: { room: classroom, pose: cheer, mood: happy }

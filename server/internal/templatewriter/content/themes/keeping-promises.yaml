@@ -4,6 +4,7 @@ young:
   recap:
     premise: "{hero} promised to play with Hugo, then ran off to chase bubbles."
     outcome: "{hero} went back to Hugo, said sorry, and played bakery."
+    role: "{their} teacher"
     slots: { trouble: the broken promise, step: go and keep the promise }
   problem:
     scene: { room: playground, pose: stand, mood: surprised, prop: balloon }

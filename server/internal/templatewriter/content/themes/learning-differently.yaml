@@ -4,6 +4,7 @@ young:
   recap:
     premise: "Reading took {hero} much longer than it took the other kids."
     outcome: "{hero} built a word with letter blocks, and then read it."
+    role: "{their} teacher"
     slots: { trouble: reading time, step: try it a different way }
   problem:
     scene: { room: classroom, pose: sit, mood: worried, prop: book }
@@ -84,6 +85,7 @@ older:
   recap:
     premise: "Reading took {hero} twice as long as the rest, and {they} had been hiding it."
     outcome: "{hero} tried hearing the chapter aloud, and had plenty to say about it."
+    role: "{their} teacher"
     slots: { step: ask to learn a different way }
   problem:
     scene: { room: classroom, pose: sit, mood: worried, prop: book }

@@ -4,6 +4,7 @@ young:
   recap:
     premise: "{hero} kept talking over Tomas, until he stopped telling {them} things."
     outcome: "{hero} asked Tomas about his cat, and heard it to the end."
+    role: "{their} teacher"
     slots: { trouble: talking over Tomas, step: ask and really listen }
   problem:
     scene: { room: classroom, pose: sit, mood: happy, prop: apple }
@@ -80,6 +81,7 @@ older:
   recap:
     premise: "Farah had told {hero} something big, and {they} had not been listening."
     outcome: "{hero} asked Farah to say it again, and this time {they} heard that she was moving."
+    role: "{their} teacher"
     slots: { trouble: missing Farah’s news }
   problem:
     scene: { room: classroom, pose: sit, mood: calm, prop: book }

@@ -80,6 +80,7 @@ older:
   recap:
     premise: "Biscuit, who had been {hero}’s cat for as long as {they} could remember, had died."
     outcome: "{hero} talked about Biscuit, and {adult} said that loving her had been enough."
+    role: "{their} teacher"
     slots: { step: share one memory }
   problem:
     scene: { room: classroom, pose: sit, mood: sad }

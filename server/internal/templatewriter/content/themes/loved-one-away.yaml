@@ -4,6 +4,7 @@ young:
   recap:
     premise: "{hero}’s Auntie Mae had to be far away for a long time."
     outcome: "{hero} traced {their} arms on paper and mailed Auntie Mae a hug."
+    role: "{their} teacher"
   problem:
     scene: { room: classroom, pose: sit, mood: sad }
     simple: |

@@ -3,7 +3,8 @@ young:
   slots: { adult: Mr. Abara, feeling: shyness, trouble: saying hello, thought: She won’t want to play with me, step: ask about the hill }
   recap:
     premise: "{hero} wanted to play with a girl, but “hi” got stuck."
-    outcome: "{hero} asked about her sand hill, and she held out a scoop."
+    outcome: "{hero} asked about the girl’s sand hill, and she held out a scoop."
+    role: "{their} teacher"
     slots: { step: ask one small question }
   problem:
     scene: { room: playground, pose: stand, mood: worried }
@@ -80,6 +81,7 @@ older:
   recap:
     premise: "{hero} had sat near Dev at lunch for three weeks without saying a word."
     outcome: "{hero} asked Dev what he was drawing, and he turned the page around."
+    role: "{their} teacher"
     slots: { step: ask one real question }
   problem:
     scene: { room: classroom, pose: sit, mood: worried, prop: book }

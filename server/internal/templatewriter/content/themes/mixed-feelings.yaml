@@ -4,6 +4,7 @@ young:
   recap:
     premise: "School was ending, and {hero} felt glad and sad at once."
     outcome: "“I’m glad and sad,” said {hero}, and {adult} said, “Me too.”"
+    role: "{their} teacher"
     slots: { step: say both feelings }
   problem:
     scene: { room: classroom, pose: stand, mood: surprised, prop: balloon }
@@ -84,6 +85,7 @@ older:
   recap:
     premise: "{hero} had made the choir, and {their} best friend, Yara, had not."
     outcome: "{hero} told Yara, “I’m glad for me and sad for you,” and she nodded."
+    role: "{their} teacher"
   problem:
     scene: { room: classroom, pose: stand, mood: surprised, prop: letter }
     simple: |

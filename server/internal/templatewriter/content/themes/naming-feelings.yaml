@@ -3,7 +3,7 @@ young:
   slots: { adult: Uncle Ravi, feeling: yuckiness, trouble: the mystery feeling, thought: Everything is just wrong, step: draw how it feels }
   recap:
     premise: "{hero} felt all wrong inside, and did not know its name."
-    outcome: "{hero} drew it, and {adult} helped find its name, which was “lonely.”"
+    outcome: "{hero} drew the feeling, and {adult} helped find its name, which was “lonely.”"
   problem:
     scene: { room: kitchen, pose: sit, mood: frustrated }
     simple: |

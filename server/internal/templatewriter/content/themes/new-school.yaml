@@ -4,6 +4,7 @@ young:
   recap:
     premise: "{hero} was at a new school, where nothing was the same."
     outcome: "{hero} asked a girl the way to lunch, and she came along."
+    role: "{their} teacher"
   problem:
     scene: { room: classroom, pose: stand, mood: worried, prop: backpack }
     simple: |
@@ -79,6 +80,7 @@ older:
   recap:
     premise: "{hero} had changed schools midyear, and still got lost and ate alone."
     outcome: "{hero} told a boy, “I’m new and I’m lost,” and he showed {them} the way."
+    role: "{their} teacher"
     slots: { step: ask one person the way }
   problem:
     scene: { room: classroom, pose: hold, mood: worried, prop: map }

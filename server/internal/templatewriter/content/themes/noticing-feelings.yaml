@@ -4,6 +4,7 @@ young:
   recap:
     premise: "Suki always laughed at {hero}’s duck voice, but not today."
     outcome: "{hero} asked Suki, “Are you sad?” and she nodded and scooted close."
+    role: "{their} teacher"
   problem:
     scene: { room: classroom, pose: stand, mood: happy }
     simple: |
@@ -79,6 +80,7 @@ older:
   recap:
     premise: "{hero}’s friend Andre had gone quiet, and would only say, “I’m fine.”"
     outcome: "{hero} asked again, and it turned out that Andre was sad about a grade, not mad."
+    role: "{their} teacher"
   problem:
     scene: { room: classroom, pose: sit, mood: happy }
     simple: |

@@ -84,6 +84,7 @@ older:
   recap:
     premise: "{hero} had let the team’s plants die, and had let Desmond take the blame."
     outcome: "{hero} told the team, “It was my day to water,” and Desmond got his place back."
+    role: "{their} teacher"
     slots: { step: own up to the team }
   problem:
     scene: { room: classroom, pose: stand, mood: surprised, prop: flower }

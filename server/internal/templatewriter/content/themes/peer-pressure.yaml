@@ -4,6 +4,7 @@ young:
   recap:
     premise: "{hero}’s friends kept daring {them} to sneak through the school fence."
     outcome: "{hero} said, “No, I’m staying here,” and {adult} fixed the gap."
+    role: "{their} teacher"
     slots: { trouble: the fence dare }
   problem:
     scene: { room: playground, pose: stand, mood: worried, prop: ball }
@@ -85,6 +86,7 @@ older:
   recap:
     premise: "The class had planned a mean prank, and wanted {hero} to give the signal."
     outcome: "{hero} said, “I’m out,” and after a long second, someone else said it too."
+    role: "{their} teacher"
   problem:
     scene: { room: classroom, pose: sit, mood: worried, prop: letter }
     simple: |

@@ -4,6 +4,7 @@ young:
   recap:
     premise: "{hero} loved to give big hugs, but Remy kept backing away."
     outcome: "{hero} asked, “Hug or high five?” and Remy picked high five."
+    role: "{their} teacher"
   problem:
     scene: { room: classroom, pose: cheer, mood: happy }
     simple: |
@@ -79,6 +80,7 @@ older:
   recap:
     premise: "Lena had told {hero}, in front of people, that {they} always stood too close."
     outcome: "{hero} asked Lena how close was okay, and she showed {them} and smiled."
+    role: "{their} teacher"
   problem:
     scene: { room: classroom, pose: stand, mood: happy }
     simple: |

@@ -4,6 +4,7 @@ young:
   recap:
     premise: "{hero} had waited weeks for the farm trip, and it was called off."
     outcome: "{hero} made a farm out of chairs, and the class came to visit."
+    role: "{their} teacher"
   problem:
     scene: { room: classroom, pose: stand, mood: surprised, prop: hat }
     simple: |

@@ -4,6 +4,7 @@ young:
   recap:
     premise: "{hero} sang a song from home, and a boy said it was wrong."
     outcome: "{hero} taught the class the claps, and some kids joined in."
+    role: "{their} teacher"
     slots: { trouble: the song from home, step: share one bit of the song }
   problem:
     scene: { room: classroom, pose: stand, mood: happy, prop: cake }
@@ -84,6 +85,7 @@ older:
   recap:
     premise: "A boy had mocked {hero}’s lunch, an old family dish, and {they} had laughed along."
     outcome: "{hero} brought the dish again, and {adult} made it clear that the remarks would stop."
+    role: "{their} teacher"
     slots: { step: bring that lunch again }
   problem:
     scene: { room: classroom, pose: sit, mood: worried, prop: box }

@@ -138,7 +138,7 @@ older:
     rich: |
       {hero} tried to picture a real friend saying, “Don’t tell anyone you know me.”
       It did not work for a single one of them.
-      If Comet was that worried about an adult, then an adult was the right move.
+      If Comet was that worried about an adult, then an adult had to see every word.
       + {they} did not owe a reply, not for all the rare armor in the world.
       {they} took screenshots and brought them straight to {adult}.
       + {they} left in the parts where {they} had answered.

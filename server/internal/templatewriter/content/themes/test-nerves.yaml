@@ -9,7 +9,7 @@ young:
     simple: |
       It was {hero}’s turn for the letter test.
       “Tell me the ones you know,” said {their} teacher, {adult}.
-      {adult} had a pen and a chart.
+      There was a pen and a big chart.
       + The pen went click.
     rich: |
       {hero} knew lots of letters, and could spot them on any cereal box.
