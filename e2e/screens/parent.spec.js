@@ -125,7 +125,7 @@ test('generation screens', async ({ page, openApp, checkScreen }) => {
   await account.addChild({ name: 'Wolfeschlegelsteinhausenbergerdorffsenio' });
   await account.setWriter('failing');
   await openApp(account);
-  await expect(getVisibleText(page, /Where will/)).toBeVisible();
+  await expect(getVisibleText(page, /Where will your hero go/)).toBeVisible();
   await checkScreen('home-long-name');
   await openBuilder(page);
   await pressButton(page, 'Create');

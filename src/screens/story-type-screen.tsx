@@ -37,7 +37,7 @@ const UPCOMING_TYPES: WaitlistCardProps[] = [
 
 export function StoryTypeScreen({ navigation }: ScreenProps<'StoryType'>) {
   useWaitlistRefresh();
-  const { isTablet } = useLayout();
+  const { isTablet, hasLargeText } = useLayout();
   return (
     <Screen title="Pick a story type" isWide>
       <Touchable aria-label="Personalized Story" onPress={() => navigation.navigate('Builder')}>
@@ -50,9 +50,11 @@ export function StoryTypeScreen({ navigation }: ScreenProps<'StoryType'>) {
                 Your child, their friends and the things they love.
               </Text>
             </View>
-            <View style={styles.arrow}>
-              <Icon name="arrow-forward" fixedColor={fixedColors.onPrimaryButton} />
-            </View>
+            {!hasLargeText && (
+              <View style={styles.arrow}>
+                <Icon name="arrow-forward" fixedColor={fixedColors.onPrimaryButton} />
+              </View>
+            )}
           </View>
         </Card>
       </Touchable>

@@ -38,6 +38,19 @@ function getLayers(overrides: Partial<Scene>, kind: string) {
 }
 
 describe('getSceneLayout', () => {
+  it('keeps every hero below the top inset', () => {
+    const insets = { top: 100, bottom: 20 };
+    fc.assert(
+      fc.property(sceneArbitrary, (scene) => {
+        const { layers } = getSceneLayout(scene, heroes, { width: 390, height: 250 }, insets);
+
+        const heroTops = layers.filter(({ kind }) => kind === 'hero').map(({ box }) => box.y);
+        expect(Math.min(...heroTops)).toBeGreaterThan(insets.top - TOLERANCE);
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+
   it('covers any viewport with the backdrop', () => {
     fc.assert(
       fc.property(sceneArbitrary, viewportArbitrary, (scene, viewport) => {

@@ -36,7 +36,7 @@ export function StudentPicker({
 }: StudentPickerProps) {
   const navigation = useNavigation();
   const students = useProfileStore((state) => state.children);
-  const { textScale } = useLayout();
+  const { textScale, hasLargeText } = useLayout();
   const hasStudents = students.length > 0;
   const openSheet = () => onSheetOpenChange(true);
   const closeSheet = () => onSheetOpenChange(false);
@@ -51,7 +51,7 @@ export function StudentPicker({
     <View style={styles.picker}>
       {student ? (
         <Card isFlush style={styles.card}>
-          <HeroAvatar hero={convertToHero(student)} size={46} />
+          {!hasLargeText && <HeroAvatar hero={convertToHero(student)} size={46} />}
           <View style={[styles.details, { flexBasis: MIN_DETAILS_WIDTH * textScale }]}>
             <Text variant="label">{student.name}</Text>
             <Text variant="caption" color="mutedText">
