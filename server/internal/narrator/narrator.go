@@ -20,7 +20,7 @@ type synthesizeFunc func(ctx context.Context, engineVoice, text string) ([]byte,
 // Narrator speaks scripts with one speech engine.
 type Narrator struct {
 	synthesize synthesizeFunc
-	// engineVoices is also an allowlist: flite accepts a URL as a voice.
+	// engineVoices is also an allowlist: a flite voice is the name of a program.
 	engineVoices map[string]string
 	concurrency  int
 	// slots applies concurrency across all scripts, which take turns sentence by sentence.

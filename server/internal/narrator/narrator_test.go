@@ -35,7 +35,7 @@ func requirePrograms(t testing.TB, programs ...string) {
 }
 
 func newFlite(t testing.TB) *Narrator {
-	requirePrograms(t, fliteProgram, lameProgram)
+	requirePrograms(t, listFlitePrograms()...)
 	flite, err := NewFlite()
 	require.NoError(t, err)
 	return flite
