@@ -201,3 +201,14 @@ func TestRegenerateFailsWhenTheModelRepeatsItself(t *testing.T) {
 
 	fixture.regenerate().RequireError(http.StatusServiceUnavailable, "unavailable")
 }
+
+func TestReportOfASecondSessionDescribesItsFollowUp(t *testing.T) {
+	fixture := startFixture(t)
+	first, _ := fixture.createReport()
+	story := fixture.CreateReadyStory(object{"childId": fixture.student.ID, "themeId": "big-worries", "skillId": "belly-breathing"})
+	fixture.storyPath = "/stories/" + story.ID.String()
+
+	second, _ := fixture.createReport()
+
+	assert.NotEqual(t, first.Summary, second.Summary)
+}

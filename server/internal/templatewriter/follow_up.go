@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"path"
 	"slices"
+	"strings"
 
 	"fablelamp/server/internal/templatewriter/library"
 	"fablelamp/server/internal/templatewriter/textblock"
@@ -70,8 +71,7 @@ func (writer *Writer) writeFollowUp(story *story, followUp library.FollowUp, the
 	parts := followUp.MergeSkillParts(skill)
 	story.rename = writer.newCharacterRenamer(joinScenarioText(slices.Concat(scenario.Parts(), parts), scenario), story.listRealNames())
 	resolve := story.newScenarioResolver(scenario)
-	story.slots[library.PremiseSlot] = renderSentenceValue(scenario.Recap.Premise.MapLiterals(story.rename), resolve)
-	story.slots[library.OutcomeSlot] = renderSentenceValue(scenario.Recap.Outcome.MapLiterals(story.rename), resolve)
+	story.setRecapSlots(scenario.Recap, resolve)
 
 	var pages []page
 	for _, part := range library.FilterParts(parts, story.request.Length) {
@@ -88,7 +88,10 @@ func (writer *Writer) writeFollowUp(story *story, followUp library.FollowUp, the
 	return draft, nil
 }
 
-// renderSentenceValue sets KeepsCase, because the sentence may start with a name that was typed in lower case.
-func renderSentenceValue(sentence textblock.Template, resolve textblock.Resolver) textblock.Value {
-	return textblock.Value{Text: sentence.Render(resolve), KeepsCase: true}
+func (story *story) setRecapSlots(recap library.Recap, resolve textblock.Resolver) {
+	// A sentence keeps its case, because it may start with a name that was typed in lower case.
+	story.slots[library.PremiseSlot] = textblock.Value{Text: recap.Premise.MapLiterals(story.rename).Render(resolve), KeepsCase: true}
+	story.slots[library.OutcomeSlot] = textblock.Value{Text: recap.Outcome.MapLiterals(story.rename).Render(resolve), KeepsCase: true}
+	adultWithRole := recap.Role.RenderPhrase(resolve) + " " + story.slots[library.AdultSlot].Text
+	story.slots[library.AdultWithRoleSlot] = textblock.Value{Text: strings.TrimSpace(adultWithRole)}
 }

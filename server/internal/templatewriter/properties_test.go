@@ -56,6 +56,9 @@ func drawRequest(t *rapid.T) writing.Request {
 			ThemeID: rapid.SampledFrom(sel.Themes()).Draw(t, "theme").ID,
 			SkillID: rapid.SampledFrom(sel.Skills()).Draw(t, "skill").ID,
 		}
+		if rapid.Bool().Draw(t, "isFollowUp") {
+			request.History.PlotIDs, request.History.PendingCount = []string{request.Session.ThemeID}, rapid.IntRange(0, 8).Draw(t, "pendingCount")
+		}
 	}
 	return request
 }

@@ -20,6 +20,7 @@ func newSessionRequest(themeID, skillID string) writing.Request {
 }
 
 // forEachPair visits every theme with every skill. Each of both meets every age band, level and length.
+// A pair is visited twice: for a first story, and for a follow-up.
 func forEachPair(visit func(request writing.Request, skill sel.Skill)) {
 	for themeIndex, theme := range sel.Themes() {
 		for skillIndex, skill := range sel.Skills() {
@@ -28,13 +29,16 @@ func forEachPair(visit func(request writing.Request, skill sel.Skill)) {
 			request.ReadingLevel, request.Length = writing.ReadingLevels[index%4], writing.Lengths[index%3]
 			request.Age, request.History.StoryCount = []int{5, 13}[index/12%2], themeIndex
 			visit(request, skill)
+			request.History.PlotIDs, request.History.PendingCount = []string{theme.ID}, index%9
+			visit(request, skill)
 		}
 	}
 }
 
 func writeReport(t *testing.T, request writing.Request, revision int) writing.ReportText {
 	report, err := getWriter(t).WriteReport(context.Background(), writing.ReportRequest{
-		Hero: request.Heroes[0], Age: request.Age, ThemeID: request.Session.ThemeID, SkillID: request.Session.SkillID, Revision: revision,
+		Hero: request.Heroes[0], Age: request.Age, ThemeID: request.Session.ThemeID, SkillID: request.Session.SkillID,
+		PlotID: writeStory(t, request).PlotID, Revision: revision,
 	})
 	require.NoError(t, err)
 	return report

@@ -32,6 +32,19 @@ func checkTenStories(t *testing.T, check func(*rapid.T, writing.Request, []writi
 	})
 }
 
+// requireFewSharedSentences fails if any two drafts share over a fifth of their sentences.
+func requireFewSharedSentences(t require.TestingT, request writing.Request, drafts []writing.Draft) {
+	var earlierStories [][]string
+	for _, draft := range drafts {
+		sentences := splitStory(request, draft)
+		for _, earlier := range earlierStories {
+			shared := slices.DeleteFunc(slices.Clone(sentences), func(sentence string) bool { return !slices.Contains(earlier, sentence) })
+			require.LessOrEqual(t, 5*len(shared), min(len(sentences), len(earlier)), shared)
+		}
+		earlierStories = append(earlierStories, sentences)
+	}
+}
+
 func TestTenEqualRequestsGiveTenPlotsAndTitles(t *testing.T) {
 	checkTenStories(t, func(t *rapid.T, _ writing.Request, drafts []writing.Draft) {
 		require.Equal(t, 10, countDistinct(drafts, getPlotID))
@@ -41,15 +54,7 @@ func TestTenEqualRequestsGiveTenPlotsAndTitles(t *testing.T) {
 
 func TestNoTwoOfTenStoriesShareOverAFifthOfTheirSentences(t *testing.T) {
 	checkTenStories(t, func(t *rapid.T, request writing.Request, drafts []writing.Draft) {
-		var earlierStories [][]string
-		for _, draft := range drafts {
-			sentences := splitStory(request, draft)
-			for _, earlier := range earlierStories {
-				shared := slices.DeleteFunc(slices.Clone(sentences), func(sentence string) bool { return !slices.Contains(earlier, sentence) })
-				require.LessOrEqual(t, 5*len(shared), min(len(sentences), len(earlier)), shared)
-			}
-			earlierStories = append(earlierStories, sentences)
-		}
+		requireFewSharedSentences(t, request, drafts)
 	})
 }
 

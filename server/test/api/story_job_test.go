@@ -231,6 +231,22 @@ func TestOldFailedStoriesAreDeleted(t *testing.T) {
 	assert.Equal(t, ready, client.GetStory(ready.ID))
 }
 
+func TestTenParallelSessionRequestsGiveTenDifferentTitles(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t, testserver.Options{})
+	client := server.SignUp(account.CounselorPro)
+	request := mergeObjects(freeSession, object{"childId": client.CreateChild(nil).ID})
+
+	titles := map[string]bool{}
+	for _, response := range testserver.SendInParallel(10, func(int) testserver.Response { return client.Send("POST", "/stories", request) }) {
+		story := client.WaitForStory(testserver.Decode[api.Story](response).ID)
+		require.Equal(t, api.StoryStatusReady, story.Status)
+		titles[story.Title] = true
+	}
+
+	assert.Len(t, titles, 10)
+}
+
 func TestTenParallelRequestsGiveTenDifferentPlots(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t, testserver.Options{})

@@ -25,6 +25,8 @@ type FollowUp struct {
 type Recap struct {
 	Premise textblock.Template `yaml:"premise"`
 	Outcome textblock.Template `yaml:"outcome"`
+	// Role precedes the adult's name at its first mention. It is empty for a name such as "Uncle Ray".
+	Role textblock.Template `yaml:"role"`
 	// Slots replaces the scenario's slots that make no sense without its pages.
 	Slots map[string]textblock.Template `yaml:"slots"`
 }
@@ -106,6 +108,9 @@ func validateFollowUp(reporter *Reporter, followUp FollowUp) {
 func validateRecap(reporter *Reporter, prefix string, recap Recap) {
 	validateTemplate(reporter, prefix+"recap.premise", recap.Premise, reportSlots)
 	validateTemplate(reporter, prefix+"recap.outcome", recap.Outcome, reportSlots)
+	if recap.Role.Source != "" {
+		validateTemplate(reporter, prefix+"recap.role", recap.Role, listKeys(heroExamples))
+	}
 	validateEnum(reporter, 0, prefix+"recap.slots", listKeys(scenarioExamples), listKeys(recap.Slots)...)
 	for _, slotName := range listKeys(recap.Slots) {
 		validateTemplate(reporter, prefix+"recap.slots."+slotName, recap.Slots[slotName], listKeys(heroExamples))

@@ -34,20 +34,21 @@ var FavoriteKinds = []string{ToyKind, PetKind, FoodKind, ColorKind, CharacterKin
 
 // The slots that code refers to by name.
 const (
-	HeroSlot      = "hero"
-	PartnersSlot  = "partners"
-	TeamSlot      = "team"
-	PartySlot     = "party"
-	HelperSlot    = "helper"
-	FeatSlot      = "feat"
-	FriendSlot    = "friend"
-	FavoriteSlot  = "favorite"
-	InterestSlot  = "interest"
-	RefrainSlot   = "refrain"
-	CompanionSlot = "companion"
-	AdultSlot     = "adult"
-	PremiseSlot   = "premise"
-	OutcomeSlot   = "outcome"
+	HeroSlot          = "hero"
+	PartnersSlot      = "partners"
+	TeamSlot          = "team"
+	PartySlot         = "party"
+	HelperSlot        = "helper"
+	FeatSlot          = "feat"
+	FriendSlot        = "friend"
+	FavoriteSlot      = "favorite"
+	InterestSlot      = "interest"
+	RefrainSlot       = "refrain"
+	CompanionSlot     = "companion"
+	AdultSlot         = "adult"
+	AdultWithRoleSlot = "adult.with_role"
+	PremiseSlot       = "premise"
+	OutcomeSlot       = "outcome"
 )
 
 // SlotGuards maps each slot that can be absent to the condition under which it has a value.
@@ -74,8 +75,9 @@ var (
 		"thought": "I will forget it all", "step": "say just the first line",
 	}
 	recapExamples = map[string]string{
-		"premise": "Jo had a line in the class play and kept forgetting it.",
-		"outcome": "At the next practice, Jo said one word, and the rest came.",
+		"adult.with_role": "her teacher Ms. Lee",
+		"premise":         "Jo had a line in the class play and kept forgetting it.",
+		"outcome":         "At the next practice, Jo said one word, and the rest came.",
 	}
 	locationExamples = map[string]string{
 		"land": "Dinosaur Valley", "place1": "the fern meadow", "place2": "the warm lake", "place3": "the nest cave",

@@ -73,9 +73,7 @@ func validateTheme(reporter *Reporter, theme Theme) {
 		for _, slotName := range listKeys(scenarioExamples) {
 			validateTemplate(reporter, prefix+"slots."+slotName, scenario.Slots[slotName], listKeys(heroExamples))
 		}
-		if scenario.Recap.Premise.Source != "" {
-			validateRecap(reporter, prefix, scenario.Recap)
-		}
+		validateRecap(reporter, prefix, scenario.Recap)
 		validateParts(reporter, prefix, scenario.Parts(), passageRules{slotNames: sessionSlots, scene: roomScene})
 	}
 	validateReport(reporter, theme.Report, 4)

@@ -21,11 +21,13 @@ func checkTheme(theme library.Theme) []library.Problem {
 		scenario := theme.GetScenario(band)
 		checker.useScenarioSlots(scenario)
 		checker.checkWording("titles", scenario.Titles...)
+		checker.checkRecap(band, scenario.Recap)
 		checker.checkParts(scenario.Parts(), band)
 		checker.checkSequence(fmt.Sprintf("%s short story", band), library.FilterParts(scenario.Parts(), writing.Short), band)
 		checker.checkSequence(fmt.Sprintf("%s long story", band), scenario.Parts(), band)
 	}
 	checker.checkWording(reportPartName, theme.Report.Templates()...)
+	checker.checkLifeQuestions(theme.Report)
 	return checker.Problems
 }
 

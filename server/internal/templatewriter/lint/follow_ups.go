@@ -10,7 +10,7 @@ import (
 	"fablelamp/server/internal/writing"
 )
 
-var storyReferencePattern = regexp.MustCompile(`(?i)\bthe (story|hero)\b`)
+var storyReferencePattern = regexp.MustCompile(`(?i)\b(in the story|the hero)\b`)
 
 func checkFollowUp(followUp library.FollowUp) []library.Problem {
 	checker := newChecker(library.FollowUpDirectory, followUp.ID)
@@ -20,7 +20,8 @@ func checkFollowUp(followUp library.FollowUp) []library.Problem {
 		checker.checkSequence(fmt.Sprintf("%s story", length), library.FilterParts(followUp.Parts(), length), followUp.Ages)
 	}
 	checker.checkSlotUse(library.FilterParts(followUp.Parts(), writing.Short), followUp.Ages,
-		library.PremiseSlot, library.AdultSlot, library.OutcomeSlot)
+		library.PremiseSlot, library.AdultWithRoleSlot, library.OutcomeSlot)
+	checker.checkSlotUse(followUp.Parts(), followUp.Ages, library.InterestSlot)
 	checker.checkWording(reportPartName, slices.Concat(followUp.Report.Summaries, followUp.Report.Questions)...)
 	return checker.Problems
 }

@@ -4,6 +4,7 @@ young:
   recap:
     premise: "{hero} took Barnaby’s toy fox, and it was still in {their} pocket."
     outcome: "{hero} gave Barnaby his fox and said, “I took it, and I’m sorry.”"
+    role: "{their} teacher"
     slots: { step: give the toy back }
   problem:
     scene: { room: classroom, pose: hold, mood: surprised, prop: box }
@@ -83,7 +84,8 @@ older:
   slots: { adult: Mr. Oyelaran, feeling: guilt, trouble: the borrowed marker, thought: She’ll think I’m a thief, step: hand it back in person }
   recap:
     premise: "{hero} had used up Ilse’s best marker without asking, and then hidden it."
-    outcome: "{hero} gave it back to Ilse, told her the truth and offered to replace it."
+    outcome: "{hero} gave the marker back to Ilse, told her the truth and offered to replace it."
+    role: "{their} teacher"
     slots: { step: own up in person }
   problem:
     scene: { room: classroom, pose: sit, mood: calm, prop: crayons }

@@ -3,7 +3,8 @@ young:
   slots: { adult: Mr. Doyle, feeling: embarrassment, trouble: Jun’s lunch, thought: My way is the only right way, step: ask a friendly question }
   recap:
     premise: "{hero} said “Yuck” about Jun’s lunch, and Jun hid it."
-    outcome: "{hero} said sorry and asked about it, and Jun showed {them} the rice ball."
+    outcome: "{hero} said sorry, and Jun told {them} all about rice balls."
+    role: "{their} teacher"
     slots: { trouble: hurting Jun’s feelings }
   problem:
     scene: { room: classroom, pose: sit, mood: surprised, prop: apple }
@@ -80,6 +81,7 @@ older:
   recap:
     premise: "{hero}’s partner, Ivo, never looked up, so {they} had snapped at him."
     outcome: "{hero} said sorry and asked, and learned that Ivo listens best when he looks away."
+    role: "{their} teacher"
     slots: { step: ask what works best }
   problem:
     scene: { room: classroom, pose: sit, mood: frustrated }

@@ -4,6 +4,7 @@ young:
   recap:
     premise: "{hero} passed on a tale about Lenny, and now no one sat with him."
     outcome: "{hero} told the kids, “It’s not true,” and sat down by Lenny."
+    role: "{their} teacher"
     slots: { step: take the story back }
   problem:
     scene: { room: classroom, pose: sit, mood: surprised }
@@ -80,6 +81,7 @@ older:
   recap:
     premise: "{hero} had hinted that Dara stole some money, and now the whole grade believed it."
     outcome: "{hero} told each person, “I was wrong to say that,” and then told Dara too."
+    role: "{their} teacher"
   problem:
     scene: { room: classroom, pose: sit, mood: surprised }
     simple: |

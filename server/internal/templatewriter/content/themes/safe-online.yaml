@@ -3,7 +3,7 @@ young:
   slots: { adult: Grandpa Abe, feeling: worry, trouble: the strange video, thought: I will be in big trouble, step: show a grown-up }
   recap:
     premise: "A yucky video popped up, and {hero} hid the tablet."
-    outcome: "{hero} showed it, and {adult} blocked it and was not one bit mad."
+    outcome: "{hero} showed the video, and {adult} blocked it and was not mad."
     slots: { step: show what was on the screen }
   problem:
     scene: { room: living_room, pose: sit, mood: surprised, prop: bunny }
@@ -83,7 +83,7 @@ older:
   slots: { adult: Uncle Marek, feeling: worry, trouble: the strange messages, thought: It’s my fault for chatting, step: show an adult the chat }
   recap:
     premise: "A stranger in a game kept asking where {hero} went to school."
-    outcome: "{hero} showed every message, and {adult} reported the stranger and blamed {them} for nothing."
+    outcome: "{hero} showed every message, and {adult} reported the stranger and said it was not {their} fault."
     slots: { step: show the whole chat }
   problem:
     scene: { room: living_room, pose: sit, mood: worried }

@@ -4,6 +4,7 @@ young:
   recap:
     premise: "{hero} broke Nia’s clay snail, and a quick “sorry” had not helped."
     outcome: "{hero} said a slow sorry, and held the shell while Nia glued."
+    role: "{their} teacher"
     slots: { step: help fix what broke }
   problem:
     scene: { room: classroom, pose: stand, mood: surprised }
@@ -78,8 +79,9 @@ older:
   titles: ["{hero} and the Empty Seat", "Sorry, With No But", "{hero} and the Second Apology"]
   slots: { adult: Ms. Baptiste, feeling: guilt, trouble: the missed solo, thought: I’ve wrecked this for good, step: own it with no excuse }
   recap:
-    premise: "{hero} had missed Leo’s solo, and had then blamed Leo for not reminding {them}."
-    outcome: "{hero} told Leo, “I let you down,” with no “but,” and Leo began to thaw."
+    premise: "{hero} had missed Lyle’s solo, and had then blamed Lyle for not reminding {them}."
+    outcome: "{hero} told Lyle, “I let you down,” with no “but,” and Lyle began to thaw."
+    role: "{their} teacher"
     slots: { step: say sorry with no excuse }
   problem:
     scene: { room: classroom, pose: stand, mood: worried }

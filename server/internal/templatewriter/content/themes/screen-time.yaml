@@ -3,7 +3,7 @@ young:
   slots: { adult: Auntie Fola, feeling: crankiness, trouble: turning it off, thought: Nothing else is any fun, step: press the off button }
   recap:
     premise: "Each time the tablet had to go off, {hero} fell apart."
-    outcome: "After the next show, {hero} pressed the button all by {themself}."
+    outcome: "After the next show, {hero} turned it off all by {themself}."
     slots: { trouble: screen time ending }
   problem:
     scene: { room: living_room, pose: sit, mood: happy, prop: car }

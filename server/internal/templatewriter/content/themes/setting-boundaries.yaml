@@ -4,6 +4,7 @@ young:
   recap:
     premise: "Gemma always made {hero} be the puppy, and {they} hated it."
     outcome: "{hero} said, “Stop, I don’t like it,” and {adult} made sure Gemma heard."
+    role: "{their} teacher"
   problem:
     scene: { room: playground, pose: sit, mood: frustrated }
     simple: |

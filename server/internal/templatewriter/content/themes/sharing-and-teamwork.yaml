@@ -3,7 +3,8 @@ young:
   slots: { adult: Ms. Petrov, feeling: frustration, trouble: the dragon picture, thought: It only works if I do it, step: ask for each kid’s idea }
   recap:
     premise: "{hero} took over the team’s dragon picture, and the rest quit."
-    outcome: "{hero} asked for ideas, and the dragon got three heads."
+    outcome: "{hero} asked the team for ideas, and the dragon got three heads."
+    role: "{their} teacher"
   problem:
     scene: { room: classroom, pose: hold, mood: determined, prop: paintbrush }
     simple: |
@@ -79,6 +80,7 @@ older:
   recap:
     premise: "{hero} had taken over the group’s bridge project, and it was too much for one."
     outcome: "{hero} asked who wanted which part, and all three of them got to work."
+    role: "{their} teacher"
   problem:
     scene: { room: classroom, pose: sit, mood: worried, prop: box }
     simple: |

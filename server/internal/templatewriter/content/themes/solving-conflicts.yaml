@@ -2,8 +2,9 @@ young:
   titles: ["{hero} and the Zoo-Port", "The Last Long Block", "{hero} and the Flying Zebra"]
   slots: { adult: Mrs. Nakamura, feeling: anger, trouble: the long block, thought: Only one of us can win, step: ask what it is for }
   recap:
-    premise: "{hero} and Omar both wanted the long block, and fought over it."
-    outcome: "{hero} asked, and Omar’s road became a bridge to {their} zoo."
+    premise: "{hero} and Tariq both wanted the long block, and fought over it."
+    outcome: "{hero} and Tariq talked, and the block became a bridge for both."
+    role: "{their} teacher"
     slots: { trouble: the block fight, step: ask what each one needs }
   problem:
     scene: { room: classroom, pose: hold, mood: frustrated, prop: blocks }
@@ -80,6 +81,7 @@ older:
   recap:
     premise: "{hero} had to share a locker with Meera, and they fought about it daily."
     outcome: "{hero} asked what Meera needed, said what {they} needed, and they split the shelves."
+    role: "{their} teacher"
     slots: { step: ask what each side needs }
   problem:
     scene: { room: classroom, pose: stand, mood: frustrated, prop: backpack }

@@ -3,7 +3,8 @@ young:
   slots: { adult: Mr. Castillo, feeling: nervousness, trouble: show-and-tell, thought: There are too many eyes, step: tell just one person }
   recap:
     premise: "{hero}’s show-and-tell day was coming, with all those eyes."
-    outcome: "On the day, {hero} told it to one friend’s face, and everyone heard."
+    outcome: "On the day, {hero} spoke to one friend’s face, and everyone heard."
+    role: "{their} teacher"
     slots: { step: talk to just one face }
   problem:
     scene: { room: classroom, pose: hold, mood: worried, prop: box }
@@ -84,6 +85,7 @@ older:
   recap:
     premise: "{hero} had to give a history talk on Friday, in front of the whole class."
     outcome: "On Friday, {hero} opened with the best part, shaky hands and all, and people leaned in."
+    role: "{their} teacher"
   problem:
     scene: { room: classroom, pose: sit, mood: worried, prop: letter }
     simple: |

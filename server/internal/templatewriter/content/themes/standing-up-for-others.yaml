@@ -3,7 +3,8 @@ young:
   slots: { adult: Mrs. Dhillon, feeling: fear, trouble: the teasing, thought: They will pick on me next, step: get help for Arlo }
   recap:
     premise: "{hero} kept seeing two big kids pick on Arlo."
-    outcome: "{hero} told who and where, and {adult} made it stop."
+    outcome: "{hero} told what was happening to Arlo, and {adult} made it stop."
+    role: "{their} teacher"
     slots: { step: tell who needs help }
   problem:
     scene: { room: playground, pose: stand, mood: worried }
@@ -80,6 +81,7 @@ older:
   recap:
     premise: "Each day, {hero} heard Trent mock Emil’s stutter, too low for adults to hear."
     outcome: "{hero} sat with Emil, they reported it together, and {adult} took it from there."
+    role: "{their} teacher"
     slots: { step: report it and be a friend }
   problem:
     scene: { room: classroom, pose: sit, mood: worried }

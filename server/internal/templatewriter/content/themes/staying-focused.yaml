@@ -4,6 +4,7 @@ young:
   recap:
     premise: "{hero} had ten buttons to glue, but {their} mind kept wandering off."
     outcome: "{hero} did one button, then one more, and got to ten."
+    role: "{their} teacher"
     slots: { trouble: the button job, step: do just one button }
   problem:
     scene: { room: classroom, pose: sit, mood: calm, prop: basket }

@@ -3,7 +3,8 @@ young:
   slots: { adult: Ms. Guerrero, feeling: worry, trouble: what to tell, thought: I am just a tattletale, step: speak up for safety }
   recap:
     premise: "{hero} saw Tansy climb the fence, but had been called a tattletale."
-    outcome: "{hero} told, and {adult} said, “Always tell me when it’s not safe.”"
+    outcome: "{adult} got Tansy down, and thanked {hero} for speaking up."
+    role: "{their} teacher"
     slots: { trouble: Tansy’s climbing, step: tell what is not safe }
   problem:
     scene: { room: playground, pose: stand, mood: determined, prop: ball }
@@ -83,7 +84,8 @@ older:
   slots: { adult: Ms. Delacroix, feeling: worry, trouble: a friend’s secret, thought: Telling would make me a snitch, step: tell one adult }
   recap:
     premise: "{hero}’s friend Stellan planned to cross thin ice on Sunday, and said not to tell."
-    outcome: "{hero} gave the name and the day, and {adult} made sure that Stellan stayed safe."
+    outcome: "{hero} explained Stellan’s plan, and {adult} made sure that he never got near the ice."
+    role: "{their} teacher"
     slots: { step: say who is in danger }
   problem:
     scene: { room: classroom, pose: sit, mood: worried, prop: backpack }

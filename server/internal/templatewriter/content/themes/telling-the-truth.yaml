@@ -4,6 +4,7 @@ young:
   recap:
     premise: "{hero} told the class {they} had a pony, and it was not true."
     outcome: "“There is no pony,” {hero} told the class, and Josie still saved {them} a seat."
+    role: "{their} teacher"
     slots: { trouble: the pony fib }
   problem:
     scene: { room: classroom, pose: sit, mood: surprised, prop: dog }
@@ -84,6 +85,7 @@ older:
   recap:
     premise: "{hero} had been filling in {their} music log with practice that never happened."
     outcome: "{hero} gave the real number, and {adult} started a fresh log with {them}."
+    role: "{their} teacher"
   problem:
     scene: { room: classroom, pose: sit, mood: worried, prop: letter }
     simple: |

@@ -4,6 +4,7 @@ young:
   recap:
     premise: "{hero} knew {their} letters, but they flew away at test time."
     outcome: "At the next test, {hero} found one easy letter, and then more."
+    role: "{their} teacher"
   problem:
     scene: { room: classroom, pose: sit, mood: worried, prop: letter }
     simple: |
@@ -83,6 +84,7 @@ older:
   recap:
     premise: "{hero} studied hard for math tests, and then went blank on the first line."
     outcome: "At the next test, {hero} began with the easiest question, and the rest came back slowly."
+    role: "{their} teacher"
     slots: { step: start with an easy question }
   problem:
     scene: { room: classroom, pose: sit, mood: worried, prop: letter }

@@ -4,6 +4,7 @@ young:
   recap:
     premise: "There was always a long line for the red trike {hero} loved."
     outcome: "Next time, {hero} counted laps for the others until {their} turn came."
+    role: "{their} teacher"
   problem:
     scene: { room: playground, pose: stand, mood: frustrated, prop: bike }
     simple: |
@@ -83,6 +84,7 @@ older:
   recap:
     premise: "In quiz club, {hero} kept calling out answers on other people’s turns."
     outcome: "At the next round, {hero} wrote {their} answers down and lasted until {their} own turn."
+    role: "{their} teacher"
     slots: { trouble: the long waits, step: write the answers down }
   problem:
     scene: { room: classroom, pose: sit, mood: frustrated, prop: bell }

@@ -4,6 +4,7 @@ young:
   recap:
     premise: "{hero} was the helper for Danylo, who spoke no English yet."
     outcome: "{hero} showed Danylo the class rabbit, and no words were needed."
+    role: "{their} teacher"
     slots: { trouble: helping Danylo }
   problem:
     scene: { room: classroom, pose: wave, mood: happy }
@@ -80,6 +81,7 @@ older:
   recap:
     premise: "{hero} had been asked to show Samira around, and had hardly said a word to her."
     outcome: "{hero} told Samira, “There’s a seat by me at lunch,” and she took it."
+    role: "{their} teacher"
     slots: { trouble: helping Samira settle in }
   problem:
     scene: { room: classroom, pose: stand, mood: calm, prop: map }

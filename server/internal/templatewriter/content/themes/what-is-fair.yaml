@@ -3,7 +3,8 @@ young:
   slots: { adult: Ms. Eze, feeling: jealousy, trouble: the wobble seat, thought: The teacher likes him best, step: ask what it is for }
   recap:
     premise: "Cal got a special wobble seat, and {hero} did not."
-    outcome: "{hero} asked, and {adult} said each kid gets what helps, {hero} too."
+    outcome: "{adult} said each kid gets what helps, and asked what {hero} needed."
+    role: "{their} teacher"
     slots: { step: ask why }
   problem:
     scene: { room: classroom, pose: sit, mood: frustrated }
@@ -80,6 +81,7 @@ older:
   recap:
     premise: "Selma got extra time on tests, while {hero} kept running out of it."
     outcome: "{hero} asked {adult} for help with pacing, and stopped watching Selma’s clock."
+    role: "{their} teacher"
   problem:
     scene: { room: classroom, pose: sit, mood: frustrated }
     simple: |
