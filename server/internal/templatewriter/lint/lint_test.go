@@ -21,7 +21,11 @@ const (
 
 // findProblems loads and checks a fixture in which each oldText is replaced with newText.
 func findProblems(t *testing.T, path, oldText, newText string) string {
-	source, err := os.ReadFile("testdata/" + path)
+	return findProblemsInDirectory(t, "testdata", path, oldText, newText)
+}
+
+func findProblemsInDirectory(t *testing.T, directory, path, oldText, newText string) string {
+	source, err := os.ReadFile(directory + "/" + path)
 	require.NoError(t, err)
 	require.Contains(t, string(source), oldText)
 	files := fstest.MapFS{path: {Data: []byte(strings.ReplaceAll(string(source), oldText, newText))}}
@@ -81,4 +85,19 @@ func TestPlotRules(t *testing.T) {
 
 func TestCheckCompletenessNamesAMissingFile(t *testing.T) {
 	assert.Contains(t, fmt.Sprint(lint.CheckCompleteness(library.Library{})), "situations/everyday.yaml: file: is missing")
+}
+
+func TestFollowUpAndRecapRules(t *testing.T) {
+	const followUpPath, themePath = "follow-ups/tagalong.yaml", "themes/big-worries.yaml"
+	for _, test := range []struct{ path, oldText, newText, expectedMessage string }{
+		{followUpPath, "length: medium", "length: long", "a medium story has 5 pages, expected 8"},
+		{followUpPath, "{premise}", "It was hard.", "{premise}: no line contains the slot"},
+		{followUpPath, "{outcome}", "It was over.", "{outcome}: no line contains the slot"},
+		{followUpPath, "{adult.with_role}", "{adult}", "{adult.with_role}: no line contains the slot"},
+		{followUpPath, "{feeling}", "{companion}", "slot {companion} is unknown or not allowed here"},
+		{themePath, `premise: "`, `premise: "It was late. `, "recap: line has 2 sentences"},
+		{themePath, "  tips:", "    - Why did the hero hide?\n  tips:", "must not refer to the scenario"},
+	} {
+		assert.Contains(t, findProblemsInDirectory(t, "../content", test.path, test.oldText, test.newText), test.expectedMessage)
+	}
 }

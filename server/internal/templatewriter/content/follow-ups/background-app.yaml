@@ -93,7 +93,7 @@ after_skill:
     simple: |
       “I thought I was just lazy,” said {hero}.
       “That would wear out anyone,” said {adult}.
-      “Let me run some of it.”
+      “Let me take some of the load.”
       + {they} felt a bar come back.
     rich: |
       “I thought there was something wrong with my battery,” said {hero}.
@@ -121,7 +121,7 @@ after_skill:
     simple: |
       {outcome}
       {hero} crept up to thirty percent.
-      It lasted past dinner.
+      That was enough for today.
       + {they} even had some left to hum.
     rich: |
       {outcome}
@@ -135,8 +135,8 @@ after_skill:
     simple: |
       “What percent?” asked {adult} the next week.
       “Sixty,” said {hero}.
-      “Fifty-five, but I’m plugged in.”
-      + That was the true number.
+      {they} had not checked all morning.
+      + That felt like a good sign.
     rich: |
       After that, {adult} would sometimes ask in passing, “What percent?”
       It was a lot easier to answer than “How are you?”

@@ -6,8 +6,8 @@ before_skill:
     simple: |
       {premise}
       {hero} pushed the {feeling} down.
-      It was like a ball under water.
-      + From above, it all looked calm.
+      It pushed back, like a ball under water.
+      + From above, all looked calm.
     rich: |
       {premise}
       {hero} pushed the {feeling} down where no one would see.
@@ -21,8 +21,8 @@ before_skill:
       It took both of {hero}’s hands.
       [interest] That left none for {interest}.
       [else] That left none for having fun.
-      “You’re no fun these days,” said a friend.
-      + {they} could not even shrug.
+      “Are you coming?” called a friend.
+      + {they} could not even wave.
     rich: |
       It turned out that there is not much you can do with both hands full.
       + You can stand there, and you can blink, and that is about it.
@@ -121,8 +121,8 @@ after_skill:
     simple: |
       {outcome}
       The ball still bobbed near {hero}.
-      {they} swam on beside it.
-      + The water felt good.
+      But now {their} hands were free.
+      + {their} arms could rest at last.
     rich: |
       {outcome}
       The ball was still in the pool with {hero}.
@@ -147,7 +147,7 @@ after_skill:
 report:
   summaries:
     - "In today’s made-up story about {trouble}, {hero} held the {feeling} down like a beach ball under water, until it burst out over something small. {hero} then let it float, told a trusted adult and took one step."
-    - "We read a made-up story about {trouble}, in which hiding the {feeling} took all of {hero}’s strength. Letting an adult see it left {hero} free to do something."
+    - "We read a made-up story about {trouble}, in which hiding the {feeling} took all of {hero}’s strength. Once a trusted adult knew, {hero} had the strength to take a first step."
   questions:
     - "Why did {hero} shout about a pen? What was it really about?"
     - "Has a feeling of yours ever come out sideways? Would you like to hear about one of mine?"

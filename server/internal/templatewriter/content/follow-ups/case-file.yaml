@@ -5,13 +5,13 @@ before_skill:
     scene: { pose: think, mood: worried, prop: hat }
     simple: |
       {premise}
-      The {feeling} tailed {hero} like a spy.
-      So {they} opened a case.
+      {hero} could not shake the {feeling}.
+      {they} made it a detective case.
       + {they} had read a lot of crime books.
     rich: |
       {premise}
-      Now {hero} had the sense of being followed.
-      Wherever {they} went, the {feeling} was half a block behind, pretending to read a paper.
+      After that, {hero} could not shake the {feeling}.
+      {they} pictured it as a pigeon, always three steps behind and trying to look casual.
       {they} had read enough mysteries to know what to do about that.
       + A real detective would have had an office, and rain, and a better coat.
       {they} got out a notebook and opened a case.
@@ -29,8 +29,8 @@ before_skill:
       At ten past seven it was seen at breakfast, putting {them} off {their} toast.
       [interest] At four it turned up while {they} {were} busy with {interest}, which took some nerve.
       [else] At four it turned up in the middle of a good book, which took some nerve.
-      At nine it was standing at the foot of the bed.
-      + Whoever was paying it, they were certainly getting their money’s worth.
+      At nine it was sitting on {their} pillow, cooing.
+      + For a bird with such short legs, it covered a great deal of ground.
   - length: long
     scene: { room: playground, pose: walk, mood: frustrated, prop: hat }
     simple: |
@@ -43,7 +43,7 @@ before_skill:
       {they} kept busy, stayed in crowds and turned the music up loud.
       {they} even went in disguise, as a person with nothing on {their} mind.
       + The disguise fooled two teachers and a dog, but that was all.
-      When {they} got where {they} {were} going, it was there first, holding the door.
+      When {they} got where {they} {were} going, the pigeon was there first.
       + It was almost as if it had someone working on the inside.
   - length: medium
     scene: { room: bedroom, pose: think, mood: sad, prop: letter }
@@ -62,8 +62,8 @@ before_skill:
   - length: short
     scene: { pose: sit, mood: sad, prop: book }
     simple: |
-      {hero} picked a suspect: {themself}.
-      That felt even worse.
+      {hero} blamed {themself} for feeling it.
+      That solved nothing.
       “Tough day?” asked {adult.with_role}.
       + The {feeling} was still on {their} tail.
     rich: |
@@ -77,24 +77,24 @@ after_skill:
   - length: short
     scene: { pose: think, mood: determined, prop: book }
     simple: |
-      {hero} let the suspect go.
-      The {feeling} just wanted help.
+      Feelings are no crime, {hero} saw.
+      This one was a clue.
       “I need to {step},” {they} told {adult}.
       + It was time for a partner.
     rich: |
       With a clearer head, {hero} saw that {they} had the wrong suspect.
-      Why would anyone follow a detective around all day, and never do a thing?
-      The {feeling} was not a crook at all, but a client, trying to get {their} help.
+      Why would a pigeon trail a detective all day, and never do a thing?
+      The {feeling} was a carrier pigeon, and its note said, “This matters.”
       + It had been holding the same message the whole time, waiting to be asked.
-      {they} took the file on {trouble} to {adult} and said, “I need a partner.”
+      {they} took the whole file to {adult} and said, “I need a partner.”
       “My best lead is to {step}.”
   - length: medium
     scene: { pose: sit, mood: calm, prop: book }
     simple: |
       {adult} went through the file.
-      “Feelings are not a crime, you know.”
-      {hero} wrote that down.
-      + {they} put a box around it.
+      “That’s a lot for one detective.”
+      {hero} had to agree.
+      + {they} made a second badge.
     rich: |
       {adult} went through the file and stopped at the page about the arrest.
       + There was a long pause, and one eyebrow went slowly up.
@@ -127,9 +127,9 @@ after_skill:
       {outcome}
       In a book, that would be the last page, with everyone gathered in the library.
       {hero} just wrote, “Followed up lead, case still open, have partner.”
-      On the way home, {they} heard the same old footsteps half a block back.
-      + They sounded slower than before, like someone whose message has been delivered.
-      {they} waited at the corner and let the {feeling} catch up.
+      On the way home, the pigeon was still bobbing along behind.
+      + It had slowed down, now that its message had been delivered.
+      {they} waited at the corner and let it catch up.
   - length: long
     scene: { room: kitchen, pose: sit, mood: happy, prop: book }
     simple: |

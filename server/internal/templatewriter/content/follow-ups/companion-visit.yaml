@@ -33,7 +33,7 @@ before_skill:
     scene: { place: 2, pose: hold, mood: determined, companion: worried, prop: basket }
     simple: |
       {hero} brought a big pile of {food}.
-      [interest] {companion} munched and heard all about {interest}.
+      [interest] {companion} munched while {hero} talked about {interest}.
       [else] {companion} ate them all.
       Now {companion.they} felt the same, but full.
       + “Hic,” said {companion}.
@@ -64,8 +64,8 @@ before_skill:
     simple: |
       “Just stop feeling it,” said {hero}.
       That did not help {companion}.
-      So {hero} went back to real life, by {adult.with_role}.
-      + {they} would find a better way.
+      “You look far away,” said {adult.with_role}.
+      + {hero} needed a better way to help.
     rich: |
       “Just act like it isn’t there,” said {hero}.
       {companion} tried that all the way to {place3}, and drooped even lower.
@@ -77,7 +77,7 @@ after_skill:
   - length: short
     scene: { place: 3, pose: stand, mood: determined, companion: happy }
     simple: |
-      Then {hero} showed {companion} that trick.
+      {hero} taught {companion} to do that, too.
       “Get help, and {step}.”
       “I will if you will,” said {companion}.
       + So they shook on it.
@@ -105,7 +105,7 @@ after_skill:
   - length: medium
     scene: { pose: stand, mood: calm }
     simple: |
-      “You were far away,” said {adult}.
+      “Where did you go?” asked {adult}.
       “I was helping {a companion.kind},” said {hero}.
       “Now I need some help, too.”
       + {adult} was all ears.

@@ -84,7 +84,7 @@ after_skill:
     rich: |
       {hero} had thought a room must be locked or open to everyone.
       But museums also give private tours.
-      “There’s something I don’t show people,” {they} told {adult}, and then {they} showed it.
+      “There’s something I don’t show people,” {they} told {adult}, and unlocked the door.
       With the lights on, it was still hard to look at, but it had edges.
       + In the dark, it had seemed to go on forever in every direction.
       {they} could even see a way to start, which was to {step}.

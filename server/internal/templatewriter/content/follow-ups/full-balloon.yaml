@@ -89,18 +89,18 @@ after_skill:
       + {adult} nodded and waited, in case there was more where that came from.
       So {they} let out some more: “I think I want to {step}.”
   - length: medium
-    scene: { pose: sit, mood: happy, prop: balloon }
+    scene: { pose: sit, mood: calm, prop: balloon }
     simple: |
-      “What does it sound like?” asked {adult}.
-      “Eeeee, pbbbt,” said {hero}.
-      They both made the sound.
-      + It was a good, rude sound.
+      “I’m glad you told me,” said {adult}.
+      “I was so full,” said {hero}.
+      Pfff, out went some more air.
+      + Now {they} could take a whole breath.
     rich: |
       {hero} explained about the balloon, and how full it had been.
       + {they} showed with {their} hands how far it had stuck out.
-      “What does it sound like when the air comes out?” asked {adult}.
-      {they} thought, and then {they} made a long, thin eeeee with a pbbbt on the end.
-      {adult} had a try too, and was better at it than you would guess.
+      “That was a lot to hold, and I’m glad you told me,” said {adult}.
+      A bit more air came out, and some of it was words and some was sniffs.
+      {adult} did not seem to mind which kind it was.
       + When it was quiet again, {hero} found that {they} could take a whole breath.
   - length: long
     scene: { pose: think, mood: calm }

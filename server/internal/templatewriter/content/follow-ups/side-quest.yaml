@@ -5,12 +5,12 @@ before_skill:
     scene: { pose: hold, mood: worried, prop: book }
     simple: |
       {premise}
-      {hero} made it into a game.
-      The {feeling} was a wall of fog.
+      {hero} drew how that felt, like a game level.
+      The {feeling} was thick fog.
       + It hid the only road in {land}.
     rich: |
       {premise}
-      {hero} liked to design games, so {they} drew the problem as a level.
+      {hero} liked to design games, so {they} drew how it felt as a level.
       {they} set it in {land}, with {a companion.kind} named {companion} as the guide.
       The {feeling} went in as a thick fog that lay across the only road.
       + It slowed the player down by half and made every sign hard to read.
@@ -146,8 +146,8 @@ after_skill:
       + Then {they} left all of {their} {things} in a pile there, for whoever came next.
 report:
   summaries:
-    - "In today’s made-up story, {hero} turned {trouble} into a game level, with the {feeling} as fog. Charging in alone failed, so {hero} added a trusted adult as player two and set one small goal."
-    - "We read a made-up story in which {hero} designed a game about {trouble} and found that the level needed two players. {hero} then took the first step in real life."
+    - "In today’s made-up story, {hero} drew a game level about {trouble}, with the {feeling} as fog. Charging in alone failed, so {hero} added a trusted adult as player two and set one small goal."
+    - "We read a made-up story in which {hero} designed a game about {trouble} and found that the level needed two players. With an adult as player two, one small step was within reach."
   questions:
     - "What was wrong with the level the first time {hero} built it?"
     - "Who would you pick as your player two for something hard?"

@@ -79,7 +79,7 @@ after_skill:
     simple: |
       {hero} unzipped it and chose one pebble.
       “My part is to {step}.”
-      “We’ll share the rest,” said {adult}.
+      “I’ll help lift the rest,” said {adult}.
       + The pebble fit in one hand.
     rich: |
       {hero} had been so busy carrying the bag that {they} had not looked in it.

@@ -19,8 +19,8 @@ before_skill:
     scene: { room: classroom, pose: sit, mood: frustrated }
     simple: |
       It played while {hero} did math.
-      [interest] It played right over {interest}.
-      [else] It played right over lunch.
+      [interest] It drowned out thoughts of {interest}.
+      [else] It played all through lunch.
       {their} pencil tapped along.
       + That felt like a betrayal.
     rich: |

@@ -19,8 +19,8 @@ before_skill:
     scene: { room: kitchen, pose: sit, mood: frustrated, prop: apple }
     simple: |
       It came to lunch with {hero}.
-      [interest] It got in the way of {interest}.
-      [else] It got in the way of each game.
+      [interest] It nosed in on thoughts of {interest}.
+      [else] It nosed in on each game.
       It even came to the bathroom.
       + That was a tight fit.
     rich: |

@@ -6,7 +6,7 @@ before_skill:
     simple: |
       {premise}
       Talking about it was hard.
-      So {hero} acted it out with Bear.
+      So {hero} made a show with Bear.
       + Bear was {their} oldest toy.
     rich: |
       {premise}
@@ -122,7 +122,7 @@ after_skill:
       Then it was {hero}’s turn.
       {outcome}
       Later, Bear took a bow.
-      + They both took a small bow.
+      + He had been a good teacher.
     rich: |
       Then it was {hero}’s turn, with no box and no stage.
       {outcome}
@@ -146,7 +146,7 @@ after_skill:
       In the end, {they} rolled it up and gave it a seat next to Bear.
 report:
   summaries:
-    - "In today’s made-up story, {hero} found it hard to talk about {trouble} and acted it out with a toy bear. The bear tried the next step first, with an adult’s help, and then {hero} did it for real."
+    - "In today’s made-up story, {hero} found it hard to talk about {trouble} and acted it out with a toy bear. The bear tried the next step first, with an adult’s help, and then {hero} took a turn."
     - "We read a made-up story in which {hero} put on a toy show about {trouble}. Skipping the hard part did not work, so {hero} gave the show a helper and a next step."
   questions:
     - "Why do you think it was easier to let Bear go first?"

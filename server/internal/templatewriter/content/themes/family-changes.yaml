@@ -3,7 +3,7 @@ young:
   slots: { adult: Nana Joy, feeling: jealousy, trouble: the new baby, thought: They love the baby more, step: ask for some lap time }
   recap:
     premise: "A new baby had come, and {hero} always had to wait."
-    outcome: "{hero} got one whole book on {adult}’s lap, with no baby."
+    outcome: "{hero} got {adult}’s lap for one whole book."
     slots: { trouble: all the waiting }
   problem:
     scene: { room: living_room, pose: stand, mood: sad, prop: baby }

@@ -80,7 +80,7 @@ older:
     premise: "Aunt Lin was very ill, and at home {hero} had been quietly doing all the chores."
     outcome: "{hero} listed every chore, and {adult} found adults to take on the biggest jobs."
     role: "{their} teacher"
-    slots: { step: say how much there is to do }
+    slots: { step: list all the chores out loud }
   problem:
     scene: { room: classroom, pose: sit, mood: sleepy }
     simple: |

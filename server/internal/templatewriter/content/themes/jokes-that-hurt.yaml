@@ -2,7 +2,7 @@ young:
   titles: ["{hero} and the Rhyme That Stung", "Not Smelly Nelly", "{hero} Finds a Better Joke"]
   slots: { adult: Miss Anjali, feeling: guilt, trouble: the name rhyme, thought: Now I am a mean kid, step: stop the rhyme }
   recap:
-    premise: "{hero} made up a rhyme about Nelly, and it made her cry."
+    premise: "{hero} made up a rhyme about Nelly, and Nelly cried."
     outcome: "{hero} told Nelly sorry, and asked the others to stop, too."
     role: "{their} teacher"
     slots: { step: say sorry and stop the rhyme }

@@ -78,7 +78,7 @@ older:
   titles: ["{hero} and the Six-Inch Gap", "Not Just a Cat", "{hero} Leaves the Door Open"]
   slots: { adult: Mr. Farouk, feeling: grief, trouble: missing Biscuit, thought: I should have noticed sooner, step: talk about Biscuit }
   recap:
-    premise: "Biscuit, who had been {hero}’s cat for as long as {they} could remember, had died."
+    premise: "Biscuit, the cat that {hero} had grown up with, had died."
     outcome: "{hero} talked about Biscuit, and {adult} said that loving her had been enough."
     role: "{their} teacher"
     slots: { step: share one memory }

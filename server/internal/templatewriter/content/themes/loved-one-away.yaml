@@ -2,7 +2,7 @@ young:
   titles: ["{hero} and the Hug in the Mail", "How Many More Sleeps?", "{hero}’s Paper Arms"]
   slots: { adult: Mr. Ibarra, feeling: sadness, trouble: missing Auntie Mae, thought: She will forget about me, step: send a paper hug }
   recap:
-    premise: "{hero}’s Auntie Mae had to be far away for a long time."
+    premise: "Auntie Mae, who {hero} loved, had to be far away."
     outcome: "{hero} traced {their} arms on paper and mailed Auntie Mae a hug."
     role: "{their} teacher"
   problem:
@@ -78,7 +78,7 @@ older:
   titles: ["{hero} and the Ten-Minute Call", "Nothing Much", "{hero} Saves the Small Stuff"]
   slots: { adult: Grandpa Luis, feeling: loneliness, trouble: missing Marco, thought: We’re turning into strangers, step: write down the small things }
   recap:
-    premise: "Marco had helped raise {hero}, and now they got just one short call a week."
+    premise: "Marco, who had helped raise {hero}, was far away, with just one call a week."
     outcome: "{hero} saved up a list of small things, and the next call sounded like them again."
   problem:
     scene: { room: kitchen, pose: sit, mood: worried }

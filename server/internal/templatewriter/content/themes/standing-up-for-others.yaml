@@ -5,7 +5,7 @@ young:
     premise: "{hero} kept seeing two big kids pick on Arlo."
     outcome: "{hero} told what was happening to Arlo, and {adult} made it stop."
     role: "{their} teacher"
-    slots: { step: tell who needs help }
+    slots: { step: tell about the teasing }
   problem:
     scene: { room: playground, pose: stand, mood: worried }
     simple: |

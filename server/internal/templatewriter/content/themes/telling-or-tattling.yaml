@@ -2,8 +2,8 @@ young:
   titles: ["{hero} and the Big Tell", "{hero} Has News", "{hero} and the Red Berries"]
   slots: { adult: Ms. Guerrero, feeling: worry, trouble: what to tell, thought: I am just a tattletale, step: speak up for safety }
   recap:
-    premise: "{hero} saw Tansy climb the fence, but had been called a tattletale."
-    outcome: "{adult} got Tansy down, and thanked {hero} for speaking up."
+    premise: "Tansy kept climbing the high fence, but {hero} hated to tattle."
+    outcome: "{adult} kept Tansy safe, and thanked {hero} for speaking up."
     role: "{their} teacher"
     slots: { trouble: Tansy’s climbing, step: tell what is not safe }
   problem:
