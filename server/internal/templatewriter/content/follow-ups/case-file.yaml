@@ -6,8 +6,8 @@ before_skill:
     simple: |
       {premise}
       {hero} could not shake the {feeling}.
-      {they} made it a detective case.
-      + {they} had read a lot of crime books.
+      Why did that feeling follow {them}?
+      + {they} set out to solve it.
     rich: |
       {premise}
       After that, {hero} could not shake the {feeling}.
@@ -62,7 +62,7 @@ before_skill:
   - length: short
     scene: { pose: sit, mood: sad, prop: book }
     simple: |
-      {hero} blamed {themself} for feeling it.
+      Detective {hero} blamed {themself} for feeling it.
       That solved nothing.
       “Tough day?” asked {adult.with_role}.
       + The {feeling} was still on {their} tail.

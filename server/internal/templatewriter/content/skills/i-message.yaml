@@ -26,7 +26,7 @@ pages:
       “It started with {trouble}, and it keeps growing.”
       Each sentence was like a plank, laid down across a gap.
       [young] “I need you to stay close while I try something, please.”
-      [else] “I need some backup while I sort it out.”
+      [else] “I need some backup, and some help with what comes next.”
       “That’s very clear, and you’ve got it,” said {adult}.
       + {hero} had not blamed anyone, so there was nothing to argue with.
       + The words had made a small bridge, and it held.
