@@ -10,7 +10,10 @@ import (
 	"fablelamp/server/internal/writing"
 )
 
-const maxHistoryLength = 24
+const (
+	maxHistoryLength = 24
+	accountPlotCount = 3
+)
 
 // storyHistory is kept apart from the stories, so that renaming or deleting one does not bring its plot back.
 type storyHistory struct {
@@ -42,6 +45,11 @@ func countStoryInHistory(tx *gorm.DB, ownerID uuid.UUID, historyKey string) (wri
 		return writing.History{}, err
 	}
 	earlier := writing.History{StoryCount: history.StoryCount, PendingCount: int(pendingCount), PlotIDs: history.PlotIDs, Titles: history.Titles}
+	err = tx.Model(&Story{}).Where("owner_id = ? AND status = 'ready'", ownerID).
+		Order("created_at DESC").Limit(accountPlotCount).Pluck("plot_id", &earlier.AccountPlotIDs).Error
+	if err != nil {
+		return writing.History{}, err
+	}
 	history.StoryCount++
 	return earlier, saveHistory(tx, history)
 }

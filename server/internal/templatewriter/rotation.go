@@ -27,6 +27,7 @@ func choosePlot(plots []library.Plot, need string, request writing.Request) libr
 	ranked := slices.SortedFunc(slices.Values(plots), func(a, b library.Plot) int {
 		return cmp.Or(
 			cmp.Compare(getRecency(history.PlotIDs, a.ID), getRecency(history.PlotIDs, b.ID)),
+			cmp.Compare(getRecency(history.AccountPlotIDs, a.ID), getRecency(history.AccountPlotIDs, b.ID)),
 			cmp.Compare(scorePlot(b, need, request.Tone), scorePlot(a, need, request.Tone)),
 			cmp.Compare(hashCast(request, a.ID), hashCast(request, b.ID)),
 		)

@@ -41,6 +41,8 @@ type History struct {
 	// PlotIDs and Titles hold up to 24 entries, newest first. Titles are as generated, never as renamed.
 	PlotIDs []string `json:"plotIds"`
 	Titles  []string `json:"titles"`
+	// AccountPlotIDs holds the plots of the account's newest stories about anyone, so that siblings get different ones.
+	AccountPlotIDs []string `json:"accountPlotIds"`
 }
 
 // Request is all that a writer knows about a story.

@@ -51,7 +51,7 @@ func TestWriterGetsOnlyFirstNamesAndPreferences(t *testing.T) {
 		Heroes: []writing.Hero{{FirstName: "Mila", Pronouns: "she/her"}}, Age: 5, ReadingLevel: writing.PreReader,
 		Length: writing.Long, Tone: writing.Funny, Setting: "Bedtime",
 		Interests: []string{"dinosaurs"}, Friends: []string{"Noah"}, Favorites: []string{"kites"}, ExcludedTopics: []string{"dogs"},
-		History:      writing.History{PlotIDs: []string{}, Titles: []string{}},
+		History:      writing.History{PlotIDs: []string{}, Titles: []string{}, AccountPlotIDs: []string{}},
 		PrivateTerms: []string{"KA-11", "Novak", "Webb"}, Seed: request.Seed,
 	}, request)
 }
@@ -78,6 +78,17 @@ func TestHistoryHoldsGeneratedTitleAfterRenameAndDeletion(t *testing.T) {
 
 	assert.Equal(t, 1, history.StoryCount)
 	assert.Equal(t, []string{earlier.Title}, history.Titles)
+}
+
+func TestSiblingsGetDifferentPlots(t *testing.T) {
+	t.Parallel()
+	client := testserver.Start(t, testserver.Options{}).SignUp(account.Free)
+	createTitle := func(name string) string {
+		child := client.CreateChild(object{"name": name})
+		return strings.TrimPrefix(client.CreateReadyStory(object{"childId": child.ID, "setting": "Bedtime"}).Title, name)
+	}
+
+	assert.NotEqual(t, createTitle("Mila"), createTitle("Theo"))
 }
 
 func TestGroupStoryAppliesGroupRules(t *testing.T) {
