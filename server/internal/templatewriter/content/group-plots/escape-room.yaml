@@ -3,7 +3,7 @@ structure: pooled clues
 tones: [curious, funny]
 needs: [together, switch]
 topics: [escape room, puzzles, locked in]
-title: "{hero} and the Room No One Had Solved"
+title: "The Room No One Had Solved"
 refrain: Piece by piece
 feat: solved an escape room
 join_in: Everyone knocks three times on a knee or a table, once for each word of “Piece by piece.”

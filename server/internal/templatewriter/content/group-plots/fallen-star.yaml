@@ -3,7 +3,7 @@ structure: stacking
 tones: [calm, brave]
 needs: [switch, comfort]
 topics: [stars, falling]
-title: "{hero} and the Star Who Fell Out of Bed"
+title: "The Star Who Fell Out of Bed"
 refrain: One, and then one more
 feat: put a star to bed
 join_in: Everyone stacks fist on fist, higher and higher, saying “One, and then one more.”
@@ -22,7 +22,7 @@ pages:
       {team} picked up the star.
       + It was as warm as a bun.
       {team} fetched {companion} the {companion.kind}.
-      “I want my bed,” it sniffed.
+      “My bed is way up there!” cried the star.
     rich: |
       {a companion.kind} named {companion} pointed to a glow at {place1}.
       {team} lifted out a baby star and dusted off its points.
@@ -61,12 +61,12 @@ pages:
   - length: short
     scene: { place: 2, pose: hold, mood: worried, companion: worried, prop: blocks }
     simple: |
-      [interest] {team} stacked books on {interest}, sky high.
+      [interest] {team} piled up books about {interest}.
       [else] {team} stacked boxes up to the sky.
       [funny] {team} put a sofa on top.
       [else] {team} put a stool on top.
       + It was the best tower ever.
-      But the star’s hops were too small.
+      But the star could not hop so high.
     rich: |
       [interest] {team} built a tower of boxes and big books about {interest}.
       [else] {team} built a tower of boxes, baskets, and tubs.
@@ -107,10 +107,10 @@ pages:
   - length: short
     scene: { place: 3, pose: hold, mood: determined, companion: happy, prop: blocks }
     simple: |
-      “Small hops need stairs,” said {team}.
+      “Let’s make little stairs,” said {team}.
       “{refrain},” said {team}, stacking.
       + Hop went the star, and hop again.
-      “{refrain},” it sang, hopping home.
+      “{refrain},” sang the star, and hopped up.
     rich: |
       “We don’t need a bigger hop,” said {team}, “we need stairs!”
       They took the tower down and gave each thing a new place.
@@ -162,7 +162,7 @@ pages:
       + {companion} promised to put a gate on the top step.
 return:
   simple: |
-    The star lit their way back.
+    Snug in bed, the star lit their way back.
   rich: |
     Safe in its bed, the baby star shone as hard as it could.
     + It made a thin silver path, just wide enough for a line of children.

@@ -3,7 +3,7 @@ structure: growing sound
 tones: [calm, curious]
 needs: [settle, courage]
 topics: [rain, clouds, weather, storms]
-title: "{hero} and the Cloud’s First Day"
+title: "The Cloud’s First Day"
 refrain: Little by little
 feat: taught a cloud to rain
 join_in: Everyone makes rain, tapping one finger on a palm, then two, then all, and says “Little by little.”
@@ -20,14 +20,16 @@ pages:
     scene: { place: 1, pose: stand, mood: surprised, companion: worried, prop: flower }
     simple: |
       {team} met {companion}, a thirsty {companion.kind}.
-      {team} spotted a new cloud.
+      [robots] {team} found a baby cloud, hiding indoors.
+      [else] {team} found a baby cloud.
       + It was hiding, but not very well.
       “I don’t know how to rain,” it said.
     rich: |
       {team} found {a companion.kind} named {companion} fanning a limp flower.
       “We sent for a cloud,” {companion.they} said, “but I think it’s new.”
       + It had come with the tag still on, and had not let go of one drop.
-      {team} spotted it, trying to hide behind {tall}.
+      [robots] {team} found it hiding in {place1}, and it would not come out.
+      [else] {team} spotted it, trying to hide behind {tall}.
       “It’s my first day,” said the cloud, “and I don’t know how to rain.”
       + It was so full of water that it sloshed when it spoke.
   - length: medium
@@ -45,7 +47,7 @@ pages:
       “That was not it, was it?” the cloud asked in a small voice.
       + No one knew whose sock it was, and no one ever found out.
   - length: long
-    scene: { place: 2, pose: hold, mood: happy, companion: worried }
+    scene: { place: 1, pose: hold, mood: happy, companion: worried }
     simple: |
       {team} told it a sad, sad tale.
       {team} cut up an onion.
@@ -59,13 +61,14 @@ pages:
       {companion} sobbed for ten minutes, but the cloud stayed quite dry.
       + It did say that it hoped things would work out for the sock.
   - length: short
-    scene: { place: 2, pose: hold, mood: worried, companion: worried, prop: umbrella }
+    scene: { place: 1, pose: hold, mood: worried, companion: worried, prop: umbrella }
     simple: |
       [calm] {team} said, “Try a big storm.”
       [else] {team} cheered, “Do a big storm!”
-      {team} held up an umbrella.
+      [interest] {team} held an umbrella with pictures of {interest}.
+      [else] {team} held up an umbrella.
       + They all looked up and waited.
-      But the scared cloud just shrank.
+      But the cloud got scared, and shrank.
     rich: |
       [calm] “Just picture a nice, big storm,” said {team}, to be kind.
       [else] “Go for it, give us a huge storm!” cheered {team}.
@@ -75,7 +78,7 @@ pages:
       “A storm is a million drops,” it said, “and I can’t do a million.”
       + It pulled in its edges until it was no bigger than a pillow.
   - length: long
-    scene: { place: 2, pose: sit, mood: calm, companion: worried }
+    scene: { place: 1, pose: sit, mood: calm, companion: worried }
     simple: |
       “Maybe I should just be fog,” it said.
       It sank down to the ground.
@@ -89,27 +92,27 @@ pages:
       “We have all had a first day,” said {team}, “and they’re hard.”
       + The cloud did not answer, but it rose by about an inch.
   - length: medium
-    scene: { place: 3, pose: think, mood: surprised, companion: worried, prop: flower }
+    scene: { place: 1, pose: think, mood: surprised, companion: worried, prop: flower }
     simple: |
       {team} thought hard, with one tapping finger.
       Tap, tap, tap, it went.
       + The cloud leaned in to hear.
       “What is that nice, small sound?” asked the cloud.
     rich: |
-      At {place3}, {team} sat thinking, and one finger began to tap.
+      For a while {team} sat thinking, and one finger began to tap.
       It made the smallest of sounds, with a long wait in between.
       + It was the kind of thing a hand does when no one is in charge of it.
       The cloud drifted over and hung there, listening hard.
       “What is that?” it asked, “and why do I feel as if I know it?”
       + The children looked at the finger, and then they looked at each other.
   - length: short
-    scene: { place: 3, pose: sit, mood: happy, companion: happy, prop: umbrella }
+    scene: { place: 1, pose: sit, mood: happy, companion: happy, prop: umbrella }
     simple: |
-      [interest] {team} sang of {interest}, and asked for one drop.
+      [funny] “Try just one drip,” said {team}.
       [else] “Try just one drop,” said {team}.
-      {team} tapped, “{refrain},” and plip!
+      “{refrain},” said {team}, and plip, one fell!
       + Two fingers tapped, and two drops fell.
-      “{refrain},” they all tapped, and it poured!
+      “{refrain},” they all said, and down came the rain!
     rich: |
       [interest] “We learned about {interest} one thing at a time,” said {team}.
       [else] “No one does a million, so just do one,” said {team}.
@@ -119,7 +122,7 @@ pages:
       “{refrain},” they all said, with every finger going, and it poured.
       + It was real rain, the soft, steady kind that smells like a garden.
   - length: long
-    scene: { place: 3, pose: cheer, mood: happy, companion: happy, prop: umbrella }
+    scene: { place: 1, pose: cheer, mood: happy, companion: happy, prop: umbrella }
     simple: |
       {team} showed it how to drum on knees.
       {team} showed it how to rumble.
@@ -133,7 +136,7 @@ pages:
       The cloud swelled up, shook all over, and said, “Mew.”
       + They all agreed that it was very good, for a first thunder.
   - length: long
-    scene: { place: 3, pose: sit, mood: calm, companion: sleepy }
+    scene: { place: 1, pose: sit, mood: calm, companion: sleepy }
     simple: |
       “How do I stop?” called the cloud.
       {team} tapped slow, then slower.
@@ -147,7 +150,7 @@ pages:
       “{refrain},” dripped the cloud, until there was only a hush.
       + One last drop hung on for a while, then landed on {companion}.
   - length: medium
-    scene: { place: 3, pose: hold, mood: happy, companion: happy, prop: flower }
+    scene: { place: 1, pose: hold, mood: happy, companion: happy, prop: flower }
     simple: |
       Up stood the dry plants, one by one.
       {team} heard them gulp and sigh.
@@ -162,7 +165,7 @@ pages:
       + It asked if it could come back on Friday and try some drizzle.
 return:
   simple: |
-    Then they rode its first rainbow back.
+    The cloud made a rainbow, and they slid back.
   rich: |
     Then, without being taught at all, the cloud made a rainbow.
     + It did one color at a time, and it only had to redo the green.

@@ -3,7 +3,7 @@ structure: bluff
 tones: [funny, brave]
 needs: [courage, celebrate, together]
 topics: [races, stadium, crowds]
-title: "{hero} and the Crowd of Ten Thousand"
+title: "The Crowd of Ten Thousand"
 refrain: Keep it going
 feat: cheered a racer home
 join_in: Send a stadium wave around the room, arms only, with each person calling “Keep it going.”

@@ -3,7 +3,7 @@ structure: loud to quiet
 tones: [calm, curious]
 needs: [settle, comfort, courage]
 topics: [eggs, chicks]
-title: "{hero} and the Egg That Said No"
+title: "The Egg That Said No"
 refrain: Ready when you are
 feat: hatched a shy egg
 join_in: Everyone cups a pretend egg, leans in close, and whispers “Ready when you are.”
@@ -22,7 +22,7 @@ pages:
       {companion} the {companion.kind} showed them a big egg.
       {team} knocked on the shell.
       + Tip, tap, is someone home?
-      {team} heard it say, “No.”
+      {team} said, “Come out,” but it said, “No.”
     rich: |
       At {place1}, {a companion.kind} named {companion} was keeping the egg warm.
       “I found it weeks ago,” {companion.they} said, “and it will not come out.”
@@ -162,7 +162,8 @@ pages:
       + Far away, the {crowd} began taking their dishes off the shelves.
 return:
   simple: |
-    The tiny chick boomed “HELLO” and blew them back!
+    [short] Out popped a chick, and its big PEEP blew them back!
+    [else] The tiny chick boomed “HELLO” and blew them back!
   rich: |
     “HELLO, I AM READY NOW!” boomed the tiny new chick.
     + It turned out that the shell had been keeping most of the noise in.

@@ -3,7 +3,7 @@ structure: follow the leader
 tones: [funny, curious]
 needs: [switch, together]
 topics: [parade, getting lost]
-title: "{hero} and the Line With No Front"
+title: "The Line With No Front"
 refrain: Come along, come along
 feat: untied a whole parade
 join_in: Everyone pats their knees like marching feet and sings “Come along, come along.”
@@ -61,9 +61,9 @@ pages:
   - length: short
     scene: { place: 1, pose: walk, mood: frustrated, companion: worried }
     simple: |
-      {team} joined, and went past {a boulder}.
+      {team} marched too, past {a boulder}.
       [funny] {team} said hello to it six times.
-      [else] {team} passed it again, and again.
+      [else] {team} went past it again, and again.
       + Was that the very same {boulder}?
       Oh no, they were going round in a ring!
     rich: |
@@ -105,7 +105,7 @@ pages:
   - length: short
     scene: { place: 2, pose: walk, mood: happy, companion: happy, prop: kite }
     simple: |
-      “{refrain},” called {team}, stepping out.
+      “{refrain},” called {team}, and left the ring.
       [interest] {team} led the way, and sang of {interest}.
       [else] {team} led the way with a song.
       + The ring came undone like a bow.
@@ -162,7 +162,8 @@ pages:
       + After that, it all went down very nicely.
 return:
   simple: |
-    They found the picnic, then marched back.
+    [short] They led {companion} to the picnic, then marched back.
+    [else] When the picnic was done, they marched back.
   rich: |
     When the picnic was all gone, {hero} lined up to go.
     + They checked that they had one front and one back, with a gap between.

@@ -3,7 +3,7 @@ structure: call and response
 tones: [curious, calm]
 needs: [together, comfort]
 topics: [echoes]
-title: "{hero} and the Missing Echo"
+title: "The Missing Echo"
 refrain: Here we are
 feat: found a lost echo
 join_in: Everyone cups their hands, calls “Here we are,” then cups an ear and whispers it back.
@@ -19,8 +19,8 @@ pages:
   - length: short
     scene: { place: 1, pose: wave, mood: surprised, companion: worried }
     simple: |
-      “It just stopped,” said {companion} the {companion.kind}.
-      + “I say hello, and that is that.”
+      “It used to say my words back,” said {companion} the {companion.kind}.
+      + “Now I say hello, and that is that.”
       {team} looked up high for it.
       [funny] {team} looked in a sock.
       [else] {team} looked down low.
@@ -67,7 +67,7 @@ pages:
       [interest] {team} yelled all about {interest}.
       [else] {team} sang a song with no end.
       + What a lot of noise they made!
-      “{refrain},” they shouted, without a stop.
+      “{refrain},” they yelled, but no echo came.
     rich: |
       To tempt it out, {team} beat a drum without a break.
       [interest] {team} shouted facts about {interest}, which no echo could resist.
@@ -107,7 +107,7 @@ pages:
   - length: short
     scene: { place: 3, pose: sit, mood: calm, companion: happy }
     simple: |
-      “It needs a turn,” said {team}.
+      “Hush, it needs a turn,” said {team}.
       {team} called, “{refrain},” and waited.
       + Not one of them made a peep.
       “{refrain},” said the happy echo.
@@ -162,7 +162,7 @@ pages:
       + For a good while after that, no one felt the need to add a thing.
 return:
   simple: |
-    “Bye, bye, bye,” it sang, all the way back.
+    The echo sang, “Bye, bye,” all the way back.
   rich: |
     {hero} called one goodbye, and left plenty of room after it.
     + The echo had never had such a nice, wide space to work in.

@@ -3,7 +3,7 @@ structure: live performance
 tones: [funny, brave]
 needs: [switch, courage, celebrate]
 topics: [movies, film]
-title: "{hero} and the Movie With No Sound"
+title: "The Movie With No Sound"
 refrain: Right on cue
 feat: saved a movie
 join_in: Everyone holds their arms open like a movie clapboard and snaps them shut on “Right on cue.”

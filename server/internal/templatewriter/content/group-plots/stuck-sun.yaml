@@ -3,7 +3,7 @@ structure: cumulative pull
 tones: [funny, brave]
 needs: [together, switch]
 topics: [sun]
-title: "{hero} and the Sun That Got Stuck"
+title: "The Sun That Got Stuck"
 refrain: All together now
 feat: pulled the sun free
 join_in: Everyone grabs a pretend rope, leans back, and calls “All together now!”
@@ -21,7 +21,8 @@ pages:
     simple: |
       {companion} the {companion.kind} brought a rope.
       + “No sun, no lunch,” {companion.they} said.
-      {team} lassoed the sun.
+      {team} threw it around the sun.
+      [short interest] {team} cheered the sun up with tales of {interest}.
       [funny] {team} tied a big, floppy bow.
       [else] {team} tied a good, tight knot.
     rich: |
@@ -103,13 +104,14 @@ pages:
       “It’s not how hard we pull,” said {team}, “it’s when!”
       + One by one, the hands came back to the rope.
   - length: short
-    scene: { place: 3, pose: hold, mood: determined, companion: happy, prop: rope }
+    scene: { place: 1, pose: hold, mood: determined, companion: happy, prop: rope }
     simple: |
+      [short] “Let’s all pull at once,” said {team}.
       [interest] {team} made a pulling song about {interest}.
       [else] {team} made up a pulling song.
       “{refrain},” sang {team}, pulling.
       + Creak went the rope, and creak went the sun.
-      “{refrain},” they all sang, and POP!
+      “{refrain},” they all sang, and POP went the sun!
     rich: |
       [interest] {team} made up a chant about {interest}, with one big beat to pull on.
       [else] {team} made up a chant, with one big beat to pull on.
@@ -119,7 +121,7 @@ pages:
       With a pop like the world’s biggest cork, the sun came free.
       + Warm gold light poured over {place3} and into every corner.
   - length: long
-    scene: { place: 3, pose: think, mood: surprised, companion: worried, prop: star }
+    scene: { place: 1, pose: think, mood: surprised, companion: worried, prop: star }
     simple: |
       Oops, the sun flew much too far!
       + It zoomed past lunch and on to bedtime.
@@ -133,7 +135,7 @@ pages:
       “{refrain},” they all said, very gently, and towed it back to noon.
       + The star went back in, muttering that no one told it anything.
   - length: long
-    scene: { place: 3, pose: hold, mood: happy, companion: happy, prop: paintbrush }
+    scene: { place: 1, pose: hold, mood: happy, companion: happy, prop: paintbrush }
     simple: |
       What had the sun been stuck on?
       {team} found a big blob of jam.
@@ -147,7 +149,7 @@ pages:
       {team} scrubbed the spot and put up a small sign about plates.
       + The sun tried it out, and slid by without a squeak.
   - length: medium
-    scene: { place: 3, pose: cheer, mood: happy, companion: happy, prop: basket }
+    scene: { place: 1, pose: cheer, mood: happy, companion: happy, prop: basket }
     simple: |
       At last, it was time for lunch!
       {team} spread out a picnic.
@@ -162,7 +164,7 @@ pages:
       + Overhead, the sun took its time and enjoyed the whole trip.
 return:
   simple: |
-    The sun’s first beam slid them back.
+    The sun was free, and they slid back on a beam.
   rich: |
     By way of thanks, the sun let down one long, warm beam.
     + It was as smooth as a slide, with room for the whole group.

@@ -3,13 +3,13 @@ structure: freeze game
 tones: [funny, calm]
 needs: [settle, cool_down]
 topics: [wind, whirlwind, chase]
-title: "{hero} and the Runaway Hurry"
+title: "The Runaway Hurry"
 refrain: No hurry, no worry
 feat: stopped a runaway Hurry
 join_in: Everyone rolls their hands fast, then freezes like a statue and says “No hurry, no worry.”
 departure:
   simple: |
-    Then something whizzed by in a whirl.
+    Then a wild little wind whizzed by.
     It spun them off to {land}.
   rich: |
     All at once, something zoomed by so fast that it had no shape.
@@ -19,7 +19,7 @@ pages:
   - length: short
     scene: { place: 1, pose: stand, mood: surprised, companion: worried, prop: hat }
     simple: |
-      “A Hurry is loose!” cried {companion} the {companion.kind}.
+      “That wind is a Hurry!” cried {companion} the {companion.kind}.
       + It whirled around and tipped things over.
       {team} ducked as it whizzed by.
       [funny] {team} caught some flying underpants.
@@ -64,7 +64,7 @@ pages:
     scene: { place: 2, pose: walk, mood: frustrated, companion: worried }
     simple: |
       {team} chased it, and it grew.
-      {team} yelled, “Quick,” and it doubled!
+      {team} yelled, “Quick,” and it grew more!
       + Soon it was as big as a house.
       The more they rushed, the more it spun.
     rich: |
@@ -105,11 +105,11 @@ pages:
   - length: short
     scene: { place: 3, pose: breathe, mood: calm, companion: happy }
     simple: |
-      [interest] {team} froze and thought about {interest}.
-      [else] {team} had an idea, and froze.
-      “{refrain},” said {team}, stone still.
+      [interest] {team} stood still and thought about {interest}.
+      [else] {team} had an idea, and stood still.
+      “{refrain},” whispered {team}.
       + Not one nose twitched, and not one toe.
-      “{refrain},” they breathed, and it stopped.
+      “{refrain},” they all said, and the Hurry stopped.
     rich: |
       “It runs on our rushing, so let’s all freeze,” said {team}.
       [interest] “{refrain},” said {team}, and thought slow thoughts about {interest}.
@@ -162,7 +162,7 @@ pages:
       + All around them, {land} went back to one day at a time.
 return:
   simple: |
-    It purred, and they tiptoed back.
+    The Hurry purred, and they tiptoed back.
   rich: |
     The Hurry curled up, tucked in its tail, and began to purr.
     + It has been known as the Dawdle ever since.

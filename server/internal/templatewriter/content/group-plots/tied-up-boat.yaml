@@ -3,14 +3,14 @@ structure: voyage
 tones: [brave, funny]
 needs: [courage, switch, comfort]
 topics: [boats, rowing]
-title: "{hero} and the Boat That Would Not Leave"
+title: "The Boat That Would Not Leave"
 refrain: Steady as we go
 feat: rowed a flying boat
 join_in: Everyone rows with pretend oars, forward and back, chanting “Steady as we go.”
 departure:
   simple: |
-    Then a bell rang for help with a flying boat.
-    Off they went to {land}.
+    Then, ding, ding, a boat rang its bell.
+    They followed the sound to {land}.
   rich: |
     A ship’s bell rang, and a voice called, “Crew wanted, must have elbows!”
     + That sounded like a job that they could do.
@@ -19,9 +19,9 @@ pages:
   - length: short
     scene: { place: 1, pose: wave, mood: happy, companion: worried, prop: map }
     simple: |
-      It was {companion} the {companion.kind}’s first trip.
-      + “I can’t wait,” {companion.they} said, with a gulp.
-      [interest] {team} packed books on {interest}.
+      {companion} the {companion.kind} had a flying boat.
+      + “It’s my first trip,” {companion.they} said, with a gulp.
+      [interest] {team} packed books about {interest}.
       [else] {team} packed the {food}.
       {team} handed out the oars.
     rich: |
@@ -51,7 +51,7 @@ pages:
     simple: |
       [brave] {team} rowed hard, but got nowhere.
       [else] {team} rowed and rowed, but got nowhere.
-      {team} found the boat tied to a house.
+      {team} saw that the boat was tied to a house!
       + The rope had nine big knots.
       “I can’t leave my home,” said {companion}.
     rich: |
@@ -107,7 +107,7 @@ pages:
   - length: short
     scene: { place: 2, pose: hold, mood: determined, companion: happy, prop: rope }
     simple: |
-      “Then let’s bring it,” said {team}.
+      “Let’s bring your house!” said {team}.
       “{refrain},” called {team}, rowing.
       + The house gave a creak and a hop.
       “{refrain},” they sang, and the house came too!

@@ -3,7 +3,7 @@ structure: overcorrection
 tones: [calm, curious]
 needs: [settle, cool_down, comfort]
 topics: [balance, tilting]
-title: "{hero} and the Day the Town Tipped"
+title: "The Day the Town Tipped"
 refrain: Nice and level
 feat: balanced a whole town
 join_in: Everyone leans left, leans right, then comes slowly to center with flat hands on “Nice and level.”

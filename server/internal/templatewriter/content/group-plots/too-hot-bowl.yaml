@@ -3,7 +3,7 @@ structure: mistaken purpose
 tones: [funny, calm]
 needs: [cool_down, settle]
 topics: [soup, bath]
-title: "{hero} and the Too-Hot Bowl"
+title: "The Too-Hot Bowl"
 refrain: Nice and slow
 feat: cooled a giant bowl
 join_in: Everyone cups a pretend bowl, says “Nice and slow,” and blows one long, soft breath.
@@ -63,8 +63,8 @@ pages:
     simple: |
       {team} blew hard and fast.
       [funny] Splosh, a wave hit {companion} on the bottom!
-      [else] Splosh, a big wave flew out!
-      + And the rest was just as hot.
+      [else] Splosh, it spilled, and it was still hot!
+      + Drip, drip, it ran down the side.
       {team} mopped it all up.
     rich: |
       “Soup needs blowing,” said {team}, and gave a huge, hard huff.
@@ -109,7 +109,7 @@ pages:
       [interest] {team} blew steam pictures of {interest}.
       [else] {team} blew the steam into rings.
       + In came the air, and out it went.
-      “{refrain},” they all blew, and it cooled.
+      “{refrain},” they all said, and the soup cooled.
     rich: |
       “{refrain},” said {team}, and let out one long, soft breath.
       [interest] {team} blew so gently that the steam made pictures of {interest}.
@@ -162,7 +162,7 @@ pages:
       + The {crowd}, who had seen this before, put up their umbrellas.
 return:
   simple: |
-    “Not soup, my bath!” cheered {companion}, splashing them back.
+    “It’s not soup, it’s my bath!” said {companion}, and splashed them back.
   rich: |
     “What a perfect bath!” cried {companion}, and jumped right in.
     + Up flew the water, and up flew one yellow rubber duck.

@@ -3,7 +3,7 @@ structure: passing along
 tones: [funny, calm]
 needs: [celebrate, together, switch]
 topics: [pudding, dessert, party]
-title: "{hero} and the Great Wobbling Pudding"
+title: "The Great Wobbling Pudding"
 refrain: Easy does it
 feat: saved the Queen’s pudding
 join_in: Everyone passes a pretend wobbly pudding to a neighbor with both hands, saying “Easy does it.”
@@ -21,7 +21,7 @@ pages:
     simple: |
       {companion} the {companion.kind} had a huge pudding.
       + It shook if you so much as looked at it.
-      [short] {team} read the tag: “For the Tiny Queen.”
+      [short] “Let’s take it to the Queen,” said {team}.
       [else] {team} read the tag: “For the Queen.”
       [interest] {team} added a flag about {interest}.
       [else] {team} put a cherry on top.
@@ -66,9 +66,9 @@ pages:
     simple: |
       [funny] {team} carried it, wibble, blurp!
       [else] {team} carried it, wibble, wobble!
-      With each step, it slid off the plate.
+      With each step, it slipped and slid.
       + Over it leaned, more and more.
-      {team} saved it just in time.
+      {team} caught it just in time.
     rich: |
       Time was short, so {team} picked it up and set off.
       [funny] It went wibble at one step, wobble at the next, and then blurp.
@@ -108,7 +108,7 @@ pages:
   - length: short
     scene: { place: 3, pose: hold, mood: determined, companion: happy, prop: cake }
     simple: |
-      “Keep still, and pass it,” said {team}.
+      “Stand still, and pass it along,” said {team}.
       “{refrain},” said {team}, handing it on.
       + The line went on and on, like a long snake.
       “{refrain},” they said, right up to the Queen.
@@ -163,7 +163,7 @@ pages:
       + {companion} opened {companion.their} mouth, thought for a bit, and shut it again.
 return:
   simple: |
-    [short] “A bouncy bed!” cheered the Queen, and bounced them back.
+    [short] The Queen jumped on it, and boing, they all bounced back!
     [else] “My new bed!” squealed the tiny Queen, bouncing them back.
   rich: |
     “My new bed!” cried the Queen, who was a flea, and she bounced for joy.

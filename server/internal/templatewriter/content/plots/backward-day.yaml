@@ -9,7 +9,8 @@ feat: fixed a backward day
 departure:
   simple: |
     Then a backward slide popped up.
-    {party} slid up to {land}.
+    [team] They slid up to {land}.
+    [else] {party} slid up to {land}.
   rich: |
     Just then a slide appeared, marked DO NOT COME.
     + Under that, in smaller letters, it said WE DO NOT NEED HELP.

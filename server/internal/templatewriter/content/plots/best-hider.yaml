@@ -9,7 +9,8 @@ feat: made a hill giggle
 departure:
   simple: |
     Then a giggle floated by.
-    {party} followed it to {land}.
+    [team] They followed it to {land}.
+    [else] {party} followed it to {land}.
   rich: |
     {hero} shut {their} eyes for a moment and counted slowly to ten.
     + Somewhere around seven, the air began to smell of {food}.

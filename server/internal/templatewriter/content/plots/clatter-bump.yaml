@@ -9,7 +9,8 @@ feat: caught a Clatter-Bump
 departure:
   simple: |
     Then something went clatter-bump, clatter-bump.
-    {party} tracked it to {land}.
+    [team] They tracked it to {land}.
+    [else] {party} tracked it to {land}.
   rich: |
     Just then something went clatter-bump, behind a door that was not there before.
     + The door was small and round, and it stood open a crack.

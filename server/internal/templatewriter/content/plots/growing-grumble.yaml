@@ -10,7 +10,8 @@ departure:
   simple: |
     [color] Then some grumpy {favorite} fuzz rolled by.
     [else] Then some grumpy fuzz rolled by.
-    {party} chased it to {land}.
+    [team] They chased it to {land}.
+    [else] {party} chased it to {land}.
   rich: |
     [color] Just then a bit of {favorite} fuzz rolled by, muttering to itself.
     [else] Just then a bit of purple fuzz rolled by, muttering to itself.

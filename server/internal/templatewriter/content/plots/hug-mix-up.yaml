@@ -9,7 +9,8 @@ feat: built a giant hug
 departure:
   simple: |
     Then came a great big sniffle.
-    {party} followed it to {land}.
+    [team] They followed it to {land}.
+    [else] {party} followed it to {land}.
   rich: |
     Just then a tin-can phone began to ring, and someone in it sniffled.
     + Its string ran out of the room and far, far away.
@@ -119,16 +120,16 @@ pages:
   - length: short
     scene: { place: 3, pose: cheer, mood: happy, companion: happy, prop: blanket }
     simple: |
-      [interest] {hero} could act out {interest}, so why not hugs?
+      [interest] {hero} had learned about {interest} by watching.
       [else] Maybe {hero} could show them!
       [toy] {they} gave {favorite} a great big squeeze.
       [pet] {they} gave {favorite} a soft, warm squeeze.
-      [interest] So {they} acted out a big squeeze.
+      [interest] So {they} let the {crowd} watch a big squeeze.
       [else] {they} gave {themself} a big, warm squeeze.
       “Oh, a HUG!” they cried, piling in.
       + It was the biggest hug in {land}.
     rich: |
-      [interest] {hero} often acted out {interest} with no words, so why not a hug?
+      [interest] {hero} had learned about {interest} by watching, so maybe they could too.
       [else] {hero} was good at acting things out, so why not this?
       “{refrain},” {they} said, “and I don’t even need to shout.”
       {they} wrapped both arms around {themself}, gave a big squeeze, and pointed at {companion}.

@@ -9,7 +9,8 @@ feat: helped win the Snail Cup
 departure:
   simple: |
     Then a big snail bus pulled up.
-    {party} rode it to {land}.
+    [team] They rode it to {land}.
+    [else] {party} rode it to {land}.
   rich: |
     Just then a very large snail pulled up, wearing a bus driver’s cap.
     + “All aboard,” it said, which took about a minute.
@@ -21,9 +22,9 @@ pages:
     scene: { place: 1, pose: stand, mood: happy, companion: worried, prop: trophy }
     simple: |
       In the Snail Cup, the SLOWEST racer won.
-      Zip, zoom, up came {companion} the {companion.kind}.
+      {companion} the {companion.kind} zoomed up to {hero}.
       + {companion.they} could not keep still.
-      “Help, {hero}, I can’t go slow!”
+      “Help, I can’t go slow!”
     rich: |
       It was the day of the Snail Cup, where last place wins.
       + The only rule was that you had to keep going.

@@ -9,7 +9,8 @@ feat: helped a scared friend down
 departure:
   simple: |
     Then a small voice called, “I’m stuck!”
-    {party} followed it to {land}.
+    [team] They followed it to {land}.
+    [else] {party} followed it to {land}.
   rich: |
     Just then a paper plane landed nearby, with one shaky word on it: “Stuck.”
     + It had clearly been folded by someone who was not looking.
@@ -204,8 +205,8 @@ bedtime:
     [the-dark] Blink by blink, {they} crept through the dark to sleep.
     [else] Blink by blink, {they} crept down to sleep.
   rich: |
-    [the-dark] From {hero}’s {pillow/pillows}, the dark looked like a long way to morning.
-    [else] From {hero}’s {pillow/pillows}, sleep still looked like a long way down.
+    [the-dark] In bed, {hero} thought the dark looked like a long way to morning.
+    [else] In bed, {hero} thought sleep still looked like a long way down.
     So {they} thought of one nice picture, and then of one a little lower.
     + There was a cat, and a boat, and a moon with a nightcap on.
     Picture by picture, with hardly a wobble, {they} went all the way down to sleep.

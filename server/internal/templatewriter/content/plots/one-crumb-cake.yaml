@@ -9,7 +9,8 @@ feat: saved a bug’s party
 departure:
   simple: |
     Then came a smell of cake.
-    {party} followed it to {land}.
+    [team] They followed it to {land}.
+    [else] {party} followed it to {land}.
   rich: |
     Just then a card slid across the floor, smelling strongly of cake.
     + It said, “Come to a party, but SHH,” and one corner had been nibbled.

@@ -9,7 +9,8 @@ feat: pulled off a backward heist
 departure:
   simple: |
     Then a hatch in the floor said, “Psst.”
-    {party} slid down to {land}.
+    [team] They slid down to {land}.
+    [else] {party} slid down to {land}.
   rich: |
     “Psst,” said a hatch in the floor, which was new.
     + “Act natural,” it added, which is hard when a floor is talking to you.

@@ -9,7 +9,8 @@ feat: put a giant to sleep
 departure:
   simple: |
     Then something big went {sound}.
-    {party} followed the sound to {land}.
+    [team] They followed the sound to {land}.
+    [else] {party} followed the sound to {land}.
   rich: |
     Just then, from somewhere far away, something very big went {sound}.
     + It was the most worn-out noise that {hero} had ever heard.

@@ -9,7 +9,8 @@ feat: ended the world’s slowest race
 departure:
   simple: |
     Then a whistle blew.
-    {party} chased it to {land}.
+    [team] They chased it to {land}.
+    [else] {party} chased it to {land}.
   rich: |
     Then a whistle blew, and a white line ran across the floor.
     + It looked official, as white lines do.
@@ -144,7 +145,7 @@ pages:
       Off they zoomed, and it was a tie.
       + Both of them claimed it was the plan.
     rich: |
-      [interest] {hero} tried thinking about {interest} instead, and the answer strolled in by itself.
+      [interest] While daydreaming about {interest}, {hero} saw that the rule never said who had to drive.
       [else] {hero} could not change the rule or the racers, which left only one thing.
       “Swap carts,” {they} said, and waited for that to sink in.
       If {companion} won with Dot’s cart, then {companion.their} own would come last.

@@ -9,7 +9,8 @@ feat: led a rescue
 departure:
   simple: |
     Then a rescue bell rang in {land}.
-    {party} took the call.
+    [team] They took the call.
+    [else] {party} took the call.
   rich: |
     Then a brass pole came down through the ceiling, marked RESCUE SQUAD.
     + It seemed that the usual squad was on vacation.

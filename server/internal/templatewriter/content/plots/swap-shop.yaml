@@ -24,7 +24,7 @@ pages:
       {a local} had {companion}’s teddy!
       + “Swip, swap,” it sniffed.
       [short] “I will swap it for something NEW.”
-      [else] “I’ll swap for a gift we BOTH keep.”
+      [else] “I’ll swap for a gift we can BOTH keep.”
     rich: |
       {hero} found {a companion.kind} named {companion} gazing at a shelf.
       “That’s my teddy,” {companion.they} said, “and I swapped him for a sandwich by mistake.”
@@ -124,7 +124,7 @@ pages:
       [team] Then {hero} and {partners} yawned too.
       [else] Then {hero} yawned too.
       + “I gave you that,” said {companion}.
-      They BOTH had it, so what else was like that?
+      They BOTH had it, so what else could two keep?
     rich: |
       They went off to think, and {companion} gave a great big yawn.
       [team] A moment later, {hero} and {partners} could not help yawning too.
@@ -136,7 +136,8 @@ pages:
   - length: short
     scene: { place: 1, pose: cheer, mood: happy, companion: happy, prop: teddy }
     simple: |
-      [interest] {hero} made up a new tale of {interest}.
+      [short interest] {hero} made up a new story about {interest}.
+      [interest] {hero} gave the {local} a story about {interest}.
       [else] So {hero} made up a brand-new story.
       + The {local} clapped and clapped.
       [short] “Now THAT is new!” cried the {local}.

@@ -193,9 +193,9 @@ return:
   rich: |
     [color] {hero} thought of {their} own first maps, all done in {favorite} crayon.
     [toy] {hero} remembered when {favorite} had seemed enormous too.
-    [favorite] {hero} thought back to the days before {they} had even heard of {favorite}.
+    [favorite] {hero} thought of {their} own first drawing of {favorite}, all in wobbly crayon.
     [else] {hero} thought of a few old mountains of {their} own, such as the alphabet.
-    + It all seemed a very long way down from here.
+    + All that seemed a very long time ago now.
     “{refrain},” {they} said, and followed the dotted line back.
 bedtime:
   scene: { room: bedroom, pose: sleep, mood: sleepy, prop: map }

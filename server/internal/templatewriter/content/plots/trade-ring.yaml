@@ -9,7 +9,8 @@ feat: restarted a whole market
 departure:
   simple: |
     Then an odd coin rolled by.
-    {party} chased it to {land}.
+    [team] They chased it to {land}.
+    [else] {party} chased it to {land}.
   rich: |
     Then an odd little coin rolled around a corner that wasn’t there.
     + It seemed to know just where it was going.
@@ -146,7 +147,7 @@ pages:
       The baker blushed, and held out the drum!
       + Soon the whole town was trading.
     rich: |
-      [interest] {hero} only knew about {interest} because someone had once shared, asking for nothing.
+      [interest] {hero} had made a friend once by going first, with a chat about {interest}.
       [else] {hero} worked out the worst that could happen, and it was one lost rope.
       “{refrain},” {they} said, and put the rope into the tailor’s hands.
       For five long seconds, {they} had nothing at all and felt like a fool.

@@ -9,7 +9,8 @@ feat: saved a kite
 departure:
   simple: |
     Then a kite string floated by.
-    {party} followed it to {land}.
+    [team] They followed it to {land}.
+    [else] {party} followed it to {land}.
   rich: |
     Just then a block came bouncing in, with HELP written on one side.
     + On the other side, in wobbly letters, it said PLEASE.

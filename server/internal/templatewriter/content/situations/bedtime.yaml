@@ -23,10 +23,12 @@ openings:
   - ages: any
     scene: { room: bedroom, pose: sit, mood: calm, prop: blanket }
     simple: |
-      It was bedtime, but {hero} {was} wide awake.
+      [group] At the sleepover, {hero} were wide awake.
+      [else] It was bedtime, but {hero} {was} wide awake.
       + Even {their} toes were not tired.
     rich: |
-      It was bedtime, and everyone seemed to know it except {hero}.
+      [group] It was bedtime at the sleepover, but no one had told {hero}.
+      [else] It was bedtime, and everyone seemed to know it except {hero}.
       [young] The toys were asleep in their box, and the socks were asleep on the floor.
       [else] {they} had tried both sides of the pillow, and neither one worked.
       + How could anyone sleep with so much of the day still buzzing inside?
@@ -34,10 +36,12 @@ openings:
   - ages: any
     scene: { room: bedroom, pose: sit, mood: frustrated, prop: book }
     simple: |
-      {hero} {was} tucked in bed, not sleepy at all.
+      [group] At the sleepover, {hero} were not sleepy at all.
+      [else] {hero} {was} tucked in bed, not sleepy at all.
       + Click went the lamp, and the room grew still.
     rich: |
-      “Five more minutes,” said {hero}, who had already had fifteen.
+      [group] “Five more minutes,” begged {hero}, at bedtime on their sleepover.
+      [else] “Five more minutes,” said {hero}, who had already had fifteen.
       [young] There had been one more story, one more drink, and one more hug.
       [else] The best ideas always seemed to show up right at bedtime.
       + It did not seem fair that a good day had to end at all.
@@ -45,10 +49,12 @@ openings:
   - ages: any
     scene: { room: bedroom, pose: sit, mood: calm, prop: star }
     simple: |
-      {hero} {was} in bed, waiting for sleep.
+      [group] At the sleepover, {hero} lay waiting for sleep.
+      [else] {hero} {was} in bed, waiting for sleep.
       + Where could it be hiding?
     rich: |
-      {hero} had been in bed for ages, and sleep still had not come.
+      [group] {hero} were having a sleepover, and the sleep still had not come.
+      [else] {hero} had been in bed for ages, and sleep still had not come.
       [young] It was not under the pillow, and it was not inside {their} pajamas.
       [else] {they} had counted back from a hundred and only gotten better at counting.
       + Across the street, the windows were going dark one by one.
@@ -56,20 +62,24 @@ openings:
   - ages: young
     scene: { room: bedroom, pose: sit, mood: sleepy, prop: blanket }
     simple: |
-      At bedtime, {hero} still had the wiggles.
+      [group] At the sleepover, {hero} still had the wiggles.
+      [else] At bedtime, {hero} still had the wiggles.
       + The covers were too hot, then too cold.
     rich: |
-      {hero} rolled left, rolled right, and wound the covers into a knot.
+      [group] At the sleepover, {hero} rolled left and right until the covers were in knots.
+      [else] {hero} rolled left, rolled right, and wound the covers into a knot.
       {they} wanted to sleep, but the day kept playing over in {their} {head/heads}.
       + Somewhere down the hall, a clock was ticking much too proudly.
       At last {they} sat up in bed and let the room go quiet.
   - ages: older
     scene: { room: bedroom, pose: think, mood: worried }
     simple: |
-      {hero} lay in bed and thought too much.
+      [group] At the sleepover, {hero} lay and thought too much.
+      [else] {hero} lay in bed and thought too much.
       + One thought led to six more.
     rich: |
-      {hero} had turned out the light, but {their} {brain/brains} had not taken the hint.
+      [group] The lights were out at the sleepover, but {hero}’s brains had not taken the hint.
+      [else] {hero} had turned out the light, but {their} {brain/brains} had not taken the hint.
       Now seemed to be the time to go over everything {they} had said since Tuesday.
       + {they} worked out how much sleep was left, which used up some more of it.
       The numbers on the clock glowed in the dark and would not change.

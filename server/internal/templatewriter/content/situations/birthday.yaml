@@ -21,20 +21,25 @@ openings:
   - ages: any
     scene: { room: bedroom, pose: sit, mood: happy, prop: balloon }
     simple: |
-      It was {hero}’s birthday at last!
-      + But no one else was up yet.
+      [group] One of {hero} had a birthday at last!
+      [else] It was {hero}’s birthday at last!
+      + [group] But the cake was not here yet.
+      [else] But no one else was up yet.
     rich: |
-      It was {hero}’s birthday, and {they} had woken up before the sun.
+      [group] {hero} were sharing one big birthday, and had woken up before the sun.
+      [else] It was {hero}’s birthday, and {they} had woken up before the sun.
       {they} checked all over, but {they} did not feel any older yet.
       + Maybe it came later in the day, like the mail.
       {they} sat in the gray light and waited for something special to begin.
   - ages: any
     scene: { room: kitchen, pose: think, mood: happy, prop: cake }
     simple: |
-      {hero} needed a birthday wish.
+      [group] {hero} had a birthday wish to pick.
+      [else] {hero} needed a birthday wish.
       + It had to be just the right one.
     rich: |
-      The birthday cake was ready, but {hero} did not have a wish yet.
+      [group] The cake for the class birthday was ready, but {hero} had no wish yet.
+      [else] The birthday cake was ready, but {hero} did not have a wish yet.
       [young] A pet elephant would not fit, and a pile of candy would not last.
       [else] The old wishes seemed too small now, like last year’s shoes.
       + There was only one a year, so it would be a shame to waste it.
@@ -42,20 +47,24 @@ openings:
   - ages: any
     scene: { room: living_room, pose: hold, mood: happy, prop: balloon }
     simple: |
-      {hero} could not wait for {their} birthday party.
+      [group] {hero} could not wait for the birthday party.
+      [else] {hero} could not wait for {their} birthday party.
       + It was still hours and hours away.
     rich: |
-      The birthday part of {hero}’s birthday would not start for hours.
+      [group] {hero} were throwing a birthday party, but it would not start for hours.
+      [else] The birthday part of {hero}’s birthday would not start for hours.
       {they} had been sent out of the kitchen twice for looking.
       + A whole year had gone by faster than this one afternoon.
       {they} watched a balloon turn slowly at the end of its string.
   - ages: any
     scene: { room: living_room, pose: think, mood: calm, prop: hat }
     simple: |
-      Today, {hero} turned one whole year older.
-      + What could {they} do now that was new?
+      [group] Today, one of {hero} had a birthday.
+      [else] Today, {hero} turned one whole year older.
+      + It was a day to do something new.
     rich: |
-      As of today, {hero} {was} one whole year older than before.
+      [group] {hero} had all turned a year older, and today was their party.
+      [else] As of today, {hero} {was} one whole year older than before.
       {they} had liked the old age and had only just gotten good at it.
       + The new one had not come with any instructions.
       {they} sat quietly and wondered what a person this old could do.
@@ -86,7 +95,8 @@ endings:
   - ages: any
     scene: { room: kitchen, pose: cheer, mood: happy, prop: cake }
     simple: |
-      Then in came {hero}’s birthday cake!
+      [group] Then {hero} saw the birthday cake!
+      [else] Then in came {hero}’s birthday cake!
       + Now {they} knew just what to wish.
       {they} wished to see {companion} again, and blew.
     rich: |
@@ -97,7 +107,8 @@ endings:
   - ages: any
     scene: { room: living_room, pose: cheer, mood: happy, prop: balloon }
     simple: |
-      “Happy birthday, {hero}!” they all called.
+      [group] “Happy birthday!” sang {hero}.
+      [else] “Happy birthday, {hero}!” they all called.
       + There were hats and hugs and balloons.
       {they} saved one slice of cake for {companion}.
     rich: |
@@ -108,7 +119,8 @@ endings:
   - ages: any
     scene: { room: kitchen, pose: hold, mood: happy, prop: cake }
     simple: |
-      {hero} had {feat}, on {their} birthday!
+      [group] {hero} had {feat}, and just in time for the party!
+      [else] {hero} had {feat}, on {their} birthday!
       + No wonder {they} felt bigger.
       That called for a big slice of cake.
     rich: |

@@ -87,7 +87,7 @@ endings:
     simple: |
       Soon the doctor said, “Your turn, {hero}.”
       + {they} took a grown-up’s hand and squeezed.
-      {they} thought of {companion}, and held nice and still.
+      {they} had {feat}, so {they} could do this too.
     rich: |
       Before long, the doctor came in and said hello to {hero}.
       {they} found a grown-up’s hand and got a good grip on it.
@@ -120,7 +120,7 @@ endings:
     simple: |
       At last the nurse called for {hero}.
       + {their} grown-up came along too.
-      It was not as far as {land}, so in {they} went.
+      {they} had been brave in {land}, so in {they} went.
     rich: |
       At last a nurse leaned out with a clipboard and called for {hero}.
       The hall was short, compared with where {they} had just been.

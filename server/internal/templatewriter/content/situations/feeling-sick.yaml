@@ -21,40 +21,48 @@ openings:
   - ages: any
     scene: { room: bedroom, pose: sit, mood: sad, prop: blanket }
     simple: |
-      {hero} did not feel well at all.
+      [group] A cold had gone around, and {hero} felt sick.
+      [else] {hero} did not feel well at all.
       + Even {their} hair felt tired.
     rich: |
-      {hero} did not feel well, and even {their} hair seemed tired.
+      [group] A cold had gone around, and even {hero}’s hair seemed tired.
+      [else] {hero} did not feel well, and even {their} hair seemed tired.
       {they} wanted to be better now, and not in a few days.
       + It was a dull sort of job, lying there while a body did its mending.
       {they} gazed at a mark on the ceiling that looked a bit like a map.
   - ages: any
     scene: { room: living_room, pose: sit, mood: sad, prop: blanket }
     simple: |
-      {hero} felt sick and had to rest.
+      [group] {hero} had all caught a cold, and had to rest.
+      [else] {hero} felt sick and had to rest.
       + Outside, the fun went on without {them}.
     rich: |
-      {hero} {was} stuck on the couch, feeling sick and missing everything.
+      [group] {hero} had all caught the same cold, and were missing everything.
+      [else] {hero} {was} stuck on the couch, feeling sick and missing everything.
       Somewhere, people were having an ordinary day and not even enjoying it.
       + Staying home had always sounded better than it turned out to be.
       {they} listened to the far-off sounds of the street until they faded.
   - ages: any
     scene: { room: bedroom, pose: sit, mood: sleepy, prop: teddy }
     simple: |
-      {hero} {was} stuck in bed, feeling sick.
+      [group] {hero} were all stuck in bed with a cold.
+      [else] {hero} {was} stuck in bed, feeling sick.
       + {they} felt too tired to play and too bored to sleep.
     rich: |
-      It was a sick day, and it had been going on for about a month.
+      [group] The whole class had a cold, and it seemed to have lasted a month.
+      [else] It was a sick day, and it had been going on for about a month.
       {hero} felt too worn out to do anything and too bored to do nothing.
       + The toast on the plate had one small bite out of it.
       {they} watched the curtain breathe slowly in and out.
   - ages: any
     scene: { room: bedroom, pose: sit, mood: frustrated, prop: blanket }
     simple: |
-      {hero} felt sick and yucky.
+      [group] {hero} all had colds, and felt yucky.
+      [else] {hero} felt sick and yucky.
       + “Try to rest,” a grown-up said.
     rich: |
-      A grown-up had tucked {hero} in and said to try to rest.
+      [group] {hero} had all caught a cold, and had been told to rest.
+      [else] A grown-up had tucked {hero} in and said to try to rest.
       But it was hard to get comfortable when everything felt all wrong.
       + The blanket was too much, and no blanket was not enough.
       {they} turned {the pillow to its cool side/their pillows to the cool side} and lay there, blinking.

@@ -63,8 +63,9 @@ openings:
   - ages: any
     scene: { room: classroom, pose: sit, mood: surprised, prop: drum }
     simple: |
-      At group time, {hero} could not hear a thing.
-      + All the voices talked at once.
+      [group] At group time, {hero} all talked at once.
+      [else] Group time was too loud for {hero}.
+      + No one could hear a thing.
     rich: |
       Group time had begun, and every voice in the room was going at once.
       {hero} wanted to hear what was planned, but it was lost in the noise.
@@ -97,9 +98,9 @@ endings:
   - ages: young
     scene: { room: classroom, pose: sit, mood: happy, prop: book }
     simple: |
-      {hero} found a spot in the circle.
+      {hero} waved to {companion}, and came to the circle.
       + There was just enough room.
-      {they} listened well, just as in {land}.
+      Then {they} sat down, all set to listen.
     rich: |
       [group] {hero} shuffled and scooted until the circle had room for everyone.
       [else] The circle shuffled a little, and there was room for {hero}.
@@ -131,9 +132,9 @@ endings:
   - ages: any
     scene: { room: classroom, pose: sit, mood: happy, prop: drum }
     simple: |
-      At group time, {hero} shared {companion}’s best sound.
+      {hero} made one last {sound}, just like {companion}.
       + It spread all around the rug.
-      Soon the whole circle went {sound}!
+      Then {they} sat down in the circle to listen.
     rich: |
       {hero} sat down for group time and tapped out a quiet beat.
       It was {companion}’s own {sound}, {sound}, {sound}, and it was very catching.

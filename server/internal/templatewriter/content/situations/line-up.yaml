@@ -86,7 +86,7 @@ endings:
     simple: |
       {hero} had {feat}, so a line was easy.
       + Front or back, both would get there.
-      Off it went, as smooth as a train.
+      {they} got in line, all set to go.
     rich: |
       Having {feat}, {hero} slipped into line without a fuss.
       The back, {they} noticed, was going to the same place as the front.
@@ -95,9 +95,9 @@ endings:
   - ages: any
     scene: { room: classroom, pose: stand, mood: calm }
     simple: |
-      {hero} got in line, leaving room for {companion}.
+      {hero} saved a space in line for {companion}.
       + That took a lot of room.
-      So there was not one bump!
+      Then {they} lined up, with not one bump!
     rich: |
       {hero} lined up and left a little elbow room this time.
       With nobody bumping anybody, the whole line came out straight.
@@ -106,9 +106,9 @@ endings:
   - ages: any
     scene: { room: classroom, pose: walk, mood: happy }
     simple: |
-      {hero} lined up and passed a whisper along.
-      + It went from ear to ear to ear.
-      “{I/We} {feat},” it said, and off they went.
+      “{I/We} {feat},” whispered {hero}.
+      + The news went from ear to ear.
+      Then {they} lined up, and off {they} went.
     rich: |
       {hero} got in line and passed a whisper along it.
       “{I/We} {feat},” went the whisper, from one ear to the next.
@@ -117,9 +117,9 @@ endings:
   - ages: any
     scene: { room: playground, pose: walk, mood: determined }
     simple: |
-      {hero} got in line, like {a local} would.
-      + {they} stayed as still as a post.
-      When the teacher said go, {they} went.
+      {hero} came over, as quiet as {a local}.
+      + There was no need to push or rush.
+      Then {they} stood in line, ready to go.
     rich: |
       A line, {hero} decided, was how explorers would set out.
       {they} took {their} {place/places} in it, as if it led to {land}.

@@ -120,9 +120,9 @@ endings:
   - ages: any
     scene: { room: playground, pose: wave, mood: happy }
     simple: |
-      {hero} waved at a kid, just as at {companion}.
+      {hero} thought of {companion}, and waved at a kid.
       + A small wave came right back!
-      “What’s your name?” {they} asked a new friend.
+      “Come and play,” {they} said, and the kid did.
     rich: |
       {companion} had been a stranger once too, so {hero} tried a small wave.
       For one long second nothing happened, and then a small wave came back.

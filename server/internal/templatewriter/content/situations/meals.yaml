@@ -19,7 +19,7 @@ openings:
   - ages: any
     scene: { room: kitchen, pose: sit, mood: worried }
     simple: |
-      {hero} did not trust the new food.
+      {hero} {was} not sure about the new food.
       + It was green, and it had bumps.
     rich: |
       It was time to eat, and there was a stranger on the plate.
@@ -115,9 +115,9 @@ endings:
   - ages: any
     scene: { room: kitchen, pose: hold, mood: calm }
     simple: |
-      “One bite for {companion},” said {hero}.
+      “This bite is for {companion},” said {hero}.
       + Up came the spoon, with just a bit on top.
-      Munch, then one for each of the {crowd}!
+      Munch, {they} ate one bite, and then some more.
     rich: |
       {hero} scooped up the smallest bit that could still be called a bite.
       “This one is for {companion},” {they} told the spoon, and in it went.
@@ -126,7 +126,7 @@ endings:
   - ages: any
     scene: { room: kitchen, pose: sit, mood: happy }
     simple: |
-      {hero} made the plate look like {land}.
+      {hero} made the food look like {land}.
       + It had hills, and a road, and a lake.
       Then {they} ate it, one hill at a time.
     rich: |

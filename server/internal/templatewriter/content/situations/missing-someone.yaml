@@ -26,20 +26,24 @@ openings:
   - ages: any
     scene: { room: living_room, pose: sit, mood: sad }
     simple: |
-      {hero} missed someone very much.
+      [group] {hero} each had someone to miss.
+      [else] {hero} missed someone very much.
       + The missing felt like a hug with no one in it.
     rich: |
-      Someone {hero} loved was not there, and today that felt extra hard.
+      [group] Each of {hero} missed someone, and today that felt extra hard.
+      [else] Someone {hero} loved was not there, and today that felt extra hard.
       The missing felt like a hug with nobody inside it.
       + Some days it was small, and other days it filled the room.
       {they} sat by the window and watched the light change.
   - ages: any
     scene: { room: bedroom, pose: hold, mood: sad, prop: letter }
     simple: |
-      {hero} held a photo of someone {they} missed.
+      [group] {hero} each held a photo of someone they missed.
+      [else] {hero} held a photo of someone {they} missed.
       + The smile was there, but the hug was not.
     rich: |
-      {hero} had a photo of someone {they} missed, and {they} knew every inch of it.
+      [group] {hero} each had a photo of someone they missed, and knew every inch of it.
+      [else] {hero} had a photo of someone {they} missed, and {they} knew every inch of it.
       It had the smile just right, but it could not do the voice.
       + It could not do the laugh, either, or the warm hands.
       {they} held it by the edges and looked for a long time.
@@ -72,7 +76,7 @@ echoes:
       {hero} wished for the one person who would have known what to say.
   - ages: any
     simple: |
-      {hero} missed that someone even more now.
+      {hero} wished for a hug from someone far away.
     rich: |
       {hero} listened inside for a well-loved voice, and there it was.
   - ages: any

@@ -65,7 +65,7 @@ echoes:
     simple: |
       Getting dressed was easy next to this.
     rich: |
-      The answer was like a lost sock, which is never where you look first.
+      This was as hard as getting out of bed, and {hero} had managed that.
   - ages: any
     simple: |
       Rushing did not help, just like at home.

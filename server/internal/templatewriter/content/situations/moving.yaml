@@ -18,10 +18,12 @@ openings:
   - ages: any
     scene: { room: bedroom, pose: sit, mood: sad, prop: box }
     simple: |
-      {hero} had to move to a new home.
+      [group] Some of {hero} had to move.
+      [else] {hero} had to move to a new home.
       + The walls looked bare, and it was all in boxes.
     rich: |
-      Everything {hero} owned was in a box, because of the move.
+      [group] Some of {hero} were moving, and all they owned was in boxes.
+      [else] Everything {hero} owned was in a box, because of the move.
       [young] Even the night-light was in one, and nobody knew which.
       [else] A whole life had fit into nine of them, which felt a bit rude.
       + Without its things, the room hardly knew who it belonged to.
@@ -29,31 +31,37 @@ openings:
   - ages: any
     scene: { room: living_room, pose: think, mood: worried, prop: box }
     simple: |
-      {hero} liked the old home best.
+      [group] Some of {hero} missed their old homes.
+      [else] {hero} had to move, but liked the old home best.
       + {they} knew each creak and crack of it.
     rich: |
-      {hero} knew the old home by heart, down to which door squeaked.
+      [group] Some of {hero} had moved, and still knew the old home by heart.
+      [else] {hero} knew the old home by heart, down to which door squeaked.
       The new one did not know a thing about {them}.
       + It would not know {their} hiding spots or where the sun came in.
       Among the boxes, {they} wondered how long it took to learn a home.
   - ages: any
     scene: { room: living_room, pose: stand, mood: sad, prop: box }
     simple: |
-      {hero} did not want to move house.
+      [group] Some of {hero} did not want to move house.
+      [else] {hero} did not want to move house.
       + You can’t pack a tree, or a street, or a pal.
     rich: |
-      Nobody had let {hero} vote on moving house.
+      [group] Some of {hero} were moving house, and had not been given a vote.
+      [else] Nobody had let {hero} vote on moving house.
       The best things could not be packed, like the corner and the people next door.
       + There was no box in the world that shape.
       {they} turned a roll of tape around and around, and then let it stop.
   - ages: any
     scene: { room: bedroom, pose: hold, mood: worried, prop: key }
     simple: |
-      {hero}’s new home did not feel like home.
+      [group] Some of {hero} had strange new homes.
+      [else] {hero}’s new home did not feel like home.
       + Even the key was cold and strange.
     rich: |
       The key to the new home was so shiny that it looked fake.
-      {hero} wanted to be excited about the move, and part of {them} did.
+      [group] Some of {hero} were moving, and part of them was excited.
+      [else] {hero} wanted to be excited about the move, and part of {them} did.
       + The other part wanted to hold on to the old doorknob and not let go.
       {they} closed a hand around the key and waited for it to warm up.
 
@@ -116,9 +124,9 @@ endings:
   - ages: any
     scene: { room: playground, pose: wave, mood: happy }
     simple: |
-      New places had friends in them, like {companion}.
-      + On the new street, a kid waved.
-      {hero} waved right back.
+      New places could have friends, like {companion}.
+      + And look, there was a kid on some steps!
+      So {hero} waved to the kid next door.
     rich: |
       On the new street, {hero} set out to explore, one corner at a time.
       There was a good wall, a friendly cat, and a kid on some steps.

@@ -21,40 +21,49 @@ openings:
   - ages: any
     scene: { room: living_room, pose: think, mood: worried, prop: baby }
     simple: |
-      With the new baby, {hero} felt left out.
+      [group] Some of {hero} had a new baby at home.
+      [else] With the new baby, {hero} felt left out.
       + It was baby this and baby that.
     rich: |
-      These days, every talk at home found its way to the new baby.
-      {hero} had tested this by bringing up sandwiches, and it took one minute.
+      [group] With a new baby around, every talk finds its way to the baby.
+      [else] These days, every talk at home found its way to the new baby.
+      [group] Some of {hero} had a baby at home, and knew just how that went.
+      [else] {hero} had tested this by bringing up sandwiches, and it took one minute.
       + {they} {were} glad, mostly, but glad was not the only thing {they} felt.
       {they} sat at the far end of the couch and wondered who would notice.
   - ages: any
     scene: { room: bedroom, pose: hold, mood: worried, prop: blanket }
     simple: |
-      {hero} worried about the new baby.
+      [group] Some of {hero} worried about a new baby.
+      [else] {hero} worried about the new baby.
       + Would there be enough love to go around?
     rich: |
-      {hero} found one of the new baby’s socks, no longer than a thumb.
+      [group] One of {hero} brought in a new baby’s sock, no longer than a thumb.
+      [else] {hero} found one of the new baby’s socks, no longer than a thumb.
       It was odd that someone so small could change so much.
       + When a cake had to go further, everyone’s slice got thinner.
       {they} held the sock and wondered if there would be love enough to go around.
   - ages: any
     scene: { room: living_room, pose: sit, mood: sad, prop: book }
     simple: |
-      The grown-ups were too busy with baby things for {hero}.
+      [group] At {hero}’s homes, babies came first.
+      [else] The new baby left no time for {hero}.
       + “In a minute,” they always said.
     rich: |
       “In a minute,” said a grown-up, who was busy with baby things again.
-      {hero} had collected a lot of those minutes lately.
+      [group] Some of {hero} had collected a lot of those minutes lately.
+      [else] {hero} had collected a lot of those minutes lately.
       + {they} missed the days when a minute really was one.
       {they} sat with the thing {they} had wanted to show, and waited.
   - ages: any
     scene: { room: bedroom, pose: think, mood: calm, prop: baby }
     simple: |
-      A new baby meant a new job for {hero}.
+      [group] Some of {hero} had a baby to help with.
+      [else] A new baby meant a new job for {hero}.
       + But no one had said how to do it.
     rich: |
-      Everyone kept saying how good {hero} would be with the new baby.
+      [group] Some of {hero} kept being told how good they would be with a new baby.
+      [else] Everyone kept saying how good {hero} would be with the new baby.
       Nobody had asked if {they} wanted the job or explained how it was done.
       + Some days {they} felt proud, and some days {they} wanted to be the small {one/ones}.
       {they} looked through the bars of the crib and thought it over.

@@ -23,50 +23,60 @@ openings:
   - ages: any
     scene: { room: bedroom, pose: sit, mood: worried, prop: blanket }
     simple: |
-      {hero} did not like the dark.
+      [group] At the sleepover, {hero} did not like the dark.
+      [else] {hero} did not like the dark.
       + It made the room look all wrong.
     rich: |
-      When the light went off, {hero}’s room seemed to turn into a different one.
+      [group] {hero} were having a sleepover, and the dark made the room look strange.
+      [else] When the light went off, {hero}’s room seemed to turn into a different one.
       The corners moved farther away, and the closet got bigger.
       + {they} knew it was the same room, but knowing did not help much.
       {they} pulled the blanket up to {their} {chin/chins} and listened to the dark.
   - ages: young
     scene: { room: bedroom, pose: think, mood: worried, prop: lantern }
     simple: |
-      {hero} did not like the shapes in the dark.
+      [group] At the sleepover, {hero} saw shapes in the dark.
+      [else] {hero} did not like the shapes in the dark.
       + Was that a monster, or was it just a coat?
     rich: |
-      There was a lumpy shape in the dark, and {hero} had an eye on it.
+      [group] At the sleepover, {hero} had spotted a lumpy shape in the dark.
+      [else] There was a lumpy shape in the dark, and {hero} had an eye on it.
       By day it was a coat, but now it looked like a monster.
       + So far it had done nothing but hang there, as coats do.
       {they} lay very still and peeked at it over the covers.
   - ages: older
     scene: { room: bedroom, pose: sit, mood: worried, prop: lantern }
     simple: |
-      {hero} felt too old to mind the dark.
+      [group] At the sleepover, {hero} tried not to mind the dark.
+      [else] {hero} felt too old to mind the dark.
       + But the dark did not ask how old you were.
     rich: |
-      {hero} had not told anyone that the dark still got to {them}.
+      [group] At the sleepover, none of {hero} would admit that the dark still got to them.
+      [else] {hero} had not told anyone that the dark still got to {them}.
       By day it seemed silly, but by day there was no dark to argue back.
       + The trouble with a good imagination is that it works nights.
       {they} lay stiff as a board and listened to nothing at all.
   - ages: any
     scene: { room: bedroom, pose: sit, mood: worried }
     simple: |
-      {hero} did not want a bad dream to come.
+      [group] At the sleepover, {hero} did not want bad dreams.
+      [else] {hero} did not want a bad dream to come.
       + So {they} tried to keep both eyes open.
     rich: |
-      {hero} did not want to close {their} eyes, in case of a bad dream.
+      [group] At the sleepover, {hero} kept their eyes open in case of bad dreams.
+      [else] {hero} did not want to close {their} eyes, in case of a bad dream.
       Dreams were not real, but they were very good at pretending.
       + Morning seemed to be on the far side of a lot of dark.
       {they} watched the thin line of light beneath the door.
   - ages: any
     scene: { room: bedroom, pose: hold, mood: worried, prop: lantern }
     simple: |
-      {hero} heard creaks in the dark, and worried.
+      [group] At the sleepover, {hero} heard creaks in the dark.
+      [else] {hero} heard creaks in the dark, and worried.
       + The house never did that in the day!
     rich: |
-      The house made noises in the dark that it never made by day.
+      [group] It was a sleepover, and the house made noises that it never made by day.
+      [else] The house made noises in the dark that it never made by day.
       {hero} had counted two creaks, a tick, and a long, low hum.
       + {they} wished {they} could see what each one was, just to be sure.
       {they} clicked on a small light and sat inside its yellow circle.
@@ -86,7 +96,7 @@ echoes:
     simple: |
       {hero} wished for a night-light, and an idea.
     rich: |
-      {hero} wished there were a switch to flip that would make it all plain.
+      This was as scary as the dark, and {hero} wished for a light to turn on.
   - ages: any
     simple: |
       {hero}’s worry grew big, like a shadow.

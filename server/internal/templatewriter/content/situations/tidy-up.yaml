@@ -110,7 +110,7 @@ endings:
     simple: |
       {hero} made up a clean-up song about {companion}.
       + Red things went first, then blue, then green.
-      {they} sang until the floor was clear.
+      {they} sang, and put the toys away.
     rich: |
       {hero} made up a song about {companion}, with a good, quick beat.
       Red things went away on the first verse, and blue things on the next.
@@ -119,9 +119,9 @@ endings:
   - ages: any
     scene: { room: living_room, pose: hold, mood: determined, prop: broom }
     simple: |
-      What if {companion} came to visit {hero}?
+      What if {companion} came and saw this mess?
       + There was no room for even one {companion.part}.
-      Swish, swish, {they} tidied the whole room.
+      Swish, swish, {hero} tidied the whole room.
     rich: |
       {hero} chose one corner and did not even look at the rest.
       {companion} might visit and need a seat, so one corner led to another.
@@ -130,9 +130,9 @@ endings:
   - ages: any
     scene: { room: classroom, pose: hold, mood: happy, prop: book }
     simple: |
-      {hero} played that the toys were lost {crowd}.
+      {hero} made believe the toys were lost {crowd}.
       + Each one had a home to go to.
-      Soon they were all tucked away.
+      One by one, {they} put them all away.
     rich: |
       “{I/We} {feat}, you know,” {hero} warned the mess.
       Everything had a home, and it only needed a ride to get there.

@@ -95,9 +95,9 @@ endings:
   - ages: young
     scene: { room: classroom, pose: wave, mood: happy }
     simple: |
-      {hero} had said bye to {companion}, and that was okay.
+      {hero} had said bye to {companion}.
       + The game would keep for next time, too.
-      “Bye, game,” {they} said, and came along.
+      “Bye, game,” {they} said, “what’s next?”
     rich: |
       {hero} took one good look, so {they} would know where {they} had left off.
       The fun would keep, the way a book keeps its place.
@@ -119,7 +119,7 @@ endings:
     simple: |
       {hero} counted down, three, two, one, {sound}!
       + That was how {companion} would do it.
-      “All done,” {they} called, and came along.
+      Then {they} went on to the next thing.
     rich: |
       This time {hero} did the counting, from five all the way down to one.
       Where the zero should have gone, {they} went {sound}, just like {companion}.
@@ -128,9 +128,9 @@ endings:
   - ages: any
     scene: { room: classroom, pose: walk, mood: determined }
     simple: |
-      The last new thing had been {companion}!
-      + So the next one might be good, too.
-      {hero} stopped, and went to see.
+      It had been fun to meet {companion}.
+      + The next thing might be fun, too.
+      So {hero} went to see what came next.
     rich: |
       {hero} found a grown-up and asked exactly what was coming next.
       It sounded much smaller once it had been said out loud.

@@ -35,7 +35,7 @@ openings:
   - ages: any
     scene: { room: playground, pose: stand, mood: worried }
     simple: |
-      {hero} felt scared to have a turn.
+      {hero} felt scared to try a new game.
       + The other kids made it look so easy.
     rich: |
       It was almost {hero}’s turn, and {their} hands had gone cold.
@@ -100,9 +100,9 @@ endings:
   - ages: any
     scene: { room: playground, pose: cheer, mood: happy, prop: star }
     simple: |
-      Helping {companion} had taken {hero} two tries.
+      With {companion}, {hero} had tried and tried again.
       + This might take a few as well.
-      So {they} had a go, and then one more.
+      So {they} gave the new thing a try, too.
     rich: |
       Nothing had worked the first time in {land} either, so {hero} gave it a real try.
       Part of it went wrong, and part of it went surprisingly right.

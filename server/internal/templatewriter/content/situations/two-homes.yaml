@@ -19,40 +19,48 @@ openings:
   - ages: any
     scene: { room: bedroom, pose: hold, mood: sad, prop: backpack }
     simple: |
-      {hero} had to pack for {their} other home.
+      [group] Some of {hero} had two homes to pack for.
+      [else] {hero} had to pack for {their} other home.
       + {they} did not feel ready to switch.
     rich: |
-      {hero} had two homes, and today was the day for switching.
+      [group] Some of {hero} had two homes, and today was the day for switching.
+      [else] {hero} had two homes, and today was the day for switching.
       Whatever {they} packed, the thing {they} needed would be at the other one.
       + The bag had made the trip so often that it could have gone alone.
       {they} sat on the bed with the zipper halfway closed.
   - ages: any
     scene: { room: living_room, pose: think, mood: sad }
     simple: |
-      At one home, {hero} missed the other.
+      [group] Some of {hero} had two homes, and missed one.
+      [else] At one home, {hero} missed the other.
       + And at the other, {they} missed this one.
     rich: |
-      Whichever home {hero} {was} in, {they} missed someone in the other.
+      [group] Some of {hero} had two homes, and always missed someone in the other.
+      [else] Whichever home {hero} {was} in, {they} missed someone in the other.
       It was like a blanket too short to cover both ends.
       + {they} did not always say so, in case it made anyone sad.
       {they} looked out at the road that ran between the two.
   - ages: any
     scene: { room: kitchen, pose: think, mood: worried }
     simple: |
-      Now {hero} had two homes, and it felt odd.
+      [group] Some of {hero} had two homes, and it felt odd.
+      [else] Now {hero} had two homes, and it felt odd.
       + The cups and the rules were not the same.
     rich: |
-      There used to be one home, and now {hero} had two to keep track of.
+      [group] Some of {hero} used to have one home, and now they had two.
+      [else] There used to be one home, and now {hero} had two to keep track of.
       The spoons were in different drawers, and so were the rules.
       + Sometimes {they} woke up and had to wait to find out where {they} {were}.
       {they} stared at the calendar, with its days in two colors.
   - ages: any
     scene: { room: bedroom, pose: hold, mood: worried, prop: crayons }
     simple: |
-      {hero} had two homes, but one page to draw on.
+      [group] Some of {hero} had two homes to draw.
+      [else] {hero} had two homes, but one page to draw on.
       + The crayon stopped in the air.
     rich: |
-      {hero} had set out to draw home and had run into a problem.
+      [group] {hero} were drawing their homes, and some had run into a problem.
+      [else] {hero} had set out to draw home and had run into a problem.
       There were two now, and neither one should have to go second.
       + Nobody had asked {them} to choose, but it felt that way sometimes.
       The pencil hung over the middle of the page and did not move.
@@ -72,7 +80,7 @@ echoes:
     simple: |
       {hero} felt muddled, like on switching days.
     rich: |
-      Some things go wrong without being your fault, and {hero} held on to that.
+      Like having two homes, this was not {hero}’s fault, and that helped.
   - ages: any
     simple: |
       {hero} wished for a hug from both homes.
@@ -85,42 +93,51 @@ endings:
     simple: |
       {hero} packed up the story of {companion}.
       + The love did not need to be packed.
-      A hug was waiting at the other home.
+      [group] One home or two, a hug was waiting.
+      [else] A hug was waiting at the other home.
     rich: |
       {hero} packed some socks, a book, and the whole story of {companion}.
       There was no need to pack being loved, since both homes kept plenty.
       + The bag felt lighter than usual on the way.
-      At the other door, {they} barely had to knock before it flew open.
+      [group] One door or two, each of them had a hug waiting behind it.
+      [else] At the other door, {they} barely had to knock before it flew open.
   - ages: any
     scene: { room: living_room, pose: sit, mood: calm }
     simple: |
       {hero} told a grown-up all about {companion}.
       + “It’s okay to love both,” said {their} grown-up.
-      Then {they} called the other home to tell it twice!
+      [group] Those with two homes told it twice!
+      [else] Then {they} called the other home to tell it twice!
     rich: |
-      {companion} had said what was wrong, so {hero} admitted to missing the other home.
+      [group] {companion} had spoken up, so some of {hero} admitted to missing their other home.
+      [else] {companion} had said what was wrong, so {hero} admitted to missing the other home.
       The grown-up said that was fine, and that loving both took nothing from either.
       + Having two homes was a grown-up choice, and no child had caused it.
       So {they} called the other home and told the adventure all over again.
   - ages: any
     scene: { room: bedroom, pose: hold, mood: happy, prop: crayons }
     simple: |
-      {hero} drew both homes, with {companion} in between.
-      + There was room on the page for all three.
+      [group] {hero} drew all their homes, with {companion} in between.
+      [else] {hero} drew both homes, with {companion} in between.
+      + There was room on the page for them all.
       Each door got a big red heart.
     rich: |
-      {hero} turned a page sideways, and both homes fit with room to spare.
+      [group] {hero} turned their pages sideways, and two homes fit as well as one.
+      [else] {hero} turned a page sideways, and both homes fit with room to spare.
       {they} drew {themself} on the path between, with an arm out to each.
       + Then {they} made a copy, since there were two fridges to think of.
       {companion} went on the path too, and {they} hung it up by the bed.
   - ages: any
     scene: { room: bedroom, pose: sit, mood: happy, prop: star }
     simple: |
-      {hero} had brought two {things} from {land}.
-      + They were both just right.
-      {they} kept one at each home.
+      [group] {hero} had brought lots of {things} from {land}.
+      [else] {hero} had brought two {things} from {land}.
+      + Each one was just right.
+      [group] Those with two homes took two.
+      [else] {they} kept one at each home.
     rich: |
-      {hero} chose two small stones that were almost, but not quite, alike.
+      [group] Those of {hero} who had two homes chose two small stones each.
+      [else] {hero} chose two small stones that were almost, but not quite, alike.
       One would stay here, and one would live beside the other bed.
       + Whichever {they} woke up next to, it would mean {they} {were} home.
       They both came from {land}, and {they} slipped the second one into the bag.

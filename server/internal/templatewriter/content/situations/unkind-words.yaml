@@ -87,7 +87,7 @@ echoes:
     simple: |
       {hero} had been hurt today, and stayed kind.
     rich: |
-      {hero} knew how it felt to be let down and would not pass that on.
+      {hero} knew how much mean words could hurt, and did not say any.
   - ages: any
     simple: |
       {hero} knew that friends keep trying.
