@@ -7,7 +7,7 @@ before_skill:
       {premise}
       {hero} gave good advice, to others.
       So {they} wrote {themself} a letter from “Stuck.”
-      + Now it was someone else’s.
+      + Now it was someone else’s problem.
     rich: |
       {premise}
       {hero} gave great advice, as long as it was for someone else.
@@ -65,7 +65,7 @@ before_skill:
       “Dear Stuck, grow up,” wrote {hero}.
       That stung.
       “Are you all right?” asked {adult.with_role}.
-      + {they} shook {their} head a bit.
+      + {hero} shook {their} head a bit.
     rich: |
       “Dear Stuck, what is wrong with you?” wrote {hero}.
       “No one else makes this much fuss, so deal with it.”
@@ -82,7 +82,7 @@ after_skill:
       “I’m Stuck,” {they} told {adult}.
       + “I’m glad you wrote,” said {adult}.
     rich: |
-      {hero} would never say that to a real kid, and Stuck was one.
+      {hero} would never send that answer to a real kid, and Stuck was one.
       {they} crossed it out and began, “Dear Stuck, no wonder you feel this way.”
       “Show this to an adult you trust, and then {step}.”
       It was good advice, which meant that now someone had to take it.
@@ -139,11 +139,11 @@ after_skill:
       + The kid sat down.
     rich: |
       A week or so later, a boy from {hero}’s class stopped by {their} desk.
-      He said that he had a friend with a problem, and he looked at the floor.
+      The boy said that he had a friend with a problem, and he looked at the floor.
       + The friend, it seemed, was just his age and lived on his street.
-      The old {hero} would have had three tips ready before he was done.
-      This one moved {their} bag off the next chair.
-      + “That sounds hard for your friend,” {they} said, and the boy sat down.
+      The old {hero} would have had three tips ready before the boy was done.
+      This time, {hero} just moved {their} bag off the next chair.
+      + “That sounds hard for your friend,” said {hero}, and the boy sat down.
 report:
   summaries:
     - "In today’s made-up story, {hero} wrote to {their} own advice column about {trouble}. The first answer was harsh, so {hero} wrote the one {they} would give anyone else, and took it to a trusted adult."

@@ -11,7 +11,7 @@ before_skill:
     rich: |
       {premise}
       {hero} tried not to think about it, and felt oddly worn out.
-      It was like being an old phone that is flat by noon.
+      It was like being an old phone that is drained by noon.
       {they} had not even been doing anything.
       + People spoke to {them}, and the words took a second or two to load.
       If {they} had come with a battery sign, it would have said four percent.
@@ -40,10 +40,10 @@ before_skill:
       + Each one came right back.
     rich: |
       Then there were the alerts, which popped up in {hero}’s head at all hours.
-      They came while {they} brushed {their} teeth, and halfway through tying a shoe.
+      One came while {they} brushed {their} teeth, and one halfway through tying a shoe.
       Every one of them said the same thing: “{thought}.”
-      + Then it would slide back down from the top, with the same little ding.
       {they} would swipe it away, and get about a minute of peace.
+      + Then it would slide back down from the top, with the same little ding.
       + There did not seem to be a button anywhere for “Do not show this again.”
   - length: medium
     scene: { room: kitchen, pose: hold, mood: surprised }
@@ -53,10 +53,10 @@ before_skill:
       “You can’t see it, but it runs,” she said.
       + That stuck in {their} mind.
     rich: |
-      That weekend, {hero}’s cousin was grumbling that her real phone was hot and slow.
-      She dug through the settings and found a map that had been on for nine days.
-      + It had been working away in her pocket the whole time, day and night.
-      “It’s still trying to get me to the bowling alley,” she said.
+      That weekend, {hero}’s cousin was grumbling that a real phone was hot and slow.
+      The cousin dug through the settings and found a map that had been on for nine days.
+      + It had been working away in a pocket the whole time, day and night.
+      “It’s still trying to get me to the bowling alley,” said the cousin.
       “Just because it’s off the screen doesn’t mean it stopped.”
       + {hero} laughed, and then thought about that for longer than {they} meant to.
   - length: short
@@ -65,7 +65,7 @@ before_skill:
       {hero} tried to act fully charged.
       That used up the rest.
       “You look worn out,” said {adult.with_role}.
-      + {they} had no words left.
+      + {hero} had no words left.
     rich: |
       {hero} decided to turn the brightness all the way up and act fine.
       {they} smiled at everyone and said “Great!” to things that were not questions.
@@ -85,7 +85,7 @@ after_skill:
       With a little power back, {hero} checked where it had all been going.
       School had used some, and being polite had used a bit more.
       The rest had gone to thoughts about {trouble}, running in the back.
-      + They could never finish, because {hero} kept swiping them out of sight.
+      + Those thoughts could never finish, because {hero} kept swiping them out of sight.
       “I found what’s draining me,” {they} told {adult}, and {they} said what it was.
       “I think I have to open it and {step}.”
   - length: medium

@@ -67,7 +67,7 @@ before_skill:
       Up shot the ball.
       + “That wasn’t about pens,” said {adult}.
     rich: |
-      Then {adult.with_role} asked if {hero} had seen a pen anywhere, and {their} grip slipped.
+      Then {adult.with_role} asked if {hero} had seen a pen, and {hero}’s grip slipped.
       “How should I know where every pen is?” {they} shouted, close to tears.
       A beach ball never comes up where you put it.
       It shoots out sideways and soaks whoever is standing near.
@@ -77,12 +77,12 @@ after_skill:
   - length: short
     scene: { pose: hold, mood: determined, prop: ball }
     simple: |
-      This time, {hero} let it float.
+      This time, {hero} let the ball float.
       {they} told {adult} what was wrong.
       Now {they} could {step}.
       + {adult} listened to all of it.
     rich: |
-      {hero} was about to shove it back under, but stopped.
+      {hero} was about to shove the ball back under, but stopped.
       What if {they} just let it float?
       “Sorry about the splash, it’s really about {trouble},” {they} told {adult}.
       The {feeling} sat there on top of the water, and the world did not end.

@@ -53,19 +53,19 @@ before_skill:
       Both felt like cheating.
       + The comet did look good, though.
     rich: |
-      {hero} tried an ending in which a comet flattened the whole town.
-      + {they} spent twenty minutes on the flames and used up most of an orange.
-      It was fun to draw, but it seemed a bit hard on the town.
+      {hero} tried an ending in which a wizard fixed the whole thing.
+      + {they} spent twenty minutes on the sparks and used up most of a yellow pen.
+      It was fun to draw, but real wizards were hard to come by.
       Next {they} tried one where it had all been a dream.
       {they} had always hated books that did that, and it was no better from this side.
-      + Both endings got rubbed out, and the panel turned a tired shade of gray.
+      + Both endings got erased, and the panel turned a tired shade of gray.
   - length: short
     scene: { pose: sit, mood: frustrated, prop: book }
     simple: |
       {hero} drew a fake grin there.
       It looked all wrong.
       “No rush,” said {adult.with_role}, not peeking.
-      + {their} hand had started to shake.
+      + {hero}’s hand had started to shake.
     rich: |
       {hero} filled the last panel with a huge grin and the words “All better!”
       It looked like an ad for toothpaste.
@@ -112,7 +112,7 @@ after_skill:
     rich: |
       “Should I take the scribble out?” asked {hero}.
       “That depends on whether it’s gone,” said {adult}.
-      + {they} checked, the way you check a sore tooth with your tongue.
+      + {hero} checked, the way you check a sore tooth with your tongue.
       It was not gone, and {they} did not want to draw one more lie.
       So {they} moved it down from over the kid’s head and gave it two feet.
       + If it was coming along, it could at least do its own walking.

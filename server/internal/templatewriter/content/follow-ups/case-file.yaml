@@ -26,7 +26,7 @@ before_skill:
     rich: |
       {hero} started by keeping a log of each sighting.
       + {they} noted the time, the place and what it seemed to be up to.
-      At ten past seven it was seen at breakfast, putting {them} off {their} toast.
+      At ten past seven the pigeon was at breakfast, spoiling {their} toast.
       [interest] At four it turned up while {they} {were} busy with {interest}, which took some nerve.
       [else] At four it turned up in the middle of a good book, which took some nerve.
       At nine it was sitting on {their} pillow, cooing.

@@ -35,14 +35,14 @@ before_skill:
       {hero} brought a big pile of {food}.
       [interest] {companion} munched while {hero} talked about {interest}.
       [else] {companion} ate them all.
-      Now {companion.they} felt the same, but full.
+      But {companion} was still full of {feeling}.
       + “Hic,” said {companion}.
     rich: |
       {hero} wanted to fix it fast, so {they} brought a heap of {food}.
       [interest] {they} told {companion} all the best things {they} knew about {interest}.
       [else] {they} told {companion} the best joke {they} knew, with all the voices.
       {companion} ate and listened, and was very polite about both.
-      “Is it gone now?” {they} asked.
+      “Is it gone now?” asked {hero}.
       + {companion} shut both eyes and had a careful feel around inside.
       “No, it’s just the same, but with crumbs on it.”
   - length: long
@@ -62,14 +62,14 @@ before_skill:
   - length: short
     scene: { place: 3, pose: think, mood: sad, companion: worried }
     simple: |
-      “Just stop feeling it,” said {hero}.
-      That did not help {companion}.
+      “Just stop feeling it,” {hero} told {companion}.
+      That did not help at all.
       “You look far away,” said {adult.with_role}.
       + {hero} needed a better way to help.
     rich: |
       “Just act like it isn’t there,” said {hero}.
       {companion} tried that all the way to {place3}, and drooped even lower.
-      “Is this how you do it, and does it work?”
+      “Is this how you do it?” asked {companion}.
       It was how {hero} did it, and it had not worked once.
       + {they} could not leave a friend with advice as leaky as that.
       “Wait here,” {they} said, and blinked back to real life, where {adult.with_role} was close by.
@@ -78,7 +78,7 @@ after_skill:
     scene: { place: 3, pose: stand, mood: determined, companion: happy }
     simple: |
       {hero} taught {companion} to do that, too.
-      “Get help, and {step}.”
+      “Now get a grown-up, and {step},” {they} said.
       “I will if you will,” said {companion}.
       + So they shook on it.
     rich: |
@@ -122,7 +122,7 @@ after_skill:
       {hero} let {adult} help.
       {outcome}
       In the daydream, {companion} cheered.
-      + {companion.they} had done it, too.
+      + {companion} had found help, too.
     rich: |
       {hero} kept {their} half of the deal, and let {adult} help.
       {outcome}
@@ -143,7 +143,7 @@ after_skill:
       + {they} put {themself} next to it, just a bit too tall.
       Inside {they} put, “I did it too, and come get me if it comes back.”
       + There was no stamp in the house that would take it quite that far.
-      So {they} stood it in the window, facing out, where {companion} could read it.
+      Then {they} stood it in the window, facing out, where {companion} could read it.
 report:
   summaries:
     - "In today’s made-up story about {trouble}, {hero} imagined a friend who felt the same {feeling}. “Don’t feel it” was poor advice, so {hero} found better advice and then followed it, with an adult’s help."

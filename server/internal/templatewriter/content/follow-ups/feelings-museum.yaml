@@ -28,7 +28,7 @@ before_skill:
       [interest] It went through the room about {interest} and out by the gift shop.
       [else] It went through the Room of Funny Stories and out by the gift shop.
       + {they} had given it so often that {they} could do it facing backward.
-      They all had a nice time, and no one asked about the locked door.
+      The guests had a nice time, and no one asked about the locked door.
       That was just what {they} wanted, so it was odd how lonely it felt.
       + {they} had begun to feel less like the owner and more like the guard.
   - length: long
@@ -113,7 +113,7 @@ after_skill:
       {hero} brought up the white card, and what it said.
       + {they} knew the wording so well that {they} did not have to look.
       “Who wrote that, and what were their sources?” asked {adult}.
-      {they} had to admit that it had been one tired person, late at night.
+      {hero} had to admit that it had been one tired person, late at night.
       The new label said, “A hard thing, still being studied.”
       + It was less dramatic than the old one, but it would stand up to checking.
   - length: short

@@ -21,8 +21,8 @@ before_skill:
       {hero} went around with great care.
       [interest] {they} did not dare enjoy {interest}.
       [else] {they} kept away from pointy things.
-      Even a kind word might pop {them}.
-      + So might a hug.
+      Even a kind word might pop the balloon.
+      + It felt so tight.
     rich: |
       You have to be careful when you are that full.
       {hero} went around corners slowly and kept clear of anything sharp.
@@ -62,22 +62,22 @@ before_skill:
   - length: short
     scene: { pose: stand, mood: surprised, prop: crayons }
     simple: |
-      Then a crayon broke, and pop!
+      Then a crayon broke, and that was too much.
       {hero} let out a huge yell.
       “I’m right here,” said {adult.with_role}.
-      + But the balloon began to fill again.
+      + The balloon still felt full.
     rich: |
       Then a crayon broke, just a plain brown crayon, and that did it.
       {hero} went pop, with a yell that made {their} own ears ring.
       It was much too big a yell to be about a crayon.
       “You’re not in trouble, and I’m staying right here,” said {adult.with_role}.
       + {hero} had thought that a pop would at least be the end of it.
-      But {they} could feel a new balloon starting, puff by puff.
+      But {hero} could feel a new balloon starting, puff by puff.
 after_skill:
   - length: short
     scene: { pose: hold, mood: determined, prop: balloon }
     simple: |
-      {hero} let out just a little air.
+      {hero} let some air out of the balloon.
       “It’s about {trouble},” {they} squeaked.
       “I want to {step}.”
       + {adult} heard every word.
@@ -107,7 +107,7 @@ after_skill:
     simple: |
       “Will it fill up again?” asked {hero}.
       “It might, so come while it’s small.”
-      They picked a sign: two puffed cheeks.
+      The two made a sign: puffed cheeks.
       + {adult} would know what it meant.
     rich: |
       “Is it going to fill back up?” asked {hero}.

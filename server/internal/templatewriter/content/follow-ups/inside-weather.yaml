@@ -18,7 +18,7 @@ before_skill:
   - length: medium
     scene: { room: living_room, pose: hold, mood: calm, prop: map }
     simple: |
-      {hero} liked to do weather shows with a map.
+      {hero} liked to do weather shows.
       [interest] “Sunny, and great for {interest}!” {they} would say.
       [else] {they} had a map and a spoon to talk in.
       {they} had only ever done sun.
@@ -68,7 +68,7 @@ before_skill:
       + A drop ran down {their} nose.
     rich: |
       {adult.with_role} came by and asked how the day was going.
-      “Sunny, sunny, sunny!” said {hero}, a good deal too loudly.
+      “Sunny, sunny, sunny!” said {hero}, much too loudly.
       {they} had hoped that saying it would make it true.
       Instead, thunder went boom in {their} chest, and one drop ran down {their} nose.
       + It hung there at the tip, where anyone at all could see it.
@@ -80,7 +80,7 @@ after_skill:
       “Here’s my real weather,” {hero} told {adult}.
       “Lots of {feeling}, with wind.
       Next, I will {step}.”
-      + “Thanks, I’ll dress for that,” said {adult}.
+      + “Thank you for telling me,” said {adult}.
     rich: |
       Weather people don’t make the weather, {hero} thought, they just tell it.
       So {they} held up one fist to talk into and faced {adult}.
@@ -91,8 +91,8 @@ after_skill:
   - length: medium
     scene: { pose: sit, mood: calm, prop: umbrella }
     simple: |
-      “Can you make it stop?” asked {hero}.
-      “No, but you won’t be out in it alone.”
+      “Can you help with the storm?” asked {hero}.
+      “Yes, and you won’t be out in it alone.”
       {adult} held up a pretend umbrella.
       + It was big enough for two.
     rich: |

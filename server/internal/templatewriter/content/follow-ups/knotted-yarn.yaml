@@ -62,7 +62,7 @@ before_skill:
   - length: short
     scene: { pose: hold, mood: frustrated, prop: rope }
     simple: |
-      {hero} yanked, hard.
+      {hero} yanked hard on the yarn.
       The knot just got tighter.
       “I’m here to help,” said {adult.with_role}.
       + But first, {hero} had to loosen up.
@@ -77,8 +77,8 @@ after_skill:
   - length: short
     scene: { pose: hold, mood: determined, prop: rope }
     simple: |
-      Then {hero} spotted one loose end.
-      Maybe problems had loose ends, too.
+      Then {hero} found the yarn’s loose end.
+      It was a place to start.
       “I could {step},” {they} told {adult}.
       + “I’ll hold the rest,” said {adult}.
     rich: |
@@ -93,14 +93,14 @@ after_skill:
     simple: |
       {adult} held the knot while {hero} worked.
       The end went under, over and through.
-      As it went, {they} talked.
+      As it went, {hero} talked.
       + Words came loose, too.
     rich: |
       {adult} held the knot still, and {hero} did the threading.
       The end went under one loop, over the next and out through a hole.
       + Each time it came through, there was a little more end to hold.
       It was easy to talk while they both looked at the yarn.
-      So {they} told a bit more, and then the bit that was under that.
+      So {hero} told a bit more, and then the bit that was under that.
       + {adult} mostly said “Mm” and “I see,” and never once gave a tug.
   - length: long
     scene: { pose: think, mood: worried, prop: rope }
@@ -112,7 +112,7 @@ after_skill:
     rich: |
       Right in the middle was one small knot that would not come out.
       {hero} tried {their} nails, and {adult} tried too.
-      “Does that mean the yarn is no good now?” {they} asked.
+      “Does that mean the yarn is no good now?” asked {hero}.
       “Pull on it and see,” said {adult}.
       + {they} wrapped it around both hands and gave it a good, honest test.
       It was just as strong there as anywhere else.

@@ -6,7 +6,7 @@ before_skill:
     simple: |
       {premise}
       {hero} drew the {feeling} as a puddle.
-      {they} {were} a dot at the edge.
+      A dot at the edge was {hero}.
       + The puddle filled the whole map.
     rich: |
       {premise}
@@ -77,7 +77,7 @@ after_skill:
   - length: short
     scene: { pose: hold, mood: determined, prop: crayons }
     simple: |
-      {hero} drew one close stepping stone.
+      {hero} drew a stone for the dot to step on.
       “This is where I {step}.”
       {they} drew {adult} coming, too.
       + “I’d be glad to come,” said {adult}.
@@ -93,7 +93,7 @@ after_skill:
     simple: |
       “I don’t know the next stone,” said {hero}.
       “We’ll see it from this one,” said {adult}.
-      So {they} left that part blank.
+      So {hero} left that part blank.
       + Real maps have blank parts, too.
     rich: |
       “But one stone won’t get me all the way,” said {hero}.
@@ -121,7 +121,7 @@ after_skill:
     simple: |
       {outcome}
       {hero} moved the dot to the stone.
-      From there, {they} saw one more.
+      From there, {they} could see the next stone.
       + {they} got out the gray crayon.
     rich: |
       {outcome}

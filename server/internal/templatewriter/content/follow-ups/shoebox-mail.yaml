@@ -35,14 +35,14 @@ before_skill:
       {hero} asked the mail carrier to take it.
       She gave it a soft shake.
       “This kind goes by hand,” she said.
-      + {they} did not know what she meant.
+      + {hero} did not know what that meant.
     rich: |
       {hero} showed the box to the woman who brought the mail.
-      She weighed it in her hands and held it up to her ear.
+      The woman weighed it in her hands and held it up to her ear.
       “Oh, I know this kind, and it can’t go in my truck,” she said.
       “This kind has to go by hand, and not very far.”
       + She gave it back as gently as if it were a box full of eggs.
-      {they} thanked her, but {they} did not see what she meant.
+      {hero} said thank you, but did not see what that meant.
   - length: medium
     scene: { room: bedroom, pose: sit, mood: worried, prop: box }
     simple: |
@@ -62,10 +62,10 @@ before_skill:
   - length: short
     scene: { pose: hold, mood: frustrated, prop: box }
     simple: |
-      {hero} marked it “Far Away.”
-      The {feeling} came right back.
-      “That looks important,” said {adult.with_role}.
+      {hero} marked the box “Far Away.”
+      But the {feeling} came right back.
       + It had not even left town.
+      “That box looks important,” said {adult.with_role}.
     rich: |
       {hero} marked the box “Far Away,” set it down and left it there.
       {they} got about as far as you can throw a sock.
@@ -78,8 +78,8 @@ after_skill:
     scene: { pose: hold, mood: determined, prop: letter }
     simple: |
       So {hero} gave the box to {adult}.
-      “Let’s open it together.
-      Then I’ll {step}.”
+      “Let’s open it together,” {they} said.
+      “Then I’ll {step}.”
       + It was the shortest trip ever.
     rich: |
       Maybe the box was fine, {hero} thought, and just the address was wrong.
@@ -106,8 +106,8 @@ after_skill:
     scene: { pose: stand, mood: calm, prop: box }
     simple: |
       {outcome}
-      Some {feeling} stayed, and {hero} let it.
-      The box became a mailbox.
+      Some {feeling} stayed, and that was okay.
+      {hero} kept the box for notes to {adult}.
       + It even had a flag.
     rich: |
       {outcome}
@@ -135,14 +135,14 @@ after_skill:
     simple: |
       {hero} saw the mail carrier again.
       “It went by hand,” {they} called.
-      She tipped her cap.
+      The carrier tipped her cap.
       + “Best way there is,” she said.
     rich: |
       That week, {hero} saw the mail truck stop at the corner.
       + The same woman was there, with a stack of letters under her chin.
       “Did that box of yours get there?” the woman called.
-      “Yes, I took it by hand, and it wasn’t far,” {they} said.
-      She tipped her cap, as one mail carrier does to another.
+      “Yes, I took it by hand, and it wasn’t far,” said {hero}.
+      The woman tipped her cap, as one mail carrier does to another.
       + {hero} did not have a cap on, but {they} tipped one anyway.
 report:
   summaries:

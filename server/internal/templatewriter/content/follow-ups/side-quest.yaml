@@ -26,7 +26,7 @@ before_skill:
     rich: |
       Like any good player, {hero} did all of the side quests first.
       {they} went to {place2} and picked up ninety {things}.
-      + They were not good for anything, but they made a nice sound going in.
+      + These were not good for anything, but they made a nice sound going in.
       [interest] {they} built a whole bonus room about {interest}, and stayed in it for ages.
       [else] {they} built a whole bonus room full of hats, and tried on each one.
       “The main quest is still open,” said {companion}.
@@ -65,7 +65,7 @@ before_skill:
       {hero} charged in alone and got lost.
       {they} quit the game.
       “Need anything?” asked {adult.with_role}.
-      + The real {feeling} was still on.
+      + The real {feeling} was still there.
     rich: |
       {hero} charged at the fog alone, swinging, but you cannot hit fog.
       Three times {they} got lost and came out at the start.
@@ -77,12 +77,12 @@ after_skill:
   - length: short
     scene: { place: 3, pose: stand, mood: determined, companion: happy }
     simple: |
-      Then {hero} saw the bug.
+      Then {hero} saw the bug in the game.
       This level needed two players.
       With {adult}, {they} could {step}.
       + A lamp came on in the fog.
     rich: |
-      When {hero} went back in, {they} looked at the level like a designer.
+      When {hero} went back to the game, {they} looked at the level like a designer.
       The fog was not a boss, just weather to move through.
       The real bug was that it had one player and needed two.
       {they} wrote in {adult}, and cut the quest down to one line.

@@ -21,16 +21,16 @@ before_skill:
       “{thought},” thought {hero}, and clunk went one more.
       [interest] A boy came to talk about {interest}.
       [else] A boy asked {them} to play.
-      But who can have fun holding rocks?
-      + “Maybe later,” {they} said.
+      + But who can have fun holding rocks?
+      “Maybe later,” said {hero}.
     rich: |
       “{thought},” thought {hero}, and clunk went a second rock.
       Each time {they} thought it, one more dropped in.
-      [interest] A boy came over to talk about {interest}, which {they} loved.
+      [interest] A boy came over to talk about {interest}, which {hero} loved.
       [else] A boy came over with a ball and asked {them} to play.
       But it is hard to have fun while you are holding up rocks.
       + The straps dug in, and all of {their} strength went into not tipping over.
-      “Maybe later,” {they} said, and the boy went off.
+      “Maybe later,” said {hero}, and the boy went off.
   - length: long
     scene: { room: bedroom, pose: think, mood: worried, prop: backpack }
     simple: |
@@ -77,10 +77,10 @@ after_skill:
   - length: short
     scene: { pose: hold, mood: determined, prop: backpack }
     simple: |
-      {hero} unzipped it and chose one pebble.
+      {hero} unzipped the bag and took out one small rock.
       “My part is to {step}.”
       “I’ll help lift the rest,” said {adult}.
-      + The pebble fit in one hand.
+      + The small rock fit in one hand.
     rich: |
       {hero} had been so busy carrying the bag that {they} had not looked in it.
       Now {they} pulled the zipper and laid the rocks in a row.
@@ -134,13 +134,13 @@ after_skill:
     scene: { room: playground, pose: cheer, mood: happy, prop: ball }
     simple: |
       The next day, {hero} saw that boy again.
-      “It’s later now,” {they} said.
+      “It’s later now,” said {hero}.
       {they} set the bag down and played.
       + This time, it stayed put.
     rich: |
       The next day, {hero} spotted the same boy by the fence.
       + He was bouncing a ball off a post, all by himself.
-      “You know how I said maybe later?” {they} asked.
+      “You know how I said maybe later?” asked {hero}.
       “Well, it’s later now, if you still want to.”
       + The boy thought about it for half a second and said that he did.
       {hero} set the backpack on the grass, and this time it stayed there.

@@ -65,7 +65,7 @@ before_skill:
       “Stop it!” said {hero} out loud.
       The song just got louder.
       “I’m listening,” said {adult.with_role}.
-      + {their} face went hot.
+      + {hero}’s face went hot.
     rich: |
       {hero} ordered {themself} not to think of it for one full minute.
       That meant checking every few seconds, and each check hit play.
@@ -79,7 +79,7 @@ after_skill:
     simple: |
       Maybe {hero}’s song needed a next line.
       “But I can {step}.”
-      {they} said both to {adult}.
+      {they} told {adult} both lines.
       + It did not rhyme, and that was fine.
     rich: |
       {hero} had heard that a song sticks when you know just one part.

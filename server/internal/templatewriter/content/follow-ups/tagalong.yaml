@@ -5,7 +5,7 @@ before_skill:
     scene: { pose: stand, mood: surprised }
     simple: |
       {premise}
-      The {feeling} tagged after {hero}.
+      The {feeling} followed {hero} around.
       It looked like a damp sheep.
       + It stood much too close.
     rich: |
@@ -18,7 +18,7 @@ before_skill:
   - length: medium
     scene: { room: kitchen, pose: sit, mood: frustrated, prop: apple }
     simple: |
-      It came to lunch with {hero}.
+      The sheep came to lunch with {hero}.
       [interest] It nosed in on thoughts of {interest}.
       [else] It nosed in on each game.
       It even came to the bathroom.
@@ -44,7 +44,7 @@ before_skill:
       {they} found a good spot behind a big box and kept still.
       + For one whole minute, {they} felt sure that the plan had worked.
       Then something warm breathed on the back of {their} neck.
-      The sheep had thought that they were both hiding.
+      The sheep had come along to hide there too.
   - length: medium
     scene: { room: living_room, pose: think, mood: sad }
     simple: |
@@ -62,7 +62,7 @@ before_skill:
   - length: short
     scene: { pose: stand, mood: frustrated }
     simple: |
-      “Shoo!” said {hero}, and pushed.
+      “Shoo!” said {hero}, and pushed the sheep.
       It just leaned on {them}.
       “Need help?” asked {adult.with_role}.
       + The sheep sat on {hero}’s foot.
@@ -78,8 +78,8 @@ after_skill:
     scene: { pose: think, mood: calm }
     simple: |
       Then {hero} saw the sheep was shaking.
-      “Come on, we’ll get {adult}.
-      Then we’ll {step}.”
+      “{adult} will help us,” {they} told it.
+      “Come on, let’s {step}.”
       + The sheep got up.
     rich: |
       For the first time, {hero} took a good look at the sheep.
@@ -87,7 +87,7 @@ after_skill:
       It had not come to be a pest, but to show {them} that something mattered.
       + It just did not know any way to say so, except for standing very close.
       “You can come too, but I get to lead,” {they} told it.
-      “First we’ll get {adult}, and then we’ll {step}.”
+      “{adult} will help us, and we’re going to {step}.”
   - length: medium
     scene: { pose: stand, mood: calm }
     simple: |
@@ -115,7 +115,7 @@ after_skill:
       “It honks when something is wrong, and I used to wish it would stop.”
       “Now I ask what it wants, and then I go and tell a friend.”
       + {hero} had not known that grown-ups got followed around, too.
-      {they} took a quick peek at the ground for feathers.
+      {hero} took a quick peek at the ground for feathers.
   - length: short
     scene: { pose: walk, mood: calm }
     simple: |

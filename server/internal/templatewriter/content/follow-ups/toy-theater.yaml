@@ -6,7 +6,7 @@ before_skill:
     simple: |
       {premise}
       Talking about it was hard.
-      So {hero} made a show with Bear.
+      So {hero} acted it out with a toy, Bear.
       + Bear was {their} oldest toy.
     rich: |
       {premise}
@@ -49,12 +49,12 @@ before_skill:
     scene: { pose: hold, mood: frustrated, prop: teddy }
     simple: |
       {hero} gave Bear a cape and made him fly.
-      He flew off to the moon.
+      Bear flew off to the moon.
       But the sock came too.
       + It did not mind heights.
     rich: |
       {hero} tried giving Bear a napkin cape and magic powers.
-      He zoomed out of the box and flew all the way to the moon.
+      Bear zoomed out of the box and flew all the way to the moon.
       + The moon was a lamp, and it was a long way from the whole problem.
       But when he landed, the sock was still on his head.
       And there is not much for a bear to do on the moon.
@@ -63,7 +63,7 @@ before_skill:
     scene: { pose: sit, mood: frustrated, prop: box }
     simple: |
       At the hard part, {hero} yelled, “The end!”
-      But Bear was still stuck.
+      But Bear still needed help.
       “I can wait,” said {adult.with_role}.
       + Bear fell on his nose.
     rich: |
@@ -77,8 +77,8 @@ after_skill:
   - length: short
     scene: { pose: hold, mood: determined, prop: teddy }
     simple: |
-      {hero} had Bear try to {step}.
-      {adult} helped him.
+      In the show, Bear got to {step}.
+      {adult} helped Bear do it.
       “Bear is really me,” {hero} said.
       + “I’m glad you showed me,” said {adult}.
     rich: |
@@ -92,12 +92,12 @@ after_skill:
     scene: { pose: sit, mood: happy, prop: teddy }
     simple: |
       {hero} had Bear do it three more times.
-      He did it in a squeak and upside down.
-      The last time, he did it just right.
+      Bear did it in a squeak, then upside down.
+      The last time, Bear did it just right.
       + The sock slid down to his neck.
     rich: |
       {hero} had Bear run through it three more times, to be safe.
-      He did it once in a squeak and once standing on his head.
+      Bear did it once in a squeak and once standing on his head.
       + The blocks thought that the one on his head was the best.
       The third time, he did it in a plain voice that sounded a lot like {hero}.
       The sock was still there, but it had slid down around his neck.
@@ -122,14 +122,14 @@ after_skill:
       Then it was {hero}’s turn.
       {outcome}
       Later, Bear took a bow.
-      + He had been a good teacher.
+      + It had been a good show.
     rich: |
       Then it was {hero}’s turn, with no box and no stage.
       {outcome}
       It was not quite like the show, since real things never are.
       Later {they} told it all to Bear, right into his one good ear.
       + Bear listened the way he always did, without a single interruption.
-      Then {they} bent him in the middle, so he could take his bow.
+      Then {they} bent Bear in the middle, to take a bow.
   - length: long
     scene: { room: bedroom, pose: hold, mood: happy, prop: box }
     simple: |

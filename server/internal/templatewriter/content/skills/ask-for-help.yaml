@@ -16,10 +16,10 @@ pages:
   steps:
     scene: { pose: wave, mood: determined }
     simple: |
-      For {hero}, the hard part was what to do first.
+      {hero} did not know what to do first.
       {they} asked {adult}, “Can you help with {trouble}?”
       + It was like tossing out a rope.
-      With two heads, it felt less stuck.
+      “Yes, let’s look at it,” said {adult}.
     rich: |
       {hero} felt around for the hard part, as if hunting for the end of the tape.
       It was not the whole thing, just knowing how to start.

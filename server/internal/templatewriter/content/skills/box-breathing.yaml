@@ -18,9 +18,9 @@ pages:
     scene: { pose: breathe, mood: calm }
     simple: |
       {hero} drew a square on one knee.
-      Breathe in, hold, out, rest, four counts each.
-      + Each side was a slow, straight road.
-      Two laps left the {feeling} less loud.
+      {they} breathed in, held, breathed out and rested.
+      + Each side took a slow count of four.
+      Two slow squares made the {feeling} smaller.
     rich: |
       With one fingertip, {hero} drew a square on {their} knee.
       Up one side {they} breathed in for four, then held it across the top.

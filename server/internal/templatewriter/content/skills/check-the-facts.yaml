@@ -16,10 +16,10 @@ pages:
   steps:
     scene: { pose: think, mood: determined }
     simple: |
-      {hero} checked the thought, “{thought}.”
-      What did {they} know for sure?
-      + {they} sorted the facts from the guesses.
-      “It’s hard, but help is near” fit better.
+      {hero} thought, “{thought}.”
+      But was that true for sure?
+      + {they} looked at all the clues.
+      No, it was a guess, not a fact.
     rich: |
       {hero} said the thought to {themself}, nice and plain: “{thought}.”
       Then {they} asked, like a detective, “What do I know for sure?”

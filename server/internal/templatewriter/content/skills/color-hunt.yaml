@@ -16,10 +16,10 @@ pages:
   steps:
     scene: { pose: think, mood: calm }
     simple: |
-      {hero} picked blue and looked slowly around.
-      {they} found sock, cap, dot, stripe and string.
+      {hero} looked around for five blue things.
+      {they} found a sock, cap, dot, cup and pen.
       + The last one took some hunting.
-      Five blues later, {their} head felt quieter.
+      Now {their} head felt more calm.
     rich: |
       {hero} picked blue, and looked slowly around for five blue things.
       A sock and a pen cap were easy, and {they} named them in {their} head.

@@ -17,9 +17,9 @@ pages:
     scene: { pose: sit, mood: calm }
     simple: |
       {hero} settled into a seat and sat tall.
-      {they} pictured roots going deep down.
+      {they} pictured deep roots, like a tree.
       + The ground held {them} up.
-      The {feeling} blew, but {they} stayed put.
+      The {feeling} could not tip {them} over.
     rich: |
       {hero} found a seat, settled into it and let {their} whole weight press down.
       {they} pictured roots growing from there into the ground.

@@ -19,7 +19,7 @@ pages:
       {hero} saw two shoes and heard a hum.
       {they} felt a sleeve, smelled soap and tasted mint.
       + All of it was right here.
-      Now the {feeling} was not the only thing.
+      The {feeling} did not seem so big now.
     rich: |
       {hero} looked for things to see, and found a shoe, a shadow and a loose thread.
       {they} listened, and heard a low hum and a door far away.

@@ -17,8 +17,8 @@ pages:
     scene: { pose: breathe, mood: calm }
     simple: |
       {hero} laid a warm hand on {their} heart.
-      {their} chest softened with three slow breaths.
       + Thump, thump, it said.
+      {they} took three slow, soft breaths.
       It felt like having someone on {their} side.
     rich: |
       {hero} rested one hand over {their} heart and left it there.

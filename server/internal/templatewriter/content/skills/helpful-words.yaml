@@ -16,10 +16,10 @@ pages:
   steps:
     scene: { pose: think, mood: determined }
     simple: |
-      {hero} caught the thought, “{thought}.”
-      {they} swapped it for something kind and true.
+      {hero} thought, “{thought}.”
+      Then {they} found kind, true words.
       + The new words felt good to hold.
-      Three times {they} said, “I can try.”
+      “I matter,” {they} said, three times.
     rich: |
       {hero} caught the thought that kept going by: “{thought}.”
       It was like a stone in a shoe, and it hurt with each pass.

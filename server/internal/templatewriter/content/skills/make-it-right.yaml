@@ -17,8 +17,8 @@ pages:
     scene: { pose: think, mood: determined }
     simple: |
       {hero} thought about who was hurt, and how.
-      If {they} had done harm, {they} would say sorry.
-      + The rest was not {their} fault.
+      Was there a sorry to say?
+      + Only {their} own part was {theirs} to fix.
       To help, {they} could {step}.
     rich: |
       {hero} went over what had happened, like running a thumb along a torn page.

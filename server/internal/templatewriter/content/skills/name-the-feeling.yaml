@@ -16,10 +16,10 @@ pages:
   steps:
     scene: { pose: think, mood: calm }
     simple: |
-      {hero} paused and felt {their} tight throat.
-      “I’ll call this {feeling}, and feelings change,” {they} said.
+      {hero} stopped and felt a lump inside.
+      “Your name is {feeling},” {they} told it.
       + The word fit just right.
-      With a name, it was not so huge.
+      The lump began to change and shrink.
     rich: |
       {hero} paused to notice what {their} body was up to.
       {their} throat was tight, and {their} breath was high and quick.

@@ -18,8 +18,8 @@ pages:
     scene: { pose: think, mood: calm }
     simple: |
       {hero}’s first guess was, “{thought}.”
-      But maybe that was just the {feeling} talking.
-      Or maybe there was more to find out.
+      But maybe that guess was wrong.
+      Maybe there was more to find out.
       + That last maybe felt a lot lighter.
     rich: |
       {hero} noticed {their} first guess, which was “{thought}.”

@@ -16,8 +16,8 @@ pages:
   steps:
     scene: { pose: think, mood: determined }
     simple: |
-      “I can’t handle this,” {hero} thought.
-      Then {they} said, “I can’t handle this yet.”
+      “I can’t do this,” {hero} thought.
+      Then {they} said, “I can’t do this yet.”
       + It was like a door left open.
       Next, {they} could try to {step}.
     rich: |

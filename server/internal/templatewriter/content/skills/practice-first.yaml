@@ -19,7 +19,7 @@ pages:
       {hero} planned to {step}.
       {they} practiced in {their} head, then in a whisper.
       + It was like making tracks in snow.
-      Now it felt less new.
+      Now it did not seem so hard.
     rich: |
       {hero} decided just what {they} would do, which was to {step}.
       {they} practiced it once in {their} head, from start to end.

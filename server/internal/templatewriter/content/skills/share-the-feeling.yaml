@@ -18,8 +18,8 @@ pages:
     simple: |
       {hero} asked {adult}, “Can I talk to you?”
       “I feel so much {feeling}.”
-      + {adult} listened to every word.
-      Just saying it let some out.
+      + It came out very small.
+      {adult} listened, and that helped a bit.
     rich: |
       {hero} thought about who listened well, and turned to {adult}.
       “Can I talk to you?” {they} asked.

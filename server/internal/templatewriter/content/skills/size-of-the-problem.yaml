@@ -17,9 +17,9 @@ pages:
     scene: { pose: think, mood: calm, prop: box }
     simple: |
       Was {hero}’s problem small, medium or big?
-      {their} own part was to {step}.
-      + That was one box {they} could lift.
-      {adult} could help with anything big.
+      {adult} could help with the big parts.
+      {hero}’s own part was to {step}.
+      + That was just {their} size.
     rich: |
       “My problem is about {trouble},” {hero} told {themself}, and set it down to look.
       Was it small, medium or big?

@@ -16,9 +16,9 @@ pages:
   steps:
     scene: { pose: think, mood: determined }
     simple: |
-      The big thing was {trouble}.
-      {hero} broke it into small steps.
-      + It snapped like a cracker.
+      {trouble} felt like too much.
+      So {hero} made a plan with small steps.
+      + Each one was bite size.
       First, {they} would {step}.
     rich: |
       {hero} gave the big thing its name, which was {trouble}.

@@ -9,7 +9,7 @@ pages:
     rich: |
       The school nurse had a sign that said, “If it’s too heavy, get a bigger person.”
       It was about boxes, but the nurse had told {hero} it went for other things too.
-      + She said that she had never once been sorry to be fetched.
+      + The nurse had never once been sorry to be asked.
       {hero} turned toward {adult} and got as far as “Um.”
       Then “never mind” jumped out ahead of the rest.
       + {they} needed a first sentence that could not be taken back.

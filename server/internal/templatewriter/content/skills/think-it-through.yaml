@@ -17,9 +17,9 @@ pages:
     scene: { pose: think, mood: determined }
     simple: |
       Should {hero} {step}, or not?
-      {they} pictured both, like two short movies.
-      + One stayed stuck, and one got better.
-      {they} picked the ending to be proud of.
+      {they} pictured how each way would end.
+      + It was like two short movies.
+      Doing it had the best ending, so {they} picked that.
     rich: |
       {hero} named the choice: {step}, or don’t.
       First {they} pictured doing it, and watched what happened next.

@@ -19,7 +19,7 @@ pages:
       {hero} put up three fingers for good things.
       {they} thought of sun, soup and a joke.
       + They were like three small lights.
-      One slow breath of sun felt warm.
+      The sun was best, so {they} breathed it in.
     rich: |
       {hero} held up three fingers and found something good for each.
       [favorite] The first was {favorite}, and the second was a joke.

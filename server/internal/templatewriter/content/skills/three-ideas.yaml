@@ -16,10 +16,10 @@ pages:
   steps:
     scene: { pose: think, mood: determined }
     simple: |
-      {hero}’s problem was about {trouble}.
+      {hero} had three ideas for this problem.
       {they} could hide, yell, or {step}.
       + Two of those would not help for long.
-      {they} picked idea three.
+      {they} picked the last one.
     rich: |
       {hero} named the problem: “I don’t know what to do about {trouble}.”
       Then {they} went fishing for three ideas that might help, even a little.

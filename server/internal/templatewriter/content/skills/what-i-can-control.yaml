@@ -7,8 +7,8 @@ pages:
       It was far too much to hold.
       + Some things were not {their} job.
     rich: |
-      On a rained-out field day, the coach had drawn a circle on her hand for {hero}.
-      “My mood goes in here, and the sky does not,” she had said.
+      On a rained-out field day, the coach had shown {hero} a circle drawn on one palm.
+      “My mood goes in here, and the sky does not,” the coach had said.
       {hero} drew a quick one now and crammed everything in.
       In went other people, and yesterday, and all of next week.
       + It was like trying to carry a couch in a teacup.
@@ -17,9 +17,9 @@ pages:
     scene: { pose: hold, mood: calm }
     simple: |
       {hero} traced a circle on one palm.
-      Things {they} could not change stayed outside.
+      Outside it went things {they} could not change.
       + That left a lot more room.
-      Inside went one job: {step}.
+      Inside went {their} part: {step}.
     rich: |
       {hero} traced a circle on {their} palm, about the size of a cookie.
       What had already happened was not up to {them}, so it stayed outside.

@@ -17,9 +17,9 @@ pages:
     scene: { pose: think, mood: calm, prop: kite }
     simple: |
       {hero} pictured looking down like a bird.
-      Next week, this might still feel big.
-      + But it would not be the only thing.
-      There would still be good things, and help.
+      From up high, {they} could see next week.
+      + This might still matter then.
+      But next week had good things in it, too.
     rich: |
       [young] {hero} pictured rising like a bird, until {they} could see the whole town.
       [else] {hero} pictured the map zooming out, until it held the whole town.

@@ -65,8 +65,8 @@ young:
     scene: { room: playground, pose: cheer, mood: happy }
     simple: |
       “You do know your numbers,” said {hero}.
-      Then they both looked from the side.
-      + They tipped their heads.
+      Then they both looked from the edge.
+      + Both heads tipped way over.
       From there, it was a snail.
     rich: |
       Felix came around, and his mouth fell open.

@@ -25,7 +25,7 @@ young:
     simple: |
       So {hero} hid the hat in {their} bag.
       Brock just took a mitten.
-      It had never been about the hat.
+      Hiding things did not make him stop.
       + {hero} had done nothing wrong.
     rich: |
       {hero} thought that if there was no hat, it might all stop.
@@ -66,7 +66,7 @@ young:
     scene: { room: playground, pose: cheer, mood: happy, prop: hat }
     simple: |
       {adult} spoke to Brock and kept close watch.
-      He tried once more, and she stopped him.
+      Brock tried once more, and she stopped him.
       + She checked in each day.
       Soon {hero} wore the hat on the swings.
     rich: |

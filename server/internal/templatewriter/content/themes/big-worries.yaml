@@ -53,9 +53,9 @@ young:
     scene: { room: classroom, pose: hold, mood: determined, prop: umbrella }
     simple: |
       Real rain starts with one drop, {hero} thought.
-      {they} tapped the umbrella and said, “Wake.”
+      {they} said just the first word, “Wake.”
       + It was a very small start.
-      Then “up, seeds” came dripping after!
+      Then the rest dripped out: “up, seeds!”
     rich: |
       It came to {hero} that real rain does not fall all at once.
       It starts with one drop, so maybe a line could start with one word.

@@ -9,7 +9,7 @@ young:
     scene: { room: living_room, pose: stand, mood: worried, prop: balloon }
     simple: |
       {hero} was at a big, loud party.
-      Up crept {their} shoulders, and {their} tummy knotted.
+      {their} shoulders crept up, and {their} tummy had a knot.
       “Having fun?” asked {adult}, who lived there.
       + {hero} said yes, but {their} tummy said no.
     rich: |

@@ -11,7 +11,7 @@ young:
     simple: |
       {hero}’s class had planted beans in cups.
       “Let’s look!” said {their} teacher, {adult}.
-      All the beans had come up but {theirs}.
+      All the beans had come up but {hero}’s.
       + It was just mud.
     rich: |
       Everyone in {hero}’s class had planted a bean in a paper cup.

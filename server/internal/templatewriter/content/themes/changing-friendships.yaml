@@ -23,7 +23,7 @@ young:
   setback:
     scene: { room: playground, pose: stand, mood: frustrated, prop: ball }
     simple: |
-      “Pick me or her!” said {hero}.
+      “Pick me or Rosa!” said {hero}.
       “But I like you both,” said Otis.
       He went back to the game.
       + He did not look happy now.
@@ -50,7 +50,7 @@ young:
   attempt:
     scene: { room: playground, pose: wave, mood: determined }
     simple: |
-      The job chart gave {hero} an idea.
+      {hero} thought worms could have their own day.
       “I miss you, Otis, so can we have a worm day?”
       “Friday!” said Otis.
       + He had missed the worms, too.

@@ -50,7 +50,7 @@ young:
     scene: { room: classroom, pose: hold, mood: determined, prop: crayons }
     simple: |
       {hero} asked {adult}, “Was it my fault?”
-      “No, kids never cause it, and can’t fix it.”
+      “No, it’s a grown-up choice, and never your fault.”
       So {hero} drew one home on each half.
       + {adult} went to get the tape.
     rich: |
@@ -63,10 +63,10 @@ young:
   resolution:
     scene: { room: classroom, pose: hold, mood: calm, prop: bunny }
     simple: |
-      {adult} called, and both parents said, “Not your fault.”
+      “It’s not your fault,” said both parents, too.
       {hero} still wished for one home.
       + But the tape made a good road.
-      {they} drew {themself} in both, waving.
+      But {they} drew {themself} in each one, waving.
     rich: |
       {adult} called both homes, and each parent told {hero}, “It was never you.”
       They did not move back together, and {hero} still wished that they would.

@@ -11,7 +11,7 @@ young:
     simple: |
       “Count the ducks,” said {hero}’s teacher, {adult}.
       The ducks were all in a jumble.
-      Next to {them}, Enid was done.
+      At the next desk, Enid was done.
       + Enid’s page was very easy to see.
     rich: |
       “Count the ducks in each pond,” said {hero}’s teacher, {adult}.
@@ -67,7 +67,7 @@ young:
   resolution:
     scene: { room: classroom, pose: cheer, mood: happy, prop: hat }
     simple: |
-      {hero} did just three ponds, but they were {theirs}.
+      {hero} did just three rows, but with no copying.
       {they} put {their} own name on top.
       + {adult} drew a smiley in a hat.
       “Can I use your hat trick?” asked Enid.

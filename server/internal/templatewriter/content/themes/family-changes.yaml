@@ -24,7 +24,7 @@ young:
     simple: |
       So {hero} lay down and yelled, “Waah!”
       That woke the real baby.
-      Now the lap was busy for even longer.
+      Now {adult} was busy for even longer.
       + “Send him back,” {they} said.
     rich: |
       {hero} had noticed how the baby got things, so {they} tried it.
@@ -66,7 +66,7 @@ young:
       Now {hero} had lap time each day.
       The baby was still too loud.
       + {they} did not have to like that.
-      But once, a tiny hand held {their} finger.
+      But once, a tiny hand held {hero}’s finger.
     rich: |
       They read the whole bear book, and {adult} did all the voices.
       After that, {hero} had ten minutes each day, though some days they came late.

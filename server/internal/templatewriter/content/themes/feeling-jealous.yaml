@@ -69,7 +69,7 @@ young:
       The whole tunnel lit up!
       {hero} still wished for those shoes.
       + {adult} peeked in to see the show.
-      Then Zuri’s lights made {their} old ones glow.
+      But Zuri’s lights made the old ones glow, too.
     rich: |
       Inside the tunnel, {hero} clapped a beat and Zuri stomped.
       The walls flashed like a fire truck’s birthday party.

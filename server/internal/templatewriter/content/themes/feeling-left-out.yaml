@@ -10,8 +10,8 @@ young:
     scene: { room: classroom, pose: stand, mood: sad, prop: box }
     simple: |
       Rufus and Posy made a boat from a box.
-      “It’s full,” they told {hero}.
-      {their} teacher, {adult}, was close by, mixing paint.
+      “It’s full,” Rufus told {hero}.
+      The teacher, {adult}, was close by, mixing paint.
       + The boat did not look full.
     rich: |
       It was choice time, and {hero}’s teacher, {adult}, had put out a huge box.
@@ -25,7 +25,7 @@ young:
     simple: |
       {hero} tried to squeeze in, and the box ripped.
       “Now we have a leak!” cried Posy.
-      They turned the boat the other way.
+      Rufus turned the boat the other way.
       + That hurt even more.
     rich: |
       {hero} thought that if {they} could just get in, they would let {them} stay.
@@ -67,7 +67,7 @@ young:
       {hero} did not get on the boat that day.
       But a boy named Sol came to play.
       + He was a very good crab.
-      Then the boat sailed up to buy some tape.
+      Then the leaky boat stopped by for some tape.
     rich: |
       {hero} never did get to ride in the boat that day.
       But Sol came to live on the island, and he was a very good crab.

@@ -66,10 +66,10 @@ young:
   resolution:
     scene: { room: classroom, pose: hold, mood: happy, prop: basket }
     simple: |
-      There he was, safe and sound!
+      There was the hamster, safe and sound!
       {hero} still did not want to tell the class.
-      + But {they} told one boy at snack.
-      {adult} let {hero} carry him to his cage.
+      + {they} told just one boy at snack.
+      But {they} got to carry the hamster home to its cage.
     rich: |
       {adult} tipped the boot, and out slid Biscuit with crumbs on his face.
       “Do you want to tell the class?” asked the teacher, but {hero} shook {their} head.

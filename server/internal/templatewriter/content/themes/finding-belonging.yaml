@@ -10,7 +10,7 @@ young:
     scene: { room: classroom, pose: stand, mood: worried }
     simple: |
       “What pet do you have?” asked the teacher, {adult}.
-      All the kids went to Dog or Cat.
+      The kids all stood by the dog sign or cat sign.
       But {hero} had a pet snail.
       + There was no spot for that.
     rich: |
@@ -23,7 +23,7 @@ young:
   setback:
     scene: { room: classroom, pose: stand, mood: sad }
     simple: |
-      So {hero} went to Dog and said, “Me too.”
+      So {hero} went to the dog sign, too.
       “What’s your dog’s name?” asked a girl.
       {hero} had nothing to say.
       + It felt even more lonely there.
@@ -67,7 +67,7 @@ young:
       Then two kids came to be with {hero}.
       No one else had a snail at home.
       + But they liked small, damp things too.
-      “Can we meet yours?” they asked.
+      “Can we meet yours?” asked the two kids.
     rich: |
       Then a boy came over from Cat, and Pia came over from Dog.
       Three was not a big bunch, but it was a bunch.

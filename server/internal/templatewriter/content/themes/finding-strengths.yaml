@@ -10,7 +10,7 @@ young:
     simple: |
       “Draw what you’re good at,” said the teacher, {adult}.
       Each child got a paper star.
-      {hero} found a pal’s lost cap, then got stuck.
+      {hero} found a lost cap, but no ideas.
       + {their} star stayed blank.
     rich: |
       “Draw something you’re good at,” said the teacher, {adult}, handing out paper stars.

@@ -68,7 +68,7 @@ young:
       Bit by bit, {hero} found the rug.
       {adult} helped with the last part.
       + It took a long time.
-      Then the tube found one warm muffin.
+      Later, {hero} spied a warm muffin through the tube.
     rich: |
       Sock by sock and block by block, {hero} sailed across the room.
       It took a long time, and {they} had to stop once to read a book.

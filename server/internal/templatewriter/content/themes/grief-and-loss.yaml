@@ -2,14 +2,14 @@ young:
   titles: ["{hero} and the Pancake Song", "Missing Miss Pearl", "{hero} Makes the First One"]
   slots: { adult: Uncle Ray, feeling: sadness, trouble: missing Miss Pearl, thought: It will always hurt this much, step: sing the pancake song }
   recap:
-    premise: "{hero} loved Miss Pearl, and Miss Pearl had died."
+    premise: "Miss Pearl was like family to {hero}, and she had died."
     outcome: "{hero} and {adult} sang Miss Pearl’s pancake song, and missed her together."
     slots: { step: share one good memory }
   problem:
     scene: { room: kitchen, pose: sit, mood: sad }
     simple: |
-      {hero} loved Miss Pearl, and Miss Pearl had died.
-      Miss Pearl used to make pancakes and sing.
+      Miss Pearl was like family, and she had died.
+      She used to make pancakes and sing with {hero}.
       Today, {adult} got out the pan.
       + It was not the same.
     rich: |
@@ -23,7 +23,7 @@ young:
     scene: { room: kitchen, pose: hold, mood: sad }
     simple: |
       {hero} set out Miss Pearl’s cup.
-      “She can’t come back, love,” said {adult}.
+      “She died, love, so she can’t come back,” said {adult}.
       “Then no pancakes!” cried {hero}.
       + {adult} turned off the stove and stayed.
     rich: |
@@ -52,7 +52,7 @@ young:
     simple: |
       But {hero} still knew the pancake song.
       “I’ll teach you,” {they} told {adult}.
-      They sang it and cried, both at once.
+      The two of them sang and cried.
       + {adult} held {hero} close.
     rich: |
       Then {hero} noticed that something was going around in {their} head.
@@ -64,8 +64,8 @@ young:
   resolution:
     scene: { room: kitchen, pose: sit, mood: calm, prop: flower }
     simple: |
-      {hero} still missed her, and would for a long time.
-      {they} put a flower in the cup.
+      {hero} still missed Miss Pearl, and that was okay.
+      {they} put a flower in Miss Pearl’s cup.
       + {adult} poured, and they sang.
       The first pancake puffed right up.
     rich: |

@@ -54,7 +54,7 @@ young:
       {hero} laid the coat flat and looked.
       The zipper had a mouth, like a fish.
       + It looked hungry.
-      {they} fed it the pin, all the way.
+      {they} fed it the other end, all the way.
     rich: |
       {hero} spread the coat on the floor, where {they} could see it right side up.
       Up close, the zipper had a little mouth, like a fish.
@@ -67,7 +67,7 @@ young:
     scene: { room: playground, pose: cheer, mood: happy, prop: hat }
     simple: |
       With the coat on, it took three more tries.
-      Then zip went {hero}, up to the chin!
+      Then zip, it went up to {their} chin!
       + {adult} opened the door.
       {hero} flopped right into the snow.
     rich: |

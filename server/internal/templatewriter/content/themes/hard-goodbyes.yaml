@@ -65,9 +65,9 @@ young:
     scene: { room: classroom, pose: hold, mood: happy, prop: paintbrush }
     simple: |
       {hero} cried a bit, and {adult} stayed close.
-      Then {they} painted, ate and had a rest.
+      Then {hero} painted, ate and had a rest.
       + The day went by.
-      And there at the door was that coat!
+      And {their} grown-up came back, right on time!
     rich: |
       {hero} still cried, and {adult} stayed with {them} at the window.
       It lasted about as long as one song.

@@ -49,7 +49,7 @@ young:
     scene: { room: living_room, pose: stand, mood: determined }
     simple: |
       {hero} asked out loud, “Did I make Gran sick?”
-      “No, and you can’t catch it,” said {adult}.
+      “No, nothing you did made her sick,” said {adult}.
       “Helping her is the doctors’ job.”
       + “You can ask me anything.”
     rich: |
@@ -64,7 +64,7 @@ young:
     simple: |
       Gran was still sick, with good days and bad.
       On a good one, {hero} brought a picnic.
-      + They ate it on her bed.
+      + They both ate it on Gran’s bed.
       “Make some noise, I’ve missed it,” said Gran.
     rich: |
       Gran was still sick, and that day she was too tired.

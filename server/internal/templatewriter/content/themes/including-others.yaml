@@ -10,9 +10,9 @@ young:
     scene: { room: playground, pose: sit, mood: happy, prop: cake }
     simple: |
       {hero} and Lulu had a mud cake shop.
-      Kofi stood by their teacher, {adult}, and watched.
-      He watched each day.
-      + He came a bit closer each time.
+      Kofi stood by the teacher, {adult}, and watched.
+      No one ever asked him to play.
+      + He came a bit closer each day.
     rich: |
       {hero} and Lulu ran a mud bakery behind the slide, and business was good.
       {hero} did the mixing, and Lulu did the selling.

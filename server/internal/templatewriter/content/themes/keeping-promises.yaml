@@ -52,7 +52,7 @@ young:
   attempt:
     scene: { room: playground, pose: hold, mood: determined, prop: cake }
     simple: |
-      {hero} went back to Hugo with a handful of foam.
+      {hero} took Hugo a handful of bubble foam.
       “Sorry I made you wait,” {they} said.
       “Does your cake need frosting?”
       + Hugo’s face lit up.

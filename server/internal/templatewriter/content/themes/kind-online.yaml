@@ -23,7 +23,7 @@ young:
   setback:
     scene: { room: living_room, pose: sit, mood: worried }
     simple: |
-      {hero} sent Tia a trash can, for fun.
+      {hero} sent Tia a trash can sticker, for fun.
       She did not answer, so {hero} sent ten more.
       Back came one crying face.
       + Then nothing came at all.
@@ -68,8 +68,8 @@ young:
     simple: |
       Tia was not ready to smile yet.
       The next day, she sent {hero} a new drawing.
-      + {they} thought of her face before {they} tapped.
-      {they} sent one gold star.
+      + {hero} thought of Tia’s face this time.
+      {hero} sent back one gold star.
     rich: |
       Tia said okay, but she did not feel like talking long.
       Two days went by before the tablet dinged for {hero} again.

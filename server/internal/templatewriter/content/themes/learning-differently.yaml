@@ -53,8 +53,8 @@ young:
     scene: { room: classroom, pose: hold, mood: determined, prop: blocks }
     simple: |
       “Can I hold the sounds?” asked {hero}.
-      {they} took one block for each.
-      Click, click, click, they made “pig”!
+      {they} took one letter block for each.
+      Click, click, click, the blocks made “pig”!
       + This time, no sound slid off.
     rich: |
       When {hero} built things, the parts never slipped away, because {they} could hold them.

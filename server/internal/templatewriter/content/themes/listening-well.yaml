@@ -52,7 +52,7 @@ young:
     simple: |
       {hero} held {their} own story tight in one fist.
       “What happened next, Tomas?”
-      “She’s still not home,” he said.
+      “She’s still not home,” said Tomas.
       + {they} let Tomas tell it all.
     rich: |
       {hero} put the rest of {their} story in one fist, to keep it for later.

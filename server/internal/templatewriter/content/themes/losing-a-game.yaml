@@ -66,7 +66,7 @@ young:
   resolution:
     scene: { room: living_room, pose: cheer, mood: happy, prop: box }
     simple: |
-      They all played again, and {adult} won.
+      In the next game, {adult} won.
       {hero} still did not like to lose.
       + But the board stayed flat.
       So {they} taught Kip a silly losing dance.

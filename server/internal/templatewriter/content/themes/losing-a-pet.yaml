@@ -50,8 +50,8 @@ young:
     scene: { room: kitchen, pose: hold, mood: calm, prop: crayons }
     simple: |
       {hero} drew Noodle, with toast in his mouth.
-      “Was it my fault?” {they} asked.
-      “No, he was old, and so loved,” said {adult}.
+      “Was it my fault?” asked {hero}.
+      “No, his old body stopped working,” said {adult}.
       + She cried a bit, too.
     rich: |
       {hero} did not want to forget Noodle after all, so {they} got the crayons.

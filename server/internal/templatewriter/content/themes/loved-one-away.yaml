@@ -63,10 +63,10 @@ young:
   resolution:
     scene: { room: living_room, pose: hold, mood: happy, prop: letter }
     simple: |
-      The tooth fell out, and she was still away.
+      The tooth fell out, and Auntie Mae was still away.
       Then {hero} got some mail.
       + “I think of you each day,” it said.
-      Two long paper arms went all the way around.
+      It was a paper hug from Auntie Mae!
     rich: |
       The tooth came out in a bagel, and Auntie Mae was still far away.
       {hero} still missed her, but {they} sang the weather song again.

@@ -66,8 +66,8 @@ young:
     simple: |
       {hero} dug until {they} felt a wiggly hand.
       “I’m June,” said the girl, and shook it.
-      + The hill fell down on their arms.
-      They started a new one, twice as big.
+      + Plop, the hill fell down.
+      Then the two friends made a new hill.
     rich: |
       {hero} dug from one side, and June dug from the other.
       For a long time they did not talk, and that turned out to be fine.

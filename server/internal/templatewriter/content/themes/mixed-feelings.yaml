@@ -52,8 +52,8 @@ young:
   attempt:
     scene: { room: classroom, pose: hold, mood: determined, prop: ice_cream }
     simple: |
-      {hero} thought of a swirl cone.
-      It had two kinds, and both were real.
+      {hero} thought of swirl ice cream.
+      One cone could hold two kinds!
       {they} put up the glad face and the sad face.
       + “I’m a swirl,” {they} said.
     rich: |
@@ -69,8 +69,8 @@ young:
     simple: |
       “Me too,” said {adult}, and she took two faces.
       At the bell, {hero} hugged her and cried a bit.
-      + Then {they} cheered for summer.
-      {they} waved with one wet sleeve.
+      + {their} sleeve got wet.
+      Then {hero} cheered for summer.
     rich: |
       {adult} looked at {hero}’s new face for a while.
       Then she took down her own happy one and made a swirl too.

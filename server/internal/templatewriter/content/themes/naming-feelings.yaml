@@ -50,9 +50,9 @@ young:
   attempt:
     scene: { room: kitchen, pose: hold, mood: determined, prop: crayons }
     simple: |
-      {hero} drew the feeling as a gray blob.
+      {hero} drew it as a gray blob.
       It sat on a seesaw all by itself.
-      “It’s lonely, since my pal Posy is sick.”
+      “Oh, I’m lonely, since my pal Posy stayed home!”
       + That was its name!
     rich: |
       If {hero} could not say the feeling, maybe {they} could draw it.

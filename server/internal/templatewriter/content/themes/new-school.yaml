@@ -51,7 +51,7 @@ young:
     simple: |
       {hero} picked a boy with a kind face.
       “I’m new, so where do I go?”
-      “By me!” he said.
+      “By me!” said the boy.
       + His name was Idris.
     rich: |
       If all these children knew what to do, {hero} thought, then any one would do.
@@ -66,7 +66,7 @@ young:
       {hero} still missed the old school.
       But {adult} drew a map of the day.
       + {hero} learned one new thing at a time.
-      On Friday, {they} got to ring the bell.
+      On Friday, {hero} got to ring the bell.
     rich: |
       {adult} drew {hero} a strip of pictures that showed what came next.
       {they} still missed the old school, most of all at lunch.

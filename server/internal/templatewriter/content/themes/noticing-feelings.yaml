@@ -9,8 +9,8 @@ young:
     scene: { room: classroom, pose: stand, mood: happy }
     simple: |
       {hero}’s duck voice always made Suki laugh.
-      But today, she did not look up.
-      Their teacher, {adult}, gave her a soft look.
+      But today, Suki did not look up.
+      The teacher, {adult}, gave her a soft look.
       + {hero} did not see that.
     rich: |
       {hero} could do a duck voice, and it always made Suki laugh.
@@ -22,7 +22,7 @@ young:
   setback:
     scene: { room: classroom, pose: stand, mood: surprised }
     simple: |
-      So {hero} quacked louder, right in her ear.
+      So {hero} quacked louder, right in Suki’s ear.
       “Go away!” cried Suki.
       She hid inside her hood.
       + The duck had never failed before.
@@ -64,9 +64,9 @@ young:
     scene: { room: classroom, pose: sit, mood: calm, prop: book }
     simple: |
       Suki wanted quiet, so {hero} just sat.
-      Suki stayed sad for a long time.
-      + They looked at a book.
-      At lunch, she said a very small “quack.”
+      The sad stayed for a long time.
+      + The two of them looked at a book.
+      At lunch, Suki said a very small “quack.”
     rich: |
       {hero} asked if Suki wanted alone or together, and Suki picked together.
       So they sat, and {hero} turned the pages and did no voices at all.

@@ -9,7 +9,7 @@ young:
     simple: |
       “Paint stays on the table,” said {adult}.
       {hero} moved it to the rug for just a bit.
-      Glug went the blue.
+      Glug, the blue paint spilled.
       + It made a puddle as big as a pie.
     rich: |
       “Paint stays on the table,” said {adult}, and she went to fold the wash.
@@ -24,7 +24,7 @@ young:
     simple: |
       “The cat did it!” said {hero}.
       So the cat was shut in the hall.
-      He cried, and one paw poked under the door.
+      It cried, and one paw poked under the door.
       + It was a very clean paw.
     rich: |
       {hero} put a pillow on the puddle, and then there was a blue pillow.

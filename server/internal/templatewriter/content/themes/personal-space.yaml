@@ -8,9 +8,9 @@ young:
   problem:
     scene: { room: classroom, pose: cheer, mood: happy }
     simple: |
-      {hero} liked Remy so much that {they} had to squeeze.
+      {hero} liked Remy, and loved big hugs.
       “Rug time!” called their teacher, {adult}.
-      {hero} sat very, very close.
+      {hero} sat almost on top of Remy.
       + Remy slid away.
     rich: |
       When {hero} liked someone, the liking went straight into {their} arms.
@@ -22,7 +22,7 @@ young:
   setback:
     scene: { room: classroom, pose: sit, mood: surprised }
     simple: |
-      He looked upset, so {hero} gave him a hug.
+      Remy looked upset, so {hero} gave him a hug.
       “Get off!” said Remy.
       He moved far, far away.
       + But hugs were meant to be nice!
@@ -63,7 +63,7 @@ young:
   resolution:
     scene: { room: classroom, pose: sit, mood: happy, prop: teddy }
     simple: |
-      {hero} gave the big squeeze to the class bear.
+      {hero} gave the big hug to the class bear.
       At times {they} forgot, and had to scoot back.
       + Remy would just say, “Space, please.”
       The next day, Remy saved {hero} a spot.

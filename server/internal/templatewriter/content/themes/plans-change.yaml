@@ -63,8 +63,8 @@ young:
   resolution:
     scene: { room: classroom, pose: cheer, mood: happy, prop: hat }
     simple: |
-      A glove of water was not a real cow.
-      But {hero} gave it a squeeze.
+      {adult} filled the glove with water.
+      It was no real cow, but {hero} milked it.
       + The whole class said, “Moo.”
       It squirted right on {their} boots!
     rich: |

@@ -10,7 +10,7 @@ young:
     scene: { room: classroom, pose: stand, mood: happy, prop: cake }
     simple: |
       “Let’s sing for Cosmo’s birthday,” said the teacher, {adult}.
-      {hero} sang the song from home, with the claps.
+      {hero} sang the birthday song from home, with claps.
       But the class sang a different one.
       + They all turned to look.
     rich: |

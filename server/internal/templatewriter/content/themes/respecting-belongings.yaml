@@ -1,6 +1,6 @@
 young:
   titles: ["{hero} and the Tiny Fox", "{hero}’s Heavy Pocket", "{hero} and the Fox’s Way Home"]
-  slots: { adult: Mrs. Eze, feeling: guilt, trouble: the toy fox, thought: It’s too late to give it back, step: take it back }
+  slots: { adult: Mrs. Eze, feeling: guilt, trouble: the toy fox, thought: It’s too late to give it back, step: give the fox back }
   recap:
     premise: "{hero} took Barnaby’s toy fox, and it was still in {their} pocket."
     outcome: "{hero} gave Barnaby his fox and said, “I took it, and I’m sorry.”"
@@ -25,7 +25,7 @@ young:
     scene: { room: classroom, pose: stand, mood: worried }
     simple: |
       “My fox is gone!” cried Barnaby.
-      {hero} pushed it down deep and helped him look.
+      {hero} hid it in a pocket and helped him look.
       Barnaby looked in the trash and began to sob.
       + The pocket felt very lumpy.
     rich: |
@@ -68,7 +68,7 @@ young:
     scene: { room: classroom, pose: sit, mood: happy, prop: blocks }
     simple: |
       Barnaby did not share the fox that day.
-      The next day, {hero} built a tiny den and asked.
+      The next day, {hero} built a fox den and asked first.
       + {adult} said asking was a good start.
       “He can visit till snack,” said Barnaby.
     rich: |

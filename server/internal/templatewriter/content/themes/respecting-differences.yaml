@@ -64,9 +64,9 @@ young:
   resolution:
     scene: { room: classroom, pose: sit, mood: happy }
     simple: |
-      Jun ate it all up, and {hero} ate {theirs}.
-      They each liked their own lunch best.
-      + That was just fine.
+      Jun opened his box and ate it all up.
+      {hero} took out {their} own lunch, too.
+      + It did not look a bit like Jun’s.
       “Now, what is yours called?” asked Jun.
     rich: |
       “It’s not eww, it’s onigiri,” {hero} told the other two.

@@ -67,7 +67,7 @@ young:
       The true news went slowly, so {adult} helped.
       One boy still said, “Bug.”
       + {hero} said, “Raisin,” each time.
-      At snack, Lenny gave {hero} the fattest one.
+      At snack, Lenny gave {hero} his fattest raisin.
     rich: |
       The raisin did not travel as fast as the bug had.
       {hero} had to tell six people, and {adult} had a talk with the whole class.

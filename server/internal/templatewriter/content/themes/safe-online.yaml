@@ -10,7 +10,7 @@ young:
     simple: |
       {hero} was watching a bunny show.
       {their} sitter, {adult}, was making soup.
-      Then a yucky video came on.
+      Then a yucky video said, “Don’t tell.”
       + It said, “Don’t tell.”
     rich: |
       {hero} was watching a bunny show while {their} sitter, {adult}, made soup.
@@ -66,10 +66,10 @@ young:
   resolution:
     scene: { room: kitchen, pose: sit, mood: calm, prop: bunny }
     simple: |
-      “It’s not your fault, and I’m glad you told.”
-      {adult} shut it off and hugged {hero}.
-      + He fixed it so no more would pop up.
-      Then he made a nice bunny from a napkin.
+      “I’m glad you told, and it’s not your fault.”
+      {adult} blocked the video and hugged {hero}.
+      + No more would pop up now.
+      Then they both made bunnies from napkins.
     rich: |
       “You are not in trouble, and you did just right,” said {adult}.
       He said that some people make bad copies of good shows, and that is not a child’s fault.
@@ -83,7 +83,7 @@ older:
   slots: { adult: Uncle Marek, feeling: worry, trouble: the strange messages, thought: It’s my fault for chatting, step: show an adult the chat }
   recap:
     premise: "A stranger in a game kept asking where {hero} went to school."
-    outcome: "{hero} showed every message, and {adult} reported the stranger and said it was not {their} fault."
+    outcome: "{hero} showed every message, and {adult} reported the stranger and said it was not {hero}’s fault."
     slots: { step: show the whole chat }
   problem:
     scene: { room: living_room, pose: sit, mood: worried }

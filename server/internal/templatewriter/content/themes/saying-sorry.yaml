@@ -11,7 +11,7 @@ young:
     simple: |
       “Don’t touch my clay snail,” said Nia.
       But {hero} did, and its shell broke off.
-      Their teacher, {adult}, heard the crack.
+      The teacher, {adult}, heard the crack.
       + Nia began to cry.
     rich: |
       Nia had made a clay snail named Kevin, and he was drying on the shelf.
@@ -51,7 +51,7 @@ young:
     scene: { room: classroom, pose: hold, mood: determined }
     simple: |
       {hero} found the shell and took it to Nia.
-      “I’m sorry I broke him, and you worked hard.”
+      “You worked hard, and I’m sorry I broke him.”
       “Can I help glue him?” {they} asked.
       + Nia gave a small nod.
     rich: |

@@ -67,7 +67,7 @@ young:
     scene: { room: playground, pose: sit, mood: happy, prop: car }
     simple: |
       {hero} felt grumpy all the way to the park.
-      Then {they} saw the sand.
+      Then {they} found the sand, and dug and dug.
       + There was just time for one big hole.
       “Five more minutes!” {they} begged {adult}.
     rich: |

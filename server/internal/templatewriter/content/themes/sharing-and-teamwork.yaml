@@ -22,7 +22,7 @@ young:
   setback:
     scene: { room: classroom, pose: hold, mood: frustrated, prop: paintbrush }
     simple: |
-      They all painted heads, so {hero} hugged the green.
+      Each kid painted a head, so {hero} took the paint.
       “I’ll do it, and you watch!”
       The others put down their brushes.
       + The dragon had no body at all.
@@ -50,7 +50,7 @@ young:
     scene: { room: classroom, pose: hold, mood: determined, prop: paintbrush }
     simple: |
       Maybe four heads were fine, {hero} thought.
-      {they} poured the green into four cups.
+      {they} poured the paint into four cups.
       “What else does it need?” {they} asked.
       + “Skates,” said Kit.
     rich: |

@@ -65,7 +65,7 @@ young:
     scene: { room: classroom, pose: cheer, mood: happy, prop: blocks }
     simple: |
       {hero} and Tariq fixed the wall.
-      It was not quite the zoo {they} had planned.
+      Now the zoo had a runway on top.
       + It was a lot more noisy.
       The zebra took the first flight out.
     rich: |

@@ -26,7 +26,7 @@ young:
     simple: |
       {hero} said it all into {their} shirt.
       “We can’t hear!” called a girl named Bea.
-      {they} shut the box up tight.
+      {hero} hid the shell back in its box.
       + {they} wished for a shell too.
     rich: |
       {hero} tucked in {their} chin and said it all very fast, into {their} shirt.

@@ -23,17 +23,17 @@ young:
   setback:
     scene: { room: playground, pose: stand, mood: sad }
     simple: |
-      {hero} hoped it would just stop.
-      It got louder.
-      Arlo looked right at {them}.
-      + He tried to hide his boots.
+      {hero} kept still, and it got louder.
+      At last the big kids ran off.
+      “See you next recess!” they yelled.
+      + Arlo tried to hide his boots.
     rich: |
       {hero} kept very still and hoped that it would stop by itself.
       But some other children came to watch, and the song got louder.
       {hero} tried to say “quit it,” and only a squeak came out.
       + The big kids did not even hear.
-      Arlo was trying to cover up his boots with his hands.
-      He looked all around, and then he looked right at {hero}.
+      At last the big kids ran off, calling, “See you next recess!”
+      Arlo slid down, hid his boots with his hands and looked right at {hero}.
   low_point:
     scene: { room: playground, pose: think, mood: worried }
     simple: |
@@ -44,14 +44,14 @@ young:
       {hero} felt frozen, like a stick in a puddle in winter.
       {their} heart was going as fast as a hamster’s.
       “{thought},” {they} thought.
-      + There was a duck on {their} own hat, and they might notice it at any time.
-      The song was not about {them}, but it still made {their} tummy hurt.
+      + There was a duck on {their} own hat, and the big kids might notice it next.
+      The song had not been about {them}, but it still made {their} tummy hurt.
       + Those kids were so big that they had homework.
   attempt:
     scene: { room: playground, pose: wave, mood: determined }
     simple: |
       {hero} did not have to face the big kids.
-      “Arlo needs help now!” {they} told {adult}.
+      “They keep picking on Arlo!” {they} told {adult}.
       Then {they} held out a hand to Arlo.
       + Help came right away.
     rich: |
@@ -60,14 +60,14 @@ young:
       First {they} told {adult}, “Arlo needs help, and it keeps happening!”
       Then {they} turned to Arlo and said, “Come and play with me.”
       + {their} voice shook, but it went where {they} sent it.
-      {adult} was there before the song could start again.
+      {adult} went straight to Arlo and knelt down.
   resolution:
     scene: { room: playground, pose: cheer, mood: happy }
     simple: |
-      {adult} stopped it and kept watch each day.
+      {adult} stopped the teasing and kept watch.
       “I like your boots,” said {hero}.
-      + Arlo was quiet for a while.
-      Then he stuck one out in the sun.
+      + It was quiet for a while.
+      Arlo stuck one out, and it sparkled.
     rich: |
       “That is not okay, and I will take it from here,” said {adult}.
       She spoke to the big kids and their teacher, and she stood by the slide all week.

@@ -10,7 +10,7 @@ young:
     simple: |
       {adult} brought a chick to {hero}’s class.
       “Wait until I say,” she said.
-      But it looked so, so soft.
+      But the chick looked so, so soft.
       + {hero}’s hands began to fizz.
     rich: |
       A visitor named {adult} came to class with a box that peeped.
@@ -25,7 +25,7 @@ young:
     simple: |
       Zip, out shot {hero}’s hands!
       The box tipped, and the chick ran.
-      She hid way back under the shelf.
+      It hid way back under the shelf.
       + {hero}’s hands wanted to grab again.
     rich: |
       Before {hero} knew it, both hands had shot into the box.
@@ -68,8 +68,8 @@ young:
     simple: |
       It took a long, long time.
       Then the chick hopped into {hero}’s hands.
-      + The chick was just as soft as she looked.
-      She sat down and shut her eyes.
+      + It was just as soft as it looked.
+      It sat down and shut its eyes.
     rich: |
       It took so long that {hero}’s nose began to itch.
       Then out came a beak, and after it came the rest of the chick.

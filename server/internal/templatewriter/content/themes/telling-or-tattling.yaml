@@ -10,7 +10,7 @@ young:
     scene: { room: playground, pose: stand, mood: determined, prop: ball }
     simple: |
       {hero} knew all the rules.
-      {they} told the teacher, {adult}, each time one broke.
+      {they} told the teacher, {adult}, about each slip.
       “Rufus cut in line, and Tansy has two balls!”
       + That made six tells before lunch.
     rich: |
@@ -24,18 +24,18 @@ young:
   setback:
     scene: { room: playground, pose: stand, mood: worried, prop: flower }
     simple: |
-      “I’ll never tell again,” said {hero}.
-      Then {they} saw Tansy pick wild red berries.
-      Tansy was going to serve them for lunch.
+      Kids said “tattletale,” so {hero} quit telling.
+      Then Tansy picked some wild red berries.
+      “I’ll save these to eat later,” she said.
       + {hero} kept {their} lips shut tight.
     rich: |
       “Fine, I’ll never tell anything again,” said {hero}.
       {they} zipped {their} lips and went off behind the playhouse.
       Tansy was there, picking shiny red berries from a bush by the fence.
       + They were not the kind that comes from a store.
-      “It’s soup, and when it’s done we’ll really eat it,” she said.
+      “It’s soup, and it will be ready to eat next recess,” said Tansy.
       + {hero} shook {their} head hard, but Tansy was not looking.
-      She began to set out leaves for bowls.
+      She hid the pot under some leaves and ran off to swing.
   low_point:
     scene: { room: playground, pose: think, mood: worried }
     simple: |
@@ -48,29 +48,29 @@ young:
       + It sat way down in {their} tummy and would not be scratched away.
       “{thought},” {they} thought.
       + If {they} told, Rufus would say that word again, and maybe Tansy would too.
-      Tansy stirred the soup with a stick.
+      Behind the playhouse, the soup sat and waited.
   attempt:
     scene: { room: playground, pose: wave, mood: determined }
     simple: |
       Could someone get hurt, {hero} wondered.
       This time, the answer was yes.
-      “Stop, Tansy!” {they} yelled, and called for {adult}.
+      “Tansy has wild berries!” {they} told {adult}.
       + “This is a safety tell!”
     rich: |
       {hero} tried asking {themself} the teacher’s question, about someone getting hurt.
       Two balls could not hurt anyone, and neither could a silly word.
       But strange berries could, so this was a different kind of tell.
       + It was not for getting Tansy into trouble, but for getting her out.
-      “Don’t eat that, Tansy!” {they} shouted.
+      “Don’t eat that soup, Tansy!” {they} shouted.
       + Then {they} made up a name for it, so that no one could mix it up.
       “{adult}, this is a safety tell!”
   resolution:
     scene: { room: playground, pose: stand, mood: happy, prop: ball }
     simple: |
       {adult} came fast, and no one ate a berry.
-      “Always tell me those,” she said to {hero}.
+      “If it’s not safe, tell me right away,” she said.
       + “And if you’re not sure, ask.”
-      When Rufus cut again, {they} just told Rufus.
+      When Rufus cut again, {hero} just said, “My turn.”
     rich: |
       {adult} came fast, before anyone had taken a bite.
       Tansy had to wash her hands twice, and she was mad about her soup.

@@ -67,9 +67,9 @@ young:
   resolution:
     scene: { room: playground, pose: sit, mood: happy, prop: apple }
     simple: |
-      Josie was cross for a bit.
+      Josie was mad for a bit.
       {adult} helped {hero} tell the class.
-      + “Thanks for the truth,” she said.
+      + “Thanks for the truth,” said {adult}.
       Then Josie asked, “How long was the worm?”
     rich: |
       Josie was cross, and she ate the apple facing the other way.

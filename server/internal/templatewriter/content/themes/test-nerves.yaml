@@ -10,7 +10,7 @@ young:
     simple: |
       It was {hero}’s turn for the letter test.
       “Tell me the ones you know,” said {their} teacher, {adult}.
-      There was a pen and a big chart.
+      {adult} had a pen and some cards.
       + The pen went click.
     rich: |
       {hero} knew lots of letters, and could spot them on any cereal box.
@@ -23,7 +23,7 @@ young:
   setback:
     scene: { room: classroom, pose: sit, mood: sad, prop: letter }
     simple: |
-      The first card was just sticks and bumps.
+      All at once, the letters looked like sticks.
       “Seven?” said {hero}, very fast.
       The pen made a small mark.
       + Now all the cards looked like noodles.

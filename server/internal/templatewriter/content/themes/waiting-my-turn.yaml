@@ -10,7 +10,7 @@ young:
     simple: |
       {hero} wanted the red trike with the bell.
       “Three kids are first,” said {their} teacher, {adult}.
-      Each one got five whole laps.
+      Each kid got five whole laps.
       + They were very slow laps.
     rich: |
       The playground had four trikes, but only the red one had a bell.

@@ -10,7 +10,7 @@ young:
     scene: { room: classroom, pose: wave, mood: happy }
     simple: |
       “This is Danylo,” said {hero}’s teacher, {adult}.
-      He was new, and spoke no English yet.
+      Danylo was new, and spoke no English yet.
       {hero} got to be his helper.
       + {they} had so much to tell him!
     rich: |
@@ -67,7 +67,7 @@ young:
       “Rabbit,” said {hero}.
       “Krolyk,” said Danylo, in his own words.
       + He was still a bit shy.
-      The next day, he brought two carrots.
+      The next day, Danylo brought two carrots.
     rich: |
       They fed the rabbit side by side and listened to it crunch.
       “Rabbit,” said {hero}, and Danylo said, “Krolyk.”

@@ -23,7 +23,7 @@ young:
   setback:
     scene: { room: classroom, pose: sit, mood: frustrated }
     simple: |
-      “No fair!” said {hero}, and took it.
+      “No fair!” said {hero}, and took the seat.
       It made {them} tip and miss the story.
       With no seat, Cal could not sit still.
       + He rolled into the shelf.
@@ -50,7 +50,7 @@ young:
   attempt:
     scene: { room: classroom, pose: stand, mood: determined }
     simple: |
-      “Why does he get one?” asked {hero}.
+      “Why does Cal get one?” asked {hero}.
       “Each kid gets what helps,” said {adult}.
       “Then I need help, since I can’t see the book.”
       + “I’m glad you told me,” she said.
@@ -64,7 +64,7 @@ young:
   resolution:
     scene: { room: classroom, pose: sit, mood: happy, prop: book }
     simple: |
-      {hero} got a spot up front.
+      Cal got his seat back, and {hero} moved up front.
       The blue seat still looked a bit fun.
       + Cal wobbled on it and listened.
       But now {hero} could see every page!
