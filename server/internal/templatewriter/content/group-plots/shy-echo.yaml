@@ -165,5 +165,5 @@ return:
     The echo sang, “Bye, bye,” all the way back.
   rich: |
     {hero} called one goodbye, and left plenty of room after it.
-    + The echo had never had such a nice, wide space to work in.
-    It made that one goodbye last for the whole trip back.
+    + It was the widest gap in all of {land}.
+    The echo made that one goodbye last for the whole trip back.

@@ -119,7 +119,7 @@ pages:
       + The rope creaked, the ground creaked, and the edge of the sky creaked too.
       “{refrain},” they all roared, and they leaned back as far as they could.
       With a pop like the world’s biggest cork, the sun came free.
-      + Warm gold light poured over {place3} and into every corner.
+      + Warm gold light poured over {land} and into every corner.
   - length: long
     scene: { place: 1, pose: think, mood: surprised, companion: worried, prop: star }
     simple: |
@@ -154,7 +154,7 @@ pages:
       At last, it was time for lunch!
       {team} spread out a picnic.
       + The sun warmed each and every back.
-      And no one asked for toast.
+      “Thank you,” said the sun, and shone.
     rich: |
       For the first time in days, the clocks of {land} struck twelve.
       {team} spread out a picnic in the best patch of light.
@@ -164,8 +164,10 @@ pages:
       + Overhead, the sun took its time and enjoyed the whole trip.
 return:
   simple: |
-    The sun was free, and they slid back on a beam.
+    [night] The sun could set at last, so they went back.
+    [else] The sun was free, and they slid back on a beam.
   rich: |
-    By way of thanks, the sun let down one long, warm beam.
+    [night] The sun hurried off to set, and let down one last, red beam.
+    [else] By way of thanks, the sun let down one long, warm beam.
     + It was as smooth as a slide, with room for the whole group.
     {hero} slid all the way back and landed at the very same time.

@@ -13,7 +13,7 @@ departure:
   rich: |
     Just then a soft, lost sigh came drifting in.
     + It circled once around the room and tugged at a sleeve.
-    [team] {hero} and {partners} followed it home to {land}.
+    [team] They all followed it home to {land}.
     [friend] {hero} and {their} friend {friend} followed it home to {land}.
     [else] {hero} followed it all the way to {land}, to see whose it was.
 pages:

@@ -108,7 +108,7 @@ pages:
       {hero} scratched {their} head.
       [team] So did {partners}, and so did all the {crowd}.
       [else] All the {crowd} scratched their heads too.
-      + {they} waved, and they all waved.
+      + {hero} waved, and they all waved.
       They were too far to hear, but they could see!
     rich: |
       “Never mind,” said {companion}, “I’m sorry I asked,” and {hero} gave a big shrug.

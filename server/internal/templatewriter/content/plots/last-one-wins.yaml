@@ -185,8 +185,10 @@ pages:
       + {companion} smiled, and it took a lovely long time to reach both ends.
 return:
   simple: |
-    [food] {companion} won, and shared {favorite} before {hero} left.
-    [color] {companion} won {a favorite} cup, and {hero} rode back.
+    [short food] {companion} won, and shared {favorite} before {hero} left.
+    [food] {hero} shared some {favorite}, then rode back.
+    [short color] {companion} won {a favorite} cup, and {hero} rode back.
+    [color] The {favorite} snail bus took {hero} back.
     [short team] {companion} won the cup, and they all rode back.
     [short] {companion} won the cup, and {hero} rode back.
     [team] The snail bus took the children back.

@@ -195,7 +195,7 @@ return:
   rich: |
     [food] With the case closed, {hero} agreed to take a reward in {favorite}.
     [color] With the case closed, {hero} was given a detective’s badge in {favorite}.
-    [favorite] With the case closed, {hero} had room in {their} head for {favorite} once more.
+    [favorite] With the case closed, {hero} doodled {favorite} on the last page of {their} notes.
     [else] With the case closed, {hero} found that {their} head felt oddly roomy.
     + The vault was left unlocked, to give everyone a rest.
     Then {land} shrank to a sketch, and the real world was back.

@@ -14,7 +14,7 @@ departure:
   rich: |
     Just then a paper plane landed nearby, with one shaky word on it: “Stuck.”
     + It had clearly been folded by someone who was not looking.
-    [team] {hero} and {partners} grabbed crayons and followed it to {land}.
+    [team] They all grabbed crayons and followed it to {land}.
     [friend] {hero} and {their} friend {friend} took crayons along to {land}.
     [else] {hero} grabbed {their} crayons to write back, but it flew {them} to {land}.
 pages:

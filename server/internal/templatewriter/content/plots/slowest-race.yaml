@@ -145,10 +145,10 @@ pages:
       Off they zoomed, and it was a tie.
       + Both of them claimed it was the plan.
     rich: |
-      [interest] While daydreaming about {interest}, {hero} saw that the rule never said who had to drive.
+      [interest] {hero} took a break to think about {interest}, and came back with fresh eyes.
       [else] {hero} could not change the rule or the racers, which left only one thing.
       “Swap carts,” {they} said, and waited for that to sink in.
-      If {companion} won with Dot’s cart, then {companion.their} own would come last.
+      Only the owner counted, so by driving Dot’s cart fast, {companion} would leave {companion.their} own last.
       Dot worked it out at the same moment.
       Her book was still in the air when they left.
       + The {sound} could be heard from the top of {tall}.

@@ -92,8 +92,8 @@ pages:
       [else] {hero} tried a cookie.
       [short funny] “Old, old, old, so swip, swap, NOPE!”
       [short] “That’s not new, so swip, swap, NOPE!”
-      [character] But a sticker sticks to just one.
-      [other] But a sticker sticks to just one.
+      [character] But two can’t keep one sticker.
+      [other] But two can’t keep one sticker.
       [funny] Crunch, burp, no one could keep that!
       [else] Crunch, gulp, no one could keep that!
       [toy] And {hero} would not swap {favorite}.

@@ -192,7 +192,7 @@ return:
     [else] The gate swung wide, and the carpet rolled back.
   rich: |
     [color] As thanks, the town had the carpet dyed {favorite} for {hero}.
-    [favorite] {hero} gave the carpet a talk on {favorite}, a subject {they} did know.
+    [favorite] {hero} told the carpet all about {favorite}, a subject {they} really did know.
     [else] {hero} had no idea how to steer a carpet, so {they} asked it.
     + It seemed pleased to be spoken to.
     It rolled all the way back, gave a small bow, and left.

@@ -37,11 +37,13 @@ openings:
       {hero} got so mad that {they} roared.
       + {they} had not meant it to be so loud.
     rich: |
-      The shout had come out of {hero} before {they} could catch it.
+      [group] {hero} had all started shouting at each other before they could stop.
+      [else] The shout had come out of {hero} before {they} could catch it.
       [young] There had been some banging too, and something had gone flying.
       [else] So had a few words that {they} would have liked to take back.
       + Now the anger was draining off and leaving a sorry feeling behind.
-      {they} sat alone, and the room was much too quiet.
+      [group] They sat far apart, and the room was much too quiet.
+      [else] {they} sat alone, and the room was much too quiet.
   - ages: any
     scene: { room: living_room, pose: sit, mood: frustrated, prop: blocks }
     simple: |
@@ -58,10 +60,12 @@ openings:
       {hero} had a feeling too big to hold.
       + It was part mad and part sad.
     rich: |
-      {hero} had a feeling that was several sizes too big for {them}.
+      [group] {hero} had all been arguing, and the feeling it left was too big for the room.
+      [else] {hero} had a feeling that was several sizes too big for {them}.
       It was mostly mad on the outside, with something sad in the middle.
       + Being told to calm down had only made it grow.
-      {they} pressed {their} {face/faces} into a pillow, where it was dark and still.
+      [group] They put their heads down on their arms, where it was dark and still.
+      [else] {they} pressed {their} {face/faces} into a pillow, where it was dark and still.
 
 echoes:
   - ages: any
@@ -96,7 +100,8 @@ endings:
       The feeling was still there, but now it was a size {hero} could carry.
       {they} let out a long, long breath, and sent it off toward {land}.
       + {their} shoulders came down from around {their} ears.
-      Then {they} went to find the others and make things right.
+      [group] Then they turned to each other and made things right.
+      [else] Then {they} went to find the others and make things right.
   - ages: any
     scene: { room: living_room, pose: sit, mood: calm }
     simple: |

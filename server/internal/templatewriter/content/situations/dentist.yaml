@@ -18,20 +18,24 @@ openings:
   - ages: any
     scene: { room: clinic, pose: sit, mood: worried, prop: toothbrush }
     simple: |
-      {hero} did not want to see the dentist.
+      [group] A dentist had come, and {hero} felt shy.
+      [else] {hero} did not want to see the dentist.
       + Those teeth were private!
     rich: |
-      It was dentist day, and {hero} had decided not to open {their} {mouth/mouths}.
+      [group] The dentist was visiting the class, and {hero} had decided not to open up.
+      [else] It was dentist day, and {hero} had decided not to open {their} {mouth/mouths}.
       {their} teeth were private, and they were happy in the dark.
       + On the wall, a poster of a tooth was grinning for no good reason.
       {they} pressed {their} lips tight and sat without a sound.
   - ages: any
     scene: { room: clinic, pose: think, mood: worried }
     simple: |
-      The dentist’s chair looked so big to {hero}.
+      [group] {hero} all stared at the dentist’s chair.
+      [else] The dentist’s chair looked so big to {hero}.
       + It had a long arm with a light on top.
     rich: |
-      {hero} took a long look at the dentist’s chair and did not get in.
+      [group] On a class visit to the dentist, none of {hero} would try the chair.
+      [else] {hero} took a long look at the dentist’s chair and did not get in.
       It had buttons, hoses, and a lamp on a long, bent arm.
       + A chair that could lie down by itself was hard to trust.
       The lamp gazed back with its one big eye, and all was still.
@@ -41,7 +45,8 @@ openings:
       {hero} did not like the dentist’s buzzy brush.
       + Whirr, it went, down the hall.
     rich: |
-      From the dentist’s waiting room, {hero} could hear something going whirr.
+      [group] {hero} were waiting for their class checkup when something went whirr.
+      [else] From the dentist’s waiting room, {hero} could hear something going whirr.
       {they} did not know what it was, so {they} imagined the worst.
       + The air smelled of mint, which was not fooling anyone.
       Then the whirring stopped, and the quiet was enormous.
@@ -51,7 +56,8 @@ openings:
       It was dentist day, and {hero} felt wobbly.
       + What would the dentist find in there?
     rich: |
-      {hero} had brushed three times that morning, because of the dentist.
+      [group] {hero} had all brushed three times, because a dentist was coming to class.
+      [else] {hero} had brushed three times that morning, because of the dentist.
       It was probably too late to make up for all the quick ones.
       + What if the dentist looked inside and said “Hmm” in that way?
       {they} leaned close to the mirror and stared at one back tooth.
@@ -71,7 +77,7 @@ echoes:
     simple: |
       {hero} needed a close look, like a dentist takes.
     rich: |
-      What this needed was a good, close look, the kind a dentist takes.
+      Even a trip to the dentist seemed easier than this.
   - ages: any
     simple: |
       {hero} felt as wobbly as a loose tooth.
@@ -86,7 +92,8 @@ endings:
       + “Then this will be easy,” the dentist said.
       Up went the chair, and {they} opened wide.
     rich: |
-      When it was time, {hero} rode the dentist’s chair up and back.
+      [group] One by one, {hero} rode the dentist’s chair up and back.
+      [else] When it was time, {hero} rode the dentist’s chair up and back.
       It hummed like a small ship getting ready for launch.
       + There were even dark glasses for the trip.
       Next to {land} it was a very short flight, so {they} lay back and opened wide.
@@ -111,7 +118,7 @@ endings:
       {hero} went over the trip to {land}, one part for each tooth the dentist checked.
       The things that buzzed and slurped were mostly just noisy.
       + {they} ran out of teeth before {they} ran out of nerve.
-      Then {they} sat up, rinsed, and tried out {their} smile.
+      Then {they} sat up, rinsed, and tried out {their} {smile/smiles}.
   - ages: any
     scene: { room: clinic, pose: hold, mood: happy, prop: toothbrush }
     simple: |
@@ -122,4 +129,4 @@ endings:
       The dentist let {hero} hold the tiny mirror and ask about every tool.
       Up close, they were smaller and duller than {they} had pictured.
       + One of them turned out to be nothing but a straw.
-      {they} had {feat} with less, so {they} leaned back and let the dentist look.
+      It was far less strange than {land}, so {they} leaned back and opened wide.

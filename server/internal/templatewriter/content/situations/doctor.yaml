@@ -21,10 +21,12 @@ openings:
   - ages: any
     scene: { room: clinic, pose: sit, mood: worried }
     simple: |
-      {hero} did not want to see the doctor.
+      [group] It was checkup day, and {hero} felt shy.
+      [else] {hero} did not want to see the doctor.
       + The waiting room had a fish, but it did not help.
     rich: |
-      {hero} had to see the doctor, and the waiting was the worst part.
+      [group] It was checkup day for the class, and {hero} did not like the waiting.
+      [else] {hero} had to see the doctor, and the waiting was the worst part.
       The fish in the tank looked calm, but the fish did not have an appointment.
       + Each time a name was called, {their} {heart/hearts} gave a jump.
       {they} watched a bubble wobble all the way up to the top.
@@ -34,7 +36,8 @@ openings:
       {hero} waited for the doctor, feeling small.
       + The paper on the bed went crinkle, crinkle.
     rich: |
-      The paper on the doctor’s table crackled whenever {hero} moved.
+      [group] It was checkup day, and {hero} could hear the doctor’s table crackle.
+      [else] The paper on the doctor’s table crackled whenever {hero} moved.
       {they} did not know what would happen next, or if it would pinch.
       + All the things on the wall had cords, and none of them had labels.
       {they} kept so still that even the paper went quiet.
@@ -45,7 +48,8 @@ openings:
       + Flip, flop, flip, they went.
     rich: |
       The doctor’s visit had been on the calendar all week, getting closer.
-      Now it was today, and {hero} had thought of nine reasons not to go.
+      [group] Now it was checkup day, and {hero} had thought of nine reasons not to go.
+      [else] Now it was today, and {hero} had thought of nine reasons not to go.
       + A grown-up had listened kindly to all nine and picked up the keys.
       {they} put on one shoe and sat looking at the other.
   - ages: any

@@ -101,7 +101,7 @@ endings:
       + So it would last until pickup, too.
       {they} hung up {their} things and went in.
     rich: |
-      {hero} found that the hug had lasted through the whole adventure.
+      {hero} found that the goodbye hug had lasted through the whole adventure.
       If it could do that, it could surely last until pickup.
       + {they} hung up {their} things and smoothed {their} sleeves.
       {they} had {feat} already, and now {they} went in to say good morning.

@@ -78,7 +78,7 @@ echoes:
     simple: |
       {hero} wished for a hug from someone far away.
     rich: |
-      {hero} listened inside for a well-loved voice, and there it was.
+      {hero} could almost hear the person {they} missed, saying not to give up.
   - ages: any
     simple: |
       That someone would have known what to do.
@@ -112,7 +112,7 @@ endings:
       {companion} had not managed alone, so {hero} told a grown-up who {they} had been missing.
       “Me too,” said the grown-up, and lifted one side of the blanket.
       + The grown-up knew a story about that person that {they} had never heard.
-      {they} moved in close and asked to hear one, and then one more.
+      {they} moved in close, and they swapped stories about that person.
   - ages: any
     scene: { room: living_room, pose: breathe, mood: calm, prop: star }
     simple: |

@@ -27,7 +27,8 @@ openings:
       Morning had arrived without asking if {hero} {was} ready for it.
       The bed was exactly the right warmth, for the first time all night.
       + Out there were clothes, and breakfast, and people wanting things.
-      {they} sent one toe out to check, and it reported that it was cold.
+      [group] They each sent one toe out to check, and the news was that it was cold.
+      [else] {they} sent one toe out to check, and it reported that it was cold.
   - ages: any
     scene: { room: bedroom, pose: think, mood: calm }
     simple: |

@@ -116,9 +116,9 @@ endings:
   - ages: any
     scene: { room: living_room, pose: hold, mood: happy, prop: teddy }
     simple: |
-      {hero} had been good at helping {companion}.
-      + A baby was much the same, but smaller.
-      {they} put a soft toy by the crib.
+      {hero} had helped {companion}.
+      + A baby was the same, but small.
+      So {they} helped the baby too, with a soft toy.
     rich: |
       {hero} went through {their} old things and chose a soft one for the baby.
       It was not {their} very best one, and nobody said it had to be.

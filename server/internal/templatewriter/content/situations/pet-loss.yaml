@@ -25,40 +25,48 @@ openings:
   - ages: any
     scene: { room: kitchen, pose: sit, mood: sad }
     simple: |
-      {hero} missed {their} pet so much.
-      + The house did not feel the same.
+      [group] {hero} missed their class pet so much.
+      [else] {hero} missed {their} pet so much.
+      + The room did not feel the same.
     rich: |
-      The dish was still in its usual place, but {hero}’s pet was gone.
+      [group] The dish was in its usual place, but {hero}’s class pet was gone.
+      [else] The dish was still in its usual place, but {hero}’s pet was gone.
       {they} had almost filled it that morning, before {they} remembered.
       + Remembering kept happening, and it was new every time.
-      {they} sat down beside it, and the house was very quiet.
+      {they} sat down beside it, and the room was very quiet.
   - ages: any
     scene: { room: living_room, pose: think, mood: sad }
     simple: |
-      {hero} had said goodbye to a dear pet.
+      [group] {hero} had said goodbye to the class pet.
+      [else] {hero} had said goodbye to a dear pet.
       + It was the hardest goodbye of all.
     rich: |
-      {hero} had had to say goodbye to a pet, and it still hurt.
+      [group] {hero} had had to say goodbye to the class pet, and it still hurt.
+      [else] {hero} had had to say goodbye to a pet, and it still hurt.
       {their} eyes kept going to its favorite spot, all on their own.
       + It was strange that such a small space could be so empty.
       The sun lay there now, in the same old place, keeping it warm.
   - ages: any
     scene: { room: bedroom, pose: hold, mood: sad, prop: letter }
     simple: |
-      {hero} held a photo of the pet {they} missed.
+      [group] {hero} missed the class pet a lot.
+      [else] {hero} held a photo of the pet {they} missed.
       + {they} wished for just one more day.
     rich: |
-      {hero} had a picture of {their} pet that was going soft at the corners.
+      [group] {hero} had a picture of the class pet, going soft at the corners.
+      [else] {hero} had a picture of {their} pet that was going soft at the corners.
       It was a bit blurry, because good pets never do hold still.
       + {they} would have traded anything for one more plain old day together.
       {they} held it carefully and let the tears come if they wanted to.
   - ages: any
     scene: { room: living_room, pose: sit, mood: sad, prop: blanket }
     simple: |
-      {hero}’s pet was gone, and {they} felt so sad.
+      [group] The class pet was gone, and {hero} felt sad.
+      [else] {hero}’s pet was gone, and {they} felt so sad.
       + That pet had always been good at secrets.
     rich: |
-      {hero} came home with news and went to tell {their} pet, like always.
+      [group] {hero} came in with news and went to tell the class pet, like always.
+      [else] {hero} came home with news and went to tell {their} pet, like always.
       Halfway there, {they} remembered that there was no one to tell.
       + Nobody else had ever listened in quite that way.
       {they} stopped where {they} {were}, with the words still unsaid.
@@ -78,12 +86,12 @@ echoes:
     simple: |
       {hero}’s pet would have cheered {them} up.
     rich: |
-      {hero} thought of one small, dear face and felt a little stronger.
+      {hero} thought of {their} pet, who had loved {them} on bad days too.
   - ages: any
     simple: |
       {hero} missed {their} pet a lot just then.
     rich: |
-      {hero} knew from having a pet that you do not give up on someone.
+      {hero}’s pet had never given up on anything, so {they} kept going too.
 
 endings:
   - ages: any
@@ -104,8 +112,8 @@ endings:
       + It had helped {companion} to have someone near.
       They sat close and talked about that dear pet.
     rich: |
-      It had helped {companion} to have someone near, so {hero} went to sit with a grown-up.
-      It turned out that the grown-up had been missing the same small someone.
+      {companion} had felt better with company, so {hero} went to sit with a grown-up.
+      It turned out that the grown-up had been missing that pet too.
       + For a while they just missed together, which was better than doing it alone.
       Then {they} said, “Remember the time,” and told the funniest one.
   - ages: any

@@ -117,9 +117,9 @@ endings:
   - ages: any
     scene: { room: classroom, pose: sit, mood: happy, prop: blocks }
     simple: |
-      {hero} had given {companion} a lot of help.
-      + Giving had felt good, and warm.
-      “You can have a turn,” {they} told a kid.
+      Making {companion} happy had made {hero} happy too.
+      + Would sharing feel just as good?
+      So {they} gave a kid a turn.
     rich: |
       Giving {companion} a hand had cost nothing, so {hero} began to make two even piles.
       {they} kept one special piece, because that was allowed.
@@ -128,9 +128,9 @@ endings:
   - ages: any
     scene: { room: living_room, pose: sit, mood: happy }
     simple: |
-      {hero} had {feat}, and now {they} had a plan.
+      {hero} and {companion} had made a good team.
       + Each turn would be one song long.
-      {they} would take turns, and the other kid went first.
+      So {they} tried it again, and took turns with a kid.
     rich: |
       {hero} came up with a rule that each turn would last one song.
       Whoever was waiting got to pick it, so nobody was stuck doing nothing.

@@ -67,7 +67,7 @@ echoes:
     simple: |
       {hero}’s trip had hit its first bump.
     rich: |
-      Every trip has a bumpy stretch, and {hero} had reached this one’s.
+      Every trip has a bumpy stretch, and this was clearly it.
   - ages: any
     simple: |
       Packing had been much easier than this.
@@ -106,7 +106,7 @@ endings:
       {hero} took a last look around and told home to wait right there.
       Home was good at that and had never once wandered off.
       + It would be all the nicer for having been missed.
-      {they} had tested that by going to {land}, and now the big trip began.
+      It had waited while {they} {were} in {land}, so now the big trip could begin.
   - ages: any
     scene: { room: living_room, pose: hold, mood: happy, prop: map }
     simple: |

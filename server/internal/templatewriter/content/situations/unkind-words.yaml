@@ -24,7 +24,8 @@ openings:
   - ages: any
     scene: { room: playground, pose: sit, mood: sad }
     simple: |
-      A kid had said a mean thing to {hero}.
+      [group] One of {hero} had been called a mean name.
+      [else] A kid had said a mean thing to {hero}.
       + It stuck like a burr on a sock.
     rich: |
       Someone had said a mean thing to {hero}, and it had only taken a second.
@@ -47,7 +48,7 @@ openings:
       {hero} kept hearing the mean words.
       + It was just a joke, they said.
     rich: |
-      It was only a joke, they had said, and {hero} had even pretended to laugh.
+      It was only a joke, some kids had said, and {hero} had even pretended to laugh.
       But a joke is supposed to be over afterward, and this one kept playing.
       + The worst part was the people who had heard it and said nothing.
       {they} lay back and stared at the ceiling while it played again.
@@ -120,14 +121,14 @@ endings:
   - ages: any
     scene: { room: playground, pose: stand, mood: determined }
     simple: |
-      {hero} had {feat}, and {they} felt taller.
+      Helping {companion} had made {hero} feel brave.
       + A grown-up helped {them} plan what to say.
-      Now {they} could say, “Stop, that’s not kind.”
+      Next time, {they} would say, “Stop, that’s not kind.”
     rich: |
       {hero} told a grown-up, who helped {them} work out what to say next time.
       Together they practiced until it came out level and clear.
       + The grown-up would be close by and would be checking, too.
-      {they} had {feat}, and {they} could say, “Don’t talk to me like that.”
+      If {they} could face {land}, {they} could say, “Don’t talk to me like that.”
   - ages: any
     scene: { room: playground, pose: cheer, mood: happy, prop: ball }
     simple: |
