@@ -50,8 +50,8 @@ before_skill:
     simple: |
       A cousin showed {hero} her own slow phone.
       A map had been on for days.
-      “You can’t see it, but it runs,” she said.
-      + That stuck in {their} mind.
+      “You can’t see it, but it runs,” said the cousin.
+      + That stuck in {hero}’s mind.
     rich: |
       That weekend, {hero}’s cousin was grumbling that a real phone was hot and slow.
       The cousin dug through the settings and found a map that had been on for nine days.

@@ -19,8 +19,8 @@ before_skill:
     scene: { place: 2, pose: walk, mood: surprised, companion: worried }
     simple: |
       {companion} told {hero} the whole tale.
-      It was a lot like {their} own!
-      But {they} did not say so.
+      It was a lot like {hero}’s own!
+      But {hero} did not say so.
       + “How odd,” was all {they} said.
     rich: |
       They went along to {place2}, and {companion} told {hero} the whole tale.
@@ -51,7 +51,7 @@ before_skill:
       “{thought},” said {companion}.
       “That’s not so!” said {hero}.
       It was odd to hear it out loud.
-      + {they} had thought the same thing.
+      + {hero} had thought the same thing.
     rich: |
       “Do you know what I keep thinking?” asked {companion}.
       “I keep thinking, ‘{thought}.’”
@@ -80,7 +80,7 @@ after_skill:
       {hero} taught {companion} to do that, too.
       “Now get a grown-up, and {step},” {they} said.
       “I will if you will,” said {companion}.
-      + So they shook on it.
+      + The two shook on it.
     rich: |
       {hero} dreamed {their} way back and showed {companion} just what {they} had done.
       “I have the same trouble as you, so I tested it,” {they} said.

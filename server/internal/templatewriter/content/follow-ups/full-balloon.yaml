@@ -87,7 +87,7 @@ after_skill:
       “It’s not about the crayon, it’s about {trouble},” {they} told {adult}.
       That came out as a squeak, but nothing popped.
       + {adult} nodded and waited, in case there was more where that came from.
-      So {they} let out some more: “I think I want to {step}.”
+      So {hero} let out some more: “I think I want to {step}.”
   - length: medium
     scene: { pose: sit, mood: calm, prop: balloon }
     simple: |
@@ -115,7 +115,7 @@ after_skill:
       “You can come and find me when it’s only as big as a grape.”
       {hero} said that they should have a sign, for times when words were hard.
       + It had to be something that could be done from across a noisy room.
-      The sign {they} chose was two puffed cheeks.
+      The sign would be two puffed cheeks.
   - length: short
     scene: { pose: stand, mood: calm, prop: balloon }
     simple: |

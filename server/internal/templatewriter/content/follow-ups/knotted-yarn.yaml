@@ -114,7 +114,7 @@ after_skill:
       {hero} tried {their} nails, and {adult} tried too.
       “Does that mean the yarn is no good now?” asked {hero}.
       “Pull on it and see,” said {adult}.
-      + {they} wrapped it around both hands and gave it a good, honest test.
+      + {hero} wrapped it around both hands and gave it a good, honest test.
       It was just as strong there as anywhere else.
   - length: short
     scene: { pose: stand, mood: calm, prop: rope }

@@ -13,8 +13,8 @@ before_skill:
       It was a hard thing to talk about with your own mouth.
       So {hero} turned a box on its side and made it into a stage.
       The show would be about {trouble}, and an old toy bear would be the star.
-      + He had one ear and a flat nose, and he had never acted before.
-      “You be me,” {they} told Bear.
+      + It had one ear and a flat nose, and had never acted before.
+      “You be me,” {hero} told Bear.
   - length: medium
     scene: { pose: sit, mood: calm, prop: blocks }
     simple: |
@@ -63,7 +63,7 @@ before_skill:
     scene: { pose: sit, mood: frustrated, prop: box }
     simple: |
       At the hard part, {hero} yelled, “The end!”
-      But Bear still needed help.
+      But {they} knew the show was not done.
       “I can wait,” said {adult.with_role}.
       + Bear fell on his nose.
     rich: |
@@ -83,10 +83,10 @@ after_skill:
       + “I’m glad you showed me,” said {adult}.
     rich: |
       {hero} picked Bear up and saw what the show had been missing.
-      Bear needed a grown-up in it, and he needed something to do.
+      Bear needed a grown-up in it, and also something to do.
       “You be you,” {they} told {adult}, “and Bear is going to {step}.”
       + Bear did it in a wobbly way, but he got all the way through.
-      Then {they} said, “It isn’t really about Bear, you know.”
+      Then {hero} said, “It isn’t really about Bear, you know.”
       “I wondered, and I’m glad you showed me,” said {adult}.
   - length: medium
     scene: { pose: sit, mood: happy, prop: teddy }
@@ -127,9 +127,9 @@ after_skill:
       Then it was {hero}’s turn, with no box and no stage.
       {outcome}
       It was not quite like the show, since real things never are.
-      Later {they} told it all to Bear, right into his one good ear.
+      Later {they} told it all to Bear, right into that one good ear.
       + Bear listened the way he always did, without a single interruption.
-      Then {they} bent Bear in the middle, to take a bow.
+      Then {hero} bent Bear in the middle, to take a bow.
   - length: long
     scene: { room: bedroom, pose: hold, mood: happy, prop: box }
     simple: |

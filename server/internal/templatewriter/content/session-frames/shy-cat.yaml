@@ -14,7 +14,7 @@ pages:
       + He thought it had probably had a rough time somewhere.
       [interest] So {hero} sat nearby most days and told the cat about {interest}.
       [else] So {hero} sat nearby most days and told the cat the news.
-      All {they} ever saw of it was two green eyes, far back in the dark.
+      All {hero} ever saw of it was two green eyes, far back in the dark.
       + Once there had been a sneeze, which {they} counted as a reply.
   talk:
     scene: { pose: sit, mood: worried }

@@ -13,9 +13,9 @@ pages:
       [interest] It was meant to be a kind of theme song for {interest}.
       [else] It was meant to be a kind of theme song for {their} life.
       It started out well, climbed a bit, and then fell onto one low note.
-      + Mr. Gill, who tuned the school piano, had heard it in the hall and asked for the rest.
       There it stuck, since nothing {they} tried would go after it.
-      + {they} had begun to think that the low note was simply a mistake.
+      + Mr. Gill, who tuned the school piano, had heard it in the hall and asked for the rest.
+      + {hero} had begun to think that the low note was simply a mistake.
   talk:
     scene: { pose: sit, mood: sad }
     simple: |

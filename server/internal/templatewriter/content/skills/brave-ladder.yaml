@@ -42,7 +42,7 @@ pages:
       Next came {their} nose, which took a good deal longer.
       + A boy nearby was doing flips, but he was on a different ladder.
       + The top rung would still be there next week.
-      {they} went home with two wet ears, very pleased with them both.
+      {hero} went home with two wet ears, very pleased with them both.
 report:
   summaries:
     - "{hero} practiced the brave ladder: putting the hard thing at the top, starting on a low rung and moving up only when that one feels easier."

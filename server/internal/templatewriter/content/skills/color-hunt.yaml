@@ -19,7 +19,7 @@ pages:
       {hero} looked around for five blue things.
       {they} found a sock, cap, dot, cup and pen.
       + The last one took some hunting.
-      Now {their} head felt more calm.
+      Now {their} head felt calmer.
     rich: |
       {hero} picked blue, and looked slowly around for five blue things.
       A sock and a pen cap were easy, and {they} named them in {their} head.

@@ -17,7 +17,7 @@ pages:
     scene: { pose: think, mood: determined }
     simple: |
       {hero} thought about who was hurt, and how.
-      Was there a sorry to say?
+      Did anyone need to say sorry?
       + Only {their} own part was {theirs} to fix.
       To help, {they} could {step}.
     rich: |

@@ -42,7 +42,7 @@ pages:
       “He’s mad at me,” said the first guess.
       But maybe he was lost in thought, or maybe the sun was in his eyes.
       + With three answers to choose from, it seemed simplest to ask.
-      + {they} went closer and said hello.
+      + {hero} went closer and said hello.
       “Oh, it’s you,” said the boy, “and have you seen my glasses?”
 report:
   summaries:

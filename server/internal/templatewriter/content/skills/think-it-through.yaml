@@ -16,15 +16,15 @@ pages:
   steps:
     scene: { pose: think, mood: determined }
     simple: |
-      Should {hero} {step}, or not?
+      {hero} had two ways to go.
       {they} pictured how each way would end.
       + It was like two short movies.
-      Doing it had the best ending, so {they} picked that.
+      For the best ending, {they} chose to {step}.
     rich: |
       {hero} named the choice: {step}, or don’t.
-      First {they} pictured doing it, and watched what happened next.
+      First {they} pictured choosing that, and watched what happened next.
       It had a hard part near the start, but by bedtime that part was over.
-      Then {they} ran the other one, where {they} did not.
+      Then {they} ran the other one, where {they} chose not to.
       + It began more comfortably, {they} had to admit.
       [young] In that one, the {feeling} came home too and hogged the whole pillow.
       [else] In that one, the {feeling} was still there at midnight, with a sequel planned.

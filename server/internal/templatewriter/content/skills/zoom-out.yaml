@@ -18,8 +18,8 @@ pages:
     simple: |
       {hero} pictured looking down like a bird.
       From up high, {they} could see next week.
-      + This might still matter then.
-      But next week had good things in it, too.
+      + This might still matter, but not only this.
+      Next week had good things in it, too.
     rich: |
       [young] {hero} pictured rising like a bird, until {they} could see the whole town.
       [else] {hero} pictured the map zooming out, until it held the whole town.

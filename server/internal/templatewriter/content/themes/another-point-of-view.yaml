@@ -79,8 +79,8 @@ older:
   titles: ["{hero} and the Rescue Nobody Ordered", "Two Versions of Slide Four", "{hero} Hears the Replay"]
   slots: { adult: Mr. Brandt, feeling: anger, trouble: the slide show, thought: She’s just being ungrateful, step: ask for Keisha’s side }
   recap:
-    premise: "{hero} had jumped in to save Keisha’s class talk, and she was mad about it."
-    outcome: "{hero} asked Keisha, and learned that she had only been pausing for effect."
+    premise: "{hero} had jumped in to save Keisha’s class talk, and Keisha was mad about it."
+    outcome: "{hero} asked Keisha, and learned that Keisha had only been pausing for effect."
     role: "{their} teacher"
     slots: { trouble: the fight with Keisha, step: ask for the other side }
   problem:

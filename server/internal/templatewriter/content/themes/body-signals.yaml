@@ -19,7 +19,7 @@ young:
       Then {their} tummy tied itself in a small, hard knot.
       “Having fun?” asked {adult}, who was Zeke’s mom.
       + It was a party, so {they} supposed that {they} must be.
-      + {they} nodded, as well as a person can with no neck.
+      + {hero} nodded, as well as a person can with no neck.
   setback:
     scene: { room: living_room, pose: stand, mood: frustrated, prop: balloon }
     simple: |

@@ -93,7 +93,7 @@ older:
       {hero} had practiced all summer for the one piano spot in jazz band.
       {they} had played the piece so often that the neighbor hummed it.
       On Friday, {adult} taped the list to the music room door.
-      {they} read it from the top down, and then from the bottom up.
+      {hero} read it from the top down, and then from the bottom up.
       + {they} even lifted the corner, in case it went on to the back.
       The spot had gone to a girl who started last year.
   setback:
@@ -136,7 +136,7 @@ older:
       “I really wanted it, so what should I work on?”
       “You play well alone, but you speed up when the drums come in,” said {adult}.
       + It stung, but it was a much smaller thing than “no good.”
-      {they} found a pencil and wrote it down, under “wrist!”
+      {hero} found a pencil and wrote it down, under “wrist!”
   resolution:
     scene: { room: living_room, pose: sit, mood: happy, prop: drum }
     simple: |

@@ -80,7 +80,7 @@ older:
   slots: { adult: Coach Imani, feeling: sadness, trouble: drifting from Noor, thought: I’ve been replaced, step: be honest with Noor }
   recap:
     premise: "{hero}’s best friend, Noor, now spent all her time with the drama club."
-    outcome: "{hero} told Noor, “I miss you,” and they found one day a week that still worked."
+    outcome: "{hero} told Noor, “I miss you,” and the two found one day a week that still worked."
     slots: { step: say the honest thing }
   problem:
     scene: { room: playground, pose: sit, mood: sad }

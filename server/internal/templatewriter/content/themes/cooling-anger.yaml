@@ -2,8 +2,8 @@ young:
   titles: ["{hero} and the Flat Zoo", "{hero} Roars", "A Road for {hero}’s Zoo"]
   slots: { adult: Mr. Amadi, feeling: anger, trouble: the block zoo, thought: He did it to be mean, step: use words to tell him }
   recap:
-    premise: "Fitz crashed {hero}’s block zoo, and {they} still felt like roaring."
-    outcome: "“That made me mad,” {hero} told Fitz, and he helped rebuild."
+    premise: "Fitz crashed {hero}’s block zoo, and {hero} felt like roaring."
+    outcome: "“That made me mad,” {hero} told Fitz, who helped rebuild."
     role: "{their} teacher"
     slots: { trouble: the wrecked zoo, step: say it in calm words }
   problem:
@@ -84,7 +84,7 @@ older:
   slots: { adult: Ms. Varga, feeling: anger, trouble: the ruined poster, thought: Nobody cares how hard I worked, step: say what I need }
   recap:
     premise: "Dev had spilled juice on {hero}’s poster, after three nights of work."
-    outcome: "{hero} told Dev, with no insults, how much it mattered, and he helped redo it."
+    outcome: "{hero} told Dev, with no insults, how much it mattered, and Dev helped redo it."
     role: "{their} teacher"
     slots: { step: say it without insults }
   problem:

@@ -25,7 +25,7 @@ young:
       So {hero} lay down and yelled, “Waah!”
       That woke the real baby.
       Now {adult} was busy for even longer.
-      + “Send him back,” {they} said.
+      + “Send him back,” said {hero}.
     rich: |
       {hero} had noticed how the baby got things, so {they} tried it.
       {they} lay on the rug and yelled, “Waah!”
@@ -72,7 +72,7 @@ young:
       After that, {hero} had ten minutes each day, though some days they came late.
       The baby was still loud, and {hero} still did not always like him.
       + {adult} said that was allowed, and that she was not fond of the noise herself.
-      One day {they} showed the baby the bear, just so he would know.
+      One day {hero} showed the baby the bear, just so he would know.
       He took hold of {hero}’s finger and would not give it back.
 older:
   titles: ["{hero} and the Wrong Shelf", "Somebody Else’s Cereal", "{hero} Keeps Thursday"]

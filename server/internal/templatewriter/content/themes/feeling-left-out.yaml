@@ -80,7 +80,7 @@ older:
   slots: { adult: Mr. Haddad, feeling: hurt, trouble: the bowling photo, thought: They like it better without me, step: ask one friend about it }
   recap:
     premise: "{hero} saw a photo of {their} friends out bowling, and no one had asked {them}."
-    outcome: "{hero} asked one friend about the photo, and she said sorry and meant it."
+    outcome: "{hero} asked one friend about the photo, and got a real apology."
     role: "{their} teacher"
     slots: { trouble: being left out }
   problem:

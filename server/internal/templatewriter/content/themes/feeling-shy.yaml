@@ -17,7 +17,7 @@ young:
       That is how {they} came to see where the class hamster went.
       He had crossed the room and climbed into a yellow rain boot.
       + He had taken a cracker along, so he probably meant to stay.
-      “Has anyone seen Biscuit?” called {their} teacher, {adult}.
+      “Has anyone seen Biscuit?” called the teacher, {adult}.
       + Everybody started shouting out places where he was not.
       {hero} opened {their} mouth, but the words stayed in.
   setback:
@@ -99,7 +99,7 @@ older:
       + The other six members all talked as if they were paid by the word.
       “So who took the key?” asked {adult}, the librarian.
       + {hero} had read chapter four three times and had a sticky note on the exact line.
-      {they} knew, and no one else was even close.
+      {hero} knew, and no one else was even close.
   setback:
     scene: { room: classroom, pose: sit, mood: sad, prop: book }
     simple: |

@@ -3,7 +3,7 @@ young:
   slots: { adult: Ms. Amari, feeling: worry, trouble: the boy who watches, thought: One more will spoil our game, step: offer Kofi a job }
   recap:
     premise: "Kofi watched {hero}’s game each day, and never got asked in."
-    outcome: "{hero} asked Kofi to do the mud cake sprinkles, and he did."
+    outcome: "{hero} asked Kofi to do the mud cake sprinkles, and Kofi did."
     role: "{their} teacher"
     slots: { trouble: leaving Kofi out, step: make room for one more }
   problem:
@@ -80,7 +80,7 @@ older:
   slots: { adult: Mrs. Lacroix, feeling: guilt, trouble: picking groups, thought: Someone else will ask her, step: invite Marta by name }
   recap:
     premise: "Marta was always left over when groups were picked, and {hero} had let it happen."
-    outcome: "Next time, {hero} asked Marta first, by name, and she pulled up a chair."
+    outcome: "Next time, {hero} asked Marta first, by name, and Marta pulled up a chair."
     role: "{their} teacher"
     slots: { trouble: leaving Marta out, step: be the one who asks }
   problem:
@@ -110,7 +110,7 @@ older:
       The whole class turned to look at a person who did not have anyone.
       “I’m fine on my own,” said Marta, turning red.
       + She went back into the bag, nearly up to the shoulder.
-      “Well, you tried,” said {their} friend Jax, and he seemed relieved.
+      “Well, you tried,” said {hero}’s friend Jax, and he seemed relieved.
   low_point:
     scene: { room: classroom, pose: think, mood: sad }
     simple: |

@@ -44,7 +44,7 @@ young:
       The flying feeling was gone, and {hero}’s tummy had landed with a bump.
       Nelly had only just learned to write that name, with both of the Ls.
       + She used to put a little flower on the end of it.
-      “{thought},” {they} thought.
+      “{thought},” thought {hero}.
       {they} had not meant to hurt Nelly, but Nelly was hurt all the same.
       + It was like rolling a ball for fun and hearing something break.
   attempt:

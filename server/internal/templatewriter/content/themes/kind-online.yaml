@@ -2,7 +2,7 @@ young:
   titles: ["{hero} and the Trash Can Sticker", "{hero} Sends a Picture", "{hero} and the Face on the Other Side"]
   slots: { adult: Uncle Dom, feeling: worry, trouble: the silly stickers, thought: She won’t be my friend now, step: ask to call Tia }
   recap:
-    premise: "{hero} sent rude stickers to {their} cousin, and Tia cried."
+    premise: "{hero} sent rude stickers to {their} cousin Tia, who cried."
     outcome: "{hero} called Tia, saw her sad face, and said sorry."
     slots: { trouble: the rude stickers, step: call and say sorry }
   problem:

@@ -2,7 +2,7 @@ young:
   titles: ["{hero} and the Rest of the Story", "What Tomas Was Saying", "{hero} Saves It for Later"]
   slots: { adult: Mr. Osei, feeling: impatience, trouble: the cat story, thought: I have to say mine right now, step: ask what happened next }
   recap:
-    premise: "{hero} kept talking over Tomas, until he stopped telling {them} things."
+    premise: "{hero} kept talking over Tomas, until Tomas gave up."
     outcome: "{hero} asked Tomas about his cat, and heard it to the end."
     role: "{their} teacher"
     slots: { trouble: talking over Tomas, step: ask and really listen }
@@ -53,7 +53,7 @@ young:
       {hero} held {their} own story tight in one fist.
       “What happened next, Tomas?”
       “She’s still not home,” said Tomas.
-      + {they} let Tomas tell it all.
+      + {hero} let Tomas tell it all.
     rich: |
       {hero} put the rest of {their} story in one fist, to keep it for later.
       “Your cat got out, and then what happened?” {they} asked.
@@ -79,8 +79,8 @@ older:
   titles: ["{hero} and the Missing Sentence", "What Did I Just Say?", "{hero} Leaves a Gap"]
   slots: { adult: Mrs. Kowal, feeling: embarrassment, trouble: Farah’s news, thought: I need the perfect thing to say, step: ask to hear it again }
   recap:
-    premise: "Farah had told {hero} something big, and {they} had not been listening."
-    outcome: "{hero} asked Farah to say it again, and this time {they} heard that she was moving."
+    premise: "Farah had told {hero} something big, and {hero} had not been listening."
+    outcome: "{hero} asked Farah to say it again, and this time heard that Farah was moving."
     role: "{their} teacher"
     slots: { trouble: missing Farah’s news }
   problem:

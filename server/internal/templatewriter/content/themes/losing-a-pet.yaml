@@ -3,7 +3,7 @@ young:
   slots: { adult: Aunt Bibi, feeling: sadness, trouble: missing Noodle, thought: I should have hugged him more, step: draw a picture of Noodle }
   recap:
     premise: "Noodle, the old dog that {hero} loved, had died."
-    outcome: "{hero} drew Noodle with his ear up, and {adult} cried a little too."
+    outcome: "{hero} drew Noodle with one ear up, and {adult} cried a little too."
     slots: { step: draw one good memory }
   problem:
     scene: { room: kitchen, pose: sit, mood: sad }
@@ -79,7 +79,7 @@ older:
   slots: { adult: Mr. Farouk, feeling: grief, trouble: missing Biscuit, thought: I should have noticed sooner, step: talk about Biscuit }
   recap:
     premise: "Biscuit, the cat that {hero} had grown up with, had died."
-    outcome: "{hero} talked about Biscuit, and {adult} said that loving her had been enough."
+    outcome: "{hero} talked about Biscuit, and {adult} said that loving that cat had been enough."
     role: "{their} teacher"
     slots: { step: share one memory }
   problem:

@@ -79,7 +79,7 @@ older:
   slots: { adult: Grandpa Luis, feeling: loneliness, trouble: missing Marco, thought: We’re turning into strangers, step: write down the small things }
   recap:
     premise: "Marco, who had helped raise {hero}, was far away, with just one call a week."
-    outcome: "{hero} saved up a list of small things, and the next call sounded like them again."
+    outcome: "{hero} saved up a list of small things, and the next call felt like old times."
   problem:
     scene: { room: kitchen, pose: sit, mood: worried }
     simple: |

@@ -3,7 +3,7 @@ young:
   slots: { adult: Mr. Abara, feeling: shyness, trouble: saying hello, thought: She won’t want to play with me, step: ask about the hill }
   recap:
     premise: "{hero} wanted to play with a girl, but “hi” got stuck."
-    outcome: "{hero} asked about the girl’s sand hill, and she held out a scoop."
+    outcome: "{hero} asked about the girl’s sand hill, and got to help dig."
     role: "{their} teacher"
     slots: { step: ask one small question }
   problem:
@@ -80,7 +80,7 @@ older:
   slots: { adult: Ms. Lindqvist, feeling: doubt, trouble: starting a conversation, thought: Everyone has enough friends already, step: ask about the comic }
   recap:
     premise: "{hero} had sat near Dev at lunch for three weeks without saying a word."
-    outcome: "{hero} asked Dev what he was drawing, and he turned the page around."
+    outcome: "{hero} asked Dev what he was drawing, and Dev turned the page around."
     role: "{their} teacher"
     slots: { step: ask one real question }
   problem:

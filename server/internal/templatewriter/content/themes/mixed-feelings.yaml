@@ -61,7 +61,7 @@ young:
       When you could not pick a flavor, the man did not send you away.
       He gave you a swirl, and you could taste both kinds.
       + The chocolate did not make the vanilla any less true.
-      {they} folded each face in half and clipped the two halves side by side.
+      {hero} folded each face in half and clipped the two halves side by side.
       + One end of the mouth went up, and the other end went down.
       “I’m a swirl today,” {they} said.
   resolution:
@@ -84,7 +84,7 @@ older:
   slots: { adult: Mr. Sandoval, feeling: confusion, trouble: the choir list, thought: A real friend wouldn’t feel glad, step: say both true things }
   recap:
     premise: "{hero} had made the choir, and {their} best friend, Yara, had not."
-    outcome: "{hero} told Yara, “I’m glad for me and sad for you,” and she nodded."
+    outcome: "{hero} told Yara, “I’m glad for me and sad for you,” and Yara nodded."
     role: "{their} teacher"
   problem:
     scene: { room: classroom, pose: stand, mood: surprised, prop: letter }

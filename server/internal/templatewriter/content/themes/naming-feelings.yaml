@@ -50,7 +50,7 @@ young:
   attempt:
     scene: { room: kitchen, pose: hold, mood: determined, prop: crayons }
     simple: |
-      {hero} drew it as a gray blob.
+      {hero} drew the feeling as a gray blob.
       It sat on a seesaw all by itself.
       “Oh, I’m lonely, since my pal Posy stayed home!”
       + That was its name!

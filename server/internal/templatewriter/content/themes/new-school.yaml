@@ -3,7 +3,7 @@ young:
   slots: { adult: Mrs. Quintero, feeling: worry, trouble: the new school, thought: I will never learn it all, step: ask someone the way }
   recap:
     premise: "{hero} was at a new school, where nothing was the same."
-    outcome: "{hero} asked a girl the way to lunch, and she came along."
+    outcome: "{hero} asked a girl the way to lunch, and the girl came along."
     role: "{their} teacher"
   problem:
     scene: { room: classroom, pose: stand, mood: worried, prop: backpack }
@@ -79,7 +79,7 @@ older:
   slots: { adult: Mr. Tuala, feeling: loneliness, trouble: the new school, thought: I’m nobody here, step: admit to being lost }
   recap:
     premise: "{hero} had changed schools midyear, and still got lost and ate alone."
-    outcome: "{hero} told a boy, “I’m new and I’m lost,” and he showed {them} the way."
+    outcome: "{hero} told a boy, “I’m new and I’m lost,” and the boy led the way."
     role: "{their} teacher"
     slots: { step: ask one person the way }
   problem:
@@ -88,7 +88,7 @@ older:
       {hero} started a new school in the middle of the year.
       {they} hoped not to look new.
       “Need help?” asked a teacher, {adult}.
-      + “I’m good,” {they} said.
+      + “I’m good,” said {hero}.
     rich: |
       {hero} started at a new school in March, when all the seats were taken.
       At the old one, {they} had had a table, a nickname and a shortcut.

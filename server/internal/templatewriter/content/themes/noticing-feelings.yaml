@@ -3,7 +3,7 @@ young:
   slots: { adult: Mr. Ellison, feeling: confusion, trouble: Suki’s quiet day, thought: She doesn’t like me today, step: look closely and ask }
   recap:
     premise: "Suki always laughed at {hero}’s duck voice, but not today."
-    outcome: "{hero} asked Suki, “Are you sad?” and she nodded and scooted close."
+    outcome: "{hero} asked Suki, “Are you sad?” and Suki scooted close."
     role: "{their} teacher"
   problem:
     scene: { room: classroom, pose: stand, mood: happy }
@@ -94,7 +94,7 @@ older:
       He had once given a speech in honor of a good sandwich.
       “Cool,” said Andre, and he lined up his pencil with the edge of the desk.
       + His own test was face down, with his arm across it.
-      “You okay?” asked {hero}, and he said that he was fine.
+      “You okay?” asked {hero}, and Andre said that he was fine.
   setback:
     scene: { room: classroom, pose: sit, mood: frustrated }
     simple: |
@@ -103,7 +103,7 @@ older:
       “Do you ever stop?” he snapped.
       + He turned to the wall.
     rich: |
-      He had said fine, so {hero} went ahead.
+      Andre had said fine, so {hero} went ahead.
       “It was so easy, you’d have to try to fail it,” {they} said.
       + {they} went on to read out the teacher’s comment, doing the voice.
       “Do you ever stop talking?” said Andre.

@@ -16,7 +16,7 @@ young:
       But {hero} wanted to paint the cat, and the cat was on the rug.
       {they} only meant to paint a picture of him, from closer up.
       + His name was Mr. Pickles, and he was good at holding still.
-      {they} set the jar down very carefully, and then forgot about {their} elbow.
+      {hero} set the jar down very carefully, and then forgot about {their} elbow.
       + The jar said glug.
       A blue puddle spread out over the white rug.
   setback:

@@ -78,8 +78,8 @@ older:
   titles: ["{hero} and the Backward Step", "About an Arm", "{hero} Gives It Room"]
   slots: { adult: Ms. Novak, feeling: embarrassment, trouble: getting too close, thought: I creep everyone out, step: ask what is okay }
   recap:
-    premise: "Lena had told {hero}, in front of people, that {they} always stood too close."
-    outcome: "{hero} asked Lena how close was okay, and she showed {them} and smiled."
+    premise: "Lena had told {hero}, in front of people, “You always stand too close.”"
+    outcome: "{hero} asked Lena how close was okay, and Lena showed {them} and smiled."
     role: "{their} teacher"
   problem:
     scene: { room: classroom, pose: stand, mood: happy }

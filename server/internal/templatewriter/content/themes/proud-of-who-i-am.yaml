@@ -83,7 +83,7 @@ older:
   titles: ["{hero} and the Dented Tin", "What’s in {hero}’s Lunch?", "{hero} Lifts the Lid"]
   slots: { adult: Mr. Abernathy, feeling: shame, trouble: the lunch from home, thought: I should just be like them, step: take the lid back off }
   recap:
-    premise: "A boy had mocked {hero}’s lunch, an old family dish, and {they} had laughed along."
+    premise: "A boy had mocked {hero}’s lunch, an old family dish, and {hero} had laughed along."
     outcome: "{hero} brought the dish again, and {adult} made it clear that the remarks would stop."
     role: "{their} teacher"
     slots: { step: bring that lunch again }

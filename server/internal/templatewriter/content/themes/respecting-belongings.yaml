@@ -25,7 +25,7 @@ young:
     scene: { room: classroom, pose: stand, mood: worried }
     simple: |
       “My fox is gone!” cried Barnaby.
-      {hero} hid it in a pocket and helped him look.
+      It was in {hero}’s pocket, but {they} helped him look.
       Barnaby looked in the trash and began to sob.
       + The pocket felt very lumpy.
     rich: |

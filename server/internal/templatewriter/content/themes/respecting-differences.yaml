@@ -79,7 +79,7 @@ older:
   titles: ["{hero} and the Partner Who Looked Away", "How Ivo Listens", "{hero} and the Gray Headphones"]
   slots: { adult: Ms. Whitfield, feeling: irritation, trouble: working with Ivo, thought: He’s doing it to be rude, step: ask what works for Ivo }
   recap:
-    premise: "{hero}’s partner, Ivo, never looked up, so {they} had snapped at him."
+    premise: "{hero}’s partner, Ivo, never looked up, so {hero} had snapped at him."
     outcome: "{hero} said sorry and asked, and learned that Ivo listens best when he looks away."
     role: "{their} teacher"
     slots: { step: ask what works best }

@@ -2,7 +2,7 @@ young:
   titles: ["{hero} and the Whisper That Grew", "Did Lenny Eat a Bug?", "{hero} Chases a Whisper"]
   slots: { adult: Ms. Thibault, feeling: worry, trouble: the bug story, thought: It’s too late to stop it, step: ask Lenny what is true }
   recap:
-    premise: "{hero} passed on a tale about Lenny, and now no one sat with him."
+    premise: "{hero} passed on a tale about Lenny, and now no one sat with Lenny."
     outcome: "{hero} told the kids, “It’s not true,” and sat down by Lenny."
     role: "{their} teacher"
     slots: { step: take the story back }

@@ -2,7 +2,7 @@ young:
   titles: ["{hero} Is Not the Puppy", "No More Woof", "{hero} and the Great Big No"]
   slots: { adult: Miss Yolanda, feeling: worry, trouble: the puppy game, thought: Good friends never say no, step: say stop in plain words }
   recap:
-    premise: "Gemma always made {hero} be the puppy, and {they} hated it."
+    premise: "Gemma always made {hero} be the puppy, and {hero} hated it."
     outcome: "{hero} said, “Stop, I don’t like it,” and {adult} made sure Gemma heard."
     role: "{their} teacher"
   problem:
@@ -78,8 +78,8 @@ older:
   titles: ["{hero} and the Midnight Buzz", "Closed at Nine", "{hero} Turns It Over"]
   slots: { adult: Aunt Renata, feeling: guilt, trouble: the late texts, thought: A real friend would always answer, step: name a stopping time }
   recap:
-    premise: "Zane texted {hero} late each night, and got mad if {they} did not answer."
-    outcome: "{hero} told Zane, “I stop at nine,” and {adult} backed {them} up when he pushed."
+    premise: "Zane texted {hero} late each night, and got mad if no answer came."
+    outcome: "{hero} told Zane, “I stop at nine,” and {adult} backed that up when Zane pushed."
   problem:
     scene: { room: living_room, pose: sit, mood: sleepy }
     simple: |

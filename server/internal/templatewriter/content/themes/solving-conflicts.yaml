@@ -79,8 +79,8 @@ older:
   titles: ["{hero} and the Locker Line", "The Tape Down the Middle", "{hero} Draws a New Border"]
   slots: { adult: Mr. Castellano, feeling: anger, trouble: the shared locker, thought: "Giving in means I lose", step: ask what Meera needs }
   recap:
-    premise: "{hero} had to share a locker with Meera, and they fought about it daily."
-    outcome: "{hero} asked what Meera needed, said what {they} needed, and they split the shelves."
+    premise: "{hero} had to share a locker with Meera, and the two fought about it daily."
+    outcome: "{hero} asked what Meera needed, said what {they} needed, and offered to split the shelves."
     role: "{their} teacher"
     slots: { step: ask what each side needs }
   problem:

@@ -73,14 +73,14 @@ young:
       She spoke to the big kids and their teacher, and she stood by the slide all week.
       Arlo did not feel like playing yet, so {hero} sat with him on the step.
       + Both of them were still a bit shaky.
-      “I like your boots,” {they} said.
+      “I like your boots,” said {hero}.
       Arlo stuck one out into the sun, and little lights went all over the wall.
 older:
   titles: ["{hero} and the Back of the Room", "Not Laughing", "{hero} Changes Seats"]
   slots: { adult: Mr. Kessler, feeling: fear, trouble: the mocking, thought: If I speak up I’m next, step: back Emil up }
   recap:
     premise: "Each day, {hero} heard Trent mock Emil’s stutter, too low for adults to hear."
-    outcome: "{hero} sat with Emil, they reported it together, and {adult} took it from there."
+    outcome: "{hero} and Emil reported it together, and {adult} took it from there."
     role: "{their} teacher"
     slots: { step: report it and be a friend }
   problem:

@@ -1,6 +1,6 @@
 young:
   titles: ["{hero} and the Big Tell", "{hero} Has News", "{hero} and the Red Berries"]
-  slots: { adult: Ms. Guerrero, feeling: worry, trouble: what to tell, thought: I am just a tattletale, step: speak up for safety }
+  slots: { adult: Ms. Guerrero, feeling: worry, trouble: the tattletale problem, thought: I am just a tattletale, step: speak up for safety }
   recap:
     premise: "Tansy kept climbing the high fence, but {hero} hated to tattle."
     outcome: "{adult} kept Tansy safe, and thanked {hero} for speaking up."
@@ -10,7 +10,7 @@ young:
     scene: { room: playground, pose: stand, mood: determined, prop: ball }
     simple: |
       {hero} knew all the rules.
-      {they} told the teacher, {adult}, about each slip.
+      {they} told the teacher, {adult}, when kids broke one.
       “Rufus cut in line, and Tansy has two balls!”
       + That made six tells before lunch.
     rich: |
@@ -84,7 +84,7 @@ older:
   slots: { adult: Ms. Delacroix, feeling: worry, trouble: a friend’s secret, thought: Telling would make me a snitch, step: tell one adult }
   recap:
     premise: "{hero}’s friend Stellan planned to cross thin ice on Sunday, and said not to tell."
-    outcome: "{hero} explained Stellan’s plan, and {adult} made sure that he never got near the ice."
+    outcome: "{hero} explained Stellan’s plan, and {adult} made sure that Stellan never got near the ice."
     role: "{their} teacher"
     slots: { step: say who is in danger }
   problem:

@@ -59,7 +59,7 @@ young:
     rich: |
       {hero} saw that more words would only make more pony.
       The one way to shrink him was to say what he was made of.
-      {they} put the apple back in Josie’s hand.
+      {hero} put the apple back in Josie’s hand.
       + It took two tries to get {their} voice to start.
       “There’s no pony, it was a wish, and I said it like it was true.”
       + Right away, something big stepped off {their} tummy.

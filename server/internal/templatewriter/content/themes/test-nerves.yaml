@@ -69,7 +69,7 @@ young:
       {hero} found lots of letters, but not all.
       “Now I know which to teach,” said {adult}.
       + That was all the chart was for.
-      At snack, {they} found a B in a pretzel.
+      At snack, {hero} found a B in a pretzel.
     rich: |
       One by one, most of the letters came out for {hero}.
       Q stayed hidden, and B and D would not say who was who.

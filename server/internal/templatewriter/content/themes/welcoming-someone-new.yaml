@@ -80,7 +80,7 @@ older:
   slots: { adult: Mr. Ocampo, feeling: awkwardness, trouble: the new girl, thought: She wants to be left alone, step: make one real offer }
   recap:
     premise: "{hero} had been asked to show Samira around, and had hardly said a word to her."
-    outcome: "{hero} told Samira, “There’s a seat by me at lunch,” and she took it."
+    outcome: "{hero} told Samira, “There’s a seat by me at lunch,” and Samira took it."
     role: "{their} teacher"
     slots: { trouble: helping Samira settle in }
   problem:
