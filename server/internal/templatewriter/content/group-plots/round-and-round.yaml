@@ -5,7 +5,7 @@ needs: [switch, together]
 topics: [parade, getting lost]
 title: "The Line With No Front"
 refrain: Come along, come along
-feat: untied a whole parade
+feat: led a lost parade
 join_in: Everyone pats their knees like marching feet and sings “Come along, come along.”
 departure:
   simple: |

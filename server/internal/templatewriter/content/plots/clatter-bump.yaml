@@ -95,8 +95,8 @@ pages:
       [funny] “Nobody’s home!” called {hero} as they raced to {place3}, but the noise raced too.
       [else] {hero} and {companion} raced to {place3}, but the noise raced right after them.
       @echo
-      [interest] To cheer them both up, {hero} began to talk about {interest}.
-      [else] To cheer them both up, {hero} began to tell a riddle.
+      [interest] To cheer everyone up, {hero} began to talk about {interest}.
+      [else] To cheer everyone up, {hero} began to tell a riddle.
       {companion} did not want to miss a word, so {companion.they} held quite still.
       [team] “Listen,” whispered {partners}, “the Clatter-Bump has stopped too!”
       [friend] “Listen,” whispered {friend}, “the Clatter-Bump has stopped too!”

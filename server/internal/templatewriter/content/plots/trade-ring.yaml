@@ -195,7 +195,7 @@ return:
   rich: |
     [food] On the way out, {hero} traded one bad joke for a helping of {favorite}.
     [color] On the way out, {hero} traded one bad joke for a pair of {favorite} socks.
-    [favorite] {hero} would still not have swapped {favorite} for anything, but there are limits.
+    [favorite] {hero} was glad that nobody had asked to swap for {favorite}.
     [else] {hero} left with empty hands, and the feeling of having made a profit.
     + Behind {them}, the drumming went on, with more joy than skill.
     The little coin was waiting at the corner, and it led the way back.

@@ -21,7 +21,7 @@ openings:
   - ages: any
     scene: { room: bedroom, pose: sit, mood: happy, prop: balloon }
     simple: |
-      [group] One of {hero} had a birthday at last!
+      [group] It was time for {hero}’s birthday party!
       [else] It was {hero}’s birthday at last!
       + [group] But the cake was not here yet.
       [else] But no one else was up yet.
@@ -95,7 +95,7 @@ endings:
   - ages: any
     scene: { room: kitchen, pose: cheer, mood: happy, prop: cake }
     simple: |
-      [group] Then {hero} saw the birthday cake!
+      [group] Then in came the cake for {hero}’s birthday party!
       [else] Then in came {hero}’s birthday cake!
       + Now {they} knew just what to wish.
       {they} wished to see {companion} again, and blew.

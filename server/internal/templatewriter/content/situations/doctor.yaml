@@ -115,7 +115,7 @@ endings:
       + The doctor was most impressed.
       “So {I/we} can do a checkup, too.”
     rich: |
-      {hero} had helped {companion} by asking questions, so {they} asked the doctor some.
+      Guessing had not helped {companion}, so {hero} asked the doctor some questions.
       The doctor told the truth, even about the parts that might feel odd.
       + Things were much less scary once they had names.
       {they} nodded, pushed up a sleeve, and said that {they} {were} ready.

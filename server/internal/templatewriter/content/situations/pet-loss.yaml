@@ -137,4 +137,4 @@ endings:
       {hero} found a box and filled it with things {their} pet had loved.
       The missing did not go away, but now it had somewhere to live.
       + {they} left the lid loose, so that it would be easy to visit.
-      {they} told the box all about {companion}, and said that dear name out loud.
+      {they} told the box all about {companion}, and said the pet’s name out loud.

@@ -88,7 +88,7 @@ endings:
     simple: |
       Even heroes have to go, thought {hero}.
       + {companion} would say so too.
-      [young] Off {they} went, and sat on the potty.
+      [young] Off {they} went, and used the toilet.
       [else] Off {they} went to the bathroom, in good time.
     rich: |
       The signal came again, and this time {hero} listened to it.

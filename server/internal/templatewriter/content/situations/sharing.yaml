@@ -128,9 +128,9 @@ endings:
   - ages: any
     scene: { room: living_room, pose: sit, mood: happy }
     simple: |
-      {hero} and {companion} had made a good team.
+      {hero} had had more fun with {companion} than alone.
       + Each turn would be one song long.
-      So {they} tried it again, and took turns with a kid.
+      So {they} chose to share and take turns.
     rich: |
       {hero} came up with a rule that each turn would last one song.
       Whoever was waiting got to pick it, so nobody was stuck doing nothing.

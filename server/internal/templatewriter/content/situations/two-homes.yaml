@@ -133,7 +133,7 @@ endings:
       [group] {hero} had brought lots of {things} from {land}.
       [else] {hero} had brought two {things} from {land}.
       + Each one was just right.
-      [group] Those with two homes took two.
+      [group] There was one for each home.
       [else] {they} kept one at each home.
     rich: |
       [group] Those of {hero} who had two homes chose two small stones each.
