@@ -19,7 +19,7 @@ before_skill:
     scene: { pose: sit, mood: calm, prop: blocks }
     simple: |
       [interest] {hero} made a curtain all about {interest}.
-      [else] {hero} gave the other parts to blocks.
+      [else] {hero} made a curtain from a towel.
       A sock got to be the {feeling}.
       It sat on top of Bear’s head.
       + It was very good at its part.
@@ -133,8 +133,8 @@ after_skill:
   - length: long
     scene: { room: bedroom, pose: hold, mood: happy, prop: box }
     simple: |
-      {hero} kept the box for next time.
-      The sock got its own bed inside.
+      {hero} kept the curtain for next time.
+      The sock got its own little bed.
       It had worked hard, too.
       + Bear tucked it in.
     rich: |

@@ -2,7 +2,7 @@ young:
   titles: ["{hero} and the Pancake Song", "Missing Miss Pearl", "{hero} Makes the First One"]
   slots: { adult: Uncle Ray, feeling: sadness, trouble: missing Miss Pearl, thought: It will always hurt this much, step: sing the pancake song }
   recap:
-    premise: "Miss Pearl was like family to {hero}, and she had died."
+    premise: "{hero} loved Miss Pearl like family, and Miss Pearl had died."
     outcome: "{hero} and {adult} sang Miss Pearl’s pancake song, and missed her together."
     slots: { step: share one good memory }
   problem:

@@ -50,8 +50,8 @@ young:
     scene: { room: classroom, pose: hold, mood: determined, prop: crayons }
     simple: |
       “Can you mail a hug?” asked {hero}.
-      {they} had {adult} trace {their} arms on paper.
-      {they} drew the tooth on it, too.
+      {adult} traced {hero}’s arms on paper.
+      {hero} drew the tooth on it, too.
       + It folded up just right.
     rich: |
       {hero} saw the big roll of paper and asked, “Can a hug go in the mail?”

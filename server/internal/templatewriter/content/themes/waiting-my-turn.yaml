@@ -24,8 +24,8 @@ young:
     scene: { room: playground, pose: hold, mood: frustrated, prop: bell }
     simple: |
       {hero} grabbed the trike as it went by.
-      The rider, Pia, lost count of her laps.
-      “Now I have to start over,” she said.
+      The rider, Pia, lost count of the laps.
+      “Now I have to start over,” said Pia.
       + The wait had just grown longer.
     rich: |
       {hero} asked six more times, but that did not speed things up.
