@@ -78,9 +78,9 @@ pages:
     scene: { place: 2, pose: stand, mood: worried, companion: worried }
     simple: |
       Now the Hurry got into them all.
-      {team} sang a whole song in one blink.
+      {team} clapped fast, clap-clap-clap!
       + {companion} said good night and good morning.
-      {team} won a race that had not begun.
+      {team} spun fast, round and round!
     rich: |
       By now, the Hurry had gotten into every one of them.
       {team} sang a whole song in one second, with the chorus.
@@ -138,7 +138,7 @@ pages:
       The Hurry had never sat down before.
       {team} showed it a flower.
       + It looked and looked and looked.
-      “Oh, I thought those were stripes,” it said.
+      “Oh, I was too fast to see that,” it said.
     rich: |
       The Hurry had never been still before, and it gazed all around.
       “What is that?” it asked, and {team} said that it was a flower.

@@ -24,7 +24,7 @@ pages:
       {a local} had {companion}’s teddy!
       + “Swip, swap,” it sniffed.
       [short] “I will swap it for something NEW.”
-      [else] “I’ll swap for a gift we can BOTH keep.”
+      [else] “I’ll swap it for something we can share.”
     rich: |
       {hero} found {a companion.kind} named {companion} gazing at a shelf.
       “That’s my teddy,” {companion.they} said, “and I swapped him for a sandwich by mistake.”
@@ -37,7 +37,7 @@ pages:
     simple: |
       [team] {partners} found {a thing}, and {hero} gave it.
       [else] {hero} gave it {a thing}.
-      “Now I have it, and you don’t!”
+      “We can’t share that!”
       + {hero} looked at {their} empty hand.
       “Swip, swap, NOPE!” said the {local}.
     rich: |
@@ -71,7 +71,7 @@ pages:
       {hero} took the {treasure} to the shop.
       “I have ten of those,” said the {local}.
       + They were all thick with dust.
-      “Not one of them says a word.”
+      “Swip, swap, NOPE, try again!”
     rich: |
       {hero} carried the {treasure} back to the shop and set it down with care.
       The {local} pulled out a drawer that was full of them, all dusty.
@@ -92,10 +92,10 @@ pages:
       [else] {hero} tried a cookie.
       [short funny] “Old, old, old, so swip, swap, NOPE!”
       [short] “That’s not new, so swip, swap, NOPE!”
-      [character] But two can’t keep one sticker.
-      [other] But two can’t keep one sticker.
-      [funny] Crunch, burp, no one could keep that!
-      [else] Crunch, gulp, no one could keep that!
+      [character] But two can’t share one sticker.
+      [other] But two can’t share one sticker.
+      [funny] Crunch, burp, there was none left to share!
+      [else] Crunch, gulp, there was none left to share!
       [toy] And {hero} would not swap {favorite}.
       [pet] And {hero} would not swap {favorite}.
       [friend] {hero} and {friend} had nothing else to try.
@@ -124,7 +124,7 @@ pages:
       [team] Then {hero} and {partners} yawned too.
       [else] Then {hero} yawned too.
       + “I gave you that,” said {companion}.
-      They BOTH had it, so what else could two keep?
+      They could share a yawn, so what else could they share?
     rich: |
       They went off to think, and {companion} gave a great big yawn.
       [team] A moment later, {hero} and {partners} could not help yawning too.
@@ -137,11 +137,11 @@ pages:
     scene: { place: 1, pose: cheer, mood: happy, companion: happy, prop: teddy }
     simple: |
       [short interest] {hero} made up a new story about {interest}.
-      [interest] {hero} gave the {local} a story about {interest}.
+      [interest] {hero} shared a story about {interest}.
       [else] So {hero} made up a brand-new story.
       + The {local} clapped and clapped.
       [short] “Now THAT is new!” cried the {local}.
-      [else] “Now we both have it!” said {hero}.
+      [else] “Now we BOTH have it!” said {hero}.
       Swip, swap, YES, down came the teddy.
     rich: |
       “{refrain},” said {hero}, “and I had it all along!”

@@ -108,7 +108,7 @@ endings:
   - ages: any
     scene: { room: classroom, pose: wave, mood: happy }
     simple: |
-      At the new door, one kid hung back.
+      At the new door, a kid looked shy.
       + Helping {companion} had been good practice.
       “Let’s go in together,” said {hero}.
     rich: |
