@@ -138,7 +138,7 @@ pages:
       The moon tucked it in, good and tight.
       {team} blew it a kiss.
       + It shone and shone and shone.
-      Then the other stars saw the stairs.
+      The other stars peeked at the stairs.
     rich: |
       The moon tucked the star in, extra tight on the side it fell from.
       {team} blew a kiss, which took a while to get there.

@@ -25,7 +25,8 @@ openings:
       + The bed was so warm, and the floor was so cold.
     rich: |
       Morning had arrived without asking if {hero} {was} ready for it.
-      The bed was exactly the right warmth, for the first time all night.
+      [group] All over town, their beds were exactly the right warmth.
+      [else] The bed was exactly the right warmth, for the first time all night.
       + Out there were clothes, and breakfast, and people wanting things.
       [group] They each sent one toe out to check, and the news was that it was cold.
       [else] {they} sent one toe out to check, and it reported that it was cold.

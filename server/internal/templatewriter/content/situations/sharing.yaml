@@ -121,7 +121,7 @@ endings:
       + Would sharing feel just as good?
       So {they} gave a kid a turn.
     rich: |
-      Giving {companion} a hand had cost nothing, so {hero} began to make two even piles.
+      Giving {companion} a hand had cost nothing, so {hero} split the toys into two piles.
       {they} kept one special piece, because that was allowed.
       + The rest looked like more, somehow, once it was spread around.
       “These are for you,” {they} said, and slid a pile across.

@@ -65,7 +65,8 @@ openings:
   - ages: any
     scene: { room: classroom, pose: think, mood: sad }
     simple: |
-      {hero} and a pal had had a quarrel.
+      [group] Some of {hero} had had a quarrel.
+      [else] {hero} and a pal had had a quarrel.
       + Sharp words had come out, and they still stung.
     rich: |
       The quarrel had started over almost nothing, and then the words got sharp.
