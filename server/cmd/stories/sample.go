@@ -41,16 +41,20 @@ func runSample(files fs.FS, arguments []string, output io.Writer) error {
 	for index := range options.count {
 		if index == 0 || !options.isSeries {
 			request = options.buildRequest(content, random)
+			if options.hasMixedCasts && !options.isSeries {
+				if request.History, err = simulateHistory(writer, content, request, random); err != nil {
+					return err
+				}
+			}
 		}
 		draft, err := writer.WriteStory(context.Background(), request)
 		if err != nil {
 			return fmt.Errorf("%w (the check command lists invalid files)", err)
 		}
-		request.History.StoryCount++
-		request.History.PlotIDs = slices.Insert(request.History.PlotIDs, 0, draft.PlotID)
 		names := slices.Concat(request.HeroNames(), request.Friends, templatewriter.ListTeamPhrases())
 		readability := writing.MeasureReadability(strings.Join(draft.Pages, " "), names)
 		summaries[request.ReadingLevel] = summaries[request.ReadingLevel].add(request.ReadingLevel, readability)
+		request.History = addToHistory(request.History, draft.PlotID)
 		if options.isSummaryOnly {
 			continue
 		}
@@ -103,8 +107,9 @@ func printStory(output io.Writer, request writing.Request, draft writing.Draft, 
 	if request.Session != nil {
 		topic = request.Session.SkillID
 	}
-	fmt.Fprintf(output, "\n# %s\n%s · %s · age %d · %s · %s · %s · interests %q\n\n",
-		draft.Title, draft.PlotID, topic, request.Age, request.ReadingLevel, request.Length, request.Tone, request.Interests)
+	fmt.Fprintf(output, "\n# %s\n%s · %s · age %d · %s · %s · %s · interests %q · story %d\n\n",
+		draft.Title, draft.PlotID, topic, request.Age, request.ReadingLevel, request.Length, request.Tone, request.Interests,
+		request.History.StoryCount)
 	for index, page := range draft.Pages {
 		fmt.Fprintf(output, "%d. %s\n", index+1, page)
 	}

@@ -59,7 +59,7 @@ func parseSampleOptions(arguments []string, output io.Writer) (sampleOptions, er
 	flags.IntVar(&options.count, "count", 1, "number of stories")
 	flags.BoolVar(&options.isSummaryOnly, "summary", false, "print only the readability summary")
 	flags.BoolVar(&options.isSeries, "series", false, "print the consecutive stories of one new profile")
-	flags.BoolVar(&options.hasMixedCasts, "mixed", false, "give a fifth of the stories co-heroes, and a fifth a group")
+	flags.BoolVar(&options.hasMixedCasts, "mixed", false, "give a fifth of the stories co-heroes, and a fifth a group, each after 0 to 20 earlier stories")
 	return options, flags.Parse(arguments)
 }
 

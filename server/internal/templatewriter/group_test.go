@@ -138,3 +138,21 @@ func TestGroupWithoutNamesIsDrawnAsFourChildren(t *testing.T) {
 
 	assert.Len(t, writeStory(t, request).Scenes[0].Heroes, 4)
 }
+
+func TestGroupIsDrawnInTheClassroomByDay(t *testing.T) {
+	request := newRequest()
+	request.IsGroup = true
+	for _, request.Setting = range []string{"Tidy up", "Nap time"} {
+		for _, draft := range writeSeries(t, request, 4) {
+			assert.Equal(t, "classroom", draft.Scenes[0].Location)
+			assert.Equal(t, "classroom", draft.Scenes[len(draft.Scenes)-1].Location)
+		}
+	}
+}
+
+func TestGroupSleepoverIsDrawnInABedroom(t *testing.T) {
+	request := newRequest()
+	request.IsGroup = true
+
+	assert.Equal(t, "bedroom", writeStory(t, request).Scenes[0].Location)
+}

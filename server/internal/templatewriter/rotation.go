@@ -12,8 +12,10 @@ import (
 )
 
 const (
-	// Older groups get the plots that are written for them before those for any age.
-	olderScore = 8
+	// In a sad situation, a gentle plot outranks any need together with the tone.
+	gentleScore = 8
+	// agePenalty applies per year outside a plot's best ages, so two years outrank any need together with the tone.
+	agePenalty = 3
 	// A plot's first need outranks any other need together with the tone.
 	firstNeedScore = 4
 	needScore      = 2
@@ -28,7 +30,7 @@ func choosePlot(plots []library.Plot, need string, request writing.Request) libr
 		return cmp.Or(
 			cmp.Compare(getRecency(history.PlotIDs, a.ID), getRecency(history.PlotIDs, b.ID)),
 			cmp.Compare(getRecency(history.AccountPlotIDs, a.ID), getRecency(history.AccountPlotIDs, b.ID)),
-			cmp.Compare(scorePlot(b, need, request.Tone), scorePlot(a, need, request.Tone)),
+			cmp.Compare(scorePlot(b, need, request), scorePlot(a, need, request)),
 			cmp.Compare(hashCast(request, a.ID), hashCast(request, b.ID)),
 		)
 	})
@@ -48,17 +50,17 @@ func getRecency(usedIDs []string, id string) int {
 	return 0
 }
 
-func scorePlot(plot library.Plot, need string, tone writing.Tone) int {
-	score := 0
+func scorePlot(plot library.Plot, need string, request writing.Request) int {
+	score := -agePenalty * plot.BestAges.GetDistance(request.Age)
 	if index := slices.Index(plot.Needs, need); index == 0 {
 		score += firstNeedScore
 	} else if index > 0 {
 		score += needScore
 	}
-	if plot.Ages == library.Older {
-		score += olderScore
+	if plot.IsGentle && need == library.ComfortNeed {
+		score += gentleScore
 	}
-	if slices.Contains(plot.Tones, tone) {
+	if slices.Contains(plot.Tones, request.Tone) {
 		score += toneScore
 	}
 	return score

@@ -18,6 +18,11 @@ var unnamedFigureIndexes = []int{0, 1, 2, 3}
 // closePoses read best in a close-up.
 var closePoses = []string{"think", "breathe", "sleep"}
 
+// homeRooms are the rooms that a provider's group does not have.
+var homeRooms = []string{"bedroom", "living_room"}
+
+const groupRoom = "classroom"
+
 // page is rendered text with the specification of its illustration.
 type page struct {
 	text string
@@ -41,7 +46,7 @@ func (story *story) buildDraft(pages []page, locationID string) writing.Draft {
 func (story *story) buildScene(page page, locationID string) scene.Scene {
 	spec := page.spec
 	built := scene.Scene{
-		Location:  cmp.Or(spec.Room, locationID),
+		Location:  cmp.Or(story.chooseRoom(spec.Room), locationID),
 		Backdrop:  max(spec.Place, 1),
 		TimeOfDay: scene.Day,
 		Heroes:    []scene.Hero{},
@@ -57,6 +62,14 @@ func (story *story) buildScene(page page, locationID string) scene.Scene {
 		built.Heroes = append(built.Heroes, scene.Hero{HeroIndex: heroIndex, Pose: spec.Pose, Mood: spec.Mood})
 	}
 	return built
+}
+
+// chooseRoom replaces a home room for a provider's group, except at night, when the story is a sleepover.
+func (story *story) chooseRoom(room string) string {
+	if story.request.IsGroup && slices.Contains(homeRooms, room) && !slices.Contains(story.conditions, library.NightCondition) {
+		return groupRoom
+	}
+	return room
 }
 
 func (story *story) chooseProp(prop string) string {

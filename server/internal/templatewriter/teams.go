@@ -15,7 +15,7 @@ const maxTeamSize = 5
 // unnamedTeams stand for the children of a room without names.
 var unnamedTeams = []string{
 	"everyone in blue", "everyone in red", "everyone in green", "everyone in stripes", "everyone in socks",
-	"the front row", "the back row", "the left side", "the right side", "everyone with pockets", "the middle row",
+	"the front row", "the back row", "the middle row", "everyone in yellow", "everyone in white", "everyone in sneakers",
 }
 
 // ListTeamPhrases returns each phrase that stands for a list of names, with and without a capital letter.

@@ -10,13 +10,29 @@ import (
 // DefaultSituationID is the situation of a setting that matches none.
 const DefaultSituationID = "everyday"
 
+// ComfortNeed is the need of a sad situation, which ranks gentle plots first.
+const ComfortNeed = "comfort"
+
 // Needs lists what a situation can ask of a plot.
-var Needs = []string{"settle", "courage", "switch", "together", "comfort", "cool_down", "celebrate"}
+var Needs = []string{"settle", "courage", "switch", "together", ComfortNeed, "cool_down", "celebrate"}
+
+// AgeRange is an inclusive range of ages in years.
+type AgeRange struct {
+	Min int `yaml:"min"`
+	Max int `yaml:"max"`
+}
+
+// GetDistance returns the number of years by which age is outside the range.
+func (ages AgeRange) GetDistance(age int) int {
+	return max(ages.Min-age, age-ages.Max, 0)
+}
 
 // Plot is the adventure between a situation's opening and its ending.
 type Plot struct {
 	ID        string             `yaml:"-"`
 	Ages      AgeBand            `yaml:"ages"`
+	BestAges  AgeRange           `yaml:"best_ages"`
+	IsGentle  bool               `yaml:"gentle"`
 	Structure string             `yaml:"structure"`
 	Tones     []writing.Tone     `yaml:"tones"`
 	Needs     []string           `yaml:"needs"`

@@ -24,6 +24,9 @@ func validateGroupPlot(reporter *Reporter, plot Plot) {
 
 func validateAnyPlot(reporter *Reporter, plot Plot, rules passageRules) {
 	validateEnum(reporter, 0, "ages", allAgeBands, plot.Ages)
+	if ages := plot.BestAges; ages.Min <= 0 || ages.Min > ages.Max {
+		reporter.Report(0, "best_ages", "min is %d and max is %d, expected 0 < min <= max", ages.Min, ages.Max)
+	}
 	validateEnum(reporter, 0, "tones", writing.Tones, plot.Tones...)
 	validateEnum(reporter, 0, "needs", Needs, plot.Needs...)
 	validatePresence(reporter, "refrain", plot.Refrain)

@@ -1,4 +1,5 @@
 ages: older
+best_ages: { min: 9, max: 14 }
 structure: pooled clues
 tones: [curious, funny]
 needs: [together, switch]

@@ -1,4 +1,6 @@
 ages: any
+best_ages: { min: 2, max: 9 }
+gentle: true
 structure: growing sound
 tones: [calm, curious]
 needs: [settle, courage]

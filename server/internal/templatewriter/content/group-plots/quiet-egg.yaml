@@ -1,4 +1,6 @@
 ages: young
+best_ages: { min: 2, max: 7 }
+gentle: true
 structure: loud to quiet
 tones: [calm, curious]
 needs: [settle, comfort, courage]

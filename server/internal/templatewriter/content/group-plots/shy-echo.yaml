@@ -1,4 +1,6 @@
 ages: any
+best_ages: { min: 5, max: 11 }
+gentle: true
 structure: call and response
 tones: [curious, calm]
 needs: [together, comfort]

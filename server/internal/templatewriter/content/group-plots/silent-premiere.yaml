@@ -1,4 +1,5 @@
 ages: older
+best_ages: { min: 9, max: 14 }
 structure: live performance
 tones: [funny, brave]
 needs: [switch, courage, celebrate]

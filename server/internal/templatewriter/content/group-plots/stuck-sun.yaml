@@ -1,4 +1,5 @@
 ages: any
+best_ages: { min: 2, max: 9 }
 structure: cumulative pull
 tones: [funny, brave]
 needs: [together, switch]

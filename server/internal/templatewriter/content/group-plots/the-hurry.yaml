@@ -1,4 +1,5 @@
 ages: any
+best_ages: { min: 4, max: 10 }
 structure: freeze game
 tones: [funny, calm]
 needs: [settle, cool_down]

@@ -1,4 +1,6 @@
 ages: any
+best_ages: { min: 4, max: 11 }
+gentle: true
 structure: voyage
 tones: [brave, funny]
 needs: [courage, switch, comfort]

@@ -1,4 +1,5 @@
 ages: older
+best_ages: { min: 9, max: 14 }
 structure: overcorrection
 tones: [calm, curious]
 needs: [settle, cool_down, comfort]

@@ -1,4 +1,5 @@
 ages: young
+best_ages: { min: 2, max: 6 }
 structure: mistaken purpose
 tones: [funny, calm]
 needs: [cool_down, settle]

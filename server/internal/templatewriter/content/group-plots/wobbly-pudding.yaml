@@ -1,4 +1,5 @@
 ages: any
+best_ages: { min: 2, max: 10 }
 structure: passing along
 tones: [funny, calm]
 needs: [celebrate, together, switch]

@@ -1,4 +1,5 @@
 ages: young
+best_ages: { min: 4, max: 8 }
 structure: opposite day
 tones: [funny, curious]
 needs: [switch]

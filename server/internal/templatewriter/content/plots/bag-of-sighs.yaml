@@ -1,4 +1,6 @@
 ages: young
+best_ages: { min: 4, max: 8 }
+gentle: true
 structure: journey
 tones: [calm, curious]
 needs: [comfort]

@@ -1,4 +1,5 @@
 ages: young
+best_ages: { min: 2, max: 6 }
 structure: hide-and-seek
 tones: [funny, curious]
 needs: [switch, comfort]

@@ -1,4 +1,5 @@
 ages: young
+best_ages: { min: 3, max: 8 }
 structure: mystery
 tones: [curious, brave, funny]
 needs: [courage, settle]

@@ -1,4 +1,5 @@
 ages: young
+best_ages: { min: 2, max: 8 }
 structure: growing trouble
 tones: [funny, brave, calm]
 needs: [cool_down, settle]

@@ -1,4 +1,6 @@
 ages: young
+best_ages: { min: 2, max: 7 }
+gentle: true
 structure: cumulative mix-up
 tones: [funny, calm]
 needs: [comfort, together]
@@ -66,7 +68,7 @@ pages:
   - length: long
     scene: { place: 2, pose: stand, mood: frustrated, companion: worried, prop: letter }
     simple: |
-      {hero} wrote HUG on a note.
+      {hero} drew a hug on a note.
       [team] {partners} took it to them, but the ink ran.
       [else] But the ink ran, drip, drip.
       + Someone came back very, very slowly.
@@ -124,9 +126,9 @@ pages:
       [else] Maybe {hero} could show them!
       [toy] {they} gave {favorite} a great big squeeze.
       [pet] {they} gave {favorite} a soft, warm squeeze.
-      [interest] So {they} let the {crowd} watch a big squeeze.
+      [interest] So {they} showed how, with a big squeeze.
       [else] {they} gave {themself} a big, warm squeeze.
-      “Oh, a HUG!” they cried, piling in.
+      “Oh, a HUG!” cried the {crowd}, piling in.
       + It was the biggest hug in {land}.
     rich: |
       [interest] {hero} had learned about {interest} by watching, so maybe they could too.

@@ -1,4 +1,5 @@
 ages: young
+best_ages: { min: 4, max: 8 }
 structure: contest
 tones: [calm, funny, curious]
 needs: [celebrate, settle]

@@ -1,4 +1,5 @@
 ages: older
+best_ages: { min: 9, max: 13 }
 structure: locked-room mystery
 tones: [curious, calm]
 needs: [settle, cool_down]

@@ -1,4 +1,6 @@
 ages: young
+best_ages: { min: 2, max: 8 }
+gentle: true
 structure: rescue
 tones: [brave, calm]
 needs: [courage]

@@ -1,4 +1,5 @@
 ages: older
+best_ages: { min: 9, max: 12 }
 structure: trial
 tones: [brave, funny]
 needs: [courage, together]
@@ -145,7 +146,7 @@ pages:
       Off fell the wig, and there was the cake!
       + She had set her wig down on the plate.
     rich: |
-      [interest] When people didn’t get {interest}, {hero} never made speeches; {they} just showed them.
+      [interest] {hero} had won people over to {interest} by showing them, never with a speech.
       [else] {hero} gave up on speeches, since five shaky words would do the job.
       “{companion}, please sneak past us,” {they} said, in a voice like jelly.
       {companion} did {companion.their} very best, and the {sound} knocked a picture off the wall.
@@ -191,7 +192,7 @@ return:
     [favorite] Cleared, {companion} sent {hero} back to {favorite}.
     [else] “Not guilty!” she said, and {hero} went back.
   rich: |
-    [favorite] The win went on {hero}’s list of best things, next to {favorite}.
+    [favorite] {hero} liked winning a case even more than {favorite}, which was saying something.
     [else] {hero} felt light and a bit hollow, the way you do after a sneeze.
     + Several {crowd} were already asking for a business card.
     Three more knocks closed the court and brought the real room back.

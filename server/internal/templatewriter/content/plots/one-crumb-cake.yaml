@@ -1,4 +1,5 @@
 ages: young
+best_ages: { min: 2, max: 8 }
 structure: surprise party
 tones: [funny, calm]
 needs: [celebrate, together]

@@ -1,4 +1,5 @@
 ages: older
+best_ages: { min: 10, max: 14 }
 structure: bureaucracy comedy
 tones: [funny, curious]
 needs: [cool_down, switch]

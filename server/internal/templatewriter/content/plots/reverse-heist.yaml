@@ -1,4 +1,5 @@
 ages: older
+best_ages: { min: 9, max: 14 }
 structure: heist in reverse
 tones: [funny, brave]
 needs: [courage, cool_down]

@@ -1,4 +1,5 @@
 ages: older
+best_ages: { min: 9, max: 14 }
 structure: race
 tones: [funny, calm]
 needs: [switch, together]

@@ -1,4 +1,6 @@
 ages: older
+best_ages: { min: 9, max: 12 }
+gentle: true
 structure: rescue
 tones: [calm, brave]
 needs: [cool_down, comfort]

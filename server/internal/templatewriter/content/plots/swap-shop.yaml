@@ -1,4 +1,5 @@
 ages: young
+best_ages: { min: 4, max: 8 }
 structure: swap
 tones: [curious, funny]
 needs: [together, courage]
@@ -96,8 +97,8 @@ pages:
       [other] But two can’t share one sticker.
       [funny] Crunch, burp, there was none left to share!
       [else] Crunch, gulp, there was none left to share!
-      [toy] And {hero} would not swap {favorite}.
-      [pet] And {hero} would not swap {favorite}.
+      [toy] {hero} held {favorite} tight, and thought hard.
+      [pet] {hero} gave {favorite} a pat, and thought hard.
       [friend] {hero} and {friend} had nothing else to try.
       [team] {hero} and {partners} had nothing else to try.
       [else] What else was there to try?

@@ -1,4 +1,6 @@
 ages: older
+best_ages: { min: 9, max: 14 }
+gentle: true
 structure: unreliable map
 tones: [brave, curious]
 needs: [celebrate, courage]

@@ -1,4 +1,5 @@
 ages: older
+best_ages: { min: 9, max: 13 }
 structure: trade chain
 tones: [curious, funny]
 needs: [together, courage]

@@ -1,4 +1,6 @@
 ages: young
+best_ages: { min: 2, max: 7 }
+gentle: true
 structure: build
 tones: [brave, curious]
 needs: [cool_down, celebrate]

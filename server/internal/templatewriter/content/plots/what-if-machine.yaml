@@ -1,4 +1,6 @@
 ages: older
+best_ages: { min: 9, max: 14 }
+gentle: true
 structure: invention gone wrong
 tones: [calm, funny]
 needs: [settle, comfort]

@@ -1,4 +1,5 @@
 ages: older
+best_ages: { min: 9, max: 14 }
 structure: mistaken identity
 tones: [funny, brave]
 needs: [together, courage]
@@ -92,7 +93,7 @@ pages:
     rich: |
       The whole town came to {place3} to watch.
       {hero} did what an expert might do.
-      {they} tapped the gate with {a stick}, said “Hmm,” and told everyone to {knack}.
+      {they} tapped the gate with {a stick}, said “Hmm,” and tapped it again.
       [team] {partners} backed this up with some long words, a few of them real.
       [friend] The carpet had fetched {their} friend {friend}, who said “Hmm” as well.
       [else] It was good advice in general, and {they} had found it on a poster.
@@ -192,7 +193,7 @@ return:
     [else] The gate swung wide, and the carpet rolled back.
   rich: |
     [color] As thanks, the town had the carpet dyed {favorite} for {hero}.
-    [favorite] {hero} told the carpet all about {favorite}, a subject {they} really did know.
+    [favorite] {hero} boarded the carpet, happy to be an expert on nothing but {favorite}.
     [else] {hero} had no idea how to steer a carpet, so {they} asked it.
     + It seemed pleased to be spoken to.
     It rolled all the way back, gave a small bow, and left.

@@ -147,7 +147,7 @@ endings:
       + Now the circle had no gaps.
       Group time began, and {they} joined right in.
     rich: |
-      {hero} left a small space for {companion}, thought again, and moved in closer.
-      Now there were no gaps, and the circle was finally round.
+      {hero} had {feat}, so a circle of faces was not so much.
+      {they} moved in closer, until there was no gap left.
       + One voice spoke, then the next, like a ball being passed along.
       When the first question came, {they} {were} ready, and {they} joined in.

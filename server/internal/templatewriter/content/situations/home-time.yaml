@@ -122,7 +122,7 @@ endings:
       + Someone called out a big hello.
       {they} talked about {companion} the whole way.
     rich: |
-      {hero} thought about {companion} and forgot to watch the clock.
+      {hero} talked over the trip to {land} and forgot to watch the clock.
       Left alone, the clock hurried right along to home time.
       + It was almost a surprise when the teacher called {them}.
       {they} gathered {their} things and went out to the best hello of the day.

@@ -105,7 +105,7 @@ endings:
   - ages: any
     scene: { room: bedroom, pose: hold, mood: happy, prop: baby }
     simple: |
-      {hero} had a story for the baby now.
+      {hero} had a story for the baby, and love to spare.
       + Babies have so much to learn.
       “Once,” {they} whispered, “{I/we} {feat}.”
     rich: |

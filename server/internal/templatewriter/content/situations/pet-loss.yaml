@@ -41,8 +41,8 @@ openings:
       [else] {hero} had said goodbye to a dear pet.
       + It was the hardest goodbye of all.
     rich: |
-      [group] {hero} had had to say goodbye to the class pet, and it still hurt.
-      [else] {hero} had had to say goodbye to a pet, and it still hurt.
+      [group] {hero} had said goodbye to the class pet, and it still hurt.
+      [else] {hero} had said goodbye to a pet, and it still hurt.
       {their} eyes kept going to its favorite spot, all on their own.
       + It was strange that such a small space could be so empty.
       The sun lay there now, in the same old place, keeping it warm.

@@ -79,7 +79,7 @@ echoes:
     simple: |
       {hero} felt glad to share this job.
     rich: |
-      Having things was one thing, but right now {hero} would rather have help.
+      For once, here was a turn that {hero} would gladly have given away.
   - ages: any
     simple: |
       {hero} knew how hard waiting could be.
@@ -128,7 +128,7 @@ endings:
   - ages: any
     scene: { room: living_room, pose: sit, mood: happy }
     simple: |
-      {hero} had had more fun with {companion} than alone.
+      {hero} had enjoyed {companion}’s company more than playing alone.
       + Each turn would be one song long.
       So {they} chose to share and take turns.
     rich: |

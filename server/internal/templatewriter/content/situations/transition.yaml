@@ -139,7 +139,7 @@ endings:
   - ages: any
     scene: { room: playground, pose: walk, mood: happy }
     simple: |
-      {hero} had {feat}, and felt all done.
+      {hero} had {feat}, and could stop now.
       + {they} took one last look around.
       It was time to go, and off {they} went.
     rich: |

@@ -84,7 +84,7 @@ echoes:
     simple: |
       {hero} knew how it felt to have a bad day.
     rich: |
-      Still, whoever said those words had never seen what {hero} could do.
+      The mean words still stung, but {hero} kept going.
   - ages: any
     simple: |
       {hero} had been hurt today, and stayed kind.
@@ -100,11 +100,11 @@ endings:
   - ages: any
     scene: { room: classroom, pose: sit, mood: calm }
     simple: |
-      {companion} had needed help, and now {hero} did.
+      {hero} had helped in {land}, and now needed help too.
       + It felt good to get the words out.
       {they} told the teacher, who said, “I will help.”
     rich: |
-      {companion} had needed help and said so, and now {hero} told a teacher everything.
+      {hero} had helped in {land}, and now asked a teacher for help.
       The teacher listened to all of it and said that it was not {their} fault.
       + Telling had seemed like the heavy part, but not telling had been heavier.
       Then {they} pulled up a chair, and together they made a plan.
@@ -129,7 +129,7 @@ endings:
       {hero} told a grown-up, who helped {them} work out what to say next time.
       Together they practiced until it came out level and clear.
       + The grown-up would be close by and would be checking, too.
-      If {they} could face {land}, {they} could say, “Don’t talk to me like that.”
+      {they} had {feat}, so {they} could say, “Don’t talk to me like that.”
   - ages: any
     scene: { room: playground, pose: cheer, mood: happy, prop: ball }
     simple: |

@@ -120,7 +120,7 @@ endings:
       + There was even {a thing} in one sock.
       {they} had a wash, and it felt good.
     rich: |
-      The water ran warm, and for once {hero} did not rush it.
-      {they} thought about {companion} and washed every bit that needed washing.
+      {hero} had come back from {land} grubby to the elbows, and even {they} could see it.
+      The water ran warm, and for once {they} did not rush.
       + It felt rather good, though {they} did not plan to say so.
       Last of all, {they} reached for the towel and rubbed until {they} glowed.

@@ -1,5 +1,6 @@
 ages: young
 structure: three tries
+best_ages: { min: 2, max: 8 }
 tones: [calm]
 needs: [settle]
 title: "{hero} and the Kite"
