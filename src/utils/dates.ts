@@ -1,4 +1,6 @@
-import { differenceInCalendarDays, format, isSameYear } from 'date-fns';
+import { differenceInCalendarDays, format } from 'date-fns';
+
+const MAX_DAY_COUNT_WITHOUT_YEAR = 180;
 
 /** "Today", "Yesterday", "Friday", "Jan 2" or "Jan 2, 2026". */
 export function formatRelativeDay(date: Date | string, now = new Date()): string {
@@ -6,7 +8,7 @@ export function formatRelativeDay(date: Date | string, now = new Date()): string
   if (dayCount === 0) return 'Today';
   if (dayCount === 1) return 'Yesterday';
   if (dayCount > 1 && dayCount < 7) return format(date, 'EEEE');
-  return format(date, isSameYear(date, now) ? 'MMM d' : 'MMM d, yyyy');
+  return format(date, Math.abs(dayCount) <= MAX_DAY_COUNT_WITHOUT_YEAR ? 'MMM d' : 'MMM d, yyyy');
 }
 
 export type DayPeriod = 'morning' | 'afternoon' | 'evening';
