@@ -23,7 +23,9 @@ const webServer = [
     timeout: COLD_BUILD_TIMEOUT_MS,
   },
   {
-    command: `expo export dev --platform web --output-dir dist && serve dev/dist --no-clipboard --no-request-logging --listen tcp://127.0.0.1:${APP_PORT}`,
+    cwd: 'dev',
+    // Without --clear, Metro's cache would keep the API port of an earlier export.
+    command: `expo export --platform web --clear && serve dist --no-clipboard --no-request-logging --listen tcp://127.0.0.1:${APP_PORT}`,
     url: appUrl,
     env: { PORT: String(API_PORT), NO_UPDATE_CHECK: '1' },
     timeout: COLD_BUILD_TIMEOUT_MS,
