@@ -51,7 +51,7 @@ pages:
       {team} beat a drum to speed things up.
       Pit-pat-pit-pat went the line!
       + Dust flew, and hats flew too.
-      Now they were not there much faster.
+      But they still did not get there.
     rich: |
       “Maybe you just need to go faster,” said {team}, and got a drum.
       Pit-pat-pit-pat went the line, in a big cloud of dust.
@@ -93,9 +93,9 @@ pages:
     scene: { place: 1, pose: think, mood: calm, companion: worried, prop: rope }
     simple: |
       {team} made a loop of string, to think.
-      It had no front at all.
+      A loop has no front to follow.
       + Round and round it went.
-      Then {team} undid it, and there was one!
+      Then {team} undid it, and it had a front!
     rich: |
       {team} tied a bit of string in a loop and had a good look.
       It was all middle, with no front to it anywhere.

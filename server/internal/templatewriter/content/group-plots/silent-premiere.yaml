@@ -55,7 +55,7 @@ pages:
       [interest] {team} filled in with facts on {interest}.
       [else] {team} made a hug go crash.
     rich: |
-      The trouble was that from back there, no one could see the film.
+      The trouble was that from behind the screen, no one could see the film.
       {team} did a perfect horse, just as the hero opened a door.
       + The king rose to make his great speech, and he quacked.
       [interest] {team} did sounds based on {interest}, which landed on the sad part.

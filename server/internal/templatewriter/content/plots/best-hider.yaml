@@ -156,7 +156,7 @@ pages:
       [else] {hero} sang, “I keep jelly in my sock!”
       Hee, hee, HA, that hill was {companion}!
       + [short] No hill ever laughed like that.
-      [else] “But I don’t want the fun to end.”
+      [else] “I don’t want to stop,” said {companion}.
       [short]
       [else] “Now YOU go and seek your supper,” said {hero}.
     rich: |

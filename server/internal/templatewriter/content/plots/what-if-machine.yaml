@@ -208,4 +208,4 @@ bedtime:
     [else] In bed, one last what-if pinged at the back of {hero}’s {mind/minds}.
     {they} left it lying there unanswered, and turned the pillow over.
     + It pinged once more, without much hope.
-    Then its little light went out, and so did {theirs}.
+    Then its little light went out, and {they} slept.

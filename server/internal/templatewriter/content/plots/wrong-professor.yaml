@@ -96,7 +96,7 @@ pages:
       {they} tapped the gate with {a stick}, said “Hmm,” and tapped it again.
       [team] {partners} backed this up with some long words, a few of them real.
       [friend] The carpet had fetched {their} friend {friend}, who said “Hmm” as well.
-      [else] It was good advice in general, and {they} had found it on a poster.
+      [else] It was a good “Hmm,” and several people wrote it down.
       The gate did not move, except for the handle, which fell off.
       + “Brilliant,” said {companion}, though with a bit less force than before.
       @echo

@@ -75,17 +75,17 @@ echoes:
       The hot feeling started to climb again, and {hero} noticed it coming.
   - ages: any
     simple: |
-      {hero} wanted to roar, but did not.
+      {hero} felt hot and cross again.
     rich: |
-      {hero} wanted to yell, but yelling had not fixed anything last time.
+      It was the same big feeling as before, and {hero} knew it by now.
   - ages: any
     simple: |
-      {hero} felt the mad come back, and breathed.
+      {hero} felt the mad bubble up again.
     rich: |
       {hero} felt two fists forming and slowly let the fingers out again.
   - ages: any
     simple: |
-      {hero} felt a bit cross again, but stayed calm.
+      {hero} felt that big feeling come back.
     rich: |
       Somewhere inside {hero}, the old storm gave a low grumble.
 

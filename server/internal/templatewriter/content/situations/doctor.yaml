@@ -107,7 +107,7 @@ endings:
       When it was {their} turn, the doctor let {hero} listen to {their} own {heart/hearts}.
       After such a trip, the beat was still going strong.
       + If you listened the right way, it sounded a bit like {companion}.
-      {they} could have sworn it said {sound}, and {they} grinned and took a big breath.
+      Nothing had hurt so far, and {they} grinned and took a big breath.
   - ages: any
     scene: { room: clinic, pose: sit, mood: calm }
     simple: |

@@ -55,8 +55,10 @@ openings:
       {hero} did not like the toilet’s loud flush.
       + Whoosh, it went, like a big wet sneeze.
     rich: |
-      {hero} would not have minded the toilet if it were not for the flush.
-      It roared like a lion with a mouthful of water.
+      [young] {hero} would not have minded the toilet if it were not for the flush.
+      [else] {hero} avoided the bathroom down the hall, because of the noise.
+      [young] It roared like a lion with a mouthful of water.
+      [else] The flush in there sounded like a jet taking off.
       + It never did anything else, but it did that every time.
       {they} waited in the hall, where it was nice and quiet.
 
@@ -125,7 +127,7 @@ endings:
       + A grown-up gave a big thumbs-up.
       {they} {companion.moved} there like {companion}, just in time.
     rich: |
-      A little later, {hero} noticed the feeling before anyone had to ask.
+      A little later, {hero} needed the bathroom and did not put it off.
       “Back in a minute,” {they} said, as if it were nothing much.
       + The grown-up looked up, smiled, and wisely did not make a fuss.
       It was a much shorter trip than {land}, and {they} made it with time to spare.

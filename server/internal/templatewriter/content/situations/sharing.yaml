@@ -77,7 +77,7 @@ echoes:
       {hero} had been holding on tight all day, and it had not helped here either.
   - ages: any
     simple: |
-      {hero} felt glad to share this job.
+      This was as hard for {hero} as sharing.
     rich: |
       For once, here was a turn that {hero} would gladly have given away.
   - ages: any

@@ -117,8 +117,8 @@ endings:
   - ages: any
     scene: { room: living_room, pose: walk, mood: happy }
     simple: |
-      {hero} counted down, three, two, one, {sound}!
-      + That was how {companion} would do it.
+      {hero} counted down: three, two, one, stop!
+      + {companion} would have been proud.
       Then {they} went on to the next thing.
     rich: |
       This time {hero} did the counting, from five all the way down to one.

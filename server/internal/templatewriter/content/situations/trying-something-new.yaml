@@ -101,8 +101,8 @@ endings:
     scene: { room: playground, pose: cheer, mood: happy, prop: star }
     simple: |
       With {companion}, {hero} had tried and tried again.
-      + This might take a few as well.
-      So {they} gave the new thing a try, too.
+      + This might take a few tries, too.
+      So {they} took a breath, and joined in.
     rich: |
       Nothing had worked the first time in {land} either, so {hero} gave it a real try.
       Part of it went wrong, and part of it went surprisingly right.

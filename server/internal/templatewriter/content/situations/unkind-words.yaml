@@ -89,7 +89,7 @@ echoes:
     simple: |
       {hero} had been hurt today, and stayed kind.
     rich: |
-      {hero} knew how much mean words could hurt, and did not say any.
+      {hero} thought of the mean words, and chose to keep helping.
   - ages: any
     simple: |
       {hero} knew that friends keep trying.
