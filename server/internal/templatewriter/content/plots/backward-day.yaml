@@ -1,5 +1,5 @@
 ages: young
-best_ages: { min: 4, max: 8 }
+best_ages: { min: 5, max: 8 }
 structure: opposite day
 tones: [funny, curious]
 needs: [switch]
@@ -174,7 +174,7 @@ pages:
       [team] {partners} cut the cake, which came first.
       [else] The cake came first, of course.
       + It was upside-down cake.
-      “We don’t like you, {hero},” they said, with hugs.
+      “No, thank you, {hero}!” they cheered, with hugs.
     rich: |
       With the toys away, there was lots of time left for the picnic.
       [team] {partners} served the cake first, of course, and saved the soup for last.

@@ -160,14 +160,14 @@ pages:
       [short]
       [else] “Now YOU go and seek your supper,” said {hero}.
     rich: |
-      [interest] {hero} knew {interest} so well that {they} could get it all wrong on purpose.
+      [interest] {hero} knew that a giggle can’t hide, and made up a song about {interest}.
       [else] {hero} knew one thing that {companion} could never hide, and that was a giggle.
-      [interest] “Twinkle, twinkle, little sock,” {they} sang, “I keep {interest} in my clock!”
+      [interest] “Twinkle, twinkle, little sock,” {they} sang, “I love {interest} round the clock!”
       [else] “Twinkle, twinkle, little sock,” {they} sang, “I keep pickles in my clock!”
       The hill wobbled and snorted, and out burst {companion}, helpless with laughter.
       “But if I come to supper, the fun will be over,” {companion.they} said.
       + It is hard to look sad while giggling, but {companion.they} managed it.
-      “Then let supper hide, and you shout, ‘{refrain}!’” said {hero}.
+      “Then it’s your turn to seek your supper,” said {hero}, “so shout, ‘{refrain}!’”
   - length: long
     scene: { place: 2, pose: walk, mood: happy, companion: happy }
     simple: |
@@ -205,7 +205,7 @@ return:
     [team] {companion} ate up, and the children went back.
     [else] {companion} ate up, and {hero} went back.
   rich: |
-    Supper, said {companion} at last, was a very good game.
+    {companion} found every bite, and said that supper was a very good game.
     + “Noodle,” whispered {hero}, by way of saying goodbye.
     [team] Then the children counted down from ten, and at one they were back.
     [else] Then {hero} counted down from ten, and at one {they} {were} back.

@@ -122,11 +122,10 @@ pages:
   - length: short
     scene: { place: 3, pose: cheer, mood: happy, companion: happy, prop: blanket }
     simple: |
-      [interest] {hero} had learned about {interest} by watching.
+      [interest] {hero} could show it, like acting out {interest}!
       [else] Maybe {hero} could show them!
       [toy] {they} gave {favorite} a great big squeeze.
       [pet] {they} gave {favorite} a soft, warm squeeze.
-      [interest] So {they} showed how, with a big squeeze.
       [else] {they} gave {themself} a big, warm squeeze.
       “Oh, a HUG!” cried the {crowd}, piling in.
       + It was the biggest hug in {land}.

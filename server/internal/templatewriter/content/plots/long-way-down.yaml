@@ -129,7 +129,7 @@ pages:
   - length: short
     scene: { place: 1, pose: hold, mood: determined, companion: happy, prop: crayons }
     simple: |
-      [interest] A bit lower, {hero} drew a picture of {interest}.
+      [interest] A bit lower, {hero} drew a picture about {interest}.
       [else] So {hero} drew a cat a little way down.
       [color] {companion} crept down, so {hero} drew {favorite} stars.
       [favorite] {companion} crept down, so {hero} drew {favorite} next.

@@ -195,7 +195,7 @@ return:
     [color] As thanks, the town had the carpet dyed {favorite} for {hero}.
     [favorite] {hero} boarded the carpet, happy to be an expert on nothing but {favorite}.
     [else] {hero} had no idea how to steer a carpet, so {they} asked it.
-    + It seemed pleased to be spoken to.
+    + The carpet seemed pleased with how things had gone.
     It rolled all the way back, gave a small bow, and left.
 bedtime:
   scene: { room: bedroom, pose: sleep, mood: sleepy, prop: blanket }

@@ -28,7 +28,7 @@ openings:
       [young] But the rug had a loose thread, and the window had a bird in it.
       [else] But {their} thoughts kept slipping out the window and down the street.
       + Sitting still took a lot more work than it seemed to.
-      Then a page turned, and the whole room went quiet at once.
+      A page turned, and the whole room went quiet at once.
   - ages: any
     scene: { room: classroom, pose: wave, mood: frustrated }
     simple: |
@@ -70,7 +70,7 @@ openings:
       Group time had begun, and every voice in the room was going at once.
       {hero} wanted to hear what was planned, but it was lost in the noise.
       + It sounded like a tree full of birds who all had big news.
-      Then the teacher tapped a chime, and the note hung in the air.
+      The teacher tapped a chime, and the note hung in the air.
 
 echoes:
   - ages: any

@@ -131,7 +131,7 @@ endings:
       + The baby things could wait a bit.
       The hug was as big as {land}, and all {theirs}.
     rich: |
-      {companion} had asked for help, so {hero} asked for a turn too.
-      The grown-up put down the tiny laundry right away.
+      {hero} asked if a new baby meant less love to go around.
+      “Love is not cake,” said a grown-up, “so nobody’s slice shrinks.”
       + There would be time for the baby, and there would be time like this.
       {they} told the whole adventure, and not one word of it was missed.

@@ -77,7 +77,7 @@ echoes:
     simple: |
       {hero} had learned to try, and try again.
     rich: |
-      {hero} stopped and paid attention, the way you do when your body has news.
+      {hero} had felt this unsure before, outside the bathroom door.
   - ages: any
     simple: |
       Some things can’t be rushed, as {hero} knew.
@@ -108,7 +108,7 @@ endings:
       {hero} had {feat}, and now {they} went into the bathroom to try.
       Trying was the whole job, whether anything came of it or not.
       + {they} took {their} time, and nobody rushed {them}.
-      Afterward {they} washed {their} hands and gave the mirror a proud nod.
+      Afterward {they} flushed, washed {their} hands, and gave the mirror a proud nod.
   - ages: any
     scene: { room: living_room, pose: cheer, mood: happy, prop: star }
     simple: |
@@ -130,4 +130,4 @@ endings:
       A little later, {hero} needed the bathroom and did not put it off.
       “Back in a minute,” {they} said, as if it were nothing much.
       + The grown-up looked up, smiled, and wisely did not make a fuss.
-      It was a much shorter trip than {land}, and {they} made it with time to spare.
+      After {land}, it was an easy trip, and even the flush was no big deal.

@@ -111,7 +111,7 @@ endings:
       So {they} shared, and each kid got a turn.
     rich: |
       {hero} picked up a ball and looked for someone who needed a turn.
-      “You can be {companion},” {they} called, and let it go.
+      “Your turn,” {they} called, thinking of {companion}, and let it go.
       + That was the hard part, and it only lasted a second.
       The ball came flying right back, and {they} sent it off again.
   - ages: any

@@ -95,7 +95,7 @@ endings:
   - ages: young
     scene: { room: classroom, pose: wave, mood: happy }
     simple: |
-      {hero} had said bye to {companion}.
+      {hero} had left {land}, and that was okay.
       + The game would keep for next time, too.
       “Bye, game,” {they} said, “what’s next?”
     rich: |
