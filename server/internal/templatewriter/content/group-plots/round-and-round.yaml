@@ -1,5 +1,5 @@
 ages: young
-best_ages: { min: 3, max: 8 }
+best_ages: { min: 4, max: 8 }
 structure: follow the leader
 tones: [funny, curious]
 needs: [switch, together]

@@ -144,7 +144,7 @@ pages:
       [color] It was just {a favorite} can, tied to {companion}!
       [food] It was just a pot of {favorite}, tied to {companion}!
       [else] It was just {a container}, tied to {companion}!
-      “I ran from my own {companion.part}?” laughed {companion}.
+      “That noise was me?” laughed {companion}.
       + It was not scary one bit.
     rich: |
       [toy] {hero} gave {favorite} a squeeze, which made {them} feel one size braver.

@@ -100,7 +100,7 @@ pages:
       [toy] {hero} held {favorite} tight, and thought hard.
       [pet] {hero} gave {favorite} a pat, and thought hard.
       [friend] {hero} and {friend} had nothing else to try.
-      [team] {hero} and {partners} had nothing else to try.
+      [team] “What else can we try?” asked {partners}.
       [else] What else was there to try?
       + @echo
     rich: |

@@ -131,4 +131,4 @@ endings:
       On the new street, {hero} set out to explore, one corner at a time.
       There was a good wall, a friendly cat, and a kid on some steps.
       + The kid lifted one hand, not quite sure about it.
-      {companion} had been a stranger once too, so {they} waved at the kid.
+      {companion} had been a stranger once too, so {they} waved back.

@@ -89,7 +89,7 @@ echoes:
     simple: |
       {hero} had to stop and think again.
     rich: |
-      {hero} wished for five more minutes, and not for the first time that day.
+      Like leaving a good game, this was harder than it looked.
 
 endings:
   - ages: young

@@ -72,7 +72,7 @@ echoes:
     simple: |
       Packing had been much easier than this.
     rich: |
-      It was the are-we-there-yet part, when both ends seem far away.
+      Next to this, a long trip did not seem so hard to {hero}.
   - ages: any
     simple: |
       {hero} had not packed for this!
@@ -80,7 +80,7 @@ echoes:
       Of all the things {hero} had packed, not one was any use for this.
   - ages: any
     simple: |
-      No map could show {hero} what to do.
+      There was no map for this part.
     rich: |
       There was no map for this part, so {hero} would have to find the way.
 
@@ -123,7 +123,7 @@ endings:
     simple: |
       {hero} packed one more thing for the trip.
       + It took up no room at all.
-      It was {a thing} from {companion}, for luck.
+      It was {a thing} from {companion}, to feel brave.
     rich: |
       {hero} thought of one more thing that might be useful on a trip.
       {they} opened the bag an inch and slid in {a thing} from {companion}.
