@@ -122,7 +122,7 @@ pages:
   - length: short
     scene: { place: 3, pose: cheer, mood: happy, companion: happy, prop: blanket }
     simple: |
-      [interest] {hero} could show it, like acting out {interest}!
+      [interest] Watching had taught {hero} lots about {interest}.
       [else] Maybe {hero} could show them!
       [toy] {they} gave {favorite} a great big squeeze.
       [pet] {they} gave {favorite} a soft, warm squeeze.

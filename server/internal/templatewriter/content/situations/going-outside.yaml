@@ -119,7 +119,7 @@ endings:
     simple: |
       On went {hero}’s shoes and {coat/coats}.
       + That did not take long at all!
-      Outside, one cloud looked just like {companion}.
+      Out {they} went, to play at being {companion}!
     rich: |
       One sleeve, two sleeves, and {hero} {was} ready before the grown-ups were.
       {they} waited at the door, planning how to turn the yard into {land}.

@@ -97,7 +97,7 @@ endings:
     simple: |
       {hero} saved a space in line for {companion}.
       + That took a lot of room.
-      Then {they} lined up, with not one bump!
+      Then {they} lined up, happy in any spot.
     rich: |
       {hero} lined up and left a little elbow room this time.
       With nobody bumping anybody, the whole line came out straight.
@@ -108,7 +108,7 @@ endings:
     simple: |
       “{I/We} {feat},” whispered {hero}.
       + The news went from ear to ear.
-      Then {they} lined up, and off {they} went.
+      Any spot in line was fine for telling that!
     rich: |
       {hero} got in line and passed a whisper along it.
       “{I/We} {feat},” went the whisper, from one ear to the next.

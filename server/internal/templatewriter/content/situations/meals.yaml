@@ -104,7 +104,7 @@ endings:
   - ages: any
     scene: { room: kitchen, pose: sit, mood: happy, prop: apple }
     simple: |
-      Helping {companion} had made {hero} so hungry.
+      Helping {companion} had made {hero} hungry and brave.
       + The table was a good place to be.
       {they} sat right down and ate.
     rich: |

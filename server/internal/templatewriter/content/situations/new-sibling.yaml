@@ -116,9 +116,9 @@ endings:
   - ages: any
     scene: { room: living_room, pose: hold, mood: happy, prop: teddy }
     simple: |
-      {hero} had helped {companion}.
-      + A baby was the same, but small.
-      So {they} helped the baby too, with a soft toy.
+      {hero} gave the baby a toy {companion.kind}.
+      + It was just the right size.
+      “There’s always time for you,” said a grown-up.
     rich: |
       {hero} went through {their} old things and chose a soft one for the baby.
       It was not {their} very best one, and nobody said it had to be.

@@ -52,7 +52,7 @@ openings:
   - ages: any
     scene: { room: living_room, pose: think, mood: worried }
     simple: |
-      {hero} did not like the toilet’s loud flush.
+      {hero} felt shy of the big, loud toilet.
       + Whoosh, it went, like a big wet sneeze.
     rich: |
       [young] {hero} would not have minded the toilet if it were not for the flush.
@@ -116,10 +116,11 @@ endings:
       + The flush was just water, going for a ride.
       “Bye-bye, say hi to {companion}!”
     rich: |
-      {hero} used the toilet, and then there was only the flush to go.
+      {hero} got to the toilet in good time, with only the flush to go.
       It was only water, and it could not start until {they} said so.
       + That put {them} in charge, when you thought about it.
-      “Say hello to {land},” {they} said, and pushed the handle.
+      [young] “Say hello to {land},” {they} said, and pushed the handle.
+      [else] It was nothing next to {land}, so {they} pushed the handle.
   - ages: any
     scene: { room: living_room, pose: walk, mood: determined }
     simple: |

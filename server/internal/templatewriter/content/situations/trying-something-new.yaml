@@ -113,7 +113,7 @@ endings:
     simple: |
       Then {hero} had a try at the new thing.
       + It went a bit wrong, and a bit right.
-      Far away, {companion} gave a proud {sound}.
+      It was fun, and {companion} would be proud.
     rich: |
       {hero} stopped looking at the whole huge thing and found the first bit of it.
       The first bit, all by itself, was not so very hard.

@@ -48,7 +48,7 @@ openings:
       {hero} kept hearing the mean words.
       + It was just a joke, they said.
     rich: |
-      It was only a joke, some kids had said, and {hero} had even pretended to laugh.
+      It was only a joke, someone had said, and {hero} had even pretended to laugh.
       But a joke is supposed to be over afterward, and this one kept playing.
       + The worst part was the people who had heard it and said nothing.
       {they} lay back and stared at the ceiling while it played again.
@@ -66,7 +66,7 @@ openings:
     scene: { room: classroom, pose: think, mood: sad }
     simple: |
       [group] Some of {hero} had had a quarrel.
-      [else] {hero} and a pal had had a quarrel.
+      [else] A pal had said something mean to {hero}.
       + Sharp words had come out, and they still stung.
     rich: |
       The quarrel had started over almost nothing, and then the words got sharp.
@@ -100,9 +100,9 @@ endings:
   - ages: any
     scene: { room: classroom, pose: sit, mood: calm }
     simple: |
-      {hero} had helped in {land}, and now needed help too.
+      {hero} told the teacher about the mean words.
       + It felt good to get the words out.
-      {they} told the teacher, who said, “I will help.”
+      “You helped {companion}, and now I will help you.”
     rich: |
       {hero} had helped in {land}, and now asked a teacher for help.
       The teacher listened to all of it and said that it was not {their} fault.
@@ -133,7 +133,7 @@ endings:
   - ages: any
     scene: { room: playground, pose: cheer, mood: happy, prop: ball }
     simple: |
-      {hero} told a grown-up, who helped.
+      {hero} told a grown-up about the mean words.
       + Then a kind kid waved {them} over.
       There were more friends like {companion}, right here.
     rich: |
