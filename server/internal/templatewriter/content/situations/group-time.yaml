@@ -150,4 +150,4 @@ endings:
       {hero} had {feat}, so a circle of faces was not so much.
       {they} moved in closer, until there was no gap left.
       + One voice spoke, then the next, like a ball being passed along.
-      When a gap came in the talk, {they} {were} ready, and spoke up.
+      When a pause came in the talk, {they} {were} ready, and spoke up.
