@@ -9,12 +9,8 @@ import (
 	"fablelamp/server/internal/writing"
 )
 
-const (
-	// noneID stands for no prop and no companion, since a strict schema has no optional property.
-	noneID = "none"
-	// unnamedFigureCount is the number of children drawn for a group without names.
-	unnamedFigureCount = 4
-)
+// noneID stands for no prop and no companion, since a strict schema has no optional property.
+const noneID = "none"
 
 var (
 	propIDs              = slices.Concat([]string{noneID}, scene.Props)
@@ -120,7 +116,7 @@ func selectHeroIndexes(text string, heroNames []string) []int {
 	if len(indexes) == 0 {
 		figureCount := len(heroNames)
 		if figureCount == 0 {
-			figureCount = unnamedFigureCount
+			figureCount = scene.UnnamedFigureCount
 		}
 		for index := range figureCount {
 			indexes = append(indexes, index)

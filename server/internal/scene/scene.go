@@ -4,6 +4,9 @@ package scene
 // MaxHeroCount is the number of children that one illustration shows.
 const MaxHeroCount = 6
 
+// UnnamedFigureCount is the number of children drawn for a group without names.
+const UnnamedFigureCount = 4
+
 // Scene describes the illustration of one page.
 type Scene struct {
 	// Location is a location id or a room id from vocabulary.json.

@@ -15,10 +15,7 @@ import (
 	"fablelamp/server/internal/writing"
 )
 
-const (
-	unnamedFigureCount   = 4
-	quickGroupHistoryKey = "quick_group"
-)
+const quickGroupHistoryKey = "quick_group"
 
 // cast is the list of children in a story, lead first. It is never empty.
 // The members of a quick group are profiles without an id, and without a name when none was typed.
@@ -45,7 +42,7 @@ func findCast(tx *gorm.DB, ownerID uuid.UUID, input Input) (cast, error) {
 func buildQuickGroupCast(quickGroup QuickGroup) cast {
 	names := quickGroup.Names
 	if len(names) == 0 {
-		names = make([]string, unnamedFigureCount)
+		names = make([]string, scene.UnnamedFigureCount)
 	}
 	children := make([]profile.Child, len(names))
 	for index, name := range names {

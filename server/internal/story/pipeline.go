@@ -11,6 +11,7 @@ import (
 
 	"fablelamp/server/internal/moderation"
 	"fablelamp/server/internal/profile"
+	"fablelamp/server/internal/scene"
 	"fablelamp/server/internal/validation"
 	"fablelamp/server/internal/writing"
 )
@@ -82,7 +83,7 @@ func checkScenes(request writing.Request, draft writing.Draft) error {
 	}
 	heroCount := len(request.Heroes)
 	if heroCount == 0 {
-		heroCount = unnamedFigureCount
+		heroCount = scene.UnnamedFigureCount
 	}
 	for pageIndex, pageScene := range draft.Scenes {
 		for _, hero := range pageScene.Heroes {

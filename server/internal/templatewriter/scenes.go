@@ -12,9 +12,6 @@ import (
 // maxCloseHeroCount is the number of children that a close-up has room for.
 const maxCloseHeroCount = 2
 
-// unnamedFigureIndexes are the children drawn for a group without names.
-var unnamedFigureIndexes = []int{0, 1, 2, 3}
-
 // closePoses read best in a close-up.
 var closePoses = []string{"think", "breathe", "sleep"}
 
@@ -97,7 +94,7 @@ func chooseFraming(current, previous scene.Scene, pose string) string {
 // selectHeroIndexes returns the heroes that fit in a picture, those that text names first.
 func selectHeroIndexes(text string, heroNames []string) []int {
 	if len(heroNames) == 0 {
-		return unnamedFigureIndexes
+		heroNames = make([]string, scene.UnnamedFigureCount)
 	}
 	var named, others []int
 	for index, name := range heroNames {
