@@ -106,7 +106,7 @@ export function QuickStoryCard({ now, children }: PropsWithChildren<{ now: Date 
           autoCorrect={false}
         />
       )}
-      <Notice kind="error" message={error && (Object.values(error.fields)[0] ?? error.message)} />
+      <Notice kind="error" message={error?.specificMessage} />
       <Button
         icon="sparkles"
         label="Create"

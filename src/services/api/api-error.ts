@@ -16,6 +16,11 @@ export class ApiError extends Error {
     this.name = 'ApiError';
   }
 
+  /** For a place that has no fields: the first field's message says more than the general one. */
+  get specificMessage(): string {
+    return Object.values(this.fields)[0] ?? this.message;
+  }
+
   /** True when the same request can succeed later, so that a queued edit must be kept. */
   get isTemporary(): boolean {
     return ['unreachable', 'unavailable', 'internal', 'rate_limited', 'unauthorized'].includes(

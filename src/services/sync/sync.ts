@@ -31,9 +31,8 @@ function changesLibrary({ type }: Edit): boolean {
 function rejectEdit(edit: Edit, error: ApiError): void {
   // The server's stories did not change, so only a feed read from its start undoes the local edit.
   if (changesLibrary(edit)) useLibraryStore.setState({ cursor: undefined });
-  const message = Object.values(error.fields)[0] ?? error.message;
   useEditQueueStore.setState(({ rejectedEdits }) => ({
-    rejectedEdits: [...rejectedEdits, { edit, message }],
+    rejectedEdits: [...rejectedEdits, { edit, message: error.specificMessage }],
   }));
 }
 
