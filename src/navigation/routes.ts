@@ -19,7 +19,7 @@ export type StackParams = {
   Legal: { document: 'privacy' | 'terms' | 'licenses' };
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   StoryType: undefined;
-  Builder: { childId?: string; groupId?: string } | undefined;
+  Builder: { groupId?: string } | undefined;
   CounselorBuilder: { childId?: string } | undefined;
   Generating: { storyId: string; input: StoryInput };
   Safety: undefined;

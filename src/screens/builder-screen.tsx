@@ -55,17 +55,16 @@ export function BuilderScreen({ route: { params } }: ScreenProps<'Builder'>) {
   );
   const { isTablet } = useLayout();
   const latestHero = useLatestHero();
-  const initialChildId = params?.childId ?? latestHero?.id;
   const { createStory } = useCreateStory();
   const form = useForm<BuilderValues>({
     resolver: zodResolver(builderSchema),
     defaultValues: {
-      childIds: initialChildId ? [initialChildId] : [],
+      childIds: latestHero ? [latestHero.id] : [],
       ...(params?.groupId && {
         groupId: params.groupId,
         childIds: getPresentChildIds(params.groupId),
       }),
-      isFirstChild: !initialChildId,
+      isFirstChild: !latestHero,
       name: '',
       age: DEFAULT_AGE,
       appearance: null,
