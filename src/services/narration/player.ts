@@ -155,7 +155,7 @@ function openAudio(current: Playback, uri: string): void {
 
 function changeVoice(story: Story): void {
   const { status, pageNumber } = usePlayerStore.getState();
-  if (status === 'playing' || status === 'preparing') void loadStory(story, pageNumber);
+  if (status === 'playing' || status === 'preparing') void preparePlayback(story, pageNumber);
   else stopNarration();
 }
 
@@ -179,7 +179,7 @@ function watchStores(current: Playback): void {
   );
 }
 
-async function loadStory(story: Story, pageNumber: number): Promise<void> {
+async function preparePlayback(story: Story, pageNumber: number): Promise<void> {
   releasePlayback();
   const abortController = new AbortController();
   const current: Playback = { story, abortController, cleanups: [], pendingSeekCount: 0 };
@@ -210,5 +210,5 @@ export async function playNarration(story: Story, pageNumber: number): Promise<v
   if (isPaused && playback?.player && playback.story.id === story.id)
     return resumePlayer(playback.player);
   const isFinished = pageNumber === getClosingPageNumber(story);
-  await loadStory(story, isFinished ? COVER_PAGE_NUMBER : pageNumber);
+  await preparePlayback(story, isFinished ? COVER_PAGE_NUMBER : pageNumber);
 }

@@ -6,11 +6,11 @@ import { getFirstWord } from '@/utils/text';
 
 const nameCollator = new Intl.Collator();
 
-export function sortByName<Record extends { name: string }>(records: Record[]): Record[] {
+export function sortByName<Item extends { name: string }>(records: Item[]): Item[] {
   return [...records].sort((first, second) => nameCollator.compare(first.name, second.name));
 }
 
-function removeById<Record extends { id: string }>(records: Record[], id: string): Record[] {
+function removeById<Item extends { id: string }>(records: Item[], id: string): Item[] {
   return records.filter((record) => record.id !== id);
 }
 
