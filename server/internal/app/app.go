@@ -80,10 +80,11 @@ func New(ctx context.Context, settings config.Config, adapters Adapters, logger 
 func (app *App) buildServices(adapters Adapters, sender *mailer.Mailer) {
 	db, now, settings := app.DB, adapters.Now, app.settings
 	limiter := ratelimit.New(app.redisClient, settings.Redis.KeyPrefix, app.logger)
+	broker := pubsub.New(app.redisClient, settings.Redis.KeyPrefix, app.logger)
 	collectors := metrics.New()
 
 	stories := &story.Service{
-		DB: db, Queue: app.queue, Broker: pubsub.New(app.redisClient, settings.Redis.KeyPrefix), Limiter: limiter,
+		DB: db, Queue: app.queue, Broker: broker, Limiter: limiter,
 		Writer: adapters.StoryWriter, Moderator: adapters.Moderator, Metrics: collectors, Logger: app.logger, Now: now,
 		Timeout: settings.StoryTimeout, StoriesPerDay: settings.Limits.StoriesPerDay,
 	}

@@ -2,45 +2,25 @@ package story
 
 import (
 	"context"
-	"time"
 
 	"github.com/google/uuid"
 )
 
-// watchPollInterval bounds the delay after a notification that Redis lost.
-const watchPollInterval = 2 * time.Second
-
 // WatchStory calls send with the current story and again at each step, until it is ready or failed or ctx ends.
 func (service *Service) WatchStory(ctx context.Context, ownerID, storyID uuid.UUID, send func(Story) error) error {
-	ctx, cancel := context.WithCancel(ctx)
-	defer cancel()
-	// Subscribing before the first read leaves no gap. A nil channel leaves the polling below.
-	notifications, err := service.Broker.Subscribe(ctx, getTopic(storyID))
-	if err != nil {
-		service.Logger.WarnContext(ctx, "watching without notifications", "story_id", storyID, "error", err)
-	}
 	var sentStep Step
-	for {
+	return service.Broker.WaitUntil(ctx, getTopic(storyID), func() (bool, error) {
 		current, err := service.GetStory(ctx, ownerID, storyID)
 		if err != nil {
-			return err
+			return false, err
 		}
-		if current.Status != Generating {
-			return send(current)
+		hasEnded := current.Status != Generating
+		if !hasEnded && current.Step == sentStep {
+			return false, nil
 		}
-		if current.Step != sentStep {
-			if err := send(current); err != nil {
-				return err
-			}
-			sentStep = current.Step
-		}
-		select {
-		case <-ctx.Done():
-			return ctx.Err()
-		case <-notifications:
-		case <-time.After(watchPollInterval):
-		}
-	}
+		sentStep = current.Step
+		return hasEnded, send(current)
+	})
 }
 
 // setStep only logs a failure, because the story does not depend on its progress display.
@@ -54,9 +34,7 @@ func (service *Service) setStep(ctx context.Context, job storyJob, step Step) {
 }
 
 func (service *Service) publishChange(ctx context.Context, storyID uuid.UUID) {
-	if err := service.Broker.Publish(context.WithoutCancel(ctx), getTopic(storyID)); err != nil {
-		service.Logger.WarnContext(ctx, "change not published", "story_id", storyID, "error", err)
-	}
+	service.Broker.Publish(ctx, getTopic(storyID))
 }
 
 func getTopic(storyID uuid.UUID) string {
