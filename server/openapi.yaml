@@ -438,12 +438,49 @@ paths:
       parameters:
         - $ref: '#/components/parameters/Id'
         - $ref: '#/components/parameters/Voice'
+        - name: wait
+          in: query
+          description: Delays the reply for up to 10 seconds while the status is generating
+          schema: { type: boolean, default: false }
       responses:
         '200':
           description: OK
           content:
             application/json:
               schema: { $ref: '#/components/schemas/Narration' }
+        default: { $ref: '#/components/responses/Error' }
+  /stories/{id}/narration/pages/{pageIndex}:
+    get:
+      operationId: getPageNarration
+      summary: Status and sentence timings of one page, which is ready before the whole narration
+      description: >-
+        The reply waits for up to 10 seconds while the page is generating. Page 0 begins with the
+        title. A page is kept for 3 minutes from its job's start; the status is none without one.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/PageIndex'
+        - $ref: '#/components/parameters/Voice'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Narration' }
+        default: { $ref: '#/components/responses/Error' }
+  /stories/{id}/audio/pages/{pageIndex}:
+    get:
+      operationId: getPageAudio
+      summary: The MP3 of one ready page
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/PageIndex'
+        - $ref: '#/components/parameters/Voice'
+      responses:
+        '200':
+          description: OK
+          content:
+            audio/mpeg:
+              schema: { type: string, format: binary }
         default: { $ref: '#/components/responses/Error' }
   /stories/{id}/report:
     post:
@@ -654,6 +691,11 @@ components:
     Cursor: { name: cursor, in: query, schema: { type: string, maxLength: 128 } }
     Limit:
       { name: limit, in: query, schema: { type: integer, minimum: 1, maximum: 200, default: 30 } }
+    PageIndex:
+      name: pageIndex
+      in: path
+      required: true
+      schema: { type: integer, minimum: 0, maximum: 99 }
     Voice:
       name: voice
       in: query
@@ -1077,6 +1119,11 @@ components:
       type: object
       properties:
         voice: { type: string, maxLength: 32 }
+        startPageIndex:
+          type: integer
+          minimum: 0
+          maximum: 99
+          description: The page that a new job records first; 0 by default
     SentenceTiming:
       type: object
       required: [pageIndex, text, startMs, endMs]

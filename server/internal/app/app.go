@@ -99,7 +99,7 @@ func (app *App) buildServices(adapters Adapters, sender *mailer.Mailer) {
 			},
 			Profiles:       &profile.Service{DB: db, Now: now},
 			Stories:        stories,
-			Narrations:     &narration.Service{DB: db, Store: app.Store, Queue: app.narrationQueue, Stories: stories, Narrator: adapters.Narrator, Now: now},
+			Narrations:     &narration.Service{DB: db, Store: app.Store, Queue: app.narrationQueue, Broker: broker, Stories: stories, Narrator: adapters.Narrator, Now: now},
 			Reports:        &report.Service{DB: db, Store: app.Store, Stories: stories, Writer: adapters.StoryWriter, Moderator: adapters.Moderator, Now: now},
 			Billing:        &billing.Service{DB: db, Now: now, Settings: settings.Billing},
 			Waitlist:       &waitlist.Service{DB: db, Now: now},

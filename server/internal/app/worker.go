@@ -31,6 +31,7 @@ func (app *App) RunWorker(ctx context.Context) error {
 	periodicTasks := []periodicTask{
 		{"sweep story jobs", 2 * time.Second, app.API.Stories.SweepJobs},
 		{"fail overdue narrations", 10 * time.Second, app.API.Narrations.FailOverdueJobs},
+		{"delete expired narration pages", 10 * time.Second, app.API.Narrations.DeleteExpiredPages},
 		{"delete files", 2 * time.Second, app.FileCleanup.DeleteDueFiles},
 		{"delete old failed stories", time.Hour, app.API.Stories.DeleteOldFailedStories},
 		{"delete expired codes and sessions", 10 * time.Minute, app.API.Auth.DeleteExpiredRows},

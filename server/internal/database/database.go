@@ -8,6 +8,7 @@ import (
 	"fmt"
 	"time"
 
+	"github.com/jackc/pgx/v5/pgconn"
 	_ "github.com/jackc/pgx/v5/stdlib" // Registers the pgx driver.
 	"github.com/pressly/goose/v3"
 	"github.com/pressly/goose/v3/lock"
@@ -22,6 +23,8 @@ import (
 const (
 	maxConnectionIdleTime = time.Minute
 	connectTimeout        = 15 * time.Second
+
+	foreignKeyViolationCode = "23503"
 )
 
 // Open connects to PostgreSQL. The caller closes the returned pool.
@@ -75,4 +78,10 @@ func ReplaceNotFound(err, replacement error) error {
 		return replacement
 	}
 	return err
+}
+
+// IsForeignKeyViolation reports whether err is PostgreSQL's refusal of a reference to a missing row.
+func IsForeignKeyViolation(err error) bool {
+	postgresError, ok := errors.AsType[*pgconn.PgError](err)
+	return ok && postgresError.Code == foreignKeyViolationCode
 }

@@ -34,7 +34,7 @@ var sections = []struct{ name, query string }{
 			|| jsonb_build_object('heroes',
 				ARRAY(SELECT to_jsonb(story_heroes) FROM story_heroes WHERE story_id = stories.id ORDER BY hero_index))
 		FROM stories WHERE owner_id = ? ORDER BY created_at`},
-	{"narrations", "SELECT to_jsonb(narrations) - '{job_id,deadline_at}'::text[] FROM narrations WHERE owner_id = ? ORDER BY story_id, voice"},
+	{"narrations", "SELECT to_jsonb(narrations) - '{job_id,deadline_at,start_page_index}'::text[] FROM narrations WHERE owner_id = ? ORDER BY story_id, voice"},
 	{"parent_reports", "SELECT to_jsonb(parent_reports) FROM parent_reports WHERE owner_id = ? ORDER BY created_at"},
 	{"story_histories", "SELECT to_jsonb(story_histories) FROM story_histories WHERE owner_id = ?"},
 	{"content_flags", "SELECT to_jsonb(content_flags) FROM content_flags WHERE owner_id = ? ORDER BY created_at"},

@@ -14,13 +14,18 @@ import (
 
 func (server *Server) CreateNarration(ctx context.Context, request api.CreateNarrationRequestObject) (api.CreateNarrationResponseObject, error) {
 	ctx, user := getCaller(ctx)
-	created, err := server.Narrations.CreateNarration(ctx, user, request.ID, getVoiceID(getValue(request.Body).Voice))
+	input := getValue(request.Body)
+	created, err := server.Narrations.CreateNarration(ctx, user, request.ID, getVoiceID(input.Voice), getValue(input.StartPageIndex))
 	return api.CreateNarration200JSONResponse(encodeNarration(created)), err
 }
 
 func (server *Server) GetNarration(ctx context.Context, request api.GetNarrationRequestObject) (api.GetNarrationResponseObject, error) {
 	ctx, user := getCaller(ctx)
-	found, err := server.Narrations.GetNarration(ctx, user.ID, request.ID, getVoiceID(request.Params.VoiceParameter))
+	readNarration := server.Narrations.GetNarration
+	if getValue(request.Params.Wait) {
+		readNarration = server.Narrations.WaitForNarration
+	}
+	found, err := readNarration(ctx, user.ID, request.ID, getVoiceID(request.Params.VoiceParameter))
 	return api.GetNarration200JSONResponse(encodeNarration(found)), err
 }
 
@@ -34,6 +39,18 @@ func (server *Server) GetNarrationAudio(ctx context.Context, request api.GetNarr
 	getGinContext(ctx).Header("ETag", strconv.Quote(tag))
 	serveMP3(ctx, mp3)
 	return nil, nil
+}
+
+func (server *Server) GetPageNarration(ctx context.Context, request api.GetPageNarrationRequestObject) (api.GetPageNarrationResponseObject, error) {
+	ctx, user := getCaller(ctx)
+	found, err := server.Narrations.WaitForPage(ctx, user.ID, request.ID, getVoiceID(request.Params.VoiceParameter), request.PageIndex)
+	return api.GetPageNarration200JSONResponse(encodeNarration(found)), err
+}
+
+func (server *Server) GetPageAudio(ctx context.Context, request api.GetPageAudioRequestObject) (api.GetPageAudioResponseObject, error) {
+	ctx, user := getCaller(ctx)
+	mp3, err := server.Narrations.GetPageAudio(ctx, user.ID, request.ID, getVoiceID(request.Params.VoiceParameter), request.PageIndex)
+	return api.GetPageAudio200AudioMpegResponse{Body: bytes.NewReader(mp3), ContentLength: int64(len(mp3))}, err
 }
 
 func (server *Server) ListVoices(context.Context, api.ListVoicesRequestObject) (api.ListVoicesResponseObject, error) {

@@ -3,7 +3,6 @@ package narration
 import (
 	"context"
 	"errors"
-	"fmt"
 	"time"
 
 	"gorm.io/gorm"
@@ -35,6 +34,9 @@ func (service *Service) RunJob(ctx context.Context, jobID string) error {
 		return err
 	}
 	recorded, recordErr := service.recordNarration(ctx, narration)
+	if errors.Is(recordErr, errSuperseded) {
+		return nil
+	}
 
 	// The result is saved even when the worker is shutting down.
 	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), saveTimeout)
@@ -60,50 +62,6 @@ func (service *Service) FailOverdueJobs(ctx context.Context) error {
 		}
 	}
 	return nil
-}
-
-func (service *Service) recordNarration(ctx context.Context, narration Narration) (Narration, error) {
-	ctx, cancel := context.WithTimeout(ctx, narration.DeadlineAt.Sub(service.Now()))
-	defer cancel()
-	script, timings, err := service.loadScript(ctx, narration)
-	if err != nil {
-		return Narration{}, err
-	}
-	recording, err := service.Narrator.Narrate(ctx, narration.Voice, script)
-	if err != nil {
-		return Narration{}, fmt.Errorf("narrate story %s: %w", narration.StoryID, err)
-	}
-	for index, span := range recording.Spans {
-		timings[index].StartMs, timings[index].EndMs = int(span.Start.Milliseconds()), int(span.End.Milliseconds())
-	}
-	narration.Status, narration.Timings, narration.DurationMs = Ready, timings, int(recording.Duration.Milliseconds())
-	narration.AudioKey = fmt.Sprintf("%saudio-%s-%s.mp3", story.GetKeyPrefix(narration.OwnerID, narration.StoryID), narration.Voice, narration.JobID)
-	return narration, service.Store.PutObject(ctx, narration.AudioKey, "audio/mpeg", recording.MP3)
-}
-
-func (service *Service) loadScript(ctx context.Context, narration Narration) ([]Utterance, []Timing, error) {
-	narrated, err := service.Stories.GetReadyStory(ctx, narration.OwnerID, narration.StoryID)
-	if err != nil {
-		return nil, nil, err
-	}
-	var heroes []spokenHero
-	// The profile's pronunciation may be newer than the story, and applies while the name is the same.
-	err = service.DB.WithContext(ctx).Raw(`
-		SELECT heroes.name, COALESCE(children.student_ref, '') AS student_ref,
-			CASE WHEN children.hero_first_name = heroes.name THEN children.pronunciation
-				ELSE heroes.pronunciation END AS pronunciation
-		FROM story_heroes AS heroes LEFT JOIN children ON children.id = heroes.child_id
-		WHERE heroes.story_id = ? ORDER BY heroes.hero_index`, narration.StoryID).Scan(&heroes).Error
-	if err != nil {
-		return nil, nil, err
-	}
-	title := narrated.Title
-	// An adult's own title can hold a surname or a studentRef, so it never reaches the narrator.
-	if _, isRenamed := narrated.FieldEditTimes["title"]; isRenamed {
-		title = ""
-	}
-	script, timings := buildScript(title, narrated.Pages, heroes)
-	return script, timings, nil
 }
 
 func (service *Service) markFailed(ctx context.Context, narration Narration) error {
@@ -134,5 +92,9 @@ func (service *Service) saveStatus(ctx context.Context, previousStatus Status, n
 	if errors.Is(err, account.ErrNotFound) || errors.Is(err, story.ErrNotFound) {
 		return errSuperseded
 	}
-	return err
+	if err != nil {
+		return err
+	}
+	service.Broker.Publish(ctx, getTopic(narration.StoryID))
+	return nil
 }

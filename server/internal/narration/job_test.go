@@ -64,11 +64,12 @@ func TestDeletionRemovesTheAudio(t *testing.T) {
 
 			testserver.WaitUntil(t, "the bucket is empty", func() bool { return len(fixture.listKeys()) == 0 })
 			assert.Zero(t, fixture.server.CountRows("narrations"))
+			assert.Zero(t, fixture.server.CountRows("narration_pages"))
 		})
 	}
 }
 
-func TestJobRemovesItsFileAfterADeletionWhileItRan(t *testing.T) {
+func TestJobStopsAndStoresNothingAfterADeletionWhileItRuns(t *testing.T) {
 	for name, getPath := range deletionPaths {
 		t.Run(name, func(t *testing.T) {
 			var running fixture
@@ -80,8 +81,20 @@ func TestJobRemovesItsFileAfterADeletionWhileItRan(t *testing.T) {
 			require.NoError(t, running.server.API.Narrations.RunJob(t.Context(), running.createUnqueuedJob()))
 
 			assert.Empty(t, running.listKeys())
+			assert.Zero(t, running.server.CountRows("narration_pages"))
 		})
 	}
+}
+
+func TestJobRemovesItsFileWhenItWasFailedWhileItRan(t *testing.T) {
+	var running fixture
+	running = startFixture(t, account.Free, hookedNarrator(func([]narration.Utterance) error {
+		return running.server.DB.Exec("UPDATE narrations SET status = 'failed'").Error
+	}))
+
+	require.NoError(t, running.server.API.Narrations.RunJob(t.Context(), running.createUnqueuedJob()))
+
+	assert.Empty(t, running.listKeys())
 }
 
 func TestExportHoldsTheAudioAndItsTimings(t *testing.T) {

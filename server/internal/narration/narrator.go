@@ -22,9 +22,12 @@ type Span struct {
 	Start, End time.Duration
 }
 
-// Recording is a spoken script. Spans runs parallel to the script.
+// Recording is a spoken script.
 type Recording struct {
-	MP3      []byte
-	Spans    []Span
+	// MP3 holds only audio frames, so that the recordings of one voice concatenate to one MP3.
+	MP3 []byte
+	// Spans runs parallel to the script.
+	Spans []Span
+	// Duration is that of MP3, with the encoder's padding.
 	Duration time.Duration
 }

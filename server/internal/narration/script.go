@@ -34,6 +34,13 @@ type Timing struct {
 	EndMs   int    `json:"endMs"`
 }
 
+// pageScript is the part of a script that is recorded as one Page. Timings runs parallel to Utterances.
+type pageScript struct {
+	PageIndex  int
+	Utterances []Utterance
+	Timings    []Timing
+}
+
 // spokenHero holds what changes the spoken text of a story.
 type spokenHero struct {
 	Name          string
@@ -62,6 +69,20 @@ func buildScript(title string, pages []string, heroes []spokenHero) ([]Utterance
 		}
 	}
 	return script, timings
+}
+
+// splitScriptByPage joins the title to page 0, because it is too short to play while that page is recorded.
+func splitScriptByPage(script []Utterance, timings []Timing) []pageScript {
+	var pages []pageScript
+	for index, timing := range timings {
+		pageIndex := max(timing.PageIndex, 0)
+		if len(pages) == 0 || pages[len(pages)-1].PageIndex != pageIndex {
+			pages = append(pages, pageScript{PageIndex: pageIndex})
+		}
+		page := &pages[len(pages)-1]
+		page.Utterances, page.Timings = append(page.Utterances, script[index]), append(page.Timings, timing)
+	}
+	return pages
 }
 
 func collectReplacements(heroes []spokenHero) map[string]string {

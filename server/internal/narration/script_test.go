@@ -24,6 +24,27 @@ func TestTimingKeepsTheNameThatIsRespelled(t *testing.T) {
 	assert.Equal(t, []Timing{{Text: "Siobhán ran."}}, timings)
 }
 
+func TestSplitScriptByPage(t *testing.T) {
+	for name, testCase := range map[string]struct {
+		title    string
+		pages    []string
+		expected map[int][]string
+	}{
+		"title joins page 0":  {"Thump", []string{"Mila woke. Who?", "Fern."}, map[int][]string{0: {"Thump", "Mila woke.", "Who?"}, 1: {"Fern."}}},
+		"no title":            {"", []string{"Mila woke.", "Fern."}, map[int][]string{0: {"Mila woke."}, 1: {"Fern."}}},
+		"page without speech": {"", []string{"Mila woke.", "…", "Fern."}, map[int][]string{0: {"Mila woke."}, 2: {"Fern."}}},
+	} {
+		texts := map[int][]string{}
+		for _, page := range splitScriptByPage(buildScript(testCase.title, testCase.pages, nil)) {
+			for _, utterance := range page.Utterances {
+				texts[page.PageIndex] = append(texts[page.PageIndex], utterance.Text)
+			}
+		}
+
+		assert.Equal(t, testCase.expected, texts, name)
+	}
+}
+
 func TestSpokenText(t *testing.T) {
 	for name, testCase := range map[string]struct {
 		heroes         []spokenHero

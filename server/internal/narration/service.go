@@ -13,6 +13,7 @@ import (
 	"fablelamp/server/internal/account"
 	"fablelamp/server/internal/apperror"
 	"fablelamp/server/internal/objectstore"
+	"fablelamp/server/internal/pubsub"
 	"fablelamp/server/internal/queue"
 	"fablelamp/server/internal/story"
 )
@@ -46,6 +47,8 @@ type Narration struct {
 	AudioKey   string
 	DurationMs int
 	Timings    []Timing `gorm:"serializer:json"`
+	// StartPageIndex is the page that the job records first.
+	StartPageIndex int
 }
 
 // Service creates and serves narrations.
@@ -53,6 +56,7 @@ type Service struct {
 	DB       *gorm.DB
 	Store    *objectstore.Store
 	Queue    *queue.Queue
+	Broker   *pubsub.Broker
 	Stories  *story.Service
 	Narrator Narrator
 	Now      func() time.Time
@@ -62,7 +66,9 @@ type Service struct {
 }
 
 // CreateNarration starts a job unless the narration is ready or generating, and makes voiceID the story's voice.
-func (service *Service) CreateNarration(ctx context.Context, user account.User, storyID uuid.UUID, voiceID string) (Narration, error) {
+func (service *Service) CreateNarration(
+	ctx context.Context, user account.User, storyID uuid.UUID, voiceID string, startPageIndex int,
+) (Narration, error) {
 	voice, err := findVoice(voiceID)
 	if err != nil {
 		return Narration{}, err
@@ -78,6 +84,7 @@ func (service *Service) CreateNarration(ctx context.Context, user account.User, 
 				return errProVoice
 			}
 			narration.JobID, narration.Status, narration.DeadlineAt = jobID, Generating, service.Now().Add(JobTimeout)
+			narration.StartPageIndex = startPageIndex
 			if err := tx.Clauses(clause.OnConflict{UpdateAll: true}).Create(&narration).Error; err != nil {
 				return err
 			}

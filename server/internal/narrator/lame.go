@@ -3,33 +3,33 @@ package narrator
 import (
 	"bytes"
 	"context"
-	"errors"
 	"fmt"
-	"io"
 	"os/exec"
 	"strconv"
+	"time"
 )
 
-const lameProgram = "lame"
+const (
+	lameProgram = "lame"
+	// kilobitsPerSecond is constant so that players seek exactly.
+	kilobitsPerSecond = 48
+)
 
-// encodeMP3 encodes the PCM that writeSamples produces. The bitrate is constant so that players seek exactly.
-func encodeMP3(ctx context.Context, sampleRate int, writeSamples func(encoder io.Writer) error) ([]byte, error) {
-	kilohertz := strconv.FormatFloat(float64(sampleRate)/1000, 'f', -1, 64)
+// encodeMP3 omits the info frame (-t), which would misstate the length of concatenated files.
+func encodeMP3(ctx context.Context, audio clip) ([]byte, error) {
+	kilohertz := strconv.FormatFloat(float64(audio.sampleRate)/1000, 'f', -1, 64)
 	command := exec.CommandContext(ctx, lameProgram,
-		"--quiet", "-r", "-s", kilohertz, "-m", "m", "--cbr", "-b", "48", "-q", "7", "--noreplaygain", "-t", "-", "-")
-	var mp3 bytes.Buffer
-	command.Stdout = &mp3
-	input, err := command.StdinPipe()
+		"--quiet", "-r", "-s", kilohertz, "-m", "m", "--cbr", "-b", strconv.Itoa(kilobitsPerSecond), "-q", "7", "--noreplaygain", "-t", "-", "-")
+	command.Stdin = bytes.NewReader(audio.samples)
+	mp3, err := command.Output()
 	if err != nil {
-		return nil, err
+		return nil, fmt.Errorf("run %s: %w", lameProgram, err)
 	}
-	if err := command.Start(); err != nil {
-		return nil, fmt.Errorf("start lame: %w", err)
-	}
-	if err := errors.Join(writeSamples(input), input.Close(), command.Wait()); err != nil {
-		return nil, fmt.Errorf("encode MP3: %w", err)
-	}
-	return mp3.Bytes(), nil
+	return mp3, nil
+}
+
+func getMP3Duration(mp3 []byte) time.Duration {
+	return time.Duration(8*len(mp3)) * time.Millisecond / kilobitsPerSecond
 }
 
 func checkPrograms(programs ...string) error {

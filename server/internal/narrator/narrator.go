@@ -6,7 +6,6 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"io"
 
 	"golang.org/x/sync/errgroup"
 	"golang.org/x/sync/semaphore"
@@ -31,7 +30,7 @@ func newNarrator(synthesize synthesizeFunc, engineVoices map[string]string, conc
 	return &Narrator{synthesize, engineVoices, concurrency, semaphore.NewWeighted(int64(concurrency))}
 }
 
-// Narrate synthesizes the utterances in parallel and streams them, in order, into one encoder.
+// Narrate synthesizes the utterances in parallel and encodes them as one MP3.
 func (narrator *Narrator) Narrate(ctx context.Context, voiceID string, script []narration.Utterance) (narration.Recording, error) {
 	engineVoice, isKnown := narrator.engineVoices[voiceID]
 	if !isKnown {
@@ -40,31 +39,34 @@ func (narrator *Narrator) Narrate(ctx context.Context, voiceID string, script []
 	if len(script) == 0 {
 		return narration.Recording{}, errors.New("script is empty")
 	}
-	clips := make([]chan clip, len(script))
-	for index := range clips {
-		clips[index] = make(chan clip, 1)
+	clips, err := narrator.speakScript(ctx, engineVoice, script)
+	if err != nil {
+		return narration.Recording{}, err
 	}
-	var recording narration.Recording
+	joined, spans, err := joinClips(clips, script)
+	if err != nil {
+		return narration.Recording{}, err
+	}
+	mp3, err := encodeMP3(ctx, joined)
+	if err != nil {
+		return narration.Recording{}, err
+	}
+	return narration.Recording{MP3: mp3, Spans: spans, Duration: getMP3Duration(mp3)}, nil
+}
+
+func (narrator *Narrator) speakScript(ctx context.Context, engineVoice string, script []narration.Utterance) ([]clip, error) {
+	clips := make([]clip, len(script))
 	group, ctx := errgroup.WithContext(ctx)
-	group.SetLimit(narrator.concurrency + 1)
-	group.Go(func() (err error) {
-		recording, err = record(ctx, script, clips)
-		return err
-	})
+	group.SetLimit(narrator.concurrency)
 	for index, utterance := range script {
-		group.Go(func() error {
-			spoken, err := narrator.speak(ctx, engineVoice, utterance.Text)
-			if err != nil {
+		group.Go(func() (err error) {
+			if clips[index], err = narrator.speak(ctx, engineVoice, utterance.Text); err != nil {
 				return fmt.Errorf("synthesize utterance %d: %w", index, err)
 			}
-			clips[index] <- spoken
 			return nil
 		})
 	}
-	if err := group.Wait(); err != nil {
-		return narration.Recording{}, err
-	}
-	return recording, nil
+	return clips, group.Wait()
 }
 
 func (narrator *Narrator) speak(ctx context.Context, engineVoice, text string) (clip, error) {
@@ -79,41 +81,18 @@ func (narrator *Narrator) speak(ctx context.Context, engineVoice, text string) (
 	return parseWAV(wav)
 }
 
-func record(ctx context.Context, script []narration.Utterance, clips []chan clip) (narration.Recording, error) {
-	// The first clip gives the encoder its sample rate.
-	firstClip, err := receiveClip(ctx, clips[0])
-	if err != nil {
-		return narration.Recording{}, err
-	}
-	clips[0] <- firstClip
-	var recording narration.Recording
-	recording.MP3, err = encodeMP3(ctx, firstClip.sampleRate, func(encoder io.Writer) error {
-		for index, utterance := range script {
-			spoken, err := receiveClip(ctx, clips[index])
-			if err != nil {
-				return err
-			}
-			if spoken.sampleRate != firstClip.sampleRate {
-				return fmt.Errorf("utterance %d has the sample rate %d, expected %d", index, spoken.sampleRate, firstClip.sampleRate)
-			}
-			pause := buildSilence(utterance.Pause, spoken.sampleRate)
-			if _, err := encoder.Write(append(spoken.samples, pause.samples...)); err != nil {
-				return fmt.Errorf("write to lame: %w", err)
-			}
-			span := narration.Span{Start: recording.Duration, End: recording.Duration + spoken.getDuration()}
-			recording.Spans = append(recording.Spans, span)
-			recording.Duration = span.End + pause.getDuration()
+// joinClips appends each utterance's pause to its clip, and returns the position of each clip.
+func joinClips(clips []clip, script []narration.Utterance) (clip, []narration.Span, error) {
+	joined := clip{sampleRate: clips[0].sampleRate}
+	spans := make([]narration.Span, len(clips))
+	for index, spoken := range clips {
+		if spoken.sampleRate != joined.sampleRate {
+			return clip{}, nil, fmt.Errorf("utterance %d has the sample rate %d, expected %d", index, spoken.sampleRate, joined.sampleRate)
 		}
-		return nil
-	})
-	return recording, err
-}
-
-func receiveClip(ctx context.Context, source <-chan clip) (clip, error) {
-	select {
-	case received := <-source:
-		return received, nil
-	case <-ctx.Done():
-		return clip{}, ctx.Err()
+		spans[index].Start = joined.getDuration()
+		joined.samples = append(joined.samples, spoken.samples...)
+		spans[index].End = joined.getDuration()
+		joined.samples = append(joined.samples, buildSilence(script[index].Pause, joined.sampleRate).samples...)
 	}
+	return joined, spans, nil
 }

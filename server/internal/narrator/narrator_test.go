@@ -94,10 +94,23 @@ func TestFliteSpeaksInsideEachSpanAndIsSilentBetween(t *testing.T) {
 	assert.Less(t, measurePeak(audio, narration.Span{Start: first.End + 200*time.Millisecond, End: second.Start}), 0.01)
 }
 
+func TestConcatenatedRecordingsLastTheSumOfTheirDurations(t *testing.T) {
+	const recordingCount = 20
+	requirePrograms(t, lameProgram)
+	for _, sampleRate := range []int{16000, 22050, 24000, 44100} {
+		mp3, err := encodeMP3(t.Context(), buildSilence(1234*time.Millisecond, sampleRate))
+		require.NoError(t, err)
+
+		decoded := decodeMP3(t, bytes.Repeat(mp3, recordingCount))
+
+		assert.InDelta(t, recordingCount*getMP3Duration(mp3).Seconds(), decoded.getDuration().Seconds(), 0.1, "sampleRate %d", sampleRate)
+	}
+}
+
 func TestEachFliteVoiceSoundsDifferent(t *testing.T) {
 	recordings := map[string]bool{}
 	for _, voice := range narration.Voices {
-		recordings[narrateSentence(t, newFlite(t), voice.ID, "Good night, toes and tail.").Duration.String()] = true
+		recordings[narrateSentence(t, newFlite(t), voice.ID, "Good night, toes and tail.").Spans[0].End.String()] = true
 	}
 
 	assert.Len(t, recordings, len(narration.Voices))
@@ -108,7 +121,7 @@ func TestFliteSpeaksANameOutsideASCIIAsItsTransliteration(t *testing.T) {
 	for name, transliteration := range map[string]string{"Zoë": "Zoe", "Σοφία": "Sophia", "李明": "Li Ming"} {
 		expected := narrateSentence(t, flite, narration.StandardVoiceID, transliteration+" waved.")
 
-		assert.Equal(t, expected.Duration, narrateSentence(t, flite, narration.StandardVoiceID, name+" waved.").Duration, name)
+		assert.Equal(t, expected.Spans, narrateSentence(t, flite, narration.StandardVoiceID, name+" waved.").Spans, name)
 	}
 }
 

@@ -31,7 +31,7 @@ type request struct {
 // send calls operation, which is a method and a path of openapi.yaml.
 func (call request) send(client *testserver.Client, operation string) testserver.Response {
 	method, path, _ := strings.Cut(operation, " ")
-	path = strings.NewReplacer("{id}", call.parameter, "{voice}", call.parameter).Replace(path) + call.query
+	path = strings.NewReplacer("{id}", call.parameter, "{voice}", call.parameter, "{pageIndex}", "0").Replace(path) + call.query
 	if _, isPDF := call.body.([]byte); isPDF {
 		return client.Send(method, path, call.body, "Content-Type", "application/pdf")
 	}
@@ -76,6 +76,9 @@ func buildResourceRequests(owner ownerAccount) map[string][]request {
 		"PATCH /reports/{id}":         {{parameter: owner.reportID, body: object{"homeTip": "Practice at bedtime."}}},
 		"PUT /reports/{id}/pdf":       {{parameter: owner.reportID, body: pdfContent}},
 		"GET /reports/{id}/pdf":       {{parameter: owner.reportID}},
+
+		"GET /stories/{id}/audio/pages/{pageIndex}":     {{parameter: owner.storyID}},
+		"GET /stories/{id}/narration/pages/{pageIndex}": {{parameter: owner.storyID}},
 	}
 }
 
