@@ -67,6 +67,20 @@ test('narration turns the pages', async ({ page }) => {
   await expectOpenPage(page, 'Page 1 of 5');
 });
 
+test('narration plays page by page until the whole story has downloaded', async ({ page }) => {
+  let allowDownload;
+  const permission = new Promise((resolve) => (allowDownload = resolve));
+  await page.route(/\/audio\?voice=/, (route) => permission.then(() => route.continue()));
+
+  await startNarration(page);
+  await expect(getOpenPageText(page, 'Page 2 of 5')).toBeVisible({ timeout: 60_000 });
+  await expect(page.getByRole('slider')).toBeHidden();
+
+  allowDownload();
+  await expectAudioToAdvance(page);
+  await expect(getOpenPageText(page, 'Page 3 of 5')).toBeVisible({ timeout: 60_000 });
+});
+
 test('dragging the seek bar moves to the last page', async ({ page }) => {
   await startNarration(page);
   await pressButton(page, 'Pause');

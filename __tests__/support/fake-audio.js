@@ -15,8 +15,11 @@ class FakeAudioPlayer {
   }
 
   replace(source) {
-    this.source = source;
-    if (source) void Promise.resolve().then(() => this.emitStatus());
+    Object.assign(this, { source, isLoaded: false, currentTime: 0 });
+    void Promise.resolve().then(() => {
+      this.isLoaded = true;
+      this.emitStatus();
+    });
   }
 
   addListener(_eventName, listener) {
@@ -26,7 +29,7 @@ class FakeAudioPlayer {
 
   emitStatus({ playing = this.playing, currentTime = this.currentTime, ...overrides } = {}) {
     Object.assign(this, { playing, currentTime });
-    const status = { isLoaded: true, error: null, playing, currentTime, ...overrides };
+    const status = { isLoaded: this.isLoaded, error: null, playing, currentTime, ...overrides };
     [...this.listeners].forEach((listener) => listener(status));
   }
 

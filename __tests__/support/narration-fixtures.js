@@ -18,6 +18,22 @@ export const buildNarration = (overrides) => ({
   ...overrides,
 });
 
+/** The part of `buildNarration` that the server records as one page. Page 0 begins with the title. */
+export function buildPageNarration(pageIndex) {
+  const timings = buildNarration().timings.filter(
+    (timing) => Math.max(timing.pageIndex, 0) === pageIndex,
+  );
+  const offsetMs = timings[0].startMs;
+  return buildNarration({
+    durationMs: timings.length * 2000,
+    timings: timings.map((timing) => ({
+      ...timing,
+      startMs: timing.startMs - offsetMs,
+      endMs: timing.endMs - offsetMs,
+    })),
+  });
+}
+
 export const CREATE_NARRATION_ROUTE = 'POST /stories/story-1/audio';
 
 export const narrationRoutes = {

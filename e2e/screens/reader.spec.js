@@ -27,6 +27,7 @@ test('reader pages', async ({ page, openApp, checkScreen }) => {
   await turnPages(page, 2);
   await startNarration(page);
   await pressButton(page, 'Pause');
+  await expect(page.getByRole('slider')).toBeVisible();
   await checkScreen('reader-narration');
   await pressButton(page, 'Close');
   await checkScreen('mini-player');
@@ -34,6 +35,16 @@ test('reader pages', async ({ page, openApp, checkScreen }) => {
   while (await page.getByRole('button', { name: 'Next page' }).isEnabled())
     await turnPages(page, 1);
   await checkScreen('reader-closing');
+});
+
+test('reader before the whole narration has downloaded', async ({ page, openApp, checkScreen }) => {
+  await openChildStory({ page, openApp });
+  await page.route(/\/audio(\/pages\/1)?\?voice=/, () => undefined);
+  await turnPages(page, 1);
+  await startNarration(page);
+  await checkScreen('reader-narration-first-page');
+  await page.getByRole('button', { name: 'Cancel narration' }).waitFor({ timeout: 60_000 });
+  await checkScreen('reader-narration-preparing');
 });
 
 test('reader page of a fluent reader', async ({ page, openApp, checkScreen }) => {

@@ -7,7 +7,9 @@ export type PlayerStatus = 'idle' | 'preparing' | 'playing' | 'paused' | 'failed
 export interface PlayerState {
   story: Story | null;
   status: PlayerStatus;
+  /** That of one page, until the whole story has downloaded and `canSeek` is true. */
   narration: Narration | null;
+  canSeek: boolean;
   positionMs: number;
   /** The page that the narration is on, or will start from. */
   pageNumber: number;
@@ -20,6 +22,7 @@ export const IDLE_PLAYER_STATE: PlayerState = {
   story: null,
   status: 'idle',
   narration: null,
+  canSeek: false,
   positionMs: 0,
   pageNumber: 0,
   errorMessage: null,

@@ -74,7 +74,7 @@ afterEach(() => {
 });
 
 describe('loading', () => {
-  it('polls until the narration is ready, then plays the downloaded file', async () => {
+  it('waits until the narration is ready, then plays the downloaded file', async () => {
     api.routes[CREATE_NARRATION_ROUTE] = buildNarration({ status: 'generating' });
     api.routes['GET /stories/story-1/narration'] = buildNarration();
     const player = await startPlaying();
@@ -106,7 +106,7 @@ describe('loading', () => {
     await setUpAccount('free');
     useSettingsStore.setState({ narrationVoice: 'warm' });
     await startPlaying();
-    expect(api.getRequests(CREATE_NARRATION_ROUTE)[0].body).toEqual({ voice: 'standard' });
+    expect(api.getRequests(CREATE_NARRATION_ROUTE)[0].body.voice).toBe('standard');
   });
 
   it('fetches the narration again when its timings are corrupt', async () => {

@@ -1,11 +1,13 @@
 import {
+  convertPosition,
   findSentenceRange,
   formatPlaybackTime,
   getPageNumberAt,
   getPageStartMs,
+  isBetweenSentences,
 } from '@/services/narration/timings';
 
-import { buildNarration } from '../../support/narration-fixtures';
+import { buildNarration, buildPageNarration } from '../../support/narration-fixtures';
 
 const narration = buildNarration();
 
@@ -44,4 +46,28 @@ it.each([
   [600_000, '10:00'],
 ])('formats %i ms as %s', (timeMs, expected) => {
   expect(formatPlaybackTime(timeMs)).toBe(expected);
+});
+
+it.each([
+  [0, false],
+  [1499, false],
+  [1500, true],
+  [1999, true],
+  [2000, false],
+  [9900, true],
+])('says that %i ms is between sentences: %s', (positionMs, expected) => {
+  expect(isBetweenSentences(narration.timings, positionMs)).toBe(expected);
+});
+
+it.each([
+  [0, 6000],
+  [1900, 7900],
+  [2500, 8500],
+])('converts %i ms of the second page to %i ms of the story', (positionMs, expectedMs) => {
+  expect(convertPosition(positionMs, buildPageNarration(1), narration)).toBe(expectedMs);
+});
+
+it('converts a position in a title that the target lacks to the first sentence', () => {
+  const untitled = buildNarration({ timings: narration.timings.slice(1) });
+  expect(convertPosition(500, narration, untitled)).toBe(2000);
 });

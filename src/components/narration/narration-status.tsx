@@ -26,10 +26,12 @@ function PageDots({ pageCount, pageNumber }: { pageCount: number; pageNumber: nu
   ));
 }
 
-/** The seek bar, the narration's progress or its error; before the first Play, the page dots. */
+/** The seek bar, the narration's progress or its error; otherwise the page dots. */
 export function NarrationStatus({ story, pageNumber }: { story: Story; pageNumber: number }) {
   const isPreparing = useStoryPlayer(story.id, ({ status }) => status === 'preparing');
-  const durationMs = useStoryPlayer(story.id, ({ narration }) => narration?.durationMs);
+  const durationMs = useStoryPlayer(story.id, ({ narration, canSeek }) =>
+    canSeek ? narration?.durationMs : undefined,
+  );
   const errorMessage = useStoryPlayer(story.id, (state) => state.errorMessage);
   useAnnouncement(isPreparing ? PREPARING_MESSAGE : null);
 

@@ -18,7 +18,7 @@ export function SeekBar({ durationMs }: { durationMs: number }) {
 
   function changePosition(positionMs: number) {
     // A screen reader changes the value without a drag.
-    if (draggedMs === null) void seekToPosition(positionMs);
+    if (draggedMs === null) seekToPosition(positionMs);
     else setDraggedMs(positionMs);
   }
 
@@ -40,7 +40,7 @@ export function SeekBar({ durationMs }: { durationMs: number }) {
         onSlidingStart={() => setDraggedMs(playedMs)}
         onValueChange={changePosition}
         onSlidingComplete={(positionMs) => {
-          void seekToPosition(positionMs);
+          seekToPosition(positionMs);
           setDraggedMs(null);
         }}
         minimumTrackTintColor={colors.accent}

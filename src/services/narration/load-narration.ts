@@ -13,12 +13,17 @@ import { useSettingsStore } from '@/store/settings-store';
 
 export const STANDARD_VOICE = 'standard';
 
-const INITIAL_POLL_DELAY_MS = 200;
-const MAX_POLL_DELAY_MS = 2000;
-const POLL_DELAY_GROWTH = 1.2;
-const NARRATION_TIMEOUT_MS = 180_000;
 const OFFLINE_MESSAGE = 'This story’s audio isn’t saved yet. Connect once to listen.';
 const FAILURE_MESSAGE = 'We couldn’t get the narration ready.';
+
+export interface NarrationLoad {
+  /** True when the server is still recording, so that single pages are ready before `result`. */
+  isGenerating: boolean;
+  result: Promise<SavedNarration>;
+}
+
+/** By story and voice. A download outlasts its playback, so that a story that was heard plays offline. */
+const activeDownloads = new Map<string, Promise<SavedNarration>>();
 
 /** The chosen voice, or the standard one while the plan is free. The choice survives a lapse. */
 export function getEffectiveVoice(): string {
@@ -29,44 +34,52 @@ export function getEffectiveVoice(): string {
 async function requestNarration(
   storyId: string,
   voice: string,
-  signal: AbortSignal,
+  startPageIndex: number,
 ): Promise<Narration> {
-  const deadline = Date.now() + NARRATION_TIMEOUT_MS;
-  let delayMs = INITIAL_POLL_DELAY_MS;
-  let narration = await narrationApi.createNarration(storyId, voice);
-  while (narration.status === 'generating' && Date.now() < deadline) {
-    await new Promise((resolve) => setTimeout(resolve, delayMs));
-    if (signal.aborted) throw new Error(`The narration request of story ${storyId} was aborted`);
-    delayMs = Math.min(delayMs * POLL_DELAY_GROWTH, MAX_POLL_DELAY_MS);
-    narration = await narrationApi.getNarration(storyId, voice);
-  }
-  if (narration.status !== 'ready') throw new ApiError('unavailable', FAILURE_MESSAGE);
-  return narration;
+  if (!useConnectivityStore.getState().isOnline) throw new ApiError('unreachable', OFFLINE_MESSAGE);
+  return narrationApi.createNarration(storyId, voice, startPageIndex);
 }
 
-async function fetchNarration(
-  storyId: string,
-  voice: string,
-  signal: AbortSignal,
-): Promise<SavedNarration> {
-  if (!useConnectivityStore.getState().isOnline) throw new ApiError('unreachable', OFFLINE_MESSAGE);
-  await saveNarration(storyId, await requestNarration(storyId, voice, signal));
-  const savedNarration = await readSavedNarration(storyId, voice);
+async function downloadWhenReady(storyId: string, requested: Narration): Promise<SavedNarration> {
+  let narration = requested;
+  // The server delays each reply, because Android suspends JavaScript timers while the screen is off.
+  while (narration.status === 'generating')
+    narration = await narrationApi.waitForNarration(storyId, requested.voice);
+  if (narration.status !== 'ready') throw new ApiError('unavailable', FAILURE_MESSAGE);
+
+  await saveNarration(storyId, narration);
+  const savedNarration = await readSavedNarration(storyId, narration.voice);
   if (!savedNarration) throw new ApiError('unavailable', FAILURE_MESSAGE);
   return savedNarration;
 }
 
-/** Prefers the saved copy in the chosen voice, then the server, then a saved copy in another voice. */
-export async function loadNarration(storyId: string, signal: AbortSignal): Promise<SavedNarration> {
-  const voice = getEffectiveVoice();
-  try {
-    return (
-      (await readSavedNarration(storyId, voice)) ?? (await fetchNarration(storyId, voice, signal))
-    );
-  } catch (error) {
-    const otherVoice = getSavedVoices(storyId).find((savedVoice) => savedVoice !== voice);
-    const otherNarration = otherVoice && (await readSavedNarration(storyId, otherVoice));
-    if (otherNarration) return otherNarration;
-    throw error;
-  }
+function downloadOnce(storyId: string, requested: Narration): Promise<SavedNarration> {
+  const key = `${storyId}/${requested.voice}`;
+  const download =
+    activeDownloads.get(key) ??
+    downloadWhenReady(storyId, requested).finally(() => activeDownloads.delete(key));
+  activeDownloads.set(key, download);
+  return download;
+}
+
+/** Prefers the saved copy in `voice`, then the server, then a saved copy in another voice. */
+export async function loadNarration(
+  storyId: string,
+  voice: string,
+  startPageIndex: number,
+): Promise<NarrationLoad> {
+  const savedNarration = await readSavedNarration(storyId, voice);
+  if (savedNarration) return { isGenerating: false, result: Promise.resolve(savedNarration) };
+
+  const request = requestNarration(storyId, voice, startPageIndex);
+  const requested = await request.catch(() => null);
+  const result = request
+    .then((narration) => downloadOnce(storyId, narration))
+    .catch(async (error: unknown) => {
+      const otherVoice = getSavedVoices(storyId).find((savedVoice) => savedVoice !== voice);
+      const otherNarration = otherVoice && (await readSavedNarration(storyId, otherVoice));
+      if (otherNarration) return otherNarration;
+      throw error;
+    });
+  return { isGenerating: requested?.status === 'generating', result };
 }

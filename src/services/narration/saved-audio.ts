@@ -32,7 +32,7 @@ export const useSavedAudioStore = createPersistedStore<{ voices: Record<string, 
   initialState: { voices: {} },
 });
 
-function getAudioDirectory(storyId: string): string {
+export function getAudioDirectory(storyId: string): string {
   return `${getStoryDirectory(storyId)}/audio`;
 }
 

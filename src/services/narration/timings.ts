@@ -25,6 +25,24 @@ export function getPageStartMs({ timings, durationMs }: Narration, pageNumber: n
   return timings.find(({ pageIndex }) => pageIndex + 1 >= pageNumber)?.startMs ?? durationMs;
 }
 
+export function isBetweenSentences(timings: SentenceTiming[], positionMs: number): boolean {
+  return !timings.some(({ startMs, endMs }) => startMs <= positionMs && positionMs < endMs);
+}
+
+/**
+ * Converts a position in `source` to the same point of the same sentence in `target`.
+ * A sentence that `target` lacks, such as the title after a rename, gives the start of its page.
+ */
+export function convertPosition(positionMs: number, source: Narration, target: Narration): number {
+  const sentence = source.timings[findSentenceIndex(source.timings, positionMs)];
+  if (source === target || !sentence) return positionMs;
+  const isOnSamePage = ({ pageIndex }: SentenceTiming) => pageIndex === sentence.pageIndex;
+  const indexOnPage = source.timings.filter(isOnSamePage).indexOf(sentence);
+  const targetSentence = target.timings.filter(isOnSamePage)[indexOnPage];
+  if (!targetSentence) return getPageStartMs(target, sentence.pageIndex + 1);
+  return targetSentence.startMs + positionMs - sentence.startMs;
+}
+
 /** Locates a sentence in `pageText`. It searches in order, because a refrain can repeat on a page. */
 export function findSentenceRange(
   pageText: string,
