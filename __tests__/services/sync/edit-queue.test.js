@@ -116,6 +116,40 @@ it.each([
   expect(useEditQueueStore.getState().queuedEdits).toHaveLength(1);
 });
 
+describe('an edit that keeps meeting 500', () => {
+  async function syncThreeTimes(routes) {
+    const context = await setUpOffline({
+      routes: {
+        'PUT /children/a': buildErrorReply(500, 'internal', 'Something went wrong.'),
+        'PUT /children/b': {},
+        ...routes,
+      },
+    });
+    await queueEdit(buildSaveEdit('a', 'Mila'));
+    await queueEdit(buildSaveEdit('b', 'Theo'));
+    await requestSync();
+    for (let syncCount = 0; syncCount < 3; syncCount += 1) await reconnectAndSync();
+    return context;
+  }
+
+  it('is shown as rejected, with its text', async () => {
+    await syncThreeTimes();
+    expect(useEditQueueStore.getState().rejectedEdits).toMatchObject([
+      { edit: buildSaveEdit('a', 'Mila'), message: 'Something went wrong.' },
+    ]);
+  });
+
+  it('stops blocking the next edit', async () => {
+    const { api } = await syncThreeTimes();
+    expect(api.getRequests('PUT /children/b')).toHaveLength(1);
+  });
+
+  it('stays queued while the whole server fails', async () => {
+    await syncThreeTimes({ 'GET /me': buildErrorReply(500, 'internal') });
+    expect(useEditQueueStore.getState().queuedEdits).toHaveLength(2);
+  });
+});
+
 it('treats the deletion of a missing story as done', async () => {
   await setUpOffline({ routes: { 'DELETE /stories/story-1': buildErrorReply(404, 'not_found') } });
   await queueEdit({ type: 'deleteStory', id: 'story-1' });

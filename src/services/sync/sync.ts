@@ -17,6 +17,9 @@ import { useTokenStore } from '@/store/token-store';
 /** The error of the last sync, or null after a success. */
 export const useSyncStore = create<{ error: ApiError | null }>(() => ({ error: null }));
 
+const MAX_SERVER_ERROR_COUNT = 3;
+const serverErrorCounts = new WeakMap<Edit, number>();
+
 let activeSync: Promise<void> | null = null;
 let requestCount = 0;
 
@@ -36,11 +39,21 @@ function rejectEdit(edit: Edit, error: ApiError): void {
   }));
 }
 
+/** An edit that alone keeps getting status 500 counts as rejected, or it would block every later sync. */
+async function shouldRetryEdit(edit: Edit, error: ApiError): Promise<boolean> {
+  if (error.code !== 'internal') return error.isTemporary;
+  // This throws during an outage, which therefore counts against no edit.
+  await accountApi.getUser();
+  const serverErrorCount = (serverErrorCounts.get(edit) ?? 0) + 1;
+  serverErrorCounts.set(edit, serverErrorCount);
+  return serverErrorCount < MAX_SERVER_ERROR_COUNT;
+}
+
 async function pushEdits(): Promise<void> {
   const getNextEdit = () => useEditQueueStore.getState().queuedEdits[0];
   for (let edit = getNextEdit(); edit; edit = getNextEdit()) {
     const error = await sendEdit(edit).then(() => null, convertToApiError);
-    if (error?.isTemporary) throw error;
+    if (error && (await shouldRetryEdit(edit, error))) throw error;
     if (error && !isAlreadyDeleted(edit, error)) rejectEdit(edit, error);
     removeQueuedEdit(edit);
   }
