@@ -54,6 +54,16 @@ func TestLateTaskDoesNotReplaceARetry(t *testing.T) {
 	assert.Equal(t, expectedKeys, fixture.listKeys())
 }
 
+func TestRequeuedJobCompletesOverItsEarlierPages(t *testing.T) {
+	fixture := startFixture(t, account.Free, nil)
+	jobID := fixture.createUnqueuedJob()
+	require.NoError(t, fixture.server.DB.Exec("INSERT INTO narration_pages SELECT job_id, 0, story_id, '', 0, '[]', deadline_at FROM narrations").Error)
+
+	require.NoError(t, fixture.server.API.Narrations.RunJob(t.Context(), jobID))
+
+	assert.Equal(t, api.AudioStatusReady, fixture.getNarration("standard").Status)
+}
+
 func TestDeletionRemovesTheAudio(t *testing.T) {
 	for name, getPath := range deletionPaths {
 		t.Run(name, func(t *testing.T) {

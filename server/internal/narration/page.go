@@ -7,6 +7,7 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"fablelamp/server/internal/database"
 )
@@ -66,7 +67,8 @@ func (service *Service) DeleteExpiredPages(ctx context.Context) error {
 
 // savePage returns errSuperseded if the story was deleted.
 func (service *Service) savePage(ctx context.Context, page Page) error {
-	err := service.DB.WithContext(ctx).Create(&page).Error
+	// A job that a stopping worker returned to the queue records its pages again.
+	err := service.DB.WithContext(ctx).Clauses(clause.OnConflict{DoNothing: true}).Create(&page).Error
 	if database.IsForeignKeyViolation(err) {
 		return errSuperseded
 	}

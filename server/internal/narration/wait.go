@@ -22,10 +22,11 @@ func (service *Service) WaitForNarration(ctx context.Context, ownerID, storyID u
 func (service *Service) waitWhileGenerating(
 	ctx context.Context, storyID uuid.UUID, readNarration func() (Narration, error),
 ) (narration Narration, err error) {
-	ctx, cancel := context.WithTimeout(ctx, maxWaitDuration)
+	// The timeout ends only the wait: a running readNarration has the caller's context, and completes.
+	waitContext, cancel := context.WithTimeout(ctx, maxWaitDuration)
 	defer cancel()
-	// WaitUntil adds only the error of ctx to those of readNarration.
-	_ = service.Broker.WaitUntil(ctx, getTopic(storyID), func() (bool, error) {
+	// WaitUntil adds only the error of waitContext to those of readNarration.
+	_ = service.Broker.WaitUntil(waitContext, getTopic(storyID), func() (bool, error) {
 		narration, err = readNarration()
 		return narration.Status != Generating, err
 	})

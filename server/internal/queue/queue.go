@@ -1,4 +1,4 @@
-// Package queue delivers background tasks through asynq. Delivery is best effort and a task is never
+// Package queue delivers background tasks through asynq. Delivery is best effort and a failed task is never
 // retried: PostgreSQL holds the state of each job, and its owner re-enqueues what Redis loses.
 package queue
 

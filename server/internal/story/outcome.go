@@ -83,6 +83,6 @@ func (service *Service) endJob(ctx context.Context, ownerID, storyID uuid.UUID, 
 	}
 	duration := service.Timeout - deadlines[0].Sub(service.Now())
 	service.Metrics.StoryDuration.WithLabelValues(outcome).Observe(duration.Seconds())
-	service.publishChange(ctx, storyID)
+	service.Broker.Publish(ctx, getTopic(storyID))
 	return nil
 }

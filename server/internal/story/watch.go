@@ -30,11 +30,7 @@ func (service *Service) setStep(ctx context.Context, job storyJob, step Step) {
 		service.Logger.WarnContext(ctx, "step not saved", "story_id", job.StoryID, "error", err)
 		return
 	}
-	service.publishChange(ctx, job.StoryID)
-}
-
-func (service *Service) publishChange(ctx context.Context, storyID uuid.UUID) {
-	service.Broker.Publish(ctx, getTopic(storyID))
+	service.Broker.Publish(ctx, getTopic(job.StoryID))
 }
 
 func getTopic(storyID uuid.UUID) string {
