@@ -122,6 +122,7 @@ describe('an edit that keeps meeting 500', () => {
       routes: {
         'PUT /children/a': buildErrorReply(500, 'internal', 'Something went wrong.'),
         'PUT /children/b': {},
+        'PATCH /me': {},
         ...routes,
       },
     });
@@ -144,8 +145,11 @@ describe('an edit that keeps meeting 500', () => {
     expect(api.getRequests('PUT /children/b')).toHaveLength(1);
   });
 
-  it('stays queued while the whole server fails', async () => {
-    await syncThreeTimes({ 'GET /me': buildErrorReply(500, 'internal') });
+  it.each([
+    ['reads', 'GET /me'],
+    ['writes', 'PATCH /me'],
+  ])('stays queued while all %s fail', async (_, route) => {
+    await syncThreeTimes({ [route]: buildErrorReply(500, 'internal') });
     expect(useEditQueueStore.getState().queuedEdits).toHaveLength(2);
   });
 });

@@ -39,11 +39,12 @@ function rejectEdit(edit: Edit, error: ApiError): void {
   }));
 }
 
-/** An edit that alone keeps getting status 500 counts as rejected, or it would block every later sync. */
+/** An edit that alone keeps getting an `internal` error counts as rejected, or it would block every later sync. */
 async function shouldRetryEdit(edit: Edit, error: ApiError): Promise<boolean> {
   if (error.code !== 'internal') return error.isTemporary;
-  // This throws during an outage, which therefore counts against no edit.
-  await accountApi.getUser();
+  // A write that changes nothing. It throws during an outage, which therefore counts against no edit.
+  const { timeZone } = await accountApi.getUser();
+  await accountApi.updateUser({ timeZone });
   const serverErrorCount = (serverErrorCounts.get(edit) ?? 0) + 1;
   serverErrorCounts.set(edit, serverErrorCount);
   return serverErrorCount < MAX_SERVER_ERROR_COUNT;
