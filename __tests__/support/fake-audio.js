@@ -50,4 +50,6 @@ export const createAudioPlayer = jest.fn((source) => new FakeAudioPlayer(source)
 
 export const setAudioModeAsync = jest.fn(async () => undefined);
 
+export const setIsAudioActiveAsync = jest.fn(async () => undefined);
+
 export const getLatestPlayer = () => createAudioPlayer.mock.results.at(-1).value;

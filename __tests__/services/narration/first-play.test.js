@@ -14,6 +14,7 @@ import { usePlayerStore } from '@/store/player-store';
 import { getReadingPosition } from '@/store/reading-position-store';
 import { useSettingsStore } from '@/store/settings-store';
 
+import { buildErrorReply } from '../../support/fake-api';
 import { createAudioPlayer, getLatestPlayer } from '../../support/fake-audio';
 import { buildStory } from '../../support/fixtures';
 import {
@@ -119,9 +120,46 @@ describe('before the whole story is ready', () => {
 
   it('continues when the player reports a stop just before the end of a page', async () => {
     const player = await startPlaying();
-    player.emitStatus({ playing: false });
+    player.emitStatus({ playing: false, currentTime: 6 });
     await finishFile(player);
     expect(player.playing).toBe(true);
+  });
+
+  it('stays paused when a seek on the lock screen reaches the end of a page', async () => {
+    const player = await startPlaying();
+    player.emitStatus({ playing: false, currentTime: 1 });
+    await finishFile(player);
+    expect([getPlayerState().status, player.playing]).toEqual(['paused', false]);
+  });
+
+  it('obeys a sleep timer that expires at the end of a page', async () => {
+    const player = await startPlaying();
+    setSleepTimer(1);
+    jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 60_000);
+    player.emitStatus({ currentTime: 5.9 });
+    await finishFile(player);
+    expect(player.playing).toBe(false);
+  });
+
+  it('pauses when a call has begun between two pages', async () => {
+    const player = await startPlaying();
+    jest.spyOn(player, 'play').mockImplementation(() => {
+      throw new Error('Session activation failed');
+    });
+    await finishFile(player);
+    expect(getPlayerState().status).toBe('paused');
+  });
+
+  it('requests no page after the last', async () => {
+    await startPlaying(2);
+    expect(api.getRequests(getPageRoute(2))).toEqual([]);
+  });
+
+  it('deletes the pages that a killed app left', async () => {
+    const stalePath = 'stories/story-1/audio/pages/earlier/0.mp3';
+    files.contents.set(stalePath, 'audio');
+    await startPlaying();
+    expect(listAudioPaths()).not.toContain(stalePath);
   });
 
   it('turns one page when the end of a page is reported twice', async () => {
@@ -172,7 +210,7 @@ describe('when the whole story has downloaded', () => {
     return player;
   }
 
-  async function reachPause(player) {
+  async function emitPositionBetweenSentences(player) {
     player.emitStatus({ currentTime: 1.75 });
     await settlePromises();
   }
@@ -189,7 +227,7 @@ describe('when the whole story has downloaded', () => {
 
   it('changes to its file at the same point of the next pause', async () => {
     const player = await playSecondPageUntilDownloaded();
-    await reachPause(player);
+    await emitPositionBetweenSentences(player);
     expect(player).toMatchObject({
       source: { uri: WHOLE_STORY_URI },
       currentTime: 7.75,
@@ -199,7 +237,7 @@ describe('when the whole story has downloaded', () => {
 
   it('keeps the player and its lock-screen controls', async () => {
     const player = await playSecondPageUntilDownloaded();
-    await reachPause(player);
+    await emitPositionBetweenSentences(player);
     expect(createAudioPlayer).toHaveBeenCalledTimes(1);
     expect(player.clearLockScreenControls).not.toHaveBeenCalled();
   });
@@ -208,7 +246,7 @@ describe('when the whole story has downloaded', () => {
     useSettingsStore.setState({ narrationRate: 0.75 });
     const player = await playSecondPageUntilDownloaded();
     player.setPlaybackRate.mockClear();
-    await reachPause(player);
+    await emitPositionBetweenSentences(player);
     expect(player.setPlaybackRate).toHaveBeenCalledWith(0.75, 'high');
   });
 
@@ -224,7 +262,7 @@ describe('when the whole story has downloaded', () => {
     const player = await playSecondPageUntilDownloaded();
     setSleepTimer(1);
     jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 60_000);
-    await reachPause(player);
+    await emitPositionBetweenSentences(player);
     expect(player.playing).toBe(false);
   });
 
@@ -241,7 +279,7 @@ describe('when the whole story has downloaded', () => {
   });
 
   it('deletes the pages’ files', async () => {
-    await reachPause(await playSecondPageUntilDownloaded());
+    await emitPositionBetweenSentences(await playSecondPageUntilDownloaded());
     expect(listAudioPaths()).toEqual(['stories/story-1/audio/standard.mp3']);
   });
 });
@@ -251,12 +289,48 @@ describe('a failure', () => {
     ['has no audio', () => (api.routes[getPageRoute(0)] = buildNarration({ status: 'none' }))],
     ['cannot be requested', () => delete api.routes[getPageRoute(0)]],
     ['cannot be downloaded', () => files.downloadFile.mockRejectedValueOnce(new Error('404'))],
-  ])('of a page that %s leaves the whole story to play', async (_, breakPage) => {
-    breakPage();
+  ])('of a page that %s leaves the whole story to play', async (_, injectFailure) => {
+    injectFailure();
     void playNarration(story, 0);
     await settlePromises();
     await answerWholeStory(buildNarration());
     expect(getLatestPlayer()).toMatchObject({ source: { uri: WHOLE_STORY_URI }, playing: true });
+  });
+
+  it('of one request is repaired at the next missing page', async () => {
+    api.routes[getPageRoute(1)] = buildNarration({ status: 'none' });
+    const player = await startPlaying();
+    await answerWholeStory(buildErrorReply(502, 'unavailable'));
+    api.routes[CREATE_NARRATION_ROUTE] = buildNarration();
+    await finishFile(player);
+    expect(player).toMatchObject({
+      source: { uri: WHOLE_STORY_URI },
+      currentTime: 6,
+      playing: true,
+    });
+  });
+
+  it('of the whole story’s request does not drop an awaited page', async () => {
+    const answerPage = delayRoute(getPageRoute(1));
+    await finishFile(await startPlaying());
+    await answerWholeStory(buildErrorReply(502, 'unavailable'));
+    await answerPage(buildPageNarration(1));
+    expect(getPlayerState()).toMatchObject({ status: 'playing', pageNumber: 2 });
+  });
+
+  it('to fetch a page ahead is repaired when that page is due', async () => {
+    delete api.routes[getPageRoute(1)];
+    const player = await startPlaying();
+    api.routes[getPageRoute(1)] = buildPageNarration(1);
+    await finishFile(player);
+    expect(getPlayerState()).toMatchObject({ status: 'playing', pageNumber: 2 });
+  });
+
+  it('to decode a page keeps the saved story', async () => {
+    const player = await startPlaying();
+    await answerWholeStory(buildNarration());
+    player.emitStatus({ error: 'Source error' });
+    expect(getSavedVoices(story.id)).toEqual(['standard']);
   });
 
   it('of the job lets the current page play on', async () => {

@@ -1,4 +1,5 @@
 import { waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import {
   pauseNarration,
@@ -20,7 +21,12 @@ import { getReadingPosition } from '@/store/reading-position-store';
 import { useSettingsStore } from '@/store/settings-store';
 
 import { buildErrorReply } from '../../support/fake-api';
-import { createAudioPlayer, getLatestPlayer, setAudioModeAsync } from '../../support/fake-audio';
+import {
+  createAudioPlayer,
+  getLatestPlayer,
+  setAudioModeAsync,
+  setIsAudioActiveAsync,
+} from '../../support/fake-audio';
 import { buildStory } from '../../support/fixtures';
 import {
   buildNarration,
@@ -183,6 +189,13 @@ describe('the system', () => {
       isActive: true,
       metadata: { title, artist: 'Fablelamp' },
     });
+  });
+
+  it('gets the audio session back after a Stop, on iOS only', async () => {
+    await startPlaying();
+    setIsAudioActiveAsync.mockClear();
+    stopNarration();
+    expect(setIsAudioActiveAsync.mock.calls).toEqual(Platform.OS === 'ios' ? [[false]] : []);
   });
 
   it('pauses the narration when headphones are unplugged', async () => {

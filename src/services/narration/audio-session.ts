@@ -1,4 +1,10 @@
-import { setAudioModeAsync, type AudioMetadata, type AudioPlayer } from 'expo-audio';
+import {
+  setAudioModeAsync,
+  setIsAudioActiveAsync,
+  type AudioMetadata,
+  type AudioPlayer,
+} from 'expo-audio';
+import { Platform } from 'react-native';
 
 import type { Story } from '@/services/api/types';
 
@@ -9,6 +15,12 @@ export function configureAudioSession(): Promise<void> {
     shouldPlayInBackground: true,
     interruptionMode: 'doNotMix',
   });
+}
+
+/** Lets an app that the narration interrupted resume. Android gives up the audio focus by itself. */
+export function deactivateAudioSession(): void {
+  // iOS can report a busy session just after a pause, and the user cannot act on that.
+  if (Platform.OS === 'ios') setIsAudioActiveAsync(false).catch(() => undefined);
 }
 
 /** Returns false when the system refuses, as iOS does during a call. */

@@ -16,7 +16,7 @@ export const STANDARD_VOICE = 'standard';
 const OFFLINE_MESSAGE = 'This story’s audio isn’t saved yet. Connect once to listen.';
 const FAILURE_MESSAGE = 'We couldn’t get the narration ready.';
 
-export interface NarrationLoad {
+interface NarrationLoad {
   /** True when the server is still recording, so that single pages are ready before `result`. */
   isGenerating: boolean;
   result: Promise<SavedNarration>;
@@ -40,7 +40,7 @@ async function requestNarration(
   return narrationApi.createNarration(storyId, voice, startPageIndex);
 }
 
-async function downloadWhenReady(storyId: string, requested: Narration): Promise<SavedNarration> {
+async function downloadNarration(storyId: string, requested: Narration): Promise<SavedNarration> {
   let narration = requested;
   // The server delays each reply, because Android suspends JavaScript timers while the screen is off.
   while (narration.status === 'generating')
@@ -53,11 +53,11 @@ async function downloadWhenReady(storyId: string, requested: Narration): Promise
   return savedNarration;
 }
 
-function downloadOnce(storyId: string, requested: Narration): Promise<SavedNarration> {
+function shareDownload(storyId: string, requested: Narration): Promise<SavedNarration> {
   const key = `${storyId}/${requested.voice}`;
   const download =
     activeDownloads.get(key) ??
-    downloadWhenReady(storyId, requested).finally(() => activeDownloads.delete(key));
+    downloadNarration(storyId, requested).finally(() => activeDownloads.delete(key));
   activeDownloads.set(key, download);
   return download;
 }
@@ -74,7 +74,7 @@ export async function loadNarration(
   const request = requestNarration(storyId, voice, startPageIndex);
   const requested = await request.catch(() => null);
   const result = request
-    .then((narration) => downloadOnce(storyId, narration))
+    .then((narration) => shareDownload(storyId, narration))
     .catch(async (error: unknown) => {
       const otherVoice = getSavedVoices(storyId).find((savedVoice) => savedVoice !== voice);
       const otherNarration = otherVoice && (await readSavedNarration(storyId, otherVoice));

@@ -34,16 +34,15 @@ export class NarrationAudio {
     private readonly listener: NarrationAudioListener,
   ) {}
 
-  /** Read from the player, because a status update can be older than a pause. */
-  get isPlaying(): boolean {
-    return this.loadedPlayer?.playing ?? false;
+  get isLoaded(): boolean {
+    return this.fileState === 'loaded';
   }
 
   private get loadedPlayer(): AudioPlayer | undefined {
-    return this.fileState === 'loaded' ? this.player : undefined;
+    return this.isLoaded ? this.player : undefined;
   }
 
-  /** Loads `uri` without playing it. Until `onLoad`, `play`, `seek` and `applyRate` do nothing. */
+  /** Loads `uri` without playing it. Until `onLoad`, `seek` and `applyRate` do nothing. */
   openFile(uri: string): void {
     this.closeFile();
     this.fileState = 'loading';
@@ -61,9 +60,9 @@ export class NarrationAudio {
     this.pause();
   }
 
-  /** Returns false when the system refuses. */
-  play(): boolean {
-    return !this.loadedPlayer || tryToPlay(this.loadedPlayer);
+  /** Returns false when no file is loaded or the system refuses. */
+  tryToPlay(): boolean {
+    return this.loadedPlayer !== undefined && tryToPlay(this.loadedPlayer);
   }
 
   pause(): void {
@@ -91,18 +90,18 @@ export class NarrationAudio {
     this.player?.release();
   }
 
+  /** Reads the player's properties, because `status` can predate a pause, a seek or a new file. */
   private handleStatus(player: AudioPlayer, status: AudioStatus): void {
     if (this.fileState === 'closed') return;
     if (status.error) {
       this.listener.onError();
     } else if (this.fileState === 'loading') {
-      // Not `status.isLoaded`, which can describe the previous file.
       if (player.isLoaded) this.handleLoad(player);
     } else if (status.didJustFinish) {
       this.listener.onFinish();
     } else if (this.pendingSeekCount === 0 && !status.isBuffering) {
-      this.listener.onProgress(status.currentTime * 1000, status.playing);
-      if (this.loadedPlayer) applySleepTimer(player);
+      this.listener.onProgress(player.currentTime * 1000, player.playing);
+      if (this.isLoaded) applySleepTimer(player);
     }
   }
 

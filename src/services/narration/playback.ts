@@ -15,6 +15,9 @@ import { getClosingPageNumber, saveReadingPosition } from '@/store/reading-posit
 
 const PLAYBACK_ERROR_MESSAGE = 'The audio couldn’t be played.';
 
+// A player can report that it has stopped just before it reports the end of its file.
+const END_OF_FILE_TOLERANCE_MS = 200;
+
 const isPaused = () => usePlayerStore.getState().status === 'paused';
 
 const getNextPageNumber = ({ narration }: Recording) =>
@@ -30,26 +33,21 @@ export class Playback {
   /** The file in `audio`. It is null while a page is awaited, after a failure and after `release`. */
   private recording: Recording | null = null;
   private recordingPositionMs = 0;
+  private hasPlayed = false;
   /** Increases whenever an awaited page is no longer the one to play. */
   private pageRequestId = 0;
 
   constructor(
     readonly story: Story,
-    startPageNumber: number,
     private readonly onEnd: () => void,
   ) {
-    this.loader = new RecordingLoader(story.id, startPageNumber);
+    this.loader = new RecordingLoader(story.id, () => this.setPosition(this.recordingPositionMs));
     this.audio = new NarrationAudio(story, {
       onLoad: () => void this.handleLoad(),
       onProgress: (positionMs, isPlaying) => this.handleProgress(positionMs, isPlaying),
       onFinish: () => this.handleFinish(),
       onError: () => this.handleError(),
     });
-    this.loader.wholeStoryRequest.then(
-      () => this.setPosition(this.recordingPositionMs),
-      // The loaded pages play on, and `goToPage` reports the error at the first missing one.
-      () => undefined,
-    );
   }
 
   /** Opens `pageNumber`, and plays it unless the narration is paused. */
@@ -81,9 +79,9 @@ export class Playback {
   }
 
   resume(): void {
-    if (!this.recording) usePlayerStore.setState({ status: 'preparing' });
-    else if (this.audio.play()) usePlayerStore.setState({ status: 'playing' });
-    else this.fail(PLAYBACK_ERROR_MESSAGE);
+    // While a page is awaited or a file loads, `handleLoad` starts the audio.
+    if (!this.audio.isLoaded) usePlayerStore.setState({ status: 'preparing' });
+    else if (!this.tryToPlay()) this.fail(PLAYBACK_ERROR_MESSAGE);
   }
 
   pause(): void {
@@ -101,9 +99,19 @@ export class Playback {
     void this.loader.removePages();
   }
 
+  private tryToPlay(): boolean {
+    if (!this.audio.tryToPlay()) return false;
+    this.hasPlayed = true;
+    usePlayerStore.setState({ status: 'playing' });
+    return true;
+  }
+
   private openPage(recording: Recording, pageNumber: number): void {
     this.openRecording(recording, getPageStartMs(recording.narration, pageNumber));
-    if (!recording.isWholeStory) void this.loader.requestPage(getNextPageNumber(recording));
+    const nextPageNumber = getNextPageNumber(recording);
+    if (recording.isWholeStory || nextPageNumber === getClosingPageNumber(this.story)) return;
+    // After a failure, `goToPage` tries again at the end of this page.
+    this.loader.loadRecording(nextPageNumber).catch(() => undefined);
   }
 
   private openRecording(recording: Recording, positionMs: number): void {
@@ -146,30 +154,40 @@ export class Playback {
     const { recording } = this;
     if (recording?.isWholeStory) void this.loader.removePages();
     await this.audio.seek(this.recordingPositionMs);
-    if (recording === this.recording && !isPaused()) this.resume();
+    if (recording !== this.recording || isPaused() || this.tryToPlay()) return;
+    // A call that begins between two files pauses the story, as it does within one.
+    if (this.hasPlayed) this.pause();
+    else this.fail(PLAYBACK_ERROR_MESSAGE);
   }
 
   private handleProgress(positionMs: number, isPlaying: boolean): void {
-    // A call, unplugged headphones and the lock screen all change `isPlaying` outside the app.
-    usePlayerStore.setState({ status: isPlaying ? 'playing' : 'paused' });
-    this.setPosition(positionMs);
     const { recording } = this;
-    if (!recording || recording.isWholeStory || !isPlaying || !this.audio.isPlaying) return;
-    if (isBetweenSentences(recording.narration.timings, positionMs))
-      this.seekToPosition(usePlayerStore.getState().positionMs);
+    if (!recording) return;
+    const { durationMs, timings } = recording.narration;
+    const isAtEnd = positionMs >= durationMs - END_OF_FILE_TOLERANCE_MS;
+    // A call, unplugged headphones and the lock screen all change `isPlaying` outside the app.
+    if (isPlaying || !isAtEnd)
+      usePlayerStore.setState({ status: isPlaying ? 'playing' : 'paused' });
+    this.setPosition(positionMs);
+    if (isPlaying && isBetweenSentences(timings, positionMs)) this.switchToWholeStory();
+  }
+
+  private switchToWholeStory(): void {
+    const { wholeStory } = this.loader;
+    if (wholeStory && wholeStory !== this.recording)
+      this.openRecording(wholeStory, usePlayerStore.getState().positionMs);
   }
 
   private handleFinish(): void {
-    if (!this.recording || this.recording.isWholeStory)
-      return void this.goToPage(getClosingPageNumber(this.story));
-    // A player can report that it has stopped just before it reports the end of its file.
-    usePlayerStore.setState({ status: 'playing' });
-    void this.goToPage(getNextPageNumber(this.recording));
+    const { recording, story } = this;
+    const isPage = recording && !recording.isWholeStory;
+    void this.goToPage(isPage ? getNextPageNumber(recording) : getClosingPageNumber(story));
   }
 
   private handleError(): void {
+    const isSavedFile = this.recording?.isWholeStory;
     this.fail(PLAYBACK_ERROR_MESSAGE);
     // The file may be damaged, so Retry downloads it again.
-    void removeStoryAudio(this.story.id);
+    if (isSavedFile) void removeStoryAudio(this.story.id);
   }
 }

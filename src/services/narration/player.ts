@@ -1,5 +1,6 @@
 import type { Story } from '@/services/api/types';
 import { watchHeadphoneDisconnection } from '@/services/narration/audio-output';
+import { deactivateAudioSession } from '@/services/narration/audio-session';
 import { Playback } from '@/services/narration/playback';
 import { useSavedAudioStore } from '@/services/narration/saved-audio';
 import { clearExpiredSleepTimer } from '@/services/narration/sleep-timer';
@@ -21,7 +22,9 @@ function releasePlayback(): void {
 }
 
 export function stopNarration(): void {
+  const hadPlayback = playback !== null;
   releasePlayback();
+  if (hadPlayback) deactivateAudioSession();
   usePlayerStore.setState(IDLE_PLAYER_STATE);
 }
 
@@ -78,7 +81,7 @@ function startPlayback(story: Story, pageNumber: number): Promise<void> {
     pageNumber,
     sleepTimer,
   }));
-  playback = new Playback(story, pageNumber, stopNarration);
+  playback = new Playback(story, stopNarration);
   subscriptions = subscribeToChanges(story);
   return playback.goToPage(pageNumber);
 }

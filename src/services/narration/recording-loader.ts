@@ -1,11 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import { narrationApi } from '@/services/api/narration-api';
-import {
-  getEffectiveVoice,
-  loadNarration,
-  type NarrationLoad,
-} from '@/services/narration/load-narration';
+import { getEffectiveVoice, loadNarration } from '@/services/narration/load-narration';
 import { getAudioDirectory, type SavedNarration } from '@/services/narration/saved-audio';
 import { getServices } from '@/services/services';
 
@@ -14,29 +10,37 @@ export interface Recording extends SavedNarration {
   isWholeStory: boolean;
 }
 
+interface WholeStoryRequest {
+  isGenerating: Promise<boolean>;
+  recording: Promise<Recording>;
+}
+
 /** The cover is recorded with the first text page. */
 const getPageIndex = (pageNumber: number) => Math.max(pageNumber - 1, 0);
 
-/** Supplies one playback with the whole story's recording, and with single pages until it has that. */
+/**
+ * Supplies one playback with the whole story's recording, and with single pages until it has that.
+ * A request that fails is sent again by the next `loadRecording`.
+ */
 export class RecordingLoader {
-  readonly wholeStoryRequest: Promise<Recording>;
   wholeStory?: Recording;
 
   private readonly voice = getEffectiveVoice();
-  private readonly load: Promise<NarrationLoad>;
   private readonly pageDirectory: string;
-  private readonly pageRequests = new Map<number, Promise<Recording | null>>();
   private readonly pages = new Map<number, Recording>();
+  private readonly pageRequests = new Map<number, Promise<Recording | null>>();
+  private wholeStoryRequest?: WholeStoryRequest;
   private needsPages = true;
 
   constructor(
     private readonly storyId: string,
-    startPageNumber: number,
+    private readonly onWholeStoryLoad: () => void,
   ) {
+    const parentDirectory = `${getAudioDirectory(storyId)}/pages`;
+    // Pages remain when the app is killed during a first Play.
+    void getServices().files.removeDirectory(parentDirectory);
     // Unique, because a download of the previous playback can still be running.
-    this.pageDirectory = `${getAudioDirectory(storyId)}/pages-${randomUUID()}`;
-    this.load = loadNarration(storyId, this.voice, getPageIndex(startPageNumber));
-    this.wholeStoryRequest = this.loadWholeStory();
+    this.pageDirectory = `${parentDirectory}/${randomUUID()}`;
   }
 
   /** Returns a recording that holds `pageNumber`, if one has loaded. */
@@ -44,19 +48,13 @@ export class RecordingLoader {
     return this.wholeStory ?? this.pages.get(getPageIndex(pageNumber));
   }
 
-  /** Resolves to the first recording that holds `pageNumber`. Rejects when the whole story fails. */
-  async loadRecording(pageNumber: number): Promise<Recording> {
-    const page = await Promise.race([this.requestPage(pageNumber), this.wholeStoryRequest]);
-    return page ?? this.wholeStoryRequest;
-  }
-
-  /** Resolves to null when the page cannot be had on its own; the whole story then supplies it. */
-  requestPage(pageNumber: number): Promise<Recording | null> {
+  /** Resolves to that page or the whole story, whichever loads first. Rejects when both fail. */
+  loadRecording(pageNumber: number): Promise<Recording> {
     const pageIndex = getPageIndex(pageNumber);
-    const request =
-      this.pageRequests.get(pageIndex) ?? this.downloadPage(pageIndex).catch(() => null);
-    this.pageRequests.set(pageIndex, request);
-    return request;
+    this.wholeStoryRequest ??= this.requestWholeStory(pageIndex);
+    const { isGenerating, recording: wholeStory } = this.wholeStoryRequest;
+    const page = this.requestPage(pageIndex, isGenerating).then((loaded) => loaded ?? wholeStory);
+    return Promise.race([page, wholeStory.catch(() => page)]);
   }
 
   /** Stops requesting pages, and deletes their files after any running download. */
@@ -67,17 +65,43 @@ export class RecordingLoader {
     await getServices().files.removeDirectory(this.pageDirectory);
   }
 
-  private async loadWholeStory(): Promise<Recording> {
-    const { result } = await this.load;
-    this.wholeStory = { ...(await result), isWholeStory: true };
+  private requestWholeStory(startPageIndex: number): WholeStoryRequest {
+    const narrationLoad = loadNarration(this.storyId, this.voice, startPageIndex);
+    return {
+      isGenerating: narrationLoad.then(({ isGenerating }) => isGenerating),
+      recording: this.receiveWholeStory(narrationLoad.then(({ result }) => result)),
+    };
+  }
+
+  private async receiveWholeStory(result: Promise<SavedNarration>): Promise<Recording> {
+    try {
+      this.wholeStory = { ...(await result), isWholeStory: true };
+    } catch (error) {
+      this.wholeStoryRequest = undefined;
+      throw error;
+    }
+    this.onWholeStoryLoad();
     return this.wholeStory;
   }
 
+  /** Resolves to null when the page cannot be had on its own. */
+  private requestPage(pageIndex: number, isGenerating: Promise<boolean>) {
+    const loaded = this.pages.get(pageIndex);
+    if (loaded) return Promise.resolve(loaded);
+    const request =
+      this.pageRequests.get(pageIndex) ??
+      isGenerating
+        .then((hasPages) => (hasPages ? this.downloadPage(pageIndex) : null))
+        .catch(() => null)
+        .finally(() => this.pageRequests.delete(pageIndex));
+    this.pageRequests.set(pageIndex, request);
+    return request;
+  }
+
   private async downloadPage(pageIndex: number): Promise<Recording | null> {
-    const { isGenerating } = await this.load;
     let narration;
     do {
-      if (!isGenerating || !this.needsPages) return null;
+      if (!this.needsPages) return null;
       narration = await narrationApi.waitForPageNarration(this.storyId, this.voice, pageIndex);
     } while (narration.status === 'generating');
     if (narration.status !== 'ready' || !this.needsPages) return null;

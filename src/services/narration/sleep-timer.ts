@@ -29,4 +29,5 @@ export function applySleepTimer(player: AudioPlayer): void {
   }
   setSleepTimer(0);
   player.pause();
+  usePlayerStore.setState({ status: 'paused' });
 }
