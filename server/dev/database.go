@@ -2,22 +2,17 @@ package main
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"strings"
 	"time"
 
 	"github.com/jackc/pgx/v5"
-	"github.com/jackc/pgx/v5/pgconn"
 
 	"fablelamp/server/internal/config"
 	"fablelamp/server/internal/database"
 )
 
-const (
-	unknownDatabaseCode = "3D000"
-	connectTimeout      = 10 * time.Second
-)
+const connectTimeout = 10 * time.Second
 
 // prepareDatabase creates the database when it is missing, and migrates it.
 func prepareDatabase(ctx context.Context, settings config.Database) error {
@@ -43,7 +38,7 @@ func createMissingDatabase(ctx context.Context, databaseURL string) error {
 	if err == nil {
 		return connection.Close(ctx)
 	}
-	if postgresError, ok := errors.AsType[*pgconn.PgError](err); !ok || postgresError.Code != unknownDatabaseCode {
+	if !database.HasErrorCode(err, database.UnknownDatabaseCode) {
 		return err
 	}
 

@@ -23,8 +23,12 @@ import (
 const (
 	maxConnectionIdleTime = time.Minute
 	connectTimeout        = 15 * time.Second
+)
 
-	foreignKeyViolationCode = "23503"
+// The SQLSTATE codes for HasErrorCode.
+const (
+	ForeignKeyViolationCode = "23503"
+	UnknownDatabaseCode     = "3D000"
 )
 
 // Open connects to PostgreSQL. The caller closes the returned pool.
@@ -80,8 +84,8 @@ func ReplaceNotFound(err, replacement error) error {
 	return err
 }
 
-// IsForeignKeyViolation reports whether err is PostgreSQL's refusal of a reference to a missing row.
-func IsForeignKeyViolation(err error) bool {
+// HasErrorCode reports whether err is a PostgreSQL error with the SQLSTATE code.
+func HasErrorCode(err error, code string) bool {
 	postgresError, ok := errors.AsType[*pgconn.PgError](err)
-	return ok && postgresError.Code == foreignKeyViolationCode
+	return ok && postgresError.Code == code
 }

@@ -69,7 +69,7 @@ func (service *Service) DeleteExpiredPages(ctx context.Context) error {
 func (service *Service) savePage(ctx context.Context, page Page) error {
 	// A job that a stopping worker returned to the queue records its pages again.
 	err := service.DB.WithContext(ctx).Clauses(clause.OnConflict{DoNothing: true}).Create(&page).Error
-	if database.IsForeignKeyViolation(err) {
+	if database.HasErrorCode(err, database.ForeignKeyViolationCode) {
 		return errSuperseded
 	}
 	if err != nil {
