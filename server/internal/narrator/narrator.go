@@ -39,7 +39,7 @@ func (narrator *Narrator) Narrate(ctx context.Context, voiceID string, script []
 	if len(script) == 0 {
 		return narration.Recording{}, errors.New("script is empty")
 	}
-	clips, err := narrator.speakScript(ctx, engineVoice, script)
+	clips, err := narrator.synthesizeClips(ctx, engineVoice, script)
 	if err != nil {
 		return narration.Recording{}, err
 	}
@@ -54,13 +54,13 @@ func (narrator *Narrator) Narrate(ctx context.Context, voiceID string, script []
 	return narration.Recording{MP3: mp3, Spans: spans, Duration: getMP3Duration(mp3)}, nil
 }
 
-func (narrator *Narrator) speakScript(ctx context.Context, engineVoice string, script []narration.Utterance) ([]clip, error) {
+func (narrator *Narrator) synthesizeClips(ctx context.Context, engineVoice string, script []narration.Utterance) ([]clip, error) {
 	clips := make([]clip, len(script))
 	group, ctx := errgroup.WithContext(ctx)
 	group.SetLimit(narrator.concurrency)
 	for index, utterance := range script {
 		group.Go(func() (err error) {
-			if clips[index], err = narrator.speak(ctx, engineVoice, utterance.Text); err != nil {
+			if clips[index], err = narrator.synthesizeClip(ctx, engineVoice, utterance.Text); err != nil {
 				return fmt.Errorf("synthesize utterance %d: %w", index, err)
 			}
 			return nil
@@ -69,7 +69,7 @@ func (narrator *Narrator) speakScript(ctx context.Context, engineVoice string, s
 	return clips, group.Wait()
 }
 
-func (narrator *Narrator) speak(ctx context.Context, engineVoice, text string) (clip, error) {
+func (narrator *Narrator) synthesizeClip(ctx context.Context, engineVoice, text string) (clip, error) {
 	if err := narrator.slots.Acquire(ctx, 1); err != nil {
 		return clip{}, err
 	}
