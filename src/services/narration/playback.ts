@@ -169,13 +169,13 @@ export class Playback {
     if (isPlaying || !isAtEnd)
       usePlayerStore.setState({ status: isPlaying ? 'playing' : 'paused' });
     this.setPosition(positionMs);
-    if (isPlaying && isBetweenSentences(timings, positionMs)) this.switchToWholeStory();
+    if (isPlaying && !recording.isWholeStory && isBetweenSentences(timings, positionMs))
+      this.switchToWholeStory();
   }
 
   private switchToWholeStory(): void {
     const { wholeStory } = this.loader;
-    if (wholeStory && wholeStory !== this.recording)
-      this.openRecording(wholeStory, usePlayerStore.getState().positionMs);
+    if (wholeStory) this.openRecording(wholeStory, usePlayerStore.getState().positionMs);
   }
 
   private handleFinish(): void {

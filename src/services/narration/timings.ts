@@ -34,8 +34,9 @@ export function isBetweenSentences(timings: SentenceTiming[], positionMs: number
  * A sentence that `target` lacks, such as the title after a rename, gives the start of its page.
  */
 export function convertPosition(positionMs: number, source: Narration, target: Narration): number {
+  if (source === target) return positionMs;
   const sentence = source.timings[findSentenceIndex(source.timings, positionMs)];
-  if (source === target || !sentence) return positionMs;
+  if (!sentence) return positionMs;
   const isOnSamePage = ({ pageIndex }: SentenceTiming) => pageIndex === sentence.pageIndex;
   const indexOnPage = source.timings.filter(isOnSamePage).indexOf(sentence);
   const targetSentence = target.timings.filter(isOnSamePage)[indexOnPage];
