@@ -1,5 +1,3 @@
-import { waitFor } from '@testing-library/react-native';
-
 import {
   pauseNarration,
   playNarration,
@@ -10,7 +8,6 @@ import {
 import { getSavedVoices } from '@/services/narration/saved-audio';
 import { setSleepTimer } from '@/services/narration/sleep-timer';
 import { queueEdit } from '@/services/sync/edit-queue';
-import { usePlayerStore } from '@/store/player-store';
 import { getReadingPosition } from '@/store/reading-position-store';
 import { useSettingsStore } from '@/store/settings-store';
 
@@ -22,6 +19,7 @@ import {
   buildPageNarration,
   CREATE_NARRATION_ROUTE,
 } from '../../support/narration-fixtures';
+import { advanceClock, getPlayerState, waitForStatus } from '../../support/player';
 import { setUpSignedIn } from '../../support/test-account';
 
 const story = buildStory();
@@ -30,11 +28,9 @@ const WHOLE_STORY_URI = 'file:///stories/story-1/audio/standard.mp3';
 const getPageRoute = (pageIndex) => `${WHOLE_STORY_ROUTE}/pages/${pageIndex}`;
 let api;
 let files;
-let answerWholeStory;
+let resolveWholeStoryRequest;
 
-const getPlayerState = usePlayerStore.getState;
-const waitForStatus = (status) => waitFor(() => expect(getPlayerState().status).toBe(status));
-const settlePromises = () => new Promise((resolve) => setTimeout(resolve));
+const flushPromises = () => new Promise((resolve) => setTimeout(resolve));
 const listAudioPaths = () => [...files.contents.keys()].filter((path) => path.endsWith('.mp3'));
 
 /** The URL from which the file in the player was downloaded. */
@@ -48,19 +44,19 @@ function delayRoute(route) {
   api.routes[route] = () => reply;
   return (body) => {
     resolveReply(body);
-    return settlePromises();
+    return flushPromises();
   };
 }
 
 async function startPlaying(pageNumber = 0) {
   await playNarration(story, pageNumber);
-  await settlePromises();
+  await flushPromises();
   return getLatestPlayer();
 }
 
 async function finishFile(player) {
   player.emitStatus({ playing: false, didJustFinish: true });
-  await settlePromises();
+  await flushPromises();
 }
 
 beforeEach(async () => {
@@ -72,12 +68,12 @@ beforeEach(async () => {
   const context = await setUpSignedIn({ stories: [story], routes });
   api = context.api;
   files = context.services.files;
-  answerWholeStory = delayRoute(WHOLE_STORY_ROUTE);
+  resolveWholeStoryRequest = delayRoute(WHOLE_STORY_ROUTE);
 });
 
 afterEach(async () => {
   stopNarration();
-  await answerWholeStory(buildNarration({ status: 'failed' }));
+  await resolveWholeStoryRequest(buildNarration({ status: 'failed' }));
   createAudioPlayer.mockClear();
   Date.now.mockRestore?.();
 });
@@ -135,7 +131,7 @@ describe('before the whole story is ready', () => {
   it('obeys a sleep timer that expires at the end of a page', async () => {
     const player = await startPlaying();
     setSleepTimer(1);
-    jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 60_000);
+    advanceClock(60_000);
     player.emitStatus({ currentTime: 5.9 });
     await finishFile(player);
     expect(player.playing).toBe(false);
@@ -170,28 +166,28 @@ describe('before the whole story is ready', () => {
   });
 
   it('waits for a page that is not recorded yet, and then plays it', async () => {
-    const answerPage = delayRoute(getPageRoute(1));
+    const resolvePageRequest = delayRoute(getPageRoute(1));
     await finishFile(await startPlaying());
     expect(getPlayerState().status).toBe('preparing');
-    await answerPage(buildPageNarration(1));
+    await resolvePageRequest(buildPageNarration(1));
     expect(getPlayerState()).toMatchObject({ status: 'playing', pageNumber: 2 });
   });
 
   it('stays paused when the user turns to such a page', async () => {
-    const answerPage = delayRoute(getPageRoute(1));
+    const resolvePageRequest = delayRoute(getPageRoute(1));
     const player = await startPlaying();
     pauseNarration();
     seekToPage(story.id, 2);
-    await answerPage(buildPageNarration(1));
+    await resolvePageRequest(buildPageNarration(1));
     expect([getPlayerState().status, player.playing]).toEqual(['paused', false]);
   });
 
   it('drops an awaited page after the user has turned back', async () => {
-    const answerPage = delayRoute(getPageRoute(1));
+    const resolvePageRequest = delayRoute(getPageRoute(1));
     await startPlaying();
     seekToPage(story.id, 2);
     seekToPage(story.id, 1);
-    await answerPage(buildPageNarration(1));
+    await resolvePageRequest(buildPageNarration(1));
     expect(getPlayerState()).toMatchObject({ status: 'playing', pageNumber: 1 });
   });
 
@@ -206,13 +202,13 @@ describe('when the whole story has downloaded', () => {
   async function playSecondPageUntilDownloaded() {
     const player = await startPlaying(2);
     player.emitStatus({ currentTime: 1 });
-    await answerWholeStory(buildNarration());
+    await resolveWholeStoryRequest(buildNarration());
     return player;
   }
 
   async function emitPositionBetweenSentences(player) {
     player.emitStatus({ currentTime: 1.75 });
-    await settlePromises();
+    await flushPromises();
   }
 
   it('shows the position in the whole story', async () => {
@@ -254,14 +250,14 @@ describe('when the whole story has downloaded', () => {
     const player = await playSecondPageUntilDownloaded();
     player.emitStatus({ currentTime: 1.75 });
     pauseNarration();
-    await settlePromises();
+    await flushPromises();
     expect([getPlayerState().status, player.playing]).toEqual(['paused', false]);
   });
 
   it('obeys a sleep timer that expires during the change of file', async () => {
     const player = await playSecondPageUntilDownloaded();
     setSleepTimer(1);
-    jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 60_000);
+    advanceClock(60_000);
     await emitPositionBetweenSentences(player);
     expect(player.playing).toBe(false);
   });
@@ -270,7 +266,7 @@ describe('when the whole story has downloaded', () => {
     const player = await playSecondPageUntilDownloaded();
     pauseNarration();
     seekToPosition(2500);
-    await settlePromises();
+    await flushPromises();
     expect(player).toMatchObject({
       source: { uri: WHOLE_STORY_URI },
       currentTime: 2.5,
@@ -292,15 +288,15 @@ describe('a failure', () => {
   ])('of a page that %s leaves the whole story to play', async (_, injectFailure) => {
     injectFailure();
     void playNarration(story, 0);
-    await settlePromises();
-    await answerWholeStory(buildNarration());
+    await flushPromises();
+    await resolveWholeStoryRequest(buildNarration());
     expect(getLatestPlayer()).toMatchObject({ source: { uri: WHOLE_STORY_URI }, playing: true });
   });
 
   it('of one request is repaired at the next missing page', async () => {
     api.routes[getPageRoute(1)] = buildNarration({ status: 'none' });
     const player = await startPlaying();
-    await answerWholeStory(buildErrorReply(502, 'unavailable'));
+    await resolveWholeStoryRequest(buildErrorReply(502, 'unavailable'));
     api.routes[CREATE_NARRATION_ROUTE] = buildNarration();
     await finishFile(player);
     expect(player).toMatchObject({
@@ -311,10 +307,10 @@ describe('a failure', () => {
   });
 
   it('of the whole story’s request does not drop an awaited page', async () => {
-    const answerPage = delayRoute(getPageRoute(1));
+    const resolvePageRequest = delayRoute(getPageRoute(1));
     await finishFile(await startPlaying());
-    await answerWholeStory(buildErrorReply(502, 'unavailable'));
-    await answerPage(buildPageNarration(1));
+    await resolveWholeStoryRequest(buildErrorReply(502, 'unavailable'));
+    await resolvePageRequest(buildPageNarration(1));
     expect(getPlayerState()).toMatchObject({ status: 'playing', pageNumber: 2 });
   });
 
@@ -328,21 +324,21 @@ describe('a failure', () => {
 
   it('to decode a page keeps the saved story', async () => {
     const player = await startPlaying();
-    await answerWholeStory(buildNarration());
+    await resolveWholeStoryRequest(buildNarration());
     player.emitStatus({ error: 'Source error' });
     expect(getSavedVoices(story.id)).toEqual(['standard']);
   });
 
   it('of the job lets the current page play on', async () => {
     const player = await startPlaying();
-    await answerWholeStory(buildNarration({ status: 'failed' }));
+    await resolveWholeStoryRequest(buildNarration({ status: 'failed' }));
     expect([getPlayerState().status, player.playing]).toEqual(['playing', true]);
   });
 
   it('of the job is shown at the first missing page', async () => {
     api.routes[getPageRoute(1)] = buildNarration({ status: 'none' });
     const player = await startPlaying();
-    await answerWholeStory(buildNarration({ status: 'failed' }));
+    await resolveWholeStoryRequest(buildNarration({ status: 'failed' }));
     await finishFile(player);
     await waitForStatus('failed');
     expect(getPlayerState().pageNumber).toBe(2);
@@ -353,7 +349,7 @@ describe('after a Stop', () => {
   it('the story is still saved, without its pages', async () => {
     await startPlaying();
     stopNarration();
-    await answerWholeStory(buildNarration());
+    await resolveWholeStoryRequest(buildNarration());
     expect(getSavedVoices(story.id)).toEqual(['standard']);
     expect(listAudioPaths()).toEqual(['stories/story-1/audio/standard.mp3']);
   });
@@ -361,7 +357,7 @@ describe('after a Stop', () => {
   it('the download leaves the player idle', async () => {
     await startPlaying();
     stopNarration();
-    await answerWholeStory(buildNarration());
+    await resolveWholeStoryRequest(buildNarration());
     expect(getPlayerState()).toMatchObject({ status: 'idle', narration: null });
   });
 
@@ -379,6 +375,6 @@ it('leaves no page behind a download that outlasts its story', async () => {
     files.contents.set(path, 'audio');
   });
   await playNarration(story, 0);
-  await settlePromises();
+  await flushPromises();
   expect(listAudioPaths()).toEqual([]);
 });

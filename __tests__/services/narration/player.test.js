@@ -16,7 +16,6 @@ import { setSleepTimer } from '@/services/narration/sleep-timer';
 import { signOut } from '@/services/session';
 import { queueEdit } from '@/services/sync/edit-queue';
 import { useConnectivityStore } from '@/store/connectivity-store';
-import { usePlayerStore } from '@/store/player-store';
 import { getReadingPosition } from '@/store/reading-position-store';
 import { useSettingsStore } from '@/store/settings-store';
 
@@ -33,6 +32,7 @@ import {
   CREATE_NARRATION_ROUTE,
   narrationRoutes,
 } from '../../support/narration-fixtures';
+import { advanceClock, getPlayerState, waitForStatus } from '../../support/player';
 import { setUpSignedIn } from '../../support/test-account';
 
 const mockAudioOutput = { addListener: jest.fn(() => ({ remove: jest.fn() })) };
@@ -53,9 +53,6 @@ async function setUpAccount(plan) {
   files = context.services.files;
 }
 
-const getPlayerState = usePlayerStore.getState;
-const waitForStatus = (status) => waitFor(() => expect(getPlayerState().status).toBe(status));
-
 async function startPlaying(pageNumber = 0, playedStory = story) {
   await playNarration(playedStory, pageNumber);
   await waitForStatus('playing');
@@ -65,11 +62,6 @@ async function startPlaying(pageNumber = 0, playedStory = story) {
 async function saveAudio() {
   await startPlaying();
   stopNarration();
-}
-
-function advanceClock(durationMs) {
-  const now = Date.now();
-  jest.spyOn(Date, 'now').mockReturnValue(now + durationMs);
 }
 
 beforeEach(() => setUpAccount('pro'));
