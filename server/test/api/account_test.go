@@ -54,7 +54,7 @@ func TestUnknownTimeZoneIsRefused(t *testing.T) {
 
 func TestExportHoldsRowsOfAccount(t *testing.T) {
 	t.Parallel()
-	client := startWithWriter(t, &recordingWriter{}).SignUp(account.Pro)
+	client := startWithWriter(t, &testserver.RecordingWriter{}).SignUp(account.Pro)
 	ready := fillAccount(client)
 
 	var sections map[string][]object

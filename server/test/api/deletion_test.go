@@ -75,7 +75,7 @@ func TestDeletingChildWithStoriesDeletesEveryStoryThatNamesThem(t *testing.T) {
 
 func TestDeletingChildWithStoriesLeavesTheirNameNowhere(t *testing.T) {
 	t.Parallel()
-	server := startWithWriter(t, &recordingWriter{write: func(_ context.Context, request writing.Request, _ int) (writing.Draft, error) {
+	server := startWithWriter(t, &testserver.RecordingWriter{Write: func(_ context.Context, request writing.Request, _ int) (writing.Draft, error) {
 		draft := fake.BuildFixedDraft(request)
 		draft.Title = request.Heroes[0].FirstName
 		return draft, nil
@@ -170,13 +170,13 @@ func TestDeletingAccountRemovesFileThatRunningJobUploadsLater(t *testing.T) {
 
 func TestStoryThatFinishesAfterAccountDeletionStoresNothing(t *testing.T) {
 	t.Parallel()
-	writer, release := newBlockedWriter(t)
-	server := testserver.Start(t, testserver.Options{WriteStory: writer.writeStory, IsWorkerStopped: true})
+	writer, release := testserver.NewBlockedWriter(t)
+	server := testserver.Start(t, testserver.Options{WriteStory: writer.WriteStory, IsWorkerStopped: true})
 	client := server.SignUp(account.Free)
 	started := client.StartStory(createChildRequest(client))
 	jobErrors := make(chan error, 1)
 	go func() { jobErrors <- server.API.Stories.RunJob(t.Context(), started.ID.String()) }()
-	writer.waitForRequest(t)
+	writer.WaitForRequest(t)
 
 	client.Send("DELETE", "/me", nil).RequireStatus(http.StatusNoContent)
 	release()

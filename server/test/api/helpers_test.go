@@ -2,17 +2,12 @@
 package api_test
 
 import (
-	"context"
-	"slices"
-	"sync"
 	"testing"
 
 	"github.com/google/uuid"
 
-	"fablelamp/server/dev/fake"
 	"fablelamp/server/internal/account"
 	"fablelamp/server/internal/api"
-	"fablelamp/server/internal/writing"
 	"fablelamp/server/test/testserver"
 )
 
@@ -25,15 +20,15 @@ func startAPI(t *testing.T) *testserver.Server {
 }
 
 // startWithWriter starts a server whose worker writes with writer.
-func startWithWriter(t *testing.T, writer *recordingWriter) *testserver.Server {
+func startWithWriter(t *testing.T, writer *testserver.RecordingWriter) *testserver.Server {
 	t.Helper()
-	return testserver.Start(t, testserver.Options{WriteStory: writer.writeStory})
+	return testserver.Start(t, testserver.Options{WriteStory: writer.WriteStory})
 }
 
 // signUpWithChild returns a new account on a server that writes fixed pages, and a story request for its child.
 func signUpWithChild(t *testing.T, plan account.Plan) (*testserver.Server, *testserver.Client, object) {
 	t.Helper()
-	server := startWithWriter(t, &recordingWriter{})
+	server := startWithWriter(t, &testserver.RecordingWriter{})
 	client := server.SignUp(plan)
 	return server, client, createChildRequest(client)
 }
@@ -61,47 +56,4 @@ func getStoryIDs(stories []api.Story) []uuid.UUID {
 
 func getRemainingCount(client *testserver.Client) int {
 	return *client.GetEntitlement().RemainingFreeStoryCount
-}
-
-// recordingWriter records its requests. Its zero value returns fixed pages.
-type recordingWriter struct {
-	// write replaces the fixed pages. attemptIndex counts all calls from 0.
-	write    func(ctx context.Context, request writing.Request, attemptIndex int) (writing.Draft, error)
-	mutex    sync.Mutex
-	requests []writing.Request
-}
-
-// newBlockedWriter returns a writer that waits until release is called or its context ends.
-func newBlockedWriter(t *testing.T) (writer *recordingWriter, release func()) {
-	releaseContext, release := context.WithCancel(t.Context())
-	return &recordingWriter{write: func(ctx context.Context, request writing.Request, _ int) (writing.Draft, error) {
-		select {
-		case <-releaseContext.Done():
-			return fake.BuildFixedDraft(request), nil
-		case <-ctx.Done():
-			return writing.Draft{}, ctx.Err()
-		}
-	}}, release
-}
-
-func (writer *recordingWriter) writeStory(ctx context.Context, request writing.Request) (writing.Draft, error) {
-	writer.mutex.Lock()
-	writer.requests = append(writer.requests, request)
-	attemptIndex := len(writer.requests) - 1
-	writer.mutex.Unlock()
-	if writer.write == nil {
-		return fake.BuildFixedDraft(request), nil
-	}
-	return writer.write(ctx, request, attemptIndex)
-}
-
-func (writer *recordingWriter) getRequests() []writing.Request {
-	writer.mutex.Lock()
-	defer writer.mutex.Unlock()
-	return slices.Clone(writer.requests)
-}
-
-func (writer *recordingWriter) waitForRequest(t *testing.T) {
-	t.Helper()
-	testserver.WaitUntil(t, "the writer is called", func() bool { return len(writer.getRequests()) > 0 })
 }

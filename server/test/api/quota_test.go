@@ -25,7 +25,7 @@ func useFreeStories(client *testserver.Client, request object) {
 // signUpAt returns a free account in timeZone, on a server whose clock starts at now.
 func signUpAt(t *testing.T, now time.Time, timeZone string) (*testserver.Server, *testserver.Client, object) {
 	t.Helper()
-	server := startWithWriter(t, &recordingWriter{})
+	server := startWithWriter(t, &testserver.RecordingWriter{})
 	server.SetTime(now)
 	client := server.SignUp(account.Free)
 	setTimeZone(client, timeZone)

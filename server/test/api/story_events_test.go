@@ -13,7 +13,7 @@ import (
 
 func TestSocketSendsStepsUntilReady(t *testing.T) {
 	t.Parallel()
-	writer, release := newBlockedWriter(t)
+	writer, release := testserver.NewBlockedWriter(t)
 	server := startWithWriter(t, writer)
 	client := server.SignUp(account.Free)
 	socket := client.OpenStorySocket(client.StartStory(createChildRequest(client)).ID)

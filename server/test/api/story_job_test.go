@@ -78,7 +78,7 @@ func TestRegeneration(t *testing.T) {
 	} {
 		t.Run(name, func(t *testing.T) {
 			t.Parallel()
-			writer := &recordingWriter{write: func(_ context.Context, request writing.Request, attemptIndex int) (writing.Draft, error) {
+			writer := &testserver.RecordingWriter{Write: func(_ context.Context, request writing.Request, attemptIndex int) (writing.Draft, error) {
 				return testCase.drafts[attemptIndex](request), nil
 			}}
 			client := startWithWriter(t, writer).SignUp(account.Free)
@@ -86,7 +86,7 @@ func TestRegeneration(t *testing.T) {
 			ended := client.WaitForStory(client.StartStory(createChildRequest(client)).ID)
 
 			assert.Equal(t, testCase.expectedMessage, ended.FailureMessage)
-			requests := writer.getRequests()
+			requests := writer.GetRequests()
 			require.Len(t, requests, 2)
 			assert.NotEqual(t, requests[0].Seed, requests[1].Seed)
 		})
@@ -96,14 +96,14 @@ func TestRegeneration(t *testing.T) {
 func TestCancelStopsWriter(t *testing.T) {
 	t.Parallel()
 	var isWriterStopped atomic.Bool
-	writer := &recordingWriter{write: func(ctx context.Context, _ writing.Request, _ int) (writing.Draft, error) {
+	writer := &testserver.RecordingWriter{Write: func(ctx context.Context, _ writing.Request, _ int) (writing.Draft, error) {
 		<-ctx.Done()
 		isWriterStopped.Store(true)
 		return writing.Draft{}, ctx.Err()
 	}}
 	client := startWithWriter(t, writer).SignUp(account.Free)
 	started := client.StartStory(createChildRequest(client))
-	writer.waitForRequest(t)
+	writer.WaitForRequest(t)
 
 	cancelled := testserver.Decode[api.Story](client.Send("POST", getStoryPath(started.ID)+"/cancel", nil))
 
@@ -174,11 +174,11 @@ func TestSweeperFailsOnlyOverdueStories(t *testing.T) {
 
 func TestDraftThatArrivesAfterDeadlineIsNotCounted(t *testing.T) {
 	t.Parallel()
-	writer, release := newBlockedWriter(t)
+	writer, release := testserver.NewBlockedWriter(t)
 	server := startWithWriter(t, writer)
 	client := server.SignUp(account.Free)
 	started := client.StartStory(createChildRequest(client))
-	writer.waitForRequest(t)
+	writer.WaitForRequest(t)
 
 	server.AdvanceTime(120 * time.Second)
 	release()
@@ -204,17 +204,17 @@ func TestSweeperEnqueuesStoryThatRedisLost(t *testing.T) {
 
 func TestDuplicateTaskDoesNotWriteStoryTwice(t *testing.T) {
 	t.Parallel()
-	writer, release := newBlockedWriter(t)
+	writer, release := testserver.NewBlockedWriter(t)
 	server := startWithWriter(t, writer)
 	client := server.SignUp(account.Free)
 	started := client.StartStory(createChildRequest(client))
-	writer.waitForRequest(t)
+	writer.WaitForRequest(t)
 
 	require.NoError(t, server.API.Stories.RunJob(t.Context(), started.ID.String()))
 	release()
 
 	client.WaitForStory(started.ID)
-	assert.Len(t, writer.getRequests(), 1)
+	assert.Len(t, writer.GetRequests(), 1)
 }
 
 func TestOldFailedStoriesAreDeleted(t *testing.T) {

@@ -28,11 +28,11 @@ func mergeObjects(base, overrides object) object {
 // signUpWithRecorder returns a Counselor Pro account, and a function that creates a story and returns what its writer got.
 func signUpWithRecorder(t *testing.T) (*testserver.Client, func(input object) writing.Request) {
 	t.Helper()
-	writer := &recordingWriter{}
+	writer := &testserver.RecordingWriter{}
 	client := startWithWriter(t, writer).SignUp(account.CounselorPro)
 	return client, func(input object) writing.Request {
 		client.CreateReadyStory(input)
-		requests := writer.getRequests()
+		requests := writer.GetRequests()
 		return requests[len(requests)-1]
 	}
 }

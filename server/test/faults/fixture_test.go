@@ -2,7 +2,6 @@
 package faults_test
 
 import (
-	"context"
 	"maps"
 	"net/http"
 	"testing"
@@ -10,10 +9,8 @@ import (
 
 	"github.com/stretchr/testify/require"
 
-	"fablelamp/server/dev/fake"
 	"fablelamp/server/internal/account"
 	"fablelamp/server/internal/api"
-	"fablelamp/server/internal/writing"
 	"fablelamp/server/test/testserver"
 )
 
@@ -44,38 +41,17 @@ func startFixture(t *testing.T, urlVariable string, options testserver.Options) 
 	options.Variables = maps.Clone(healthy.Variables)
 	maps.Copy(options.Variables, map[string]string{urlVariable: proxy.url, "S3_TIMEOUT": dependencyTimeout, "SMTP_TIMEOUT": dependencyTimeout})
 	faulty := testserver.Start(t, options)
+	if urlVariable == "DATABASE_URL" {
+		// A TLS connection that the proxy cut fails to close, so the idle ones leave the pool before the server closes it.
+		pool, err := faulty.DB.DB()
+		require.NoError(t, err)
+		t.Cleanup(func() { pool.SetMaxIdleConns(0) })
+	}
 	client := healthy.SignUp(account.Free)
 	return fixture{
 		healthy: healthy, faulty: faulty, proxy: proxy, healthyClient: client, faultyClient: client.ConnectTo(faulty.URL),
 		storyInput: object{"childId": client.CreateChild(nil).ID},
 	}
-}
-
-// gatedWriter returns fixed pages once open has been called.
-type gatedWriter struct {
-	open   context.CancelFunc
-	opened context.Context
-	calls  chan struct{}
-}
-
-func newGatedWriter(t *testing.T) gatedWriter {
-	opened, open := context.WithCancel(t.Context())
-	return gatedWriter{open: open, opened: opened, calls: make(chan struct{}, 100)}
-}
-
-func (writer gatedWriter) writeStory(ctx context.Context, request writing.Request) (writing.Draft, error) {
-	writer.calls <- struct{}{}
-	select {
-	case <-writer.opened.Done():
-		return fake.BuildFixedDraft(request), nil
-	case <-ctx.Done():
-		return writing.Draft{}, ctx.Err()
-	}
-}
-
-func (writer gatedWriter) waitForCall(t *testing.T) {
-	t.Helper()
-	testserver.WaitUntil(t, "the writer is called", func() bool { return len(writer.calls) > 0 })
 }
 
 func requireFailure(t *testing.T, ended api.Story, expectedReason api.FailureReason) {

@@ -37,13 +37,13 @@ func TestSessionIsNotRefusedWithoutPostgreSQL(t *testing.T) {
 
 func TestStoryWhoseDraftCouldNotBeSavedIsWrittenAgain(t *testing.T) {
 	t.Parallel()
-	writer := newGatedWriter(t)
-	fixture := startFixture(t, "DATABASE_URL", testserver.Options{WriteStory: writer.writeStory})
+	writer, release := testserver.NewBlockedWriter(t)
+	fixture := startFixture(t, "DATABASE_URL", testserver.Options{WriteStory: writer.WriteStory})
 	started := fixture.faultyClient.StartStory(fixture.storyInput)
-	writer.waitForCall(t)
+	writer.WaitForRequest(t)
 
 	fixture.proxy.closeConnections()
-	writer.open()
+	release()
 	fixture.faulty.WaitForLog("task failed")
 	fixture.proxy.restoreTraffic()
 	fixture.faulty.AdvanceTime(reenqueueDelay)

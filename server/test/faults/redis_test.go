@@ -29,13 +29,13 @@ func startRedisFixture(t *testing.T, options testserver.Options) (started fixtur
 
 func TestRunningStoryIsCountedOnceAfterRedisIsFlushed(t *testing.T) {
 	t.Parallel()
-	writer := newGatedWriter(t)
-	fixture, flushRedis := startRedisFixture(t, testserver.Options{WriteStory: writer.writeStory})
+	writer, release := testserver.NewBlockedWriter(t)
+	fixture, flushRedis := startRedisFixture(t, testserver.Options{WriteStory: writer.WriteStory})
 	started := fixture.faultyClient.StartStory(fixture.storyInput)
-	writer.waitForCall(t)
+	writer.WaitForRequest(t)
 
 	flushRedis()
-	writer.open()
+	release()
 
 	assert.Equal(t, api.StoryStatusReady, fixture.faultyClient.WaitForStory(started.ID).Status)
 	requireCountedStories(t, fixture.healthy, 1)
@@ -112,16 +112,16 @@ func TestStoryFailsAtItsDeadlineWhileRedisStaysDown(t *testing.T) {
 
 func TestSocketReportsTheOutcomeWithoutRedis(t *testing.T) {
 	t.Parallel()
-	writer := newGatedWriter(t)
-	fixture, _ := startRedisFixture(t, testserver.Options{WriteStory: writer.writeStory})
+	writer, release := testserver.NewBlockedWriter(t)
+	fixture, _ := startRedisFixture(t, testserver.Options{WriteStory: writer.WriteStory})
 	started := fixture.faultyClient.StartStory(fixture.storyInput)
-	writer.waitForCall(t)
+	writer.WaitForRequest(t)
 	fixture.proxy.closeConnections()
 	defer fixture.proxy.restoreTraffic()
 	socket := fixture.faultyClient.OpenStorySocket(started.ID)
 	require.Equal(t, api.StoryStatusGenerating, socket.ReadStory().Status)
 
-	writer.open()
+	release()
 
 	assert.Equal(t, api.StoryStatusReady, socket.ReadOutcome().Status)
 }
